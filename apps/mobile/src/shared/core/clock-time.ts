@@ -1,0 +1,15 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A time of day, as `HH:mm`. */
+export type ClockTime = string;
+
+const DAY_WITHOUT_CLOCK_CHANGE = '2027-01-15';
+
+export function clockTimeOf(moment: Date): ClockTime {
+  return lightFormat(moment, 'HH:mm');
+}
+
+export function momentAt(time: ClockTime): Date {
+  return parseISO(`${DAY_WITHOUT_CLOCK_CHANGE}T${time}`);
+}

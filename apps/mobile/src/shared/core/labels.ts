@@ -1,0 +1,49 @@
+import type { Instant } from './days';
+import type { Language } from './profile';
+
+export interface Subject {
+  id: number;
+  name: string;
+  createdAt: Instant;
+}
+
+export interface ErrorReason {
+  id: number;
+  labelTr: string;
+  labelEn: string;
+  isBuiltIn: boolean;
+}
+
+/** A subject or an error reason as the student reads it. */
+export interface Label {
+  id: number;
+  name: string;
+}
+
+/** How many questions carry each label. The key `null` counts those without one. */
+export type LabelCounts = Map<number | null, number>;
+
+export function sortedByName<Item extends Label>(items: Item[], language: Language): Item[] {
+  const collator = new Intl.Collator(language);
+  return [...items].sort((one, other) => collator.compare(one.name, other.name));
+}
+
+export interface ReasonLabel extends Label {
+  isBuiltIn: boolean;
+}
+
+/** The built-in reasons in their fixed order, then the student's own by name. */
+export function reasonLabels(reasons: ErrorReason[], language: Language): ReasonLabel[] {
+  const labels = reasons.map(({ id, labelTr, labelEn, isBuiltIn }) => ({
+    id,
+    name: language === 'tr' ? labelTr : labelEn,
+    isBuiltIn,
+  }));
+  const builtIn = labels.filter((label) => label.isBuiltIn);
+  const custom = labels.filter((label) => !label.isBuiltIn);
+  return [...builtIn, ...sortedByName(custom, language)];
+}
+
+export function nameOf(labels: Label[], id: number | null): string | null {
+  return labels.find((label) => label.id === id)?.name ?? null;
+}

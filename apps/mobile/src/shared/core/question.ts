@@ -1,0 +1,71 @@
+import type { Day, Instant } from './days';
+import type { Rect, Region, Size } from './geometry';
+
+export const STAGES = ['wrong', 'revisited', 'closed', 'check'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const RESULTS = ['solved', 'unsolved'] as const;
+export type Result = (typeof RESULTS)[number];
+
+export const MODES = ['review', 'free', 'check'] as const;
+export type Mode = (typeof MODES)[number];
+
+/** Where a question stands on its way from wrong to checked. */
+export interface Schedule {
+  stage: Stage;
+  intervalStep: number;
+  dueDate: Day | null;
+  closedAt: Instant | null;
+  checkedAt: Instant | null;
+}
+
+export interface QuestionPhoto extends Size {
+  /** Relative to the document folder, which moves when iOS updates the app. */
+  path: string;
+  /** White patches over old marks. They are drawn on top, and the file stays as it was taken. */
+  covers: Region[];
+}
+
+/** What the student enters, and may edit. */
+export interface QuestionContent {
+  subjectId: number;
+  topic: string | null;
+  errorReasonId: number | null;
+  photo: QuestionPhoto;
+  correctAnswer: string | null;
+  solutionPhotoPath: string | null;
+}
+
+export interface Question extends QuestionContent, Schedule {
+  id: number;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface SavedInk {
+  /** A transparent PNG of the whole page. */
+  path: string;
+  /** Where that page lies, in pixels from the top left corner of the question's photo. */
+  page: Rect;
+}
+
+export interface Attempt {
+  id: number;
+  questionId: number;
+  at: Instant;
+  result: Result;
+  mode: Mode;
+  ink: SavedInk | null;
+}
+
+export type StageCounts = Record<Stage, number>;
+
+export interface Progress {
+  completed: number;
+  total: number;
+}
+
+export function progressOf(counts: StageCounts): Progress {
+  const completed = counts.closed + counts.check;
+  return { completed, total: completed + counts.wrong + counts.revisited };
+}

@@ -1,0 +1,58 @@
+/** The longest text of each kind, in code points. The database holds the same limits. */
+export const TEXT_LIMITS = {
+  subject: 40,
+  reason: 40,
+  topic: 60,
+  answer: 200,
+  worksheetTitle: 80,
+  displayName: 80,
+};
+
+export function lengthOf(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Text as it is stored: composed, on one line, without stray spaces or control characters. */
+export function tidy(typed: string): string {
+  return typed
+    .normalize('NFC')
+    .replace(/[\u00AD\u200B\u200E\u200F]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function tidyOrNull(typed: string): string | null {
+  const text = tidy(typed);
+  return text === '' ? null : text;
+}
+
+export function isTooLong(typed: string, limit: number): boolean {
+  return lengthOf(tidy(typed)) > limit;
+}
+
+/** Two names are the same when their keys are. I, ı, İ and i count as one letter. */
+export function nameKey(name: string): string {
+  return tidy(name).replace(/[Iİı]/g, 'i').toLowerCase();
+}
+
+/** What search compares: a name's key without accents, so that "ucgen" finds "Üçgen". */
+export function searchKey(text: string): string {
+  return nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
+}
+
+export type NameProblem = 'blank' | 'tooLong' | 'taken';
+
+export function findNameProblem(
+  typed: string,
+  limit: number,
+  taken: string[] = [],
+): NameProblem | null {
+  if (tidy(typed) === '') return 'blank';
+  if (isTooLong(typed, limit)) return 'tooLong';
+  if (taken.some((name) => nameKey(name) === nameKey(typed))) return 'taken';
+  return null;
+}
