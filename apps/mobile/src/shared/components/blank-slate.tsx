@@ -1,0 +1,36 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { NamedAction } from './banner';
+import { Button } from './button';
+import { Card } from './card';
+import { IconDisc } from './icon';
+import type { IconName } from './icon-names';
+import { Text } from './text';
+
+interface BlankSlateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: NamedAction;
+}
+
+export function BlankSlate({ icon, title, message, action }: BlankSlateProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <IconDisc name={icon} size={56} />
+      <Text kind="heading" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text kind="small" color="textMuted" isCentered>
+        {message}
+      </Text>
+      {action && <Button kind="soft" {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', marginVertical: 'auto', padding: space.section },
+  action: { marginTop: space.hair, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,7 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FailurePage } from './failure-page';
+
+export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <FailurePage sentence="failure.screenBroke" onRetry={() => void retry()} />;
+}

@@ -1,0 +1,109 @@
+import { corners, sizes, space, textScaleLimits, typeScale } from '@ramak/tokens';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { lengthOf, tidy } from '../core/text';
+import { useTranslation } from '../i18n/use-translation';
+import { useColors } from '../theme/colors';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const COUNTER_FROM_SHARE = 0.8;
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  /** In code points. Text past it is kept and marked, never cut. */
+  limit: number;
+  error?: string | null;
+}
+
+export function TextField({ label, value, limit, error, ...rest }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const length = lengthOf(tidy(value));
+  const message = length > limit ? t('common.tooLong', { limit }) : error;
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.head}>
+        <FieldLabel>{label}</FieldLabel>
+        {length >= limit * COUNTER_FROM_SHARE && (
+          <Text
+            kind="count"
+            color={length > limit ? 'error' : 'textHint'}
+          >{`${length} / ${limit}`}</Text>
+        )}
+      </View>
+      <InputBox aria-label={label} value={value} isInvalid={Boolean(message)} {...rest} />
+      <FieldError message={message} />
+    </View>
+  );
+}
+
+export function InputBox({
+  isInvalid,
+  style,
+  ...rest
+}: TextInputProps & { isInvalid?: boolean }): ReactNode {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const markColor = isInvalid ? colors.error : colors.accent;
+
+  return (
+    <TextInput
+      returnKeyType="done"
+      maxFontSizeMultiplier={textScaleLimits.body}
+      placeholderTextColor={colors.textHint}
+      cursorColor={colors.accent}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: colors.edge, color: colors.text },
+        (isFocused || isInvalid) && {
+          borderColor: markColor,
+          outlineColor: markColor,
+          outlineWidth: 1,
+        },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function FieldLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text kind="small" color="textMuted" style={styles.shrinking}>
+      {children}
+    </Text>
+  );
+}
+
+export function FieldError({ message }: { message?: string | null }): ReactNode {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="warning" color="error" size={sizes.smallIcon} />
+      <Text kind="small" color="error" style={styles.shrinking}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.tight },
+  head: { flexDirection: 'row', justifyContent: 'space-between', gap: space.tight },
+  box: {
+    minHeight: sizes.control,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
+    borderRadius: corners.control,
+    borderWidth: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fontSize: typeScale.prose.fontSize,
+  },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+import { phrases } from '../phrases';
+
+export const pro = phrases({ title: 'Ramak Pro' }, { title: 'Ramak Pro' });
