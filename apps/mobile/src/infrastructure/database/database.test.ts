@@ -1,0 +1,45 @@
+import { openSqlite } from '@test/fakes/sqlite';
+import { createDatabase } from './database';
+
+async function aDatabase() {
+  const connection = await openSqlite();
+  await connection.execAsync('CREATE TABLE notes (body TEXT)');
+  return createDatabase(connection);
+}
+
+const addNote = (sql) => sql.runAsync('INSERT INTO notes VALUES (?)', ['a note']);
+const readNotes = (sql) => sql.getAllAsync('SELECT body FROM notes', []);
+
+async function addNoteThenFail(sql) {
+  await addNote(sql);
+  throw new Error('failed');
+}
+
+test('a read never sees a write that goes on to fail', async () => {
+  const database = await aDatabase();
+
+  const [, read] = await Promise.allSettled([
+    database.write(addNoteThenFail),
+    database.read(readNotes),
+  ]);
+
+  expect(read.value).toEqual([]);
+});
+
+test('overlapping writes are both stored', async () => {
+  const database = await aDatabase();
+
+  await Promise.all([database.write(addNote), database.write(addNote)]);
+
+  expect(await database.read(readNotes)).toHaveLength(2);
+});
+
+test('a listener hears of a write', async () => {
+  const database = await aDatabase();
+  const listener = jest.fn();
+  database.onChange(listener);
+
+  await database.write(addNote);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,55 @@
+import { createSerialQueue } from '@/shared/core/serial-queue';
+import type { Connection, SqlValue } from '../ports/connection';
+
+export type Work<Value> = (sql: Connection) => Promise<Value>;
+
+export interface Database {
+  read: <Value>(work: Work<Value>) => Promise<Value>;
+  /** Runs in one transaction: all of it is stored, or none. */
+  write: <Value>(work: Work<Value>) => Promise<Value>;
+  /** Calls the listener after every write. Returns the way to stop. */
+  onChange: (listener: () => void) => () => void;
+}
+
+/** Reads and writes take turns, because a query on a connection joins any transaction open on it. */
+export function createDatabase(connection: Connection): Database {
+  const enqueue = createSerialQueue();
+  const listeners = new Set<() => void>();
+
+  return {
+    read: (work) => enqueue(() => work(connection)),
+    async write(work) {
+      const value = await enqueue(() => inTransaction(connection, work));
+      for (const listener of listeners) listener();
+      return value;
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export async function inTransaction<Value>(sql: Connection, work: Work<Value>): Promise<Value> {
+  await sql.execAsync('BEGIN IMMEDIATE');
+  try {
+    const value = await work(sql);
+    await sql.execAsync('COMMIT');
+    return value;
+  } catch (error) {
+    // On a full disk SQLite has rolled back by itself, and ROLLBACK's own error would hide why.
+    await Promise.allSettled([sql.execAsync('ROLLBACK')]);
+    throw error;
+  }
+}
+
+/** For a query that always has a row, such as a count. */
+export async function getRow<Row>(
+  sql: Connection,
+  statement: string,
+  values: SqlValue[] = [],
+): Promise<Row> {
+  const [row] = await sql.getAllAsync<Row>(statement, values);
+  if (row === undefined) throw new Error(`Expected a row from: ${statement}`);
+  return row;
+}

@@ -1,0 +1,76 @@
+import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
+import type { Connection } from '../ports/connection';
+import { allOf, inSubject, oneOf } from './conditions';
+import { getRow } from './database';
+
+const SCHEDULED = "questions INDEXED BY questions_due WHERE stage <> 'check'";
+const NO_LIMIT = -1;
+
+export interface DueFilter {
+  subjectId: number | null;
+  /** `null` stands for "no reason". With none chosen, every question passes. */
+  reasonIds: (number | null)[];
+  limit: number | null;
+}
+
+export interface DueGroup {
+  subjectId: number;
+  reasonId: number | null;
+  count: number;
+}
+
+export interface DayCount {
+  day: Day;
+  count: number;
+}
+
+export async function countDue(sql: Connection, today: Day): Promise<number> {
+  const { count } = await getRow<{ count: number }>(
+    sql,
+    `SELECT COUNT(*) AS count FROM ${SCHEDULED} AND due_date <= ?`,
+    [today],
+  );
+  return count;
+}
+
+export function countDueByGroup(sql: Connection, today: Day): Promise<DueGroup[]> {
+  return sql.getAllAsync<DueGroup>(
+    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
+     FROM ${SCHEDULED} AND due_date <= ? GROUP BY subject_id, error_reason_id`,
+    [today],
+  );
+}
+
+/** Longest overdue first, then oldest. */
+export async function listDueIds(
+  sql: Connection,
+  today: Day,
+  filter: DueFilter,
+): Promise<number[]> {
+  const where = allOf(inSubject(filter.subjectId), oneOf('error_reason_id', filter.reasonIds));
+  const rows = await sql.getAllAsync<{ id: number }>(
+    `SELECT id FROM ${SCHEDULED} AND due_date <= ? AND ${where.text} ORDER BY due_date, id LIMIT ?`,
+    [today, ...where.values, filter.limit ?? NO_LIMIT],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function findNextDueDay(sql: Connection, today: Day): Promise<Day | null> {
+  const { day } = await getRow<{ day: Day | null }>(
+    sql,
+    `SELECT MIN(due_date) AS day FROM ${SCHEDULED} AND due_date > ?`,
+    [today],
+  );
+  return day;
+}
+
+/** What comes due on each of the seven days after today. */
+export async function countWeekAhead(sql: Connection, today: Day): Promise<DayCount[]> {
+  const rows = await sql.getAllAsync<DayCount>(
+    `SELECT due_date AS day, COUNT(*) AS count
+     FROM ${SCHEDULED} AND due_date > ? AND due_date <= ? GROUP BY due_date`,
+    [today, daysAfter(today, DAYS_IN_WEEK)],
+  );
+  const days = Array.from({ length: DAYS_IN_WEEK }, (_, index) => daysAfter(today, index + 1));
+  return days.map((day) => rows.find((row) => row.day === day) ?? { day, count: 0 });
+}

@@ -1,0 +1,110 @@
+import type { Instant } from '@/shared/core/days';
+import type {
+  Question,
+  QuestionContent,
+  Schedule,
+  Stage,
+  StageCounts,
+} from '@/shared/core/question';
+import type { Connection } from '../ports/connection';
+import {
+  CONTENT_COLUMNS,
+  contentValues,
+  placeholdersFor,
+  SCHEDULE_COLUMNS,
+  scheduleValues,
+  selectQuestions,
+} from './question-rows';
+
+export async function insertQuestion(
+  sql: Connection,
+  question: Omit<Question, 'id'>,
+): Promise<number> {
+  const values = [
+    ...contentValues(question),
+    ...scheduleValues(question),
+    question.createdAt,
+    question.updatedAt,
+  ];
+  const { lastInsertRowId } = await sql.runAsync(
+    `INSERT INTO questions (${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, created_at, updated_at)
+     VALUES (${placeholdersFor(values)})`,
+    values,
+  );
+  return lastInsertRowId;
+}
+
+export async function findQuestion(sql: Connection, id: number): Promise<Question | null> {
+  const [question] = await selectQuestions(sql, 'WHERE id = ?', [id]);
+  return question ?? null;
+}
+
+/** In the order of `ids`, without those that no longer exist. */
+export async function findQuestions(sql: Connection, ids: number[]): Promise<Question[]> {
+  const questions = await selectQuestions(sql, `WHERE id IN (${placeholdersFor(ids)})`, ids);
+  return questions.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+}
+
+export async function updateContent(
+  sql: Connection,
+  id: number,
+  content: QuestionContent,
+  now: Instant,
+): Promise<void> {
+  const values = [...contentValues(content), now];
+  await sql.runAsync(
+    `UPDATE questions SET (${CONTENT_COLUMNS}, updated_at) = (${placeholdersFor(values)}) WHERE id = ?`,
+    [...values, id],
+  );
+}
+
+export async function updateSchedule(
+  sql: Connection,
+  id: number,
+  schedule: Schedule,
+  now: Instant,
+): Promise<void> {
+  const values = [...scheduleValues(schedule), now];
+  await sql.runAsync(
+    `UPDATE questions SET (${SCHEDULE_COLUMNS}, updated_at) = (${placeholdersFor(values)}) WHERE id = ?`,
+    [...values, id],
+  );
+}
+
+export async function moveQuestions(
+  sql: Connection,
+  ids: number[],
+  subjectId: number,
+  now: Instant,
+): Promise<void> {
+  await sql.runAsync(
+    `UPDATE questions SET subject_id = ?, updated_at = ? WHERE id IN (${placeholdersFor(ids)})`,
+    [subjectId, now, ...ids],
+  );
+}
+
+/** Deletes the questions with their attempts, and returns the paths of the files they had. */
+export async function deleteQuestionRows(sql: Connection, ids: number[]): Promise<string[]> {
+  const inks = await sql.getAllAsync<{ path: string | null }>(
+    `SELECT ink_path AS path FROM attempts WHERE question_id IN (${placeholdersFor(ids)})`,
+    ids,
+  );
+  const questions = await findQuestions(sql, ids);
+  await sql.runAsync(`DELETE FROM questions WHERE id IN (${placeholdersFor(ids)})`, ids);
+
+  const photoPaths = questions.flatMap(({ photo, solutionPhotoPath }) => [
+    photo.path,
+    solutionPhotoPath,
+  ]);
+  return [...photoPaths, ...inks.map(({ path }) => path)].filter((path) => path !== null);
+}
+
+export async function countByStage(sql: Connection): Promise<StageCounts> {
+  const rows = await sql.getAllAsync<{ stage: Stage; count: number }>(
+    'SELECT stage, COUNT(*) AS count FROM questions GROUP BY stage',
+    [],
+  );
+  const counts: StageCounts = { wrong: 0, revisited: 0, closed: 0, check: 0 };
+  for (const { stage, count } of rows) counts[stage] = count;
+  return counts;
+}

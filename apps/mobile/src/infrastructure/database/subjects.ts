@@ -1,0 +1,66 @@
+import type { Instant } from '@/shared/core/days';
+import type { LabelCounts, Subject } from '@/shared/core/labels';
+import { nameKey, searchKey, tidy } from '@/shared/core/text';
+import type { Connection } from '../ports/connection';
+
+export function listSubjects(sql: Connection): Promise<Subject[]> {
+  return sql.getAllAsync<Subject>(
+    'SELECT id, name, created_at AS createdAt FROM subjects ORDER BY id',
+    [],
+  );
+}
+
+/** The id of the subject with this name, which is created if there is none. */
+export async function findOrAddSubject(
+  sql: Connection,
+  name: string,
+  now: Instant,
+): Promise<number> {
+  const [existing] = await sql.getAllAsync<{ id: number }>(
+    'SELECT id FROM subjects WHERE name_key = ?',
+    [nameKey(name)],
+  );
+  if (existing) return existing.id;
+
+  const { lastInsertRowId } = await sql.runAsync(
+    'INSERT INTO subjects (name, name_key, search_key, created_at) VALUES (?, ?, ?, ?)',
+    [tidy(name), nameKey(name), searchKey(name), now],
+  );
+  return lastInsertRowId;
+}
+
+export async function renameSubject(sql: Connection, id: number, name: string): Promise<void> {
+  await sql.runAsync('UPDATE subjects SET name = ?, name_key = ?, search_key = ? WHERE id = ?', [
+    tidy(name),
+    nameKey(name),
+    searchKey(name),
+    id,
+  ]);
+}
+
+/** The database refuses this while the subject has questions. */
+export async function deleteSubject(sql: Connection, id: number): Promise<void> {
+  await sql.runAsync('DELETE FROM subjects WHERE id = ?', [id]);
+}
+
+export async function mergeSubject(
+  sql: Connection,
+  id: number,
+  intoId: number,
+  now: Instant,
+): Promise<void> {
+  await sql.runAsync('UPDATE questions SET subject_id = ?, updated_at = ? WHERE subject_id = ?', [
+    intoId,
+    now,
+    id,
+  ]);
+  await deleteSubject(sql, id);
+}
+
+export async function countBySubject(sql: Connection): Promise<LabelCounts> {
+  const rows = await sql.getAllAsync<{ id: number; count: number }>(
+    'SELECT subject_id AS id, COUNT(*) AS count FROM questions GROUP BY subject_id',
+    [],
+  );
+  return new Map(rows.map(({ id, count }) => [id, count]));
+}

@@ -1,0 +1,100 @@
+import { daysAfter, DAYS_IN_WEEK, startOf, type Day } from '@/shared/core/days';
+import type { Connection } from '../ports/connection';
+import { allOf, inSubject, type Condition } from './conditions';
+import { getRow } from './database';
+
+export interface ReportScope {
+  monday: Day;
+  subjectId: number | null;
+}
+
+export interface WeekFigures {
+  added: number;
+  /** Attempts in review and at checks. */
+  reviews: number;
+  freeAttempts: number;
+  /** Questions solved in review, each once, even if reopened since. */
+  closed: number;
+}
+
+export interface WeekGroup {
+  subjectId: number;
+  reasonId: number | null;
+  count: number;
+}
+
+export interface TopicMisses {
+  topic: string;
+  count: number;
+}
+
+function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
+  const bounds = [monday, daysAfter(monday, DAYS_IN_WEEK)];
+  return {
+    text: `${column} >= ? AND ${column} < ?`,
+    values: bounds.map((day) => startOf(day).toISOString()),
+  };
+}
+
+// CROSS JOIN holds SQLite to starting from the week's attempts, not from a whole subject.
+const ATTEMPTS_WITH_QUESTIONS = 'attempts CROSS JOIN questions ON questions.id = question_id';
+
+/** The questions that were added or attempted in the week. */
+export function touchedInWeek(monday: Day): Condition {
+  const added = inWeek('created_at', monday);
+  const attempted = inWeek('at', monday);
+  return {
+    text: `id IN (SELECT id FROM questions WHERE ${added.text}
+                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})`,
+    values: [...added.values, ...attempted.values],
+  };
+}
+
+export async function readWeekFigures(
+  sql: Connection,
+  { monday, subjectId }: ReportScope,
+): Promise<WeekFigures> {
+  const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
+  const questions = await getRow<Pick<WeekFigures, 'added'>>(
+    sql,
+    `SELECT COUNT(*) AS added FROM questions INDEXED BY questions_by_creation WHERE ${added.text}`,
+    added.values,
+  );
+
+  const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
+  const attempts = await getRow<Omit<WeekFigures, 'added'>>(
+    sql,
+    `SELECT COUNT(*) FILTER (WHERE mode <> 'free') AS reviews,
+       COUNT(*) FILTER (WHERE mode = 'free') AS freeAttempts,
+       COUNT(DISTINCT question_id) FILTER (WHERE mode = 'review' AND result = 'solved') AS closed
+     FROM ${subjectId === null ? 'attempts' : ATTEMPTS_WITH_QUESTIONS} WHERE ${attempted.text}`,
+    attempted.values,
+  );
+  return { ...questions, ...attempts };
+}
+
+export function countWeekByGroup(sql: Connection, monday: Day): Promise<WeekGroup[]> {
+  const where = touchedInWeek(monday);
+  return sql.getAllAsync<WeekGroup>(
+    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
+     FROM questions WHERE ${where.text} GROUP BY subject_id, error_reason_id`,
+    where.values,
+  );
+}
+
+/** Adding a question counts as a miss of its topic, and so does each attempt that failed. */
+export function countMissesByTopic(
+  sql: Connection,
+  { monday, subjectId }: ReportScope,
+): Promise<TopicMisses[]> {
+  const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
+  const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
+  return sql.getAllAsync<TopicMisses>(
+    `SELECT topic, COUNT(*) AS count FROM (
+       SELECT topic FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
+       UNION ALL
+       SELECT topic FROM ${ATTEMPTS_WITH_QUESTIONS} WHERE ${attempted.text} AND result = 'unsolved'
+     ) WHERE topic IS NOT NULL GROUP BY topic ORDER BY count DESC`,
+    [...added.values, ...attempted.values],
+  );
+}

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { Camera } from './camera';
+import type { Connection } from './connection';
+import type { Files } from './files';
+import type { Notifications } from './notifications';
+import type { PdfViewerProps, Printer } from './pdf';
+import type { PhotoLab, PhotoPicker } from './photos';
+import type { DocumentPicker, Gallery, Sharing } from './sharing';
+import type { Snapshots } from './snapshots';
+import type { Clock, System, TimePicker } from './system';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  clock: Clock;
+  system: System;
+  openConnection: () => Promise<Connection>;
+  files: Files;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  photoLab: PhotoLab;
+  snapshots: Snapshots;
+  printer: Printer;
+  PdfViewer: ComponentType<PdfViewerProps>;
+  sharing: Sharing;
+  gallery: Gallery;
+  documentPicker: DocumentPicker;
+  notifications: Notifications;
+  timePicker: TimePicker;
+}
