@@ -1,0 +1,30 @@
+import { createContext, use, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { ToastProvider } from '@/shared/components/toast';
+import { LanguageContext } from '@/shared/i18n/use-translation';
+import { SystemScheme } from '@/shared/theme/system-scheme';
+import type { App } from './app';
+
+const AppContext = createContext<App | null>(null);
+
+export function AppProvider({ app, children }: { app: App; children: ReactNode }): ReactNode {
+  const language = useStore(app.profile, (profile) => profile.language);
+  return (
+    <AppContext value={app}>
+      <LanguageContext value={language}>
+        <ToastProvider>
+          <GestureHandlerRootView>
+            <SystemScheme>{children}</SystemScheme>
+          </GestureHandlerRootView>
+        </ToastProvider>
+      </LanguageContext>
+    </AppContext>
+  );
+}
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error('useApp needs an AppProvider above it.');
+  return app;
+}

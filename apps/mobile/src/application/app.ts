@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createDatabase, type Database } from '@/infrastructure/database/database';
+import { migrate } from '@/infrastructure/database/migrate';
+import { addProfileIfMissing, readProfile } from '@/infrastructure/database/profile';
+import type { Services } from '@/infrastructure/ports/services';
+import { dayOf, type Day } from '@/shared/core/days';
+import type { Profile } from '@/shared/core/profile';
+import { Failure } from './failure';
+
+/** The running app: the services that it was handed, its open database and its app-wide state. */
+export interface App extends Services {
+  database: Database;
+  profile: StoreApi<Profile>;
+  today: StoreApi<Day>;
+  /** Begins the name of every file that this launch stores. */
+  launchId: string;
+}
+
+export async function startApp(services: Services): Promise<App> {
+  const connection = await services.openConnection();
+  if ((await migrate(connection)) === 'tooNew') throw new Failure('failure.newerDatabase');
+
+  await addProfileIfMissing(connection, services.system.language);
+  const profile = await readProfile(connection);
+  const now = services.clock.now();
+
+  return {
+    ...services,
+    database: createDatabase(connection),
+    profile: createStore(() => profile),
+    today: createStore(() => dayOf(now)),
+    launchId: now.getTime().toString(36) + Math.random().toString(36).slice(2, 8),
+  };
+}

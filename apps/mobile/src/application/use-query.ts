@@ -1,0 +1,35 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { Work } from '@/infrastructure/database/database';
+import type { Query } from '@/shared/components/loaded';
+import { useApp } from './app-context';
+
+/**
+ * Reads when the screen gains focus, and after every write while it has it. `read` must keep its
+ * identity between renders. The last data stays on show during the next read.
+ */
+export function useQuery<Data>(read: Work<Data>): Query<Data> {
+  const { database } = useApp();
+  const [data, setData] = useState<Data>();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  // The database answers in the order of asking, so an older answer never replaces a newer one.
+  const load = useCallback(() => {
+    database.read(read).then(
+      (answer) => {
+        setData(answer);
+        setHasFailed(false);
+      },
+      () => setHasFailed(true),
+    );
+  }, [database, read]);
+
+  useFocusEffect(
+    useCallback(() => {
+      load();
+      return database.onChange(load);
+    }, [database, load]),
+  );
+
+  return { data, hasFailed, retry: load };
+}

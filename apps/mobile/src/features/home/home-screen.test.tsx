@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { anApp, renderApp } from '@test/support/app';
+import { seedQuestion } from '@test/support/archive';
+import { returnToApp, tap, wait } from '@test/support/student';
+
+test('overdue questions count as due', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { dueDate: '2027-02-20' });
+  await seedQuestion(app, { dueDate: '2027-03-01' });
+  await seedQuestion(app, { dueDate: '2027-03-02' });
+
+  await renderApp(app);
+
+  expect(screen.getByLabelText('2 questions due')).toBeOnTheScreen();
+});
+
+test('the ring counts checked questions as closed', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { stage: 'revisited' });
+  await seedQuestion(app, { stage: 'closed' });
+  await seedQuestion(app, { stage: 'check', dueDate: null });
+
+  await renderApp(app);
+
+  expect(screen.getByText('2/3')).toBeOnTheScreen();
+});
+
+test('with nothing due, Home names the next review day', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { dueDate: '2027-03-02' });
+
+  await renderApp(app);
+
+  expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
+});
+
+test('an open app notices midnight', async () => {
+  const app = await anApp({ now: '2027-03-01 23:59' });
+  await seedQuestion(app, { dueDate: '2027-03-02' });
+  await renderApp(app);
+
+  app.clock.set('2027-03-02 00:00');
+  await wait(60_000);
+
+  expect(screen.getByLabelText('1 question due')).toBeOnTheScreen();
+});
+
+test('a resumed app notices the new day', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { dueDate: '2027-03-02' });
+  await renderApp(app);
+
+  app.clock.set('2027-03-02 08:00');
+  await returnToApp();
+
+  expect(screen.getByLabelText('1 question due')).toBeOnTheScreen();
+});
+
+test('Turkish capitals keep the dot on İ', async () => {
+  await renderApp(await anApp({ language: 'tr' }));
+
+  expect(screen.getByText('1 MART, PAZARTESİ')).toBeOnTheScreen();
+});
+
+test('Try again recovers from a failed read', async () => {
+  const app = await anApp();
+  const reads = jest.spyOn(app.connection, 'getAllAsync').mockRejectedValue(new Error('I/O error'));
+  await renderApp(app);
+  reads.mockRestore();
+
+  await tap('Try again');
+
+  expect(screen.getByLabelText('0 questions due')).toBeOnTheScreen();
+});

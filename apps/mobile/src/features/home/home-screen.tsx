@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useToday } from '@/application/today';
+import { useQuery } from '@/application/use-query';
+import { Button } from '@/shared/components/button';
+import { LinkRow, RowGroup } from '@/shared/components/list-row';
+import { Loaded } from '@/shared/components/loaded';
+import { Column, Screen } from '@/shared/components/screen';
+import { ScreenTitle } from '@/shared/components/screen-title';
+import { Panes } from '@/shared/components/side-by-side';
+import { formatDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { readHomeSummary } from './home-summary';
+import { ReviewCard } from './review-card';
+import { WeekCard } from './week-card';
+
+export function HomeScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const query = useQuery(useCallback((sql) => readHomeSummary(sql, today), [today]));
+  const isEmpty = query.data?.progress.total === 0;
+
+  return (
+    <Screen
+      actions={
+        <Button
+          icon="add"
+          label={t('common.addQuestion')}
+          onPress={() => router.navigate('/draft')}
+        />
+      }
+    >
+      <Column hasPanes={!isEmpty}>
+        <ScreenTitle
+          overline={formatDay(today, 'withWeekday', language)}
+          title={t('common.today')}
+        />
+        <Loaded query={query} skeleton={[196, 56, 108]}>
+          {(summary) =>
+            isEmpty ? (
+              <ReviewCard summary={summary} today={today} />
+            ) : (
+              <Panes left={<ReviewCard summary={summary} today={today} />}>
+                <RowGroup>
+                  <LinkRow
+                    icon="pen"
+                    label={t('common.freeStudy')}
+                    onPress={() => router.navigate('/free-study')}
+                  />
+                </RowGroup>
+                <WeekCard week={summary.week} />
+              </Panes>
+            )
+          }
+        </Loaded>
+      </Column>
+    </Screen>
+  );
+}

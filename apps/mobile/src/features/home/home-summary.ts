@@ -1,0 +1,22 @@
+import { countDue, findNextDueDay } from '@/infrastructure/database/due-questions';
+import { countByStage } from '@/infrastructure/database/questions';
+import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/weekly-report';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { mondayOf, type Day } from '@/shared/core/days';
+import { progressOf, type Progress } from '@/shared/core/question';
+
+export interface HomeSummary {
+  dueCount: number;
+  nextDueDay: Day | null;
+  progress: Progress;
+  week: WeekFigures;
+}
+
+export async function readHomeSummary(sql: Connection, today: Day): Promise<HomeSummary> {
+  return {
+    dueCount: await countDue(sql, today),
+    nextDueDay: await findNextDueDay(sql, today),
+    progress: progressOf(await countByStage(sql)),
+    week: await readWeekFigures(sql, { monday: mondayOf(today), subjectId: null }),
+  };
+}

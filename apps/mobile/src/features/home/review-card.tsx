@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/shared/components/button';
+import { LeadCard } from '@/shared/components/card';
+import { Ring } from '@/shared/components/ring';
+import { SideBySide } from '@/shared/components/side-by-side';
+import { Text } from '@/shared/components/text';
+import type { Day } from '@/shared/core/days';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { HomeSummary } from './home-summary';
+
+interface ReviewCardProps {
+  summary: HomeSummary;
+  today: Day;
+}
+
+export function ReviewCard({ summary, today }: ReviewCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { dueCount, progress } = summary;
+  const dueWords = t('home.due', { count: dueCount });
+
+  return (
+    <LeadCard hasWorkWaiting={dueCount > 0}>
+      <SideBySide aside={<Ring {...progress} />}>
+        <Text kind="overline" color="textHint" role="heading">
+          {t('home.todaysReview')}
+        </Text>
+        <View accessible aria-label={`${dueCount} ${dueWords}`}>
+          <Text kind="figure">{dueCount}</Text>
+          <Text kind="small" color="textMuted">
+            {dueWords}
+          </Text>
+        </View>
+      </SideBySide>
+      <NextStep summary={summary} today={today} />
+    </LeadCard>
+  );
+}
+
+function NextStep({ summary, today }: ReviewCardProps): ReactNode {
+  const { t, language } = useTranslation();
+  const { dueCount, nextDueDay, progress } = summary;
+
+  if (progress.total === 0) return <Text color="textMuted">{t('home.empty')}</Text>;
+  if (dueCount > 0) {
+    return (
+      <Button
+        kind="soft"
+        label={t('home.startReview')}
+        onPress={() => router.navigate('/review')}
+      />
+    );
+  }
+  return (
+    <View>
+      <Text kind="strong" color="accent">
+        {t('home.allDone')}
+      </Text>
+      {nextDueDay && (
+        <Text kind="small" color="textMuted">
+          {t('home.nextDue', { day: describeDay(nextDueDay, today, language) })}
+        </Text>
+      )}
+    </View>
+  );
+}

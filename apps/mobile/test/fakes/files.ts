@@ -1,0 +1,54 @@
+const DOCUMENTS = 'file:///documents/';
+
+export function createFakeFiles(faults) {
+  const stored = new Map();
+  const cache = new Map();
+  let filesCached = 0;
+  let freeBytes = 2 ** 34;
+
+  function bytesAt(uri) {
+    const bytes = uri.startsWith(DOCUMENTS)
+      ? stored.get(uri.slice(DOCUMENTS.length))
+      : cache.get(uri);
+    if (!bytes) throw new Error(`No such file: ${uri}`);
+    return bytes;
+  }
+
+  async function write(path, bytes) {
+    // A write that fails leaves part of its file behind.
+    stored.set(path, bytes.slice(0, 1));
+    faults.countWrite();
+    if (bytes.length > freeBytes) throw new Error('No space left on device');
+    stored.set(path, bytes);
+  }
+
+  return {
+    uriOf: (path) => DOCUMENTS + path,
+    copyIn: async (uri, path) => write(path, bytesAt(uri)),
+    discard: async (uri) => void cache.delete(uri),
+    read: async (path) => bytesAt(DOCUMENTS + path),
+    write,
+    writeBase64: (path, base64) => write(path, Uint8Array.from(Buffer.from(base64, 'base64'))),
+    async remove(path) {
+      faults.countWrite();
+      stored.delete(path);
+    },
+    sizeOf: async (path) => stored.get(path)?.length ?? null,
+    list: async (folder) => [...stored.keys()].filter((path) => path.startsWith(`${folder}/`)),
+    freeBytes: () => freeBytes,
+
+    // For tests and the other fakes.
+    bytesAt,
+    paths: () => [...stored.keys()].sort(),
+    cachedUris: () => [...cache.keys()],
+    addToCache(bytes) {
+      filesCached += 1;
+      const uri = `file:///cache/${filesCached}`;
+      cache.set(uri, bytes);
+      return uri;
+    },
+    setFreeBytes(count) {
+      freeBytes = count;
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { scaleToFit } from '@/shared/core/geometry';
+import { pixelsOf, STORED_PHOTO_BOX } from '@/shared/core/photo-sizing';
+
+/** A fake picture's file describes it in JSON. */
+export function pictureBytes({ name = 'photo', width = 4000, height = 3000, ...rest } = {}) {
+  return Uint8Array.from(Buffer.from(JSON.stringify({ name, width, height, ...rest })));
+}
+
+export function readPicture(files, uri) {
+  return JSON.parse(Buffer.from(files.bytesAt(uri)).toString());
+}
+
+export const UNREADABLE = { isUnreadable: true };
+
+export function createFakePhotoPicker(files) {
+  const cached = (pictures) => pictures.map((picture) => files.addToCache(pictureBytes(picture)));
+  const pick = jest.fn(async () => []);
+  const recover = jest.fn(async () => []);
+
+  return {
+    pick,
+    recover,
+    willPick: (...pictures) => pick.mockResolvedValueOnce(cached(pictures)),
+    willRecover: (...pictures) => recover.mockResolvedValueOnce(cached(pictures)),
+  };
+}
+
+export function createFakePhotoLab(files) {
+  let decoding = 0;
+
+  async function decode(uri) {
+    decoding += 1;
+    lab.mostDecodedAtOnce = Math.max(lab.mostDecodedAtOnce, decoding);
+    if (lab.decodeMs > 0) await new Promise((resolve) => setTimeout(resolve, lab.decodeMs));
+    decoding -= 1;
+    const picture = readPicture(files, uri);
+    if (picture.isUnreadable) throw new Error('Could not decode the image.');
+    return picture;
+  }
+
+  const lab = {
+    decodeMs: 0,
+    mostDecodedAtOnce: 0,
+
+    async cut(uri, quarterTurns, frames) {
+      const { name, width, height } = await decode(uri);
+      const turned = quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+      return frames.map((frame) => {
+        const cutFrom = pixelsOf(frame, turned);
+        const scale = Math.min(1, scaleToFit(cutFrom, STORED_PHOTO_BOX));
+        const size = {
+          width: Math.round(cutFrom.width * scale),
+          height: Math.round(cutFrom.height * scale),
+        };
+        return { ...size, uri: files.addToCache(pictureBytes({ name, ...size, cutFrom })) };
+      });
+    },
+
+    shrink: jest.fn(async (uri) => btoa((await decode(uri)).name)),
+  };
+  return lab;
+}

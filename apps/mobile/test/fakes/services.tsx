@@ -1,0 +1,56 @@
+import { Platform, TextInput, View } from 'react-native';
+import { at, NOW } from '../support/builders';
+import { createFakeCamera } from './camera';
+import { createFaults } from './faults';
+import { createFakeFiles } from './files';
+import { createFakeNotifications } from './notifications';
+import { createFakePhotoLab, createFakePhotoPicker, pictureBytes } from './photos';
+import { openSqlite } from './sqlite';
+
+const PDF_BYTES = 200_000;
+
+function createFakeClock(start) {
+  let time = at(start);
+  return { now: () => time, set: (localTime) => (time = at(localTime)) };
+}
+
+function createFakeTimePicker() {
+  if (Platform.OS === 'android') return { kind: 'dialog', ask: jest.fn(async () => null) };
+  const Wheel = ({ time, onChange }) => (
+    <TextInput aria-label="Time wheel" value={time} onChangeText={onChange} />
+  );
+  return { kind: 'wheel', Wheel };
+}
+
+export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
+  const faults = createFaults();
+  const connection = await openSqlite(faults);
+  const files = createFakeFiles(faults);
+
+  return {
+    faults,
+    connection,
+
+    clock: createFakeClock(now),
+    system: { language, appVersion: '1.0.0', openSettings: jest.fn(async () => undefined) },
+    openConnection: async () => connection,
+    files,
+    camera: createFakeCamera(files),
+    photoPicker: createFakePhotoPicker(files),
+    photoLab: createFakePhotoLab(files),
+    snapshots: {
+      ofDrawing: jest.fn(async () => btoa('ink')),
+      ofView: jest.fn(async () => files.addToCache(pictureBytes())),
+    },
+    printer: {
+      pageRule: '',
+      printToFile: jest.fn(async () => files.addToCache(new Uint8Array(PDF_BYTES))),
+    },
+    PdfViewer: (props) => <View testID="pdf-viewer" {...props} />,
+    sharing: { share: jest.fn(async () => undefined), clearCopies: jest.fn(async () => undefined) },
+    gallery: { saveImage: jest.fn(async () => 'saved') },
+    documentPicker: { pickZip: jest.fn(async () => null) },
+    notifications: createFakeNotifications(),
+    timePicker: createFakeTimePicker(),
+  };
+}

@@ -1,0 +1,19 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { AppProvider } from '@/application/app-context';
+import { settle } from './student';
+
+export { anApp, relaunch } from './launch';
+
+const SMALL_PHONE = { width: 360, height: 640, scale: 2, fontScale: 1 };
+
+/** Mounts the app's real routes. */
+export async function renderApp(app, initialUrl = '/', window = {}) {
+  Dimensions.set({ window: { ...SMALL_PHONE, ...window } });
+  const view = renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProvider app={app}>{children}</AppProvider>,
+  });
+  await settle();
+  return view;
+}

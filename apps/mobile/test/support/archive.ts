@@ -1,0 +1,64 @@
+import { insertAttempt, selectAttempts } from '@/infrastructure/database/attempts';
+import { listReferencedPaths } from '@/infrastructure/database/file-references';
+import { selectQuestions } from '@/infrastructure/database/question-rows';
+import { insertQuestion } from '@/infrastructure/database/questions';
+import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { pictureBytes } from '../fakes/photos';
+import { aQuestion, instant, NOW } from './builders';
+
+let filesSeeded = 0;
+
+export async function seedFile(app, folder, extension) {
+  filesSeeded += 1;
+  const path = `${folder}/seeded-${filesSeeded}.${extension}`;
+  await app.files.write(path, pictureBytes({ name: path, width: 1200, height: 900 }));
+  return path;
+}
+
+/** Stores a question with its photo. It is due at `NOW` unless the fields say otherwise. */
+export async function seedQuestion(
+  app,
+  { subject = 'Math', covers = [], hasSolution, ...fields } = {},
+) {
+  const photo = { path: await seedFile(app, 'photos', 'jpg'), width: 1200, height: 900, covers };
+  const solutionPhotoPath = hasSolution ? await seedFile(app, 'photos', 'jpg') : null;
+
+  return app.database.write(async (sql) => {
+    const subjectId = await findOrAddSubject(sql, subject, instant(NOW));
+    const question = aQuestion({ subjectId, photo, solutionPhotoPath, ...fields });
+    return { ...question, id: await insertQuestion(sql, question) };
+  });
+}
+
+export async function seedQuestions(app, count, fields = {}) {
+  const questions = [];
+  while (questions.length < count) questions.push(await seedQuestion(app, fields));
+  return questions;
+}
+
+/** Stores an attempt, and leaves its question's schedule as it is. */
+export async function seedAttempt(app, question, { hasInk, ...fields } = {}) {
+  const page = { x: -40, y: -40, width: 1280, height: 2400 };
+  const ink = hasInk ? { path: await seedFile(app, 'ink', 'png'), page } : null;
+  const attempt = {
+    questionId: question.id,
+    at: instant(NOW),
+    result: 'unsolved',
+    mode: 'review',
+    ink,
+    ...fields,
+  };
+  await app.database.write((sql) => insertAttempt(sql, attempt));
+}
+
+export function storedQuestions(app) {
+  return app.database.read((sql) => selectQuestions(sql, 'ORDER BY id'));
+}
+
+export function storedAttempts(app) {
+  return app.database.read((sql) => selectAttempts(sql, 'ORDER BY id'));
+}
+
+export async function referencedPaths(app) {
+  return (await app.database.read(listReferencedPaths)).sort();
+}
