@@ -1,0 +1,66 @@
+import { reloadAppAsync } from 'expo';
+import { useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { App } from '@/application/app';
+import { refreshToday } from '@/application/today';
+import { loadSampleArchive } from '../sample-archive/load';
+import type { MovableClock } from '../stand-ins/clock';
+import { eraseApp } from './erase-app';
+
+interface DevPanelProps {
+  app: App;
+  clock: MovableClock;
+}
+
+/** A strip above the app, so that it covers none of the app's controls. */
+export function DevPanel({ app, clock }: DevPanelProps): ReactNode {
+  async function moveOn(days: number): Promise<void> {
+    await clock.moveOn(days);
+    refreshToday(app);
+  }
+
+  async function reset(): Promise<void> {
+    await eraseApp(app);
+    await clock.reset();
+    await reloadAppAsync();
+  }
+
+  return (
+    <SafeAreaView testID="dev-panel" edges={['top']} style={styles.panel}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <PanelButton label="Sample archive" onPress={() => loadSampleArchive(app)} />
+        <PanelButton label="+1 day" onPress={() => moveOn(1)} />
+        <PanelButton label="+1 week" onPress={() => moveOn(7)} />
+        <PanelButton label="Reset app" onPress={reset} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+function PanelButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => Promise<void>;
+}): ReactNode {
+  const [isBusy, setIsBusy] = useState(false);
+
+  function press(): void {
+    setIsBusy(true);
+    void onPress().finally(() => setIsBusy(false));
+  }
+
+  return (
+    <Pressable role="button" disabled={isBusy} onPress={press} style={isBusy && styles.busy}>
+      <Text style={styles.label}>{label}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: '#2B2B33' },
+  label: { color: '#FFFFFF', fontSize: 12, paddingHorizontal: 8, paddingVertical: 6 },
+  busy: { opacity: 0.4 },
+});

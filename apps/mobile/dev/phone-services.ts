@@ -1,0 +1,12 @@
+import { isRunningInExpoGo } from 'expo';
+import { expoServices } from '@/infrastructure/device/expo-services';
+import { showRemindersInForeground } from '@/infrastructure/device/notifications';
+import type { HostServices } from './host-services';
+
+export async function createServices(): Promise<HostServices> {
+  const { PdfViewer } = isRunningInExpoGo()
+    ? await import('./stand-ins/expo-go-pdf-viewer')
+    : await import('@/infrastructure/device/pdf-viewer');
+  showRemindersInForeground();
+  return { ...expoServices, PdfViewer };
+}

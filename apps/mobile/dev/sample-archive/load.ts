@@ -1,0 +1,53 @@
+import { addDays } from 'date-fns/addDays';
+import { Asset } from 'expo-asset';
+import type { App } from '@/application/app';
+import { withNewFiles } from '@/application/stored-files';
+import { insertAttempt } from '@/infrastructure/database/attempts';
+import { insertQuestion, updateSchedule } from '@/infrastructure/database/questions';
+import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { dayOf, daysBetween } from '@/shared/core/days';
+import { afterAttempt, firstSchedule, modeOn } from '@/shared/core/schedule';
+import { SAMPLE_PHOTO_SIZE, sampleQuestions, type SampleQuestion } from './questions';
+
+export function loadSampleArchive(app: App): Promise<void> {
+  return withNewFiles(app, (newPath) =>
+    app.database.write(async (sql) => {
+      for (const sample of sampleQuestions) {
+        const path = newPath('photos');
+        const asset = await Asset.fromModule(sample.image).downloadAsync();
+        await app.files.copyIn(asset.localUri ?? asset.uri, path);
+        await insertWithHistory(sql, sample, path, addDays(app.clock.now(), -sample.addedDaysAgo));
+      }
+    }),
+  );
+}
+
+async function insertWithHistory(
+  sql: Connection,
+  sample: SampleQuestion,
+  path: string,
+  added: Date,
+): Promise<void> {
+  let now = added;
+  let schedule = firstSchedule(dayOf(now));
+  const questionId = await insertQuestion(sql, {
+    ...schedule,
+    subjectId: await findOrAddSubject(sql, sample.subject, now.toISOString()),
+    topic: sample.topic,
+    errorReasonId: sample.reasonId,
+    correctAnswer: sample.answer,
+    photo: { path, ...SAMPLE_PHOTO_SIZE, covers: [] },
+    solutionPhotoPath: null,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  });
+
+  for (const result of sample.results) {
+    if (schedule.dueDate) now = addDays(now, daysBetween(dayOf(now), schedule.dueDate));
+    const mode = modeOn(schedule, dayOf(now));
+    schedule = afterAttempt(schedule, mode, result, now);
+    await insertAttempt(sql, { questionId, at: now.toISOString(), result, mode, ink: null });
+    await updateSchedule(sql, questionId, schedule, now.toISOString());
+  }
+}

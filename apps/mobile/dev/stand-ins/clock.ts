@@ -1,0 +1,19 @@
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
+import type { Files } from '@/infrastructure/ports/files';
+import type { Clock } from '@/infrastructure/ports/system';
+import { openMemory } from './memory';
+
+export interface MovableClock extends Clock {
+  moveOn: (days: number) => Promise<void>;
+  reset: () => Promise<void>;
+}
+
+export async function createMovableClock(files: Files): Promise<MovableClock> {
+  const daysAhead = await openMemory(files, 'clock', z.number(), 0);
+  return {
+    now: () => addDays(new Date(), daysAhead.get()),
+    moveOn: (days) => daysAhead.set(daysAhead.get() + days),
+    reset: () => daysAhead.set(0),
+  };
+}

@@ -1,0 +1,21 @@
+import type { Gallery, Sharing } from '@/infrastructure/ports/sharing';
+
+async function download(uri: string, name: string): Promise<void> {
+  const link = document.createElement('a');
+  // An address of its own, since the app may discard the file as soon as this returns.
+  link.href = URL.createObjectURL(await (await fetch(uri)).blob());
+  link.download = name;
+  link.click();
+}
+
+export const sharing: Sharing = {
+  share: ({ uri, name }) => download(uri, name ?? 'ramak'),
+  clearCopies: () => Promise.resolve(),
+};
+
+export const gallery: Gallery = {
+  async saveImage(uri) {
+    await download(uri, 'ramak.png');
+    return 'saved';
+  },
+};

@@ -1,0 +1,17 @@
+import { useEffect, type ReactNode } from 'react';
+import type { PdfViewerProps } from '@/infrastructure/ports/pdf';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Column } from '@/shared/components/screen';
+
+export function PdfViewer({ onLoad }: PdfViewerProps): ReactNode {
+  useEffect(onLoad, [onLoad]);
+  return (
+    <Column>
+      <BlankSlate
+        icon="document"
+        title="Expo Go has no PDF viewer"
+        message="Share the worksheet to open it, or use a development build."
+      />
+    </Column>
+  );
+}
