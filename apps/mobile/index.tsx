@@ -1,14 +1,17 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { startApp, type App } from '@/application/app';
 import { keepOutOfCloudBackup } from '@/infrastructure/device/cloud-backup';
 import { expoServices } from '@/infrastructure/device/expo-services';
 import { showRemindersInForeground } from '@/infrastructure/device/notifications';
+import { createOnlineServices } from '@/infrastructure/device/online-services';
 import { PdfViewer } from '@/infrastructure/device/pdf-viewer';
 import { Root } from './root';
 
 async function start(): Promise<App> {
-  const app = await startApp({ ...expoServices, PdfViewer });
+  const onlineServices = createOnlineServices(Constants.expoConfig?.extra);
+  const app = await startApp({ ...expoServices, ...onlineServices, PdfViewer });
   await keepOutOfCloudBackup();
   return app;
 }

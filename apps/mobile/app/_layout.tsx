@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useMidnightWatch } from '@/application/today';
+import { useEntitlementWatch } from '@/application/use-entitlement-watch';
 import { useHousekeeping } from '@/application/use-housekeeping';
 import { useColors } from '@/shared/theme/colors';
 
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
   const { page } = useColors();
   useMidnightWatch();
   useHousekeeping();
+  useEntitlementWatch();
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 

@@ -6,12 +6,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startApp, type App } from '@/application/app';
 import { system } from '@/infrastructure/device/system';
 import { Root } from '../root';
+import { createOnlineServices } from './online-services';
 import { DevPanel } from './panel/dev-panel';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
+import type { FakeStore } from './stand-ins/store';
 
 interface DevApp {
   app: App;
   clock: MovableClock;
+  store: FakeStore;
 }
 
 async function startDevApp(): Promise<DevApp> {
@@ -20,7 +23,9 @@ async function startDevApp(): Promise<DevApp> {
     Platform.OS === 'web' ? await import('./browser-services') : await import('./phone-services');
   const services = await host.createServices();
   const clock = await createMovableClock(services.files);
-  return { app: await startApp({ ...services, clock }), clock };
+  const online = await createOnlineServices(services, host.bundlerHost);
+  const app = await startApp({ ...services, ...online, clock });
+  return { app, clock, store: online.billing };
 }
 
 function DevRoot(): ReactNode {

@@ -6,23 +6,34 @@ import type { App } from '@/application/app';
 import { refreshToday } from '@/application/today';
 import { loadSampleArchive } from '../sample-archive/load';
 import type { MovableClock } from '../stand-ins/clock';
+import { STORE_MODES, type FakeStore } from '../stand-ins/store';
 import { eraseApp } from './erase-app';
 
 interface DevPanelProps {
   app: App;
   clock: MovableClock;
+  store: FakeStore;
 }
 
 /** A strip above the app, so that it covers none of the app's controls. */
-export function DevPanel({ app, clock }: DevPanelProps): ReactNode {
+export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
+  const [storeMode, setStoreMode] = useState(store.mode);
+
   async function moveOn(days: number): Promise<void> {
     await clock.moveOn(days);
     refreshToday(app);
   }
 
+  async function changeStoreMode(): Promise<void> {
+    const next = STORE_MODES[STORE_MODES.indexOf(storeMode) + 1] ?? STORE_MODES[0];
+    await store.setMode(next);
+    setStoreMode(next);
+  }
+
   async function reset(): Promise<void> {
     await eraseApp(app);
     await clock.reset();
+    await store.forgetPhone();
     await reloadAppAsync();
   }
 
@@ -33,6 +44,9 @@ export function DevPanel({ app, clock }: DevPanelProps): ReactNode {
         <PanelButton label="+1 day" onPress={() => moveOn(1)} />
         <PanelButton label="+1 week" onPress={() => moveOn(7)} />
         <PanelButton label="Reset app" onPress={reset} />
+        <PanelButton label={`Store: ${storeMode}`} onPress={changeStoreMode} />
+        <PanelButton label="Approve payment" onPress={store.approve} />
+        <PanelButton label="Refund" onPress={store.refund} />
       </ScrollView>
     </SafeAreaView>
   );

@@ -5,6 +5,7 @@ import { addProfileIfMissing, readProfile } from '@/infrastructure/database/prof
 import type { Services } from '@/infrastructure/ports/services';
 import { dayOf, type Day } from '@/shared/core/days';
 import type { Profile } from '@/shared/core/profile';
+import { createSerialQueue, type SerialQueue } from '@/shared/core/serial-queue';
 import { Failure } from './failure';
 
 /** The running app: the services that it was handed, its open database and its app-wide state. */
@@ -12,6 +13,8 @@ export interface App extends Services {
   database: Database;
   profile: StoreApi<Profile>;
   today: StoreApi<Day>;
+  /** Makes the refreshes of Pro take turns. */
+  entitlementQueue: SerialQueue;
   /** Begins the name of every file that this launch stores. */
   launchId: string;
 }
@@ -29,6 +32,7 @@ export async function startApp(services: Services): Promise<App> {
     database: createDatabase(connection),
     profile: createStore(() => profile),
     today: createStore(() => dayOf(now)),
+    entitlementQueue: createSerialQueue(),
     launchId: now.getTime().toString(36) + Math.random().toString(36).slice(2, 8),
   };
 }

@@ -4,6 +4,7 @@ import { createFakeCamera } from './camera';
 import { createFaults } from './faults';
 import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
+import { createFakeOnlineServices } from './online-services';
 import { createFakePhotoLab, createFakePhotoPicker, pictureBytes } from './photos';
 import { openSqlite } from './sqlite';
 
@@ -52,5 +53,6 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     documentPicker: { pickZip: jest.fn(async () => null) },
     notifications: createFakeNotifications(),
     timePicker: createFakeTimePicker(),
+    ...createFakeOnlineServices(),
   };
 }

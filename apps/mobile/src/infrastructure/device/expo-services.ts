@@ -2,10 +2,12 @@ import { camera } from './camera';
 import { documentPicker } from './document-picker';
 import { files } from './files';
 import { gallery } from './gallery';
+import { network } from './network';
 import { notifications } from './notifications';
 import { createPhotoLab } from './photo-lab';
 import { photoPicker } from './photo-picker';
 import { printer } from './printer';
+import { sessionToken } from './session-token';
 import { sharing } from './sharing';
 import { snapshots } from './snapshots';
 import { openConnection } from './sqlite';
@@ -28,4 +30,6 @@ export const expoServices = {
   documentPicker,
   notifications,
   timePicker,
+  network,
+  sessionToken,
 };

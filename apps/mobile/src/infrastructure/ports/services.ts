@@ -1,16 +1,27 @@
 import type { ComponentType } from 'react';
+import type { AuthApi } from './auth-api';
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Connection } from './connection';
 import type { Files } from './files';
+import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewerProps, Printer } from './pdf';
 import type { PhotoLab, PhotoPicker } from './photos';
 import type { DocumentPicker, Gallery, Sharing } from './sharing';
+import type { SessionToken, SignInProviders } from './sign-in';
 import type { Snapshots } from './snapshots';
 import type { Clock, System, TimePicker } from './system';
 
+/** The services that reach beyond the phone. Everything else works offline. */
+export interface OnlineServices {
+  billing: Billing;
+  authApi: AuthApi;
+  signInProviders: SignInProviders;
+}
+
 /** Everything that an entry point hands to the app. */
-export interface Services {
+export interface Services extends OnlineServices {
   clock: Clock;
   system: System;
   openConnection: () => Promise<Connection>;
@@ -26,4 +37,6 @@ export interface Services {
   documentPicker: DocumentPicker;
   notifications: Notifications;
   timePicker: TimePicker;
+  network: Network;
+  sessionToken: SessionToken;
 }

@@ -1,6 +1,92 @@
 import { phrases } from '../phrases';
 
 export const account = phrases(
-  { title: 'Account', signIn: 'Sign in', privacy: 'Privacy' },
-  { title: 'Hesap', signIn: 'Giriş yap', privacy: 'Gizlilik' },
+  {
+    title: 'Account',
+    signIn: 'Sign in',
+    signingIn: 'Signing in',
+    optional: 'Signing in is optional',
+    purpose: 'An account carries your name and Pro to another phone. It syncs nothing else.',
+    staysHere: 'Your questions stay on this device',
+    yourAccount: 'Your account',
+    withGoogle: 'Signed in with Google',
+    withApple: 'Signed in with Apple',
+    signOut: 'Sign out',
+    signedOut: 'Signed out. Your archive is still here.',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteWarning:
+      'Your account and its link to Pro are erased from our server for good. Your archive stays on this phone, and the store that sold you Pro can still restore it.',
+    deleted: 'Your account was deleted.',
+    removeAtApple:
+      'Your account was deleted. To finish, open your Apple Account in Settings and remove Ramak under Sign in with Apple.',
+    unavailable: 'Sign-in is unavailable in this version of Ramak.',
+    googleUnavailable: 'Google sign-in is unavailable in this version of Ramak.',
+    notSignedIn: 'Sign-in could not be completed. Try again.',
+    notVerified: 'Your sign-in could not be verified. Try again.',
+    sessionEnded: 'Your session has ended. Sign in and try again.',
+    tooManyTries: 'Too many tries. Wait a minute and try again.',
+    refused: 'The server did not accept that. Update Ramak and try again.',
+
+    privacy: 'Privacy',
+    archiveTitle: 'Your archive stays with you',
+    archiveFacts:
+      'Your questions, photos, ink and PDFs are kept only on this device. They leave it only when you share them or export a backup.',
+    trackingTitle: 'No tracking',
+    trackingFacts:
+      'Ramak has no ads, analytics or tracking. Unless you sign in, it never contacts our server.',
+    signingInTitle: 'If you sign in',
+    signingInFacts:
+      'Our server keeps your Google or Apple user ID, your name and your session, but not your e-mail address. When you sign in with Google, Google may collect a user ID and your IP address.',
+    buyingTitle: 'If you buy Pro',
+    buyingFacts:
+      'Your phone’s store takes the payment, and we never see your card. If you are signed in, our server links the ID of the purchase to your account.',
+    leavingTitle: 'Deleting your data',
+    leavingFacts:
+      'Delete account, on the Account screen, erases all that our server keeps about you. Removing the app erases your archive.',
+  },
+  {
+    title: 'Hesap',
+    signIn: 'Giriş yap',
+    signingIn: 'Giriş yapılıyor',
+    optional: 'Giriş yapmak zorunda değilsin',
+    purpose: 'Hesabın, adını ve Pro’yu başka bir telefona taşır. Başka hiçbir şeyi eşitlemez.',
+    staysHere: 'Soruların bu cihazda kalır',
+    yourAccount: 'Hesabın',
+    withGoogle: 'Google ile giriş yaptın',
+    withApple: 'Apple ile giriş yaptın',
+    signOut: 'Çıkış yap',
+    signedOut: 'Çıkış yaptın. Arşivin yerinde duruyor.',
+    delete: 'Hesabı sil',
+    deleteTitle: 'Hesabın silinsin mi?',
+    deleteWarning:
+      'Hesabın ve Pro ile bağlantısı sunucumuzdan kalıcı olarak silinir. Arşivin bu telefonda kalır. Pro’yu aldığın mağazadan yine geri yükleyebilirsin.',
+    deleted: 'Hesabın silindi.',
+    removeAtApple:
+      'Hesabın silindi. Son olarak Ayarlar’da Apple Hesabı’nı aç ve Apple ile Giriş Yap listesinden Ramak’ı kaldır.',
+    unavailable: 'Ramak’ın bu sürümünde giriş yapılamıyor.',
+    googleUnavailable: 'Ramak’ın bu sürümünde Google ile giriş yapılamıyor.',
+    notSignedIn: 'Giriş tamamlanamadı. Tekrar dene.',
+    notVerified: 'Girişin doğrulanamadı. Tekrar dene.',
+    sessionEnded: 'Oturumun kapanmış. Giriş yapıp tekrar dene.',
+    tooManyTries: 'Çok fazla deneme oldu. Bir dakika bekleyip tekrar dene.',
+    refused: 'Sunucu bu isteği kabul etmedi. Ramak’ı güncelleyip tekrar dene.',
+
+    privacy: 'Gizlilik',
+    archiveTitle: 'Arşivin sende kalır',
+    archiveFacts:
+      'Soruların, fotoğrafların, çizimlerin ve PDF’lerin yalnızca bu cihazda durur. Sen paylaşmadıkça ya da yedek almadıkça hiçbir yere gitmez.',
+    trackingTitle: 'Takip yok',
+    trackingFacts:
+      'Ramak’ta reklam, kullanım analizi ya da takip yok. Sen giriş yapmadıkça uygulama sunucumuza hiç bağlanmaz.',
+    signingInTitle: 'Giriş yaparsan',
+    signingInFacts:
+      'Sunucumuz Google ya da Apple kullanıcı kimliğini, adını ve oturumunu saklar; e-posta adresini saklamaz. Google ile giriş yaparsan Google, kullanıcı kimliğini ve IP adresini toplayabilir.',
+    buyingTitle: 'Pro alırsan',
+    buyingFacts:
+      'Ödemeyi telefonunun mağazası alır, kart bilgilerini biz görmeyiz. Giriş yaptıysan sunucumuz satın alım numarasını hesabına bağlar.',
+    leavingTitle: 'Verilerini silmek',
+    leavingFacts:
+      'Hesap ekranından hesabını silersen sunucumuzda seninle ilgili hiçbir şey kalmaz. Uygulamayı kaldırırsan arşivin de silinir.',
+  },
 );

@@ -1,3 +1,45 @@
 import { phrases } from '../phrases';
 
-export const pro = phrases({ title: 'Ramak Pro' }, { title: 'Ramak Pro' });
+export const pro = phrases(
+  {
+    title: 'Ramak Pro',
+    unlimited: 'Unlimited PDFs',
+    payOnce: 'Pay once. No subscription.',
+    restIsFree: 'Adding questions, review, the pen, reminders, reports and backup all stay free.',
+    owned: 'Pro is yours.',
+    thanks: 'Make as many worksheets as you like, even offline. Thank you for supporting Ramak.',
+    signInToRestore: 'If your account already has Pro',
+    signInToKeep: 'Take Pro to your next phone',
+    buy: 'Buy',
+    buyFor: 'Buy for %{price}',
+    restore: 'Restore purchase',
+    unlocked: 'Pro unlocked. PDFs are now unlimited.',
+    pending: 'Your payment is waiting for approval. Pro unlocks as soon as it goes through.',
+    nothingToRestore: 'No Pro purchase was found. Check that you use the account that bought it.',
+    refunded: 'This purchase was refunded, so it cannot be restored.',
+    unavailable: 'Pro is unavailable in this phone’s store right now.',
+    failed: 'The store could not complete that. Try again in a moment.',
+    notSaved: 'Pro could not be saved on this phone. If you paid, tap Restore purchase.',
+  },
+  {
+    title: 'Ramak Pro',
+    unlimited: 'Sınırsız PDF',
+    payOnce: 'Bir kez öde. Abonelik yok.',
+    restIsFree: 'Soru ekleme, tekrar, kalem, hatırlatıcılar, rapor ve yedekleme hep ücretsiz.',
+    owned: 'Pro senin.',
+    thanks: 'İnternetin olmasa da istediğin kadar PDF hazırla. Desteğin için teşekkürler.',
+    signInToRestore: 'Hesabında zaten Pro varsa',
+    signInToKeep: 'Pro’yu yeni telefonuna da taşı',
+    buy: 'Satın al',
+    buyFor: 'Satın al · %{price}',
+    restore: 'Satın alımı geri yükle',
+    unlocked: 'Pro açıldı. Artık PDF sınırın yok.',
+    pending: 'Ödemen onay bekliyor. Onaylanınca Pro kendiliğinden açılacak.',
+    nothingToRestore:
+      'Satın alınmış bir Pro bulunamadı. Pro’yu aldığın hesapta olduğundan emin ol.',
+    refunded: 'Bu satın alım iade edildiği için geri yüklenemiyor.',
+    unavailable: 'Pro şu an bu telefonun mağazasından alınamıyor.',
+    failed: 'Mağaza işlemi tamamlayamadı. Birazdan tekrar dene.',
+    notSaved: 'Pro bu telefona kaydedilemedi. Ödeme yaptıysan satın alımı geri yükle.',
+  },
+);

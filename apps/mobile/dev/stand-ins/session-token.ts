@@ -1,0 +1,11 @@
+import type { SessionToken } from '@/infrastructure/ports/sign-in';
+import type { Memory } from './memory';
+
+/** Like the iOS keychain, it outlives a reset of the app. */
+export function createSessionToken(token: Memory<string | null>): SessionToken {
+  return {
+    read: () => Promise.resolve(token.get()),
+    save: token.set,
+    erase: () => token.set(null),
+  };
+}

@@ -1,0 +1,24 @@
+import type { RefusalCode } from '@ramak/contract';
+import type { ApiResult } from '@/infrastructure/ports/auth-api';
+import type { StringKey } from '@/shared/i18n/translate';
+
+/** What the student is told of a request to the store or the server. */
+export interface Notice {
+  kind: 'notice' | 'failure';
+  sentence: StringKey;
+}
+
+export type ApiProblem = Exclude<ApiResult<unknown>, { outcome: 'ok' }>;
+
+export const NEEDS_INTERNET: Notice = { kind: 'notice', sentence: 'failure.needsInternet' };
+
+const REFUSALS: Partial<Record<RefusalCode, StringKey>> = {
+  invalid_token: 'account.notVerified',
+  invalid_session: 'account.sessionEnded',
+  rate_limited: 'account.tooManyTries',
+};
+
+export function noticeOf(result: ApiProblem): Notice {
+  if (result.outcome === 'offline') return NEEDS_INTERNET;
+  return { kind: 'failure', sentence: REFUSALS[result.code] ?? 'account.refused' };
+}

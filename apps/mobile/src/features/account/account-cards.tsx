@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useProfile } from '@/application/profile';
+import { Badge } from '@/shared/components/badge';
+import { LeadCard } from '@/shared/components/card';
+import { IconDisc } from '@/shared/components/icon';
+import { Text } from '@/shared/components/text';
+import type { AuthProvider } from '@/shared/core/profile';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+const DISC_SIZE = 48;
+
+export function InvitationCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LeadCard>
+      <IconDisc name="profile" size={DISC_SIZE} />
+      <Text kind="heading" role="heading">
+        {t('account.optional')}
+      </Text>
+      <Text kind="small" color="textMuted">
+        {t('account.purpose')}
+      </Text>
+    </LeadCard>
+  );
+}
+
+export function IdentityCard({ provider }: { provider: AuthProvider }): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, isPro } = useProfile();
+  return (
+    <LeadCard>
+      <IconDisc name="tick" size={DISC_SIZE} />
+      <View>
+        <Text kind="heading" role="heading">
+          {displayName ?? t('account.yourAccount')}
+        </Text>
+        <Text kind="small" color="accent">
+          {t(provider === 'google' ? 'account.withGoogle' : 'account.withApple')}
+        </Text>
+      </View>
+      {isPro && <Badge kind="pro" />}
+      <Text kind="small" color="textMuted">
+        {t('account.purpose')}
+      </Text>
+    </LeadCard>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import type { Notice } from '@/application/notice';
+import { useProfile } from '@/application/profile';
+import { endSession } from '@/application/session';
+import { useRequests } from '@/application/use-requests';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
+import { LinkRow, RowGroup } from '@/shared/components/list-row';
+import { Column, Screen } from '@/shared/components/screen';
+import { useToast } from '@/shared/components/toast';
+import { TopBar } from '@/shared/components/top-bar';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { IdentityCard, InvitationCard } from './account-cards';
+import { deleteAccount } from './delete-account';
+import { signIn } from './sign-in';
+import { SignInButtons } from './sign-in-buttons';
+
+export function AccountScreen(): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const { authProvider } = useProfile();
+  const { run, running, banner } = useRequests<'signIn' | 'signOut' | 'delete'>();
+  const confirmation = useConfirmation();
+  const showToast = useToast();
+
+  async function signOut(): Promise<Notice | null> {
+    await endSession(app);
+    showToast(t('account.signedOut'));
+    return null;
+  }
+
+  async function askToDelete(): Promise<void> {
+    const isConfirmed = await confirmation.ask({
+      title: t('account.deleteTitle'),
+      message: t('account.deleteWarning'),
+      confirmLabel: t('account.delete'),
+    });
+    if (isConfirmed) run('delete', () => deleteAccount(app));
+  }
+
+  const buttons = authProvider ? (
+    <>
+      <Button kind="outline" label={t('account.signOut')} onPress={() => run('signOut', signOut)} />
+      <Button
+        kind="destructive"
+        label={t('account.delete')}
+        isBusy={running === 'delete'}
+        onPress={() => void askToDelete()}
+      />
+    </>
+  ) : (
+    <SignInButtons
+      isBusy={running === 'signIn'}
+      onPress={(provider) => run('signIn', () => signIn(app, provider))}
+    />
+  );
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('account.title')} />}
+      actions={
+        <>
+          <Banner {...banner} />
+          {buttons}
+        </>
+      }
+    >
+      <Column>
+        {authProvider ? <IdentityCard provider={authProvider} /> : <InvitationCard />}
+        <RowGroup>
+          <LinkRow
+            icon="privacy"
+            label={t('account.privacy')}
+            detail={t('account.staysHere')}
+            onPress={() => router.navigate('/privacy')}
+          />
+        </RowGroup>
+      </Column>
+      <ConfirmDialog confirmation={confirmation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { App } from '@/application/app';
+import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/notice';
+import { endSession, heedRefusal, resumeSession } from '@/application/session';
+
+/** Deletes the account on the server and signs out. Resolves with what came of it, unless cancelled. */
+export async function deleteAccount(app: App): Promise<Notice | null> {
+  if (!(await app.network.isOnline())) return NEEDS_INTERNET;
+  const { google, apple } = app.signInProviders;
+  const isApple = app.profile.getState().authProvider === 'apple';
+
+  const token = await resumeSession(app);
+  if (token === null) return noticeOf({ outcome: 'refused', code: 'invalid_session' });
+
+  const request = isApple && apple ? await apple.authorizeRevoking() : {};
+  if (request === 'cancelled') return null;
+
+  const result = await app.authApi.deleteAccount(token, request);
+  if (result.outcome !== 'ok') return heedRefusal(app, result);
+
+  // The account is gone whether or not Google hears of it.
+  if (!isApple) await Promise.allSettled([google?.revokeAccess()]);
+  await endSession(app);
+
+  const isLeftAtApple = isApple && !result.reply.appleRevoked;
+  return { kind: 'notice', sentence: isLeftAtApple ? 'account.removeAtApple' : 'account.deleted' };
+}

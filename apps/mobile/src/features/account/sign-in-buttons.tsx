@@ -1,0 +1,36 @@
+import { disabledOpacity, space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { Banner } from '@/shared/components/banner';
+import type { AuthProvider } from '@/shared/core/profile';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+
+interface SignInButtonsProps {
+  isBusy: boolean;
+  onPress: (provider: AuthProvider) => void;
+}
+
+export function SignInButtons({ isBusy, onPress }: SignInButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { google, apple } = useApp().signInProviders;
+
+  if (!google && !apple) return <Banner kind="notice" message={t('account.unavailable')} />;
+  return (
+    <>
+      {!google && <Banner kind="notice" message={t('account.googleUnavailable')} />}
+      {isBusy && <ActivityIndicator aria-label={t('account.signingIn')} color={colors.accent} />}
+      <View style={[styles.buttons, isBusy && styles.busy]}>
+        {apple && <apple.Button onPress={() => onPress('apple')} />}
+        {google && <google.Button onPress={() => onPress('google')} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'center', gap: space.tight },
+  busy: { opacity: disabledOpacity },
+});

@@ -1,0 +1,27 @@
+import type { App } from '@/application/app';
+import { refreshEntitlementQuietly } from '@/application/entitlement';
+import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/notice';
+import { beginSession } from '@/application/session';
+import type { AuthProvider } from '@/shared/core/profile';
+
+/** Resolves with the reason if the student is still signed out. A cancel needs none. */
+export async function signIn(app: App, provider: AuthProvider): Promise<Notice | null> {
+  if (!(await app.network.isOnline())) return NEEDS_INTERNET;
+
+  const nonce = await app.authApi.requestNonce();
+  if (nonce.outcome !== 'ok') return noticeOf(nonce);
+
+  const answer = await app.signInProviders[provider]?.identify(nonce.reply.nonce);
+  if (answer?.outcome === 'cancelled') return null;
+  if (answer?.outcome !== 'identified') return { kind: 'failure', sentence: 'account.notSignedIn' };
+
+  const result =
+    provider === 'google'
+      ? await app.authApi.signInWithGoogle(answer.credential)
+      : await app.authApi.signInWithApple(answer.credential);
+  if (result.outcome !== 'ok') return noticeOf(result);
+
+  await beginSession(app, provider, result.reply);
+  refreshEntitlementQuietly(app);
+  return null;
+}

@@ -1,0 +1,62 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { useProfile } from '@/application/profile';
+import { useRequests } from '@/application/use-requests';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { useToast } from '@/shared/components/toast';
+import { useLeave } from '@/shared/components/use-leave';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { haptics } from '@/shared/theme/haptics';
+import { obtainPro } from './purchase';
+import { usePrice } from './use-price';
+
+export function Checkout(): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const { amount, problem, retry } = usePrice();
+  const { run, running, banner } = useRequests<'buy' | 'restore'>('pro.notSaved');
+  useLeaveOncePro();
+
+  return (
+    <>
+      <Banner {...banner} />
+      {problem && banner.message === null && <Banner kind="notice" message={t(problem)} />}
+      {problem ? (
+        <Button label={t('common.tryAgain')} onPress={retry} />
+      ) : (
+        <Button
+          label={amount === null ? t('pro.buy') : t('pro.buyFor', { price: amount })}
+          isBusy={amount === null || running === 'buy'}
+          onPress={() => run('buy', () => obtainPro(app, 'buy'))}
+        />
+      )}
+      <Button
+        kind="plain"
+        label={t('pro.restore')}
+        isBusy={running === 'restore'}
+        onPress={() => run('restore', () => obtainPro(app, 'restore'))}
+      />
+    </>
+  );
+}
+
+/** Follows the profile rather than a tap, since a parent's approval or a sign-in also brings Pro. */
+function useLeaveOncePro(): void {
+  const { t } = useTranslation();
+  const { isPro } = useProfile();
+  const isFocused = useIsFocused();
+  const leave = useLeave();
+  const showToast = useToast();
+
+  const leaveAsPro = useEffectEvent(() => {
+    haptics.succeeded();
+    showToast(t('pro.unlocked'));
+    leave();
+  });
+
+  useEffect(() => {
+    if (isPro && isFocused) leaveAsPro();
+  }, [isPro, isFocused]);
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useProfile } from '@/application/profile';
+import { Button } from '@/shared/components/button';
+import { LinkRow, RowGroup } from '@/shared/components/list-row';
+import { Column, Screen } from '@/shared/components/screen';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { Checkout } from './checkout';
+import { ProCard } from './pro-card';
+
+export function ProScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isPro, authUid } = useProfile();
+  const leave = useLeave();
+  // Whoever becomes Pro here keeps the checkout, which then leaves the screen.
+  const [cameAsPro] = useState(isPro);
+  const isOwned = cameAsPro && isPro;
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('pro.title')} exit="close" />}
+      actions={isOwned ? <Button label={t('common.done')} onPress={leave} /> : <Checkout />}
+    >
+      <Column>
+        <ProCard isOwned={isOwned} />
+        {authUid === null && (
+          <RowGroup>
+            <LinkRow
+              icon="profile"
+              label={t('account.signIn')}
+              detail={t(isOwned ? 'pro.signInToKeep' : 'pro.signInToRestore')}
+              onPress={() => router.navigate('/account')}
+            />
+          </RowGroup>
+        )}
+      </Column>
+    </Screen>
+  );
+}

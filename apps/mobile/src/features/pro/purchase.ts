@@ -1,0 +1,32 @@
+import type { App } from '@/application/app';
+import { refreshEntitlement } from '@/application/entitlement';
+import { NEEDS_INTERNET, type Notice } from '@/application/notice';
+import type { PriceAnswer, StoreAnswer } from '@/infrastructure/ports/billing';
+
+const STORE_NOTICES: Record<StoreAnswer['outcome'], Notice | null> = {
+  owned: null,
+  cancelled: null,
+  offline: NEEDS_INTERNET,
+  none: { kind: 'notice', sentence: 'pro.nothingToRestore' },
+  revoked: { kind: 'notice', sentence: 'pro.refunded' },
+  pending: { kind: 'notice', sentence: 'pro.pending' },
+  unavailable: { kind: 'notice', sentence: 'pro.unavailable' },
+  failed: { kind: 'failure', sentence: 'pro.failed' },
+};
+
+export async function askPrice(app: App): Promise<PriceAnswer> {
+  return (await app.network.isOnline()) ? app.billing.getPrice() : { outcome: 'offline' };
+}
+
+/** Resolves with the reason if the student is still not Pro. A cancel needs none. */
+export async function obtainPro(app: App, way: 'buy' | 'restore'): Promise<Notice | null> {
+  // Offline, StoreKit can report a cancel that the student never made.
+  if (!(await app.network.isOnline())) return NEEDS_INTERNET;
+
+  const answer = await app.billing[way]();
+  const accountNotice = await refreshEntitlement(app, answer);
+  if (app.profile.getState().isPro) return null;
+  // There may well be something to restore in an account that could not be asked.
+  if (answer.outcome === 'none' && accountNotice) return accountNotice;
+  return STORE_NOTICES[answer.outcome];
+}

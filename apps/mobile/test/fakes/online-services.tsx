@@ -1,0 +1,55 @@
+import { Platform, Pressable } from 'react-native';
+import { createSessionToken } from '../../dev/stand-ins/session-token';
+import { createFakeStore, NEW_CUSTOMER } from '../../dev/stand-ins/store';
+import { createFakeAuthApi, EMPTY_SERVER } from './auth-api';
+
+function inMemory(value) {
+  return { get: () => value, set: async (next) => void (value = next) };
+}
+
+function createFakeProvider(name) {
+  const credential = { idToken: `${name} identity token` };
+  return {
+    Button: ({ onPress }) => (
+      <Pressable role="button" aria-label={`Sign in with ${name}`} onPress={onPress} />
+    ),
+    identify: jest.fn(async () => ({ outcome: 'identified', credential })),
+  };
+}
+
+function createFakeGoogle() {
+  return {
+    ...createFakeProvider('Google'),
+    signOut: jest.fn(async () => undefined),
+    revokeAccess: jest.fn(async () => undefined),
+  };
+}
+
+function createFakeApple() {
+  const listeners = new Set();
+  return {
+    ...createFakeProvider('Apple'),
+    revoke: () => listeners.forEach((listener) => listener()),
+    authorizeRevoking: jest.fn(async () => ({ appleCode: 'fresh code' })),
+    onRevoked(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Everything that lies outside the app, and so outlives a reinstall. */
+export function createFakeOnlineServices() {
+  const network = { online: true, isOnline: async () => network.online };
+
+  return {
+    network,
+    billing: createFakeStore(inMemory(NEW_CUSTOMER), network),
+    authApi: createFakeAuthApi(inMemory(EMPTY_SERVER), network),
+    signInProviders: {
+      google: createFakeGoogle(),
+      apple: Platform.OS === 'ios' ? createFakeApple() : null,
+    },
+    sessionToken: createSessionToken(inMemory(null)),
+  };
+}
