@@ -1,4 +1,5 @@
 import type { Gallery, Sharing } from '@/infrastructure/ports/sharing';
+import { fileNameAt } from './files';
 
 async function download(uri: string, name: string): Promise<void> {
   const link = document.createElement('a');
@@ -9,7 +10,7 @@ async function download(uri: string, name: string): Promise<void> {
 }
 
 export const sharing: Sharing = {
-  share: ({ uri, name }) => download(uri, name ?? 'ramak'),
+  share: ({ uri, name }) => download(uri, name ?? fileNameAt(uri) ?? 'ramak'),
   clearCopies: () => Promise.resolve(),
 };
 

@@ -1,12 +1,24 @@
-import type { Files } from '@/infrastructure/ports/files';
+import type { Bytes, Files, FileWriter } from '@/infrastructure/ports/files';
 
 const MISSING_FILE_URI = 'data:,';
+
+/** The object URL of each stored path. */
+const uris = new Map<string, string>();
+
+/** The name of a stored file, which its object URL does not show. */
+export function fileNameAt(uri: string): string | undefined {
+  const path = [...uris.keys()].find((stored) => uris.get(stored) === uri);
+  return path?.split('/').at(-1);
+}
+
+async function bytesOf(content: Blob | Response): Promise<Bytes> {
+  return new Uint8Array(await content.arrayBuffer());
+}
 
 /** Files in the browser's private file system, each under its whole path as one name. */
 export async function openBrowserFiles(): Promise<Files> {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle('documents', { create: true });
-  const uris = new Map<string, string>();
 
   async function fileAt(path: string): Promise<File> {
     return (await folder.getFileHandle(encodeURIComponent(path))).getFile();
@@ -16,16 +28,34 @@ export async function openBrowserFiles(): Promise<Files> {
     uris.set(path, URL.createObjectURL(await fileAt(path)));
   }
 
-  async function write(path: string, content: FileSystemWriteChunkType): Promise<void> {
+  async function openWriter(path: string): Promise<FileWriter> {
     const handle = await folder.getFileHandle(encodeURIComponent(path), { create: true });
     const stream = await handle.createWritable();
-    await stream.write(content);
-    await stream.close();
-    await register(path);
+    return {
+      append: (bytes) => stream.write(bytes),
+      async close() {
+        await stream.close();
+        await register(path);
+      },
+    };
+  }
+
+  async function write(path: string, bytes: Bytes): Promise<void> {
+    const writer = await openWriter(path);
+    await writer.append(bytes);
+    await writer.close();
   }
 
   async function copyIn(uri: string, path: string): Promise<void> {
-    await write(path, await (await fetch(uri)).blob());
+    await write(path, await bytesOf(await fetch(uri)));
+  }
+
+  async function read(path: string): Promise<Bytes> {
+    return bytesOf(await fileAt(path));
+  }
+
+  async function remove(path: string): Promise<void> {
+    if (uris.delete(path)) await folder.removeEntry(encodeURIComponent(path));
   }
 
   const names = await Array.fromAsync(folder.keys());
@@ -38,12 +68,17 @@ export async function openBrowserFiles(): Promise<Files> {
       URL.revokeObjectURL(uri);
       return Promise.resolve();
     },
-    read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+    read,
+    readPart: async (path, offset, length) =>
+      bytesOf((await fileAt(path)).slice(offset, offset + length)),
     write,
     writeBase64: (path, base64) => copyIn(`data:;base64,${base64}`, path),
-    async remove(path) {
-      if (uris.delete(path)) await folder.removeEntry(encodeURIComponent(path));
+    openWriter,
+    async move(path, toPath) {
+      await write(toPath, await read(path));
+      await remove(path);
     },
+    remove,
     sizeOf: async (path) => (uris.has(path) ? (await fileAt(path)).size : null),
     list: (name) => Promise.resolve([...uris.keys()].filter((path) => path.startsWith(`${name}/`))),
     freeBytes: () => null,

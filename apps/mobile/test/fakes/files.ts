@@ -4,6 +4,7 @@ export function createFakeFiles(faults) {
   const stored = new Map();
   const cache = new Map();
   let filesCached = 0;
+  let openWriters = 0;
   let freeBytes = 2 ** 34;
 
   function bytesAt(uri) {
@@ -14,12 +15,30 @@ export function createFakeFiles(faults) {
     return bytes;
   }
 
+  function countWrite(bytes) {
+    faults.countWrite();
+    if (bytes.length > freeBytes) throw new Error('No space left on device');
+  }
+
   async function write(path, bytes) {
     // A write that fails leaves part of its file behind.
     stored.set(path, bytes.slice(0, 1));
-    faults.countWrite();
-    if (bytes.length > freeBytes) throw new Error('No space left on device');
+    countWrite(bytes);
     stored.set(path, bytes);
+  }
+
+  async function openWriter(path) {
+    await write(path, new Uint8Array());
+    openWriters += 1;
+    return {
+      async append(bytes) {
+        countWrite(bytes);
+        stored.set(path, new Uint8Array(Buffer.concat([stored.get(path), bytes])));
+      },
+      async close() {
+        openWriters -= 1;
+      },
+    };
   }
 
   return {
@@ -27,8 +46,16 @@ export function createFakeFiles(faults) {
     copyIn: async (uri, path) => write(path, bytesAt(uri)),
     discard: async (uri) => void cache.delete(uri),
     read: async (path) => bytesAt(DOCUMENTS + path),
+    readPart: async (path, offset, length) =>
+      bytesAt(DOCUMENTS + path).slice(offset, offset + length),
     write,
     writeBase64: (path, base64) => write(path, Uint8Array.from(Buffer.from(base64, 'base64'))),
+    openWriter,
+    async move(path, toPath) {
+      faults.countWrite();
+      stored.set(toPath, bytesAt(DOCUMENTS + path));
+      stored.delete(path);
+    },
     async remove(path) {
       faults.countWrite();
       stored.delete(path);
@@ -41,6 +68,7 @@ export function createFakeFiles(faults) {
     bytesAt,
     paths: () => [...stored.keys()].sort(),
     cachedUris: () => [...cache.keys()],
+    openWriterCount: () => openWriters,
     addToCache(bytes) {
       filesCached += 1;
       const uri = `file:///cache/${filesCached}`;

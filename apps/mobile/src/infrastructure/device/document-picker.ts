@@ -9,6 +9,7 @@ export const documentPicker: DocumentPicker = {
       // The picker would copy on the main thread, and freeze the app for a large backup.
       copyToCacheDirectory: false,
     });
-    return assets?.[0]?.uri ?? null;
+    const asset = assets?.[0];
+    return asset ? { uri: asset.uri, size: asset.size ?? null } : null;
   },
 };

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- A synchronous failure must reach callers as a rejection. */
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { Files } from '../ports/files';
 
 export function archiveFolder(): Directory {
@@ -16,6 +16,13 @@ function newFileAt(path: string): File {
   return file;
 }
 
+function openEmpty(path: string): FileHandle {
+  const file = newFileAt(path);
+  // iOS opens only a file that exists.
+  file.create({ overwrite: true });
+  return file.open(FileMode.WriteOnly);
+}
+
 function deleteIfThere(file: File): void {
   if (file.exists) file.delete();
 }
@@ -23,10 +30,35 @@ function deleteIfThere(file: File): void {
 export const files: Files = {
   uriOf: (path) => Paths.join(Paths.document, 'archive', path),
   copyIn: async (uri, path) => new File(uri).copy(newFileAt(path)),
-  discard: async (uri) => deleteIfThere(new File(uri)),
+  async discard(uri) {
+    // Android would pass the deletion on to the provider, which holds the student's original.
+    if (!uri.startsWith('content:')) deleteIfThere(new File(uri));
+  },
   read: async (path) => fileAt(path).bytes(),
-  write: async (path, bytes) => newFileAt(path).write(bytes),
+  async readPart(path, offset, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  async write(path, bytes) {
+    // On Android `File.write` ignores a short write, so a disk that fills would cut the file unseen.
+    const handle = openEmpty(path);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  },
   writeBase64: async (path, base64) => newFileAt(path).write(base64, { encoding: 'base64' }),
+  async openWriter(path) {
+    const handle = openEmpty(path);
+    return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  move: async (path, toPath) => fileAt(path).move(newFileAt(toPath), { overwrite: true }),
   remove: async (path) => deleteIfThere(fileAt(path)),
   async sizeOf(path) {
     const file = fileAt(path);

@@ -16,7 +16,14 @@ export interface Gallery {
   saveImage: (uri: string) => Promise<'saved' | 'denied'>;
 }
 
+export interface PickedFile {
+  /** A temporary copy on iOS, and the student's own document on Android. */
+  uri: string;
+  /** In bytes, or `null` when the file's provider will not say. */
+  size: number | null;
+}
+
 export interface DocumentPicker {
-  /** The URI of the chosen file, or `null` after a cancel. */
-  pickZip: () => Promise<string | null>;
+  /** Resolves with `null` after a cancel. */
+  pickZip: () => Promise<PickedFile | null>;
 }
