@@ -1,4 +1,5 @@
 import type { App } from '@/application/app';
+import { deleteKeptBackup } from '@/application/kept-backup';
 import { FILE_EXTENSIONS, removeFiles } from '@/application/stored-files';
 
 /** Leaves the app as a fresh install would find it. It must be launched again afterwards. */
@@ -15,4 +16,5 @@ export async function eraseApp(app: App): Promise<void> {
   for (const folder of Object.keys(FILE_EXTENSIONS)) {
     await removeFiles(app, await app.files.list(folder));
   }
+  await deleteKeptBackup(app);
 }

@@ -6,7 +6,8 @@
 import { listReferencedPaths } from '@/infrastructure/database/file-references';
 import type { App } from './app';
 
-export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf' };
+/** `transit` holds a backup while it is written or read. No row ever points there. */
+export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf', transit: 'zip' };
 
 export type Folder = keyof typeof FILE_EXTENSIONS;
 export type NewPath = (folder: Folder) => string;

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useApp } from './app-context';
+import { sweepBackups } from './kept-backup';
 import { sweepFiles } from './stored-files';
 
 /** Long enough for the first screen to be drawn before the folders are listed. */
@@ -10,8 +11,12 @@ export function useHousekeeping(): void {
   const app = useApp();
 
   useEffect(() => {
+    function sweep(): void {
+      void Promise.allSettled([sweepFiles(app), sweepBackups(app)]);
+    }
+
     void Promise.allSettled([app.sharing.clearCopies()]);
-    const timer = setTimeout(() => void Promise.allSettled([sweepFiles(app)]), SWEEP_DELAY_MS);
+    const timer = setTimeout(sweep, SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [app]);
 }

@@ -1,0 +1,43 @@
+import { anApp, renderApp } from '@test/support/app';
+import { seedFile } from '@test/support/archive';
+import { wait } from '@test/support/student';
+import { SWEEP_DELAY_MS } from './use-housekeeping';
+
+test('a launch clears the copies that earlier shares made', async () => {
+  const app = await anApp();
+
+  await renderApp(app);
+
+  expect(app.sharing.clearCopies).toHaveBeenCalledTimes(1);
+});
+
+test('the first screen is drawn before the sweep', async () => {
+  const app = await anApp();
+  const stray = await seedFile(app, 'photos', 'jpg');
+
+  await renderApp(app);
+
+  expect(app.files.paths()).toEqual([stray]);
+});
+
+test('strays are swept even if the shared copies will not go', async () => {
+  const app = await anApp();
+  app.sharing.clearCopies.mockRejectedValue(new Error('Unable to delete'));
+  await seedFile(app, 'photos', 'jpg');
+  await renderApp(app);
+
+  await wait(SWEEP_DELAY_MS);
+
+  expect(app.files.paths()).toEqual([]);
+});
+
+test('of two kept backups only the newer outlasts a launch', async () => {
+  const app = await anApp();
+  await app.files.write('backups/ramak-2027-02-01-100000.zip', Uint8Array.of(1));
+  await app.files.write('backups/ramak-2027-01-31-230000.zip', Uint8Array.of(1));
+  await renderApp(app);
+
+  await wait(SWEEP_DELAY_MS);
+
+  expect(app.files.paths()).toEqual(['backups/ramak-2027-02-01-100000.zip']);
+});

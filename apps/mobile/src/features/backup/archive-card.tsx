@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useQuery } from '@/application/use-query';
+import { countWholeArchive } from '@/infrastructure/database/whole-archive';
+import { LeadCard } from '@/shared/components/card';
+import { Figures } from '@/shared/components/figures';
+import { Loaded } from '@/shared/components/loaded';
+import { Text } from '@/shared/components/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { COUNTED } from './wording';
+
+/** What the phone holds now, over a note on what the screen will do with it. */
+export function ArchiveCard({ note }: { note: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery(countWholeArchive);
+
+  return (
+    <Loaded query={query} skeleton={[170]}>
+      {(counts) => (
+        <LeadCard>
+          <Text kind="overline" color="textHint" role="heading">
+            {t('backup.onThisPhone')}
+          </Text>
+          <Figures
+            figures={COUNTED.map((kind) => ({ label: t(`backup.${kind}`), value: counts[kind] }))}
+          />
+          <Text kind="small" color="textMuted">
+            {note}
+          </Text>
+        </LeadCard>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import { anApp, renderApp } from '@test/support/app';
+import { seedQuestions, storedQuestions } from '@test/support/archive';
+import { asPicked, everythingIn, exportZip } from '@test/support/backup';
+import { aFullPhone } from '@test/support/backup-archives';
+import { doubleTap, settle, tap, wait } from '@test/support/student';
+
+// Mounting the routes fakes the timers, and jszip needs real ones until then.
+beforeEach(() => jest.useRealTimers());
+
+/** Opens the screen on a phone with three questions, whose picker will give this file. */
+async function openToPick(file, window = {}) {
+  const app = await anApp();
+  await seedQuestions(app, 3);
+  app.documentPicker.pickZip.mockResolvedValueOnce(file && asPicked(app, file));
+  await renderApp(app, '/backup/import', window);
+  return app;
+}
+
+async function chooseBackupOf(oldPhone, window) {
+  const app = await openToPick(await exportZip(oldPhone), window);
+  await tap('Choose backup file');
+  return app;
+}
+
+async function replaceArchive() {
+  await tap('Replace archive');
+  await settle();
+}
+
+test('an archive exported on one phone comes back whole on another', async () => {
+  const oldPhone = await aFullPhone();
+  const view = await renderApp(oldPhone, '/backup/export');
+  await tap('Export backup');
+  const [{ uri }] = oldPhone.sharing.share.mock.lastCall;
+  view.unmount();
+
+  const app = await openToPick(oldPhone.files.bytesAt(uri));
+  await tap('Choose backup file');
+  await replaceArchive();
+
+  expect(screen.getByText('Your archive now has 2 questions.')).toBeOnTheScreen();
+  expect(await everythingIn(app)).toEqual(await everythingIn(oldPhone));
+});
+
+test('the question names the backup’s date', async () => {
+  await chooseBackupOf(await anApp({ now: '2026-12-24 21:05' }));
+
+  expect(screen.getByText(/The backup of 24 Dec 2026, 21:05/)).toBeOnTheScreen();
+});
+
+test('the question sets the backup’s counts beside the current ones', async () => {
+  await chooseBackupOf(await aFullPhone());
+
+  expect(screen.getByLabelText('Questions: 3 now, 2 in the backup')).toBeOnTheScreen();
+  expect(screen.getByLabelText('PDFs: 0 now, 1 in the backup')).toBeOnTheScreen();
+});
+
+test('in large text the counts are sentences', async () => {
+  await chooseBackupOf(await aFullPhone(), { fontScale: 2 });
+
+  expect(screen.getByText('Questions: 3 now, 2 in the backup')).toBeOnTheScreen();
+});
+
+test('the question says how many photos the backup lacks', async () => {
+  const oldPhone = await aFullPhone();
+  await oldPhone.files.remove((await storedQuestions(oldPhone))[0].photo.path);
+
+  await chooseBackupOf(oldPhone);
+
+  expect(screen.getByText(/^1 photo or file was already missing/)).toBeOnTheScreen();
+});
+
+test('answering no leaves only the old photos on the phone', async () => {
+  const app = await chooseBackupOf(await aFullPhone());
+
+  await tap('Cancel');
+
+  expect(screen.getByText('Import cancelled. Nothing was changed.')).toBeOnTheScreen();
+  expect(app.files.paths()).toHaveLength(3);
+});
+
+test('Cancel during an import keeps the old archive', async () => {
+  const app = await chooseBackupOf(await aFullPhone());
+  const before = await everythingIn(app);
+  app.files.write = () => new Promise((resolve) => setTimeout(resolve, 1000));
+  await tap('Replace archive');
+
+  await tap('Cancel');
+  await wait(1000);
+
+  expect(screen.getByText('Import cancelled. Nothing was changed.')).toBeOnTheScreen();
+  expect(await everythingIn(app)).toEqual(before);
+});
+
+test('a double tap on Replace unpacks each file once', async () => {
+  const app = await chooseBackupOf(await aFullPhone());
+  const write = jest.spyOn(app.files, 'write');
+
+  await doubleTap('Replace archive');
+  await settle();
+
+  expect(write).toHaveBeenCalledTimes(6);
+});
+
+test('the language follows the backup at once', async () => {
+  await chooseBackupOf(await anApp({ language: 'tr' }));
+
+  await replaceArchive();
+
+  expect(screen.getByText('Yedeğin geri yüklendi')).toBeOnTheScreen();
+});
+
+test('Home shows the imported archive', async () => {
+  await chooseBackupOf(await aFullPhone());
+  await replaceArchive();
+
+  await tap('Done');
+
+  expect(screen.getByText('1/2')).toBeOnTheScreen();
+});
+
+test('a refusal says that nothing was changed', async () => {
+  await openToPick(new Uint8Array(100));
+
+  await tap('Choose backup file');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'This is not a zip file. Choose the zip that Ramak exported. Nothing was changed.',
+  );
+});
+
+test('closing the picker needs no comment', async () => {
+  await openToPick(null);
+
+  await tap('Choose backup file');
+
+  expect(screen.queryByText(/Nothing was changed/)).toBeNull();
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { useAction } from '@/application/use-action';
+import { countWholeArchive } from '@/infrastructure/database/whole-archive';
+import type { PickedFile } from '@/infrastructure/ports/sharing';
+import { Banner } from '@/shared/components/banner';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { Column, Screen } from '@/shared/components/screen';
+import { useToast } from '@/shared/components/toast';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { ArchiveCard } from './archive-card';
+import { importBackup, receiveBackup, releaseBackup } from './import-backup';
+import { JobDialog, useJobRunner } from './job-dialog';
+import type { Backup } from './read-backup';
+import { ReplaceDialog, useReplacePrompt } from './replace-dialog';
+
+export function ImportScreen(): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const leave = useLeave();
+  const runner = useJobRunner();
+  const prompt = useReplacePrompt();
+  const [imported, setImported] = useState<Backup | null>(null);
+
+  async function importFile(picked: PickedFile): Promise<Backup | 'cancelled'> {
+    const backup = await runner.run('backup.checking', (job) => receiveBackup(app, picked, job));
+    if (backup === 'cancelled') return 'cancelled';
+    try {
+      const current = await app.database.read(countWholeArchive);
+      if (!(await prompt.ask({ backup, current }))) return 'cancelled';
+      const outcome = await runner.run('backup.importing', (job) => importBackup(app, backup, job));
+      return outcome === 'cancelled' ? 'cancelled' : backup;
+    } finally {
+      await releaseBackup(app, backup);
+    }
+  }
+
+  const choose = useAction(async () => {
+    const picked = await app.documentPicker.pickZip();
+    if (!picked) return;
+    const outcome = await importFile(picked);
+    if (outcome === 'cancelled') showToast(t('backup.importCancelled'));
+    else setImported(outcome);
+  }, 'backup.notImported');
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('backup.import')} />}
+      actions={
+        imported ? (
+          <Button label={t('common.done')} onPress={leave} />
+        ) : (
+          <Button
+            icon="folder"
+            label={t('backup.choose')}
+            isBusy={choose.isBusy}
+            onPress={choose.run}
+          />
+        )
+      }
+    >
+      <Column>
+        <Banner message={choose.failure && t('backup.refused', { reason: choose.failure })} />
+        {imported ? <ImportResult backup={imported} /> : <ImportGuide />}
+      </Column>
+      <JobDialog runner={runner} />
+      <ReplaceDialog prompt={prompt} />
+    </Screen>
+  );
+}
+
+function ImportGuide(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ArchiveCard note={t('backup.importNote')} />
+      <RowGroup>
+        <ListRow icon="search" label={t('backup.findTitle')} detail={t('backup.findDetail')} />
+        <ListRow icon="lock" label={t('backup.staysTitle')} detail={t('backup.staysDetail')} />
+      </RowGroup>
+    </>
+  );
+}
+
+function ImportResult({ backup }: { backup: Backup }): ReactNode {
+  const { t } = useTranslation();
+  const { archive, missingCount } = backup;
+  return (
+    <>
+      {missingCount > 0 && (
+        <Banner kind="notice" message={t('backup.missingInBackup', { count: missingCount })} />
+      )}
+      <BlankSlate
+        icon="tick"
+        title={t('backup.imported')}
+        message={t('backup.importedCount', { count: archive.questions.length })}
+      />
+    </>
+  );
+}

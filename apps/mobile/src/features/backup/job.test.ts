@@ -1,0 +1,22 @@
+import { createJob } from './job';
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a job waits for a timer once it has run for over 30 ms', () => {
+  const job = createJob();
+  jest.advanceTimersByTime(31);
+
+  job.checkpoint();
+
+  expect(jest.getTimerCount()).toBe(1);
+});
+
+test('a job that has just stepped aside carries straight on', async () => {
+  const job = createJob();
+  jest.advanceTimersByTime(31);
+  await Promise.all([job.checkpoint(), jest.runAllTimersAsync()]);
+
+  job.checkpoint();
+
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { deleteKeptBackup, type KeptBackup } from '@/application/kept-backup';
+import { useAction } from '@/application/use-action';
+import { Banner } from '@/shared/components/banner';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
+import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { formatMoment, formatSize } from './wording';
+
+interface KeptBackupRowsProps {
+  backup: KeptBackup;
+  onShare: () => void;
+  onDeleted: () => void;
+}
+
+export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsProps): ReactNode {
+  const app = useApp();
+  const { t, language } = useTranslation();
+  const confirmation = useConfirmation();
+
+  const deleting = useAction(async () => {
+    const isConfirmed = await confirmation.ask({
+      title: t('backup.deleteTitle'),
+      message: t('backup.deleteMessage'),
+      confirmLabel: t('backup.delete'),
+    });
+    if (!isConfirmed) return;
+    await deleteKeptBackup(app);
+    onDeleted();
+  }, 'backup.notDeleted');
+
+  return (
+    <>
+      <Banner message={deleting.failure} />
+      <RowGroup>
+        <ListRow
+          icon="archive"
+          label={t('backup.latest')}
+          detail={formatMoment(backup.exportedAt, language)}
+          value={formatSize(backup.size, language)}
+        />
+        <ListRow icon="share" label={t('backup.shareAgain')} onPress={onShare} />
+        <ListRow icon="delete" label={t('common.delete')} isDestructive onPress={deleting.run} />
+      </RowGroup>
+      <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}

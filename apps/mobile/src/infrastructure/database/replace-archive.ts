@@ -1,0 +1,104 @@
+import { nameKey, searchKey } from '@/shared/core/text';
+import type { Connection, SqlValue } from '../ports/connection';
+import { writeProfile } from './profile';
+import {
+  CONTENT_COLUMNS,
+  contentValues,
+  placeholdersFor,
+  SCHEDULE_COLUMNS,
+  scheduleValues,
+} from './question-rows';
+import type { WholeArchive } from './whole-archive';
+
+/** Every statement is a round trip to native code, and SQLite binds at most 32,766 values to one. */
+const ROWS_PER_INSERT = 200;
+
+/** Puts these rows, under their own ids, in place of the present ones. The built-in reasons stay. */
+export async function replaceArchive(sql: Connection, archive: WholeArchive): Promise<void> {
+  // Entries go with their worksheets, and attempts with their questions.
+  await sql.runAsync('DELETE FROM worksheets', []);
+  await sql.runAsync('DELETE FROM questions', []);
+  await sql.runAsync('DELETE FROM subjects', []);
+  await sql.runAsync('DELETE FROM error_reasons WHERE NOT is_built_in', []);
+
+  await insertLabels(sql, archive);
+  await insertQuestions(sql, archive);
+  await insertWorksheets(sql, archive);
+  await writeProfile(sql, archive.profile);
+}
+
+async function insertLabels(sql: Connection, { subjects, reasons }: WholeArchive): Promise<void> {
+  await insertRows(
+    sql,
+    'subjects (id, name, name_key, search_key, created_at)',
+    subjects.map(({ id, name, createdAt }) => [
+      id,
+      name,
+      nameKey(name),
+      searchKey(name),
+      createdAt,
+    ]),
+  );
+  await insertRows(
+    sql,
+    'error_reasons (id, label_tr, label_en, is_built_in)',
+    reasons
+      .filter(({ isBuiltIn }) => !isBuiltIn)
+      .map(({ id, labelTr, labelEn }) => [id, labelTr, labelEn, 0]),
+  );
+}
+
+async function insertQuestions(
+  sql: Connection,
+  { questions, attempts }: WholeArchive,
+): Promise<void> {
+  await insertRows(
+    sql,
+    `questions (id, ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, created_at, updated_at)`,
+    questions.map((question) => [
+      question.id,
+      ...contentValues(question),
+      ...scheduleValues(question),
+      question.createdAt,
+      question.updatedAt,
+    ]),
+  );
+  await insertRows(
+    sql,
+    'attempts (id, question_id, at, result, mode, ink_path, ink_page)',
+    attempts.map(({ id, questionId, at, result, mode, ink }) => [
+      id,
+      questionId,
+      at,
+      result,
+      mode,
+      ink && ink.path,
+      ink && JSON.stringify(ink.page),
+    ]),
+  );
+}
+
+async function insertWorksheets(
+  sql: Connection,
+  { worksheets, worksheetEntries }: WholeArchive,
+): Promise<void> {
+  await insertRows(
+    sql,
+    'worksheets (id, title, file_path, created_at)',
+    worksheets.map(({ id, title, filePath, createdAt }) => [id, title, filePath, createdAt]),
+  );
+  await insertRows(
+    sql,
+    'worksheet_entries (worksheet_id, number, question_id, mark)',
+    worksheetEntries.map((row) => [row.worksheetId, row.number, row.questionId, row.mark]),
+  );
+}
+
+/** `target` is what follows `INSERT INTO`: a table and its columns. */
+async function insertRows(sql: Connection, target: string, rows: SqlValue[][]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const batch = rows.slice(start, start + ROWS_PER_INSERT);
+    const placeholders = batch.map((row) => `(${placeholdersFor(row)})`).join(', ');
+    await sql.runAsync(`INSERT INTO ${target} VALUES ${placeholders}`, batch.flat());
+  }
+}

@@ -1,0 +1,75 @@
+import type { Instant } from '@/shared/core/days';
+import type { ErrorReason, Subject } from '@/shared/core/labels';
+import type { Preferences } from '@/shared/core/profile';
+import type { Attempt, Question, Result } from '@/shared/core/question';
+import type { Connection } from '../ports/connection';
+import { selectAttempts } from './attempts';
+import { getRow } from './database';
+import { listReasons } from './error-reasons';
+import { readProfile } from './profile';
+import { selectQuestions } from './question-rows';
+import { listSubjects } from './subjects';
+
+interface WorksheetRow {
+  id: number;
+  title: string;
+  filePath: string;
+  createdAt: Instant;
+}
+
+interface WorksheetEntryRow {
+  worksheetId: number;
+  number: number;
+  questionId: number | null;
+  mark: Result | null;
+}
+
+/** Every row that a backup carries. Pro, sign-in, the quota and the guide belong to the phone. */
+export interface WholeArchive {
+  profile: Omit<Preferences, 'onboardingSeen'>;
+  subjects: Subject[];
+  reasons: ErrorReason[];
+  questions: Question[];
+  attempts: Attempt[];
+  worksheets: WorksheetRow[];
+  worksheetEntries: WorksheetEntryRow[];
+}
+
+export type ArchiveCounts = Record<'questions' | 'attempts' | 'worksheets', number>;
+
+export async function readWholeArchive(sql: Connection): Promise<WholeArchive> {
+  const profile = await readProfile(sql);
+  return {
+    profile: {
+      avatarType: profile.avatarType,
+      avatarValue: profile.avatarValue,
+      displayName: profile.displayName,
+      language: profile.language,
+      reminderOn: profile.reminderOn,
+      reminderTime: profile.reminderTime,
+      weeklyReminderOn: profile.weeklyReminderOn,
+    },
+    subjects: await listSubjects(sql),
+    reasons: await listReasons(sql),
+    questions: await selectQuestions(sql, 'ORDER BY id'),
+    attempts: await selectAttempts(sql, 'ORDER BY id'),
+    worksheets: await sql.getAllAsync<WorksheetRow>(
+      'SELECT id, title, file_path AS filePath, created_at AS createdAt FROM worksheets ORDER BY id',
+      [],
+    ),
+    worksheetEntries: await sql.getAllAsync<WorksheetEntryRow>(
+      `SELECT worksheet_id AS worksheetId, number, question_id AS questionId, mark
+       FROM worksheet_entries ORDER BY worksheet_id, number`,
+      [],
+    ),
+  };
+}
+
+export function countWholeArchive(sql: Connection): Promise<ArchiveCounts> {
+  return getRow<ArchiveCounts>(
+    sql,
+    `SELECT (SELECT COUNT(*) FROM questions) AS questions,
+       (SELECT COUNT(*) FROM attempts) AS attempts,
+       (SELECT COUNT(*) FROM worksheets) AS worksheets`,
+  );
+}

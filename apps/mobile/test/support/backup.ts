@@ -1,0 +1,62 @@
+import { exportBackup } from '@/features/backup/export-backup';
+import { importBackup, receiveBackup, releaseBackup } from '@/features/backup/import-backup';
+import { createJob } from '@/features/backup/job';
+import { unzip, zipOf } from './zips';
+
+export const MANIFEST = 'ramak-backup.json';
+
+const PATH_COLUMN = /_path$/;
+
+export async function exportZip(app, job = createJob()) {
+  const { path } = await exportBackup(app, job);
+  return app.files.read(path);
+}
+
+export function asPicked(app, zip) {
+  return { uri: app.files.addToCache(zip), size: zip.length };
+}
+
+export async function importZip(app, zip, job = createJob()) {
+  const backup = await receiveBackup(app, asPicked(app, zip), job);
+  await importBackup(app, backup, job).finally(() => releaseBackup(app, backup));
+  return backup;
+}
+
+/** A job that the student cancels when it reaches its nth file. */
+export function cancelledAt(nth) {
+  const job = createJob(({ done }) => done === nth && job.cancel());
+  return job;
+}
+
+/** The same backup after `edit` has changed its JSON in place. */
+export async function edited(zip, edit) {
+  const contents = await unzip(zip);
+  const manifest = JSON.parse(contents[MANIFEST]);
+  edit(manifest);
+  return zipOf({ ...contents, [MANIFEST]: JSON.stringify(manifest) });
+}
+
+/** Every column of every table, with each file's bytes in place of its path. */
+export async function everythingIn(app) {
+  const select = (statement) => app.database.read((sql) => sql.getAllAsync(statement, []));
+  const tables = await select(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  const everything = {};
+  for (const { name } of tables) {
+    const rows = await select(`SELECT * FROM ${name} ORDER BY 1, 2`);
+    everything[name] = rows.map((row) => withFileBytes(app.files, row));
+  }
+  return everything;
+}
+
+function withFileBytes(files, row) {
+  const columns = Object.keys(row).filter((column) => PATH_COLUMN.test(column) && row[column]);
+  if (row.avatar_type === 'photo') columns.push('avatar_value');
+
+  const bytesOf = (path) =>
+    files.paths().includes(path)
+      ? Buffer.from(files.bytesAt(files.uriOf(path))).toString('base64')
+      : 'missing';
+  return { ...row, ...Object.fromEntries(columns.map((column) => [column, bytesOf(row[column])])) };
+}
