@@ -1,0 +1,43 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { DatabaseError, Pool, type QueryResultRow } from 'pg';
+import { ApiError } from '../errors';
+
+// Together they stay under the ten seconds that the app waits.
+export const CONNECT_LIMIT_MS = 3000;
+const QUERY_LIMIT_MS = 5000;
+
+/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
+const OUTAGE_STATES = /^(08|53|57)/;
+
+export interface Database {
+  /** Rejects with `database_unavailable` while PostgreSQL is away, and reconnects afterwards. */
+  query: <Row extends QueryResultRow>(sql: string, values?: unknown[]) => Promise<Row[]>;
+  close: () => Promise<void>;
+}
+
+export function openDatabase(url: string, log: FastifyBaseLogger): Database {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_LIMIT_MS,
+    query_timeout: QUERY_LIMIT_MS,
+  });
+  // Without a listener, a restart of PostgreSQL would end this process too.
+  pool.on('error', ({ message }) => log.warn(`Lost an idle database connection: ${message}`));
+
+  return {
+    async query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]> {
+      try {
+        const { rows } = await pool.query<Row>(sql, values);
+        return rows;
+      } catch (cause) {
+        throw isOutage(cause) ? new ApiError('database_unavailable', { cause }) : cause;
+      }
+    },
+    close: () => pool.end(),
+  };
+}
+
+/** Only PostgreSQL's own answers are `DatabaseError`s. The rest are lost connections and timeouts. */
+function isOutage(error: unknown): boolean {
+  return !(error instanceof DatabaseError) || OUTAGE_STATES.test(error.code ?? '');
+}

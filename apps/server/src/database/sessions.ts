@@ -1,0 +1,47 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Database } from './database';
+import { USER_COLUMNS, type User } from './users';
+
+const TOKEN_BYTES = 32;
+const LIFETIME = '180 days';
+/** A session is renewed at most once a day, so that nearly every request only reads. */
+const RENEW_BELOW = '179 days';
+
+/** Returns the session token. Only its hash is stored. */
+export async function startSession(database: Database, uid: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await database.query(
+    'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, now() + $3)',
+    [hashOf(token), uid, LIFETIME],
+  );
+  return token;
+}
+
+/** Finds the user of a live session, and counts that as a use. */
+export async function resumeSession(database: Database, token: string): Promise<User | null> {
+  const hash = hashOf(token);
+  const [row] = await database.query<User & { needsRenewal: boolean }>(
+    `SELECT ${USER_COLUMNS}, expires_at < now() + $2 AS "needsRenewal"
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE token_hash = $1 AND expires_at > now()`,
+    [hash, RENEW_BELOW],
+  );
+  if (!row) return null;
+
+  const { needsRenewal, ...user } = row;
+  if (needsRenewal) {
+    await database.query('UPDATE sessions SET expires_at = now() + $2 WHERE token_hash = $1', [
+      hash,
+      LIFETIME,
+    ]);
+  }
+  return user;
+}
+
+export async function endSession(database: Database, token: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashOf(token)]);
+}
+
+function hashOf(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}

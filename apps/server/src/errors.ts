@@ -1,0 +1,46 @@
+import type { ErrorCode } from '@ramak/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+const STATUSES: Record<ErrorCode, number> = {
+  invalid_request: 400,
+  invalid_token: 401,
+  invalid_session: 401,
+  not_found: 404,
+  linked_elsewhere: 409,
+  too_large: 413,
+  invalid_proof: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  provider_unavailable: 503,
+  database_unavailable: 503,
+};
+
+/** Ends a request with `{ error: code }`. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly statusCode: number;
+
+  constructor(code: ErrorCode, options?: ErrorOptions) {
+    super(code, options);
+    this.code = code;
+    this.statusCode = STATUSES[code];
+  }
+}
+
+export function sendError(
+  thrown: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const error =
+    thrown instanceof ApiError ? thrown : new ApiError(codeOf(thrown), { cause: thrown });
+  // Of a cause, the logger keeps the message and the stack. Its other fields may quote a row.
+  if (error.statusCode >= STATUSES.internal_error) request.log.error(error);
+  reply.code(error.statusCode).send({ error: error.code });
+}
+
+function codeOf({ statusCode = STATUSES.internal_error }: FastifyError): ErrorCode {
+  if (statusCode === STATUSES.too_large) return 'too_large';
+  if (statusCode === STATUSES.rate_limited) return 'rate_limited';
+  return statusCode < STATUSES.internal_error ? 'invalid_request' : 'internal_error';
+}

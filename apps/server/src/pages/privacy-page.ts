@@ -1,0 +1,97 @@
+import { html } from './html';
+import { topicSection, type Language, type Page } from './layout';
+
+const en = {
+  title: 'Privacy policy',
+  summary: 'Your archive stays on your phone. Ramak has no ads, no analytics and no tracking.',
+  topics: [
+    {
+      heading: 'On your phone',
+      points: [
+        'Your photos, answers, progress and worksheets are stored only on your device. We never receive them.',
+        'They leave it only when you share a file or export a backup.',
+        'Ramak uses the camera when you take a photo, and reads only the gallery photos that you choose.',
+      ],
+    },
+    {
+      heading: 'If you sign in',
+      points: [
+        'Signing in is optional. Until you do, the app sends nothing to our server.',
+        'We keep the user id from Google or Apple, your name, the date you joined and your open sessions, to recognise you on another phone.',
+        'We do not store your e-mail address, and we never see your password.',
+        'Our server holds your IP address in memory to limit abuse, and does not save it.',
+        'When you sign in with Google, Google may collect a user id and your IP address.',
+      ],
+    },
+    {
+      heading: 'If you buy Pro',
+      points: [
+        'The App Store or Google Play takes the payment. We never see your card.',
+        'If you are signed in, we keep the store’s id for the purchase, so that Pro follows your account.',
+      ],
+    },
+    {
+      heading: 'How long we keep it',
+      points: [
+        'A session ends when you sign out, or after 180 days without use.',
+        'We keep the rest until you delete your account. We do not sell it or use it for anything else.',
+      ],
+    },
+  ],
+  deleteAccount: 'How to delete your account',
+};
+
+const tr: typeof en = {
+  title: 'Gizlilik politikası',
+  summary: 'Arşivin telefonunda kalır. Ramak’ta reklam, kullanım analizi ve takip yoktur.',
+  topics: [
+    {
+      heading: 'Telefonunda',
+      points: [
+        'Fotoğrafların, cevapların, ilerlemen ve çalışma kâğıtların yalnızca cihazında saklanır. Bize hiçbir zaman ulaşmaz.',
+        'Bunlar ancak sen bir dosya paylaştığında ya da yedek aldığında cihazından çıkar.',
+        'Ramak kamerayı sen fotoğraf çekerken kullanır, galeriden yalnızca seçtiğin fotoğrafları okur.',
+      ],
+    },
+    {
+      heading: 'Giriş yaparsan',
+      points: [
+        'Giriş yapmak isteğe bağlıdır. Sen giriş yapana kadar uygulama sunucumuza hiçbir şey göndermez.',
+        'Seni başka bir telefonda tanıyabilmek için Google ya da Apple’ın verdiği kullanıcı kimliğini, adını, katıldığın tarihi ve açık oturumlarını saklarız.',
+        'E-posta adresini saklamayız, şifreni hiçbir zaman görmeyiz.',
+        'Sunucumuz kötüye kullanımı sınırlamak için IP adresini bellekte tutar, kaydetmez.',
+        'Google ile giriş yaptığında Google bir kullanıcı kimliğini ve IP adresini toplayabilir.',
+      ],
+    },
+    {
+      heading: 'Pro’yu satın alırsan',
+      points: [
+        'Ödemeyi App Store ya da Google Play alır. Kart bilgilerini görmeyiz.',
+        'Giriş yaptıysan, Pro hesabına bağlı kalsın diye mağazanın satın alma kimliğini saklarız.',
+      ],
+    },
+    {
+      heading: 'Ne kadar saklarız',
+      points: [
+        'Oturumun, çıkış yaptığında ya da 180 gün kullanılmadığında kapanır.',
+        'Diğer bilgileri sen hesabını silene kadar saklarız. Bunları satmayız, başka bir amaçla kullanmayız.',
+      ],
+    },
+  ],
+  deleteAccount: 'Hesabını nasıl silersin?',
+};
+
+export function privacyPage(language: Language): Page {
+  const text = { en, tr }[language];
+
+  return {
+    title: text.title,
+    content: html`
+      <p class="notice">${text.summary}</p>
+      ${text.topics.map(topicSection)}
+      <div class="actions">
+        <a class="button" href="delete-account?lang=${language}">${text.deleteAccount}</a>
+      </div>
+    `,
+  };
+}

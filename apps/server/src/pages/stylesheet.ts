@@ -1,0 +1,57 @@
+import { corners, palettes, sizes, space, typeScale, type Palette } from '@ramak/tokens';
+
+const SANS = 'system-ui, sans-serif';
+const SERIF = '"Source Serif 4", ui-serif, Georgia, serif';
+
+function variables(palette: Palette): string {
+  return Object.entries(palette)
+    .map(([name, color]) => `--${name}: ${color};`)
+    .join(' ');
+}
+
+function font(type: { fontSize: number; lineHeight: number }, family: string): string {
+  return `${type.fontSize}px/${type.lineHeight}px ${family}`;
+}
+
+export const stylesheet = `
+:root { color-scheme: light dark; ${variables(palettes.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
+
+body {
+  max-width: ${sizes.column}px; margin: 0 auto; padding: ${space.gap}px ${space.gutter}px ${space.wide}px;
+  background: var(--page); color: var(--text); font: ${font(typeScale.prose, SANS)};
+  overflow-wrap: break-word;
+}
+header { display: flex; align-items: center; gap: ${space.gap}px; font: ${font(typeScale.heading, SERIF)}; }
+header a { margin-left: auto; font: 600 ${font(typeScale.small, SANS)}; line-height: ${sizes.target}px; }
+footer { margin-top: ${space.wide}px; padding-top: ${space.inset}px; border-top: 1px solid var(--rule); }
+
+h1 { margin: ${space.section}px 0 0; font: ${font(typeScale.headline, SERIF)}; }
+h2 { margin: 0; font: ${font(typeScale.heading, SERIF)}; }
+p, ul, ol { margin: ${space.tight}px 0 0; color: var(--textMuted); }
+ul, ol { padding-left: ${space.gutter}px; }
+li + li { margin-top: ${space.hair}px; }
+a, ::marker { color: var(--accent); }
+
+section { margin-top: ${space.section}px; }
+.card {
+  margin-top: ${space.gutter}px; padding: ${space.gutter}px;
+  border: 1px solid var(--rule); border-radius: ${corners.card}px; background: var(--card);
+}
+.notice {
+  margin-top: ${space.inset}px; padding: ${space.inset}px; border-radius: ${corners.control}px;
+  background: var(--accentTint); color: var(--text);
+}
+.notice.danger { background: var(--errorTint); }
+
+.actions { display: flex; flex-wrap: wrap; gap: ${space.gap}px; min-height: ${sizes.target}px; margin-top: ${space.inset}px; }
+.button {
+  display: grid; flex: auto; place-items: center; min-height: ${sizes.control}px; padding: 0 ${space.gutter}px;
+  border: 0; border-radius: ${corners.control}px; background: var(--well); color: var(--text);
+  font: 600 ${font(typeScale.strong, SANS)}; text-decoration: none; cursor: pointer;
+}
+.button.danger { background: var(--error); color: var(--onAccent); }
+.button:active { filter: brightness(0.9); }
+/* Google's frame is a light page, and gets an opaque ground inside a dark one. */
+#google-button { color-scheme: light; }
+`;

@@ -1,0 +1,65 @@
+import { after, beforeEach } from 'node:test';
+import { createServer } from '../../src/server';
+import { readSettings, settingsSchema } from '../../src/settings';
+import { createVendors } from '../../src/vendors';
+import { trustedRoot } from './app-store';
+import { ENVIRONMENT } from './environment';
+import { createTestDatabase } from './postgres';
+import { startProvider } from './provider';
+
+// Each test file runs in a process of its own, so it has these to itself.
+export const database = await createTestDatabase();
+export const providers = {
+  google: await startProvider('google'),
+  apple: await startProvider('apple'),
+};
+
+beforeEach(() => database.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public'));
+after(() => Promise.all([database.drop(), providers.google.stop(), providers.apple.stop()]));
+
+/** The real server, trusting the test's providers and root certificate in place of the real ones. */
+export async function startServer(t, { environment, trust } = {}) {
+  const settings = readSettings(settingsSchema, {
+    ...ENVIRONMENT,
+    DATABASE_URL: database.url,
+    ...environment,
+  });
+  const vendors = createVendors(settings, {
+    googleKeysUrl: `${providers.google.url}/jwks`,
+    appleKeysUrl: `${providers.apple.url}/jwks`,
+    appleAuthUrl: providers.apple.url,
+    appleRootPem: trustedRoot.certificate.toString('pem'),
+    ...trust,
+  });
+  const log = [];
+  const fastify = await createServer(settings, vendors, {
+    logger: { stream: { write: (line) => log.push(line) } },
+  });
+  t.after(() => fastify.close());
+
+  async function send(method, url, token, payload) {
+    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    return answerOf(await fastify.inject({ method, url, headers, payload }));
+  }
+
+  const get = (url, token) => send('GET', url, token);
+  const post = (url, payload, token) => send('POST', url, token, payload);
+  const newNonce = async () => (await post('/auth/nonce')).body.nonce;
+
+  async function signIn({ provider = 'google', displayName, ...claims } = {}) {
+    const idToken = await providers[provider].idToken({ nonce: await newNonce(), ...claims });
+    return post(`/auth/${provider}`, { idToken, displayName });
+  }
+
+  const newSession = async (options) => (await signIn(options)).body.token;
+  const listen = () => fastify.listen({ host: '127.0.0.1', port: 0 });
+
+  return { fastify, log, listen, get, post, newNonce, signIn, newSession };
+}
+
+export function answerOf(response) {
+  return { status: response.statusCode, body: response.body ? response.json() : null };
+}
+
+export const ok = (body) => ({ status: 200, body });
+export const failure = (status, error) => ({ status, body: { error } });
