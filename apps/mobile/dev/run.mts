@@ -1,5 +1,9 @@
-/** `npm run dev`: one bundler for phones and the browser preview, and the preview's printer. */
-import { spawn } from 'node:child_process';
+/**
+ * `npm run dev`: one bundler for phones and the browser preview, the preview's printer and, given a
+ * database, the sign-in server.
+ */
+import { fork, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
@@ -9,6 +13,7 @@ import { findChromium, NO_CHROMIUM } from './chromium.mts';
 import { startPrintServer } from './print-server.mts';
 
 const USUAL_PORT = 8081;
+const USUAL_SERVER_PORT = 3000;
 
 const envFile = join(import.meta.dirname, '../../../.env');
 if (existsSync(envFile)) process.loadEnvFile(envFile);
@@ -17,6 +22,8 @@ const port = await getPort({ port: Number(process.env.PREVIEW_PORT ?? USUAL_PORT
 const previewOrigins = [`http://localhost:${port}`, `http://127.0.0.1:${port}`];
 const printPort = await getPort();
 startPrintServer(printPort, previewOrigins);
+
+const serverPort = process.env.DATABASE_URL?.trim() ? await startSignInServer() : undefined;
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const bundler = spawn(
@@ -30,18 +37,19 @@ const bundler = spawn(
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_PRINT_URL: `http://127.0.0.1:${printPort}`,
+      EXPO_PUBLIC_DEV_SERVER_PORT: serverPort,
     },
   },
 );
-
-bundler.on('exit', (code) => process.exit(code ?? 0));
-process.on('SIGINT', () => bundler.kill());
-process.on('SIGTERM', () => bundler.kill());
+endTogether(bundler);
 
 const lan = Object.values(networkInterfaces())
   .flat()
   .find((network) => network?.family === 'IPv4' && !network.internal);
 const phoneHost = `${lan?.address ?? 'localhost'}:${port}`;
+const signInService = serverPort
+  ? `http://localhost:${serverPort}  (test logins)`
+  : 'the app uses the fake sign-in service, because DATABASE_URL is not set';
 
 console.log(`
 Ramak is starting. Ctrl-C stops it.
@@ -49,5 +57,22 @@ Ramak is starting. Ctrl-C stops it.
   Browser preview     http://localhost:${port}
   Expo Go             exp://${phoneHost}  (on the same Wi-Fi)
   Development build   set its bundler address to ${phoneHost}
+  Sign-in             ${signInService}
 `);
 if (!findChromium()) console.log(`The preview cannot make PDFs. ${NO_CHROMIUM}`);
+
+/** Resolves with the server's port once it listens. If it cannot start, it says why and exits. */
+async function startSignInServer(): Promise<string> {
+  const freePort = String(await getPort({ port: USUAL_SERVER_PORT }));
+  const entry = join(import.meta.dirname, '../../server/dev/main.ts');
+  const server = fork(entry, [freePort, ...previewOrigins]);
+  endTogether(server);
+  await once(server, 'message');
+  return freePort;
+}
+
+/** When either this process or the child ends, so does the other. */
+function endTogether(child: ChildProcess): void {
+  child.on('exit', (code) => process.exit(code ?? 0));
+  for (const event of ['SIGINT', 'SIGTERM', 'exit']) process.on(event, () => child.kill());
+}
