@@ -12,6 +12,7 @@ export interface Requests<Name> {
   running: Name | null;
   /** What the last request has to tell the student, as the props of a `Banner`. */
   banner: { kind: Notice['kind']; message: string | null };
+  dismissNotice: () => void;
 }
 
 /** A screen's requests to the store or the server, one at a time. */
@@ -32,5 +33,6 @@ export function useRequests<Name extends string>(fallback?: StringKey): Requests
     banner: notice
       ? { kind: notice.kind, message: t(notice.sentence) }
       : { kind: 'failure', message: failure },
+    dismissNotice: () => setNotice(null),
   };
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
 import { useProfile } from '@/application/profile';
+import { useForeground } from '@/application/use-foreground';
 import { useRequests } from '@/application/use-requests';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
@@ -16,15 +17,25 @@ export function Checkout(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const { amount, problem, retry } = usePrice();
-  const { run, running, banner } = useRequests<'buy' | 'restore'>('pro.notSaved');
+  const { run, running, banner, dismissNotice } = useRequests<'buy' | 'restore'>('pro.notSaved');
   useLeaveOncePro();
+
+  function tryAgain(): void {
+    dismissNotice();
+    retry();
+  }
+
+  // The student may have left to turn the internet on.
+  useForeground(() => {
+    if (problem) tryAgain();
+  });
 
   return (
     <>
       <Banner {...banner} />
       {problem && banner.message === null && <Banner kind="notice" message={t(problem)} />}
       {problem ? (
-        <Button label={t('common.tryAgain')} onPress={retry} />
+        <Button label={t('common.tryAgain')} onPress={tryAgain} />
       ) : (
         <Button
           label={amount === null ? t('pro.buy') : t('pro.buyFor', { price: amount })}

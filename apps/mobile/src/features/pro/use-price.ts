@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useApp } from '@/application/app-context';
-import { useForeground } from '@/application/use-foreground';
 import type { PriceAnswer } from '@/infrastructure/ports/billing';
 import type { StringKey } from '@/shared/i18n/translate';
 import { askPrice } from './purchase';
@@ -25,11 +24,6 @@ export function usePrice(): Price {
   }
 
   useEffect(load, [load]);
-
-  // The student may have left to turn the internet on.
-  useForeground(() => {
-    if (problem) retry();
-  });
 
   return { amount: answer?.outcome === 'priced' ? answer.price : null, problem, retry };
 }

@@ -6,13 +6,13 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 // Paper is white in both themes, so what is printed on it keeps its light colours.
 const INK = palettes.light.accent;
 const TRIANGLE = 'M21 41h36L43 24z';
-const PARABOLA = 'M21 85h36M27 68q12 28 24 0';
+const GRAPH = 'M23 68v21h34M23 86q22 0 30-17';
 
 /** Three printed worksheets, fanned out. */
 export function WorksheetFan(): ReactNode {
   return (
     <View aria-hidden>
-      <Svg width={220} height={124} viewBox="0 0 200 113">
+      <Svg width={177} height={100} viewBox="0 0 200 113">
         <Page transform="translate(12 22) rotate(-12) scale(0.9)" />
         <Page transform="translate(126 9) rotate(12) scale(0.9)" />
         <Page transform="translate(65 2)" />
@@ -26,7 +26,7 @@ function Page({ transform }: { transform: string }): ReactNode {
     <G transform={transform} fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Rect width={70} height={99} rx={3} fill={paperColors.photoGround} stroke={paperColors.dot} />
       <Question top={10} figure={TRIANGLE} />
-      <Question top={54} figure={PARABOLA} />
+      <Question top={54} figure={GRAPH} />
     </G>
   );
 }

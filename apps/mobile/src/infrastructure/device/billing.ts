@@ -60,7 +60,7 @@ export function createBilling(store: StoreBilling | null, productId: string): Bi
     },
 
     onChange(listener) {
-      const subscription = store?.addListener('onChange', () => listener());
+      const subscription = store?.addListener('onChange', listener);
       return () => subscription?.remove();
     },
   };

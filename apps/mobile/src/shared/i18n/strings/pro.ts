@@ -26,7 +26,7 @@ export const pro = phrases(
     unlimited: 'Sınırsız PDF',
     payOnce: 'Bir kez öde. Abonelik yok.',
     restIsFree: 'Soru ekleme, tekrar, kalem, hatırlatıcılar, rapor ve yedekleme hep ücretsiz.',
-    owned: 'Pro senin.',
+    owned: 'Pro artık senin.',
     thanks: 'İnternetin olmasa da istediğin kadar PDF hazırla. Desteğin için teşekkürler.',
     signInToRestore: 'Hesabında zaten Pro varsa',
     signInToKeep: 'Pro’yu yeni telefonuna da taşı',
