@@ -8,13 +8,11 @@ import { Text } from '@/shared/components/text';
 import type { AuthProvider } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-const DISC_SIZE = 48;
-
 export function InvitationCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <LeadCard>
-      <IconDisc name="profile" size={DISC_SIZE} />
+      <IconDisc name="profile" size={48} />
       <Text kind="heading" role="heading">
         {t('account.optional')}
       </Text>
@@ -30,7 +28,6 @@ export function IdentityCard({ provider }: { provider: AuthProvider }): ReactNod
   const { displayName, isPro } = useProfile();
   return (
     <LeadCard>
-      <IconDisc name="tick" size={DISC_SIZE} />
       <View>
         <Text kind="heading" role="heading">
           {displayName ?? t('account.yourAccount')}

@@ -6,9 +6,8 @@ import { useProfile } from '@/application/profile';
 import { endSession } from '@/application/session';
 import { useRequests } from '@/application/use-requests';
 import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
 import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
-import { LinkRow, RowGroup } from '@/shared/components/list-row';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
 import { Column, Screen } from '@/shared/components/screen';
 import { useToast } from '@/shared/components/toast';
 import { TopBar } from '@/shared/components/top-bar';
@@ -41,30 +40,18 @@ export function AccountScreen(): ReactNode {
     if (isConfirmed) run('delete', () => deleteAccount(app));
   }
 
-  const buttons = authProvider ? (
-    <>
-      <Button kind="outline" label={t('account.signOut')} onPress={() => run('signOut', signOut)} />
-      <Button
-        kind="destructive"
-        label={t('account.delete')}
-        isBusy={running === 'delete'}
-        onPress={() => void askToDelete()}
-      />
-    </>
-  ) : (
-    <SignInButtons
-      isBusy={running === 'signIn'}
-      onPress={(provider) => run('signIn', () => signIn(app, provider))}
-    />
-  );
-
   return (
     <Screen
       topBar={<TopBar title={t('account.title')} />}
       actions={
         <>
           <Banner {...banner} />
-          {buttons}
+          {authProvider === null && (
+            <SignInButtons
+              isBusy={running === 'signIn'}
+              onPress={(provider) => run('signIn', () => signIn(app, provider))}
+            />
+          )}
         </>
       }
     >
@@ -78,6 +65,23 @@ export function AccountScreen(): ReactNode {
             onPress={() => router.navigate('/privacy')}
           />
         </RowGroup>
+        {authProvider && (
+          <RowGroup>
+            <ListRow
+              icon="signOut"
+              label={t('account.signOut')}
+              disabled={running !== null}
+              onPress={() => run('signOut', signOut)}
+            />
+            <ListRow
+              icon="delete"
+              label={t(running === 'delete' ? 'account.deleting' : 'account.delete')}
+              isDestructive
+              disabled={running !== null}
+              onPress={() => void askToDelete()}
+            />
+          </RowGroup>
+        )}
       </Column>
       <ConfirmDialog confirmation={confirmation} />
     </Screen>

@@ -16,7 +16,8 @@ export const account = phrases(
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteWarning:
-      'Your account and its link to Pro are erased from our server for good. Your archive stays on this phone, and the store that sold you Pro can still restore it.',
+      'Your account and its link to Pro are erased from our server for good. Your archive stays on this phone. If you bought Pro, your store can still restore it.',
+    deleting: 'Deleting account…',
     deleted: 'Your account was deleted.',
     removeAtApple:
       'Your account was deleted. To finish, open your Apple Account in Settings and remove Ramak under Sign in with Apple.',
@@ -50,7 +51,7 @@ export const account = phrases(
     signIn: 'Giriş yap',
     signingIn: 'Giriş yapılıyor',
     optional: 'Giriş yapmak zorunda değilsin',
-    purpose: 'Hesabın, adını ve Pro’yu başka bir telefona taşır. Başka hiçbir şeyi eşitlemez.',
+    purpose: 'Hesap yalnızca adını ve Pro’yu başka bir telefona taşımaya yarar.',
     staysHere: 'Soruların bu cihazda kalır',
     yourAccount: 'Hesabın',
     withGoogle: 'Google ile giriş yaptın',
@@ -60,7 +61,8 @@ export const account = phrases(
     delete: 'Hesabı sil',
     deleteTitle: 'Hesabın silinsin mi?',
     deleteWarning:
-      'Hesabın ve Pro ile bağlantısı sunucumuzdan kalıcı olarak silinir. Arşivin bu telefonda kalır. Pro’yu aldığın mağazadan yine geri yükleyebilirsin.',
+      'Hesabın ve Pro ile bağlantısı sunucumuzdan kalıcı olarak silinir. Arşivin bu telefonda kalır. Pro aldıysan mağazadan yine geri yükleyebilirsin.',
+    deleting: 'Hesap siliniyor…',
     deleted: 'Hesabın silindi.',
     removeAtApple:
       'Hesabın silindi. Son olarak Ayarlar’da Apple Hesabı’nı aç ve Apple ile Giriş Yap listesinden Ramak’ı kaldır.',
