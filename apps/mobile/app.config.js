@@ -5,7 +5,7 @@ const GOOGLE_CLIENT_ID = {
 
 /** The operator's settings, which are under `extra` in app.json. Each may be left empty. */
 const SETTING_FORMS = {
-  serverUrl: { pattern: /^https:\/\/\S*[^\s/]$/, expected: 'an https:// address with no final /' },
+  serverUrl: { pattern: /^https:\/\/\S+$/, expected: 'an https:// address' },
   proProductId: { pattern: /^[a-z\d][a-z\d._]*$/, expected: 'lowercase letters, digits, . and _' },
   googleWebClientId: GOOGLE_CLIENT_ID,
   googleIosClientId: GOOGLE_CLIENT_ID,
