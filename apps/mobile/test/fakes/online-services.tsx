@@ -25,7 +25,7 @@ function createFakeGoogle() {
   };
 }
 
-function createFakeApple() {
+export function createFakeApple() {
   const listeners = new Set();
   return {
     ...createFakeProvider('Apple'),

@@ -1,0 +1,114 @@
+import { render, screen } from '@testing-library/react-native';
+import {
+  addRevokeListener,
+  AppleAuthenticationScope,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { createAppleSignIn } from './apple-sign-in';
+
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
+  signInAsync: jest.fn(),
+  addRevokeListener: jest.fn(),
+  formatFullName: ({ givenName, familyName }) => [givenName, familyName].join(' ').trim(),
+}));
+
+const CANCEL = Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' });
+const FAILURE = Object.assign(new Error('Failed'), { code: 'ERR_REQUEST_UNKNOWN' });
+const FULL_NAME = { givenName: 'Ece', familyName: 'Işık' };
+
+function answerNextSheet(fields = {}) {
+  signInAsync.mockResolvedValueOnce({
+    user: 'ece',
+    identityToken: 'signed',
+    authorizationCode: 'code',
+    fullName: { givenName: null, familyName: null },
+    ...fields,
+  });
+}
+
+test('the sheet asks for the name alone, under the server’s nonce', async () => {
+  answerNextSheet();
+
+  await createAppleSignIn().identify('nonce');
+
+  expect(signInAsync).toHaveBeenCalledWith({
+    nonce: 'nonce',
+    requestedScopes: [AppleAuthenticationScope.FULL_NAME],
+  });
+});
+
+test('a first sign-in gives the name with the token', async () => {
+  answerNextSheet({ fullName: FULL_NAME });
+
+  expect(await createAppleSignIn().identify('nonce')).toEqual({
+    outcome: 'identified',
+    credential: { idToken: 'signed', displayName: 'Ece Işık' },
+  });
+});
+
+test('a second try still has the name that Apple gave only once', async () => {
+  const apple = createAppleSignIn();
+  answerNextSheet({ fullName: FULL_NAME });
+  answerNextSheet();
+  await apple.identify('first');
+
+  const { credential } = await apple.identify('second');
+
+  expect(credential.displayName).toBe('Ece Işık');
+});
+
+test('a held name is not given to another user', async () => {
+  const apple = createAppleSignIn();
+  answerNextSheet({ fullName: FULL_NAME });
+  answerNextSheet({ user: 'can' });
+  await apple.identify('first');
+
+  const { credential } = await apple.identify('second');
+
+  expect(credential.displayName).toBeUndefined();
+});
+
+test.each([
+  ['cancelled', CANCEL],
+  ['failed', FAILURE],
+])('a sign-in can end as %s', async (outcome, error) => {
+  signInAsync.mockRejectedValueOnce(error);
+
+  expect(await createAppleSignIn().identify('nonce')).toEqual({ outcome });
+});
+
+test('revoking is authorized by a fresh code', async () => {
+  answerNextSheet();
+
+  expect(await createAppleSignIn().authorizeRevoking()).toEqual({ appleCode: 'code' });
+});
+
+test('authorizing can be cancelled', async () => {
+  signInAsync.mockRejectedValueOnce(CANCEL);
+
+  expect(await createAppleSignIn().authorizeRevoking()).toBe('cancelled');
+});
+
+test('a sheet that fails authorizes without a code', async () => {
+  signInAsync.mockRejectedValueOnce(FAILURE);
+
+  expect(await createAppleSignIn().authorizeRevoking()).toEqual({});
+});
+
+test('a listener hears of a revocation from Apple', () => {
+  const listener = jest.fn();
+
+  createAppleSignIn().onRevoked(listener);
+
+  expect(addRevokeListener).toHaveBeenCalledWith(listener);
+});
+
+test('the button is as large as Google’s', () => {
+  const { Button } = createAppleSignIn();
+
+  render(<Button onPress={jest.fn()} />);
+
+  expect(screen.root).toHaveStyle({ width: 312, height: 48 });
+});

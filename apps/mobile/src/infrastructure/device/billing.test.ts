@@ -1,0 +1,168 @@
+import { createBilling } from './billing';
+
+const PRODUCT = 'ramak_pro';
+
+function aPurchase(fields = {}) {
+  return { id: '42', state: 'purchased', proof: { store: 'apple', jws: 'signed' }, ...fields };
+}
+
+function aStore(replies = {}) {
+  const reply = (name) => jest.fn(async () => replies[name] ?? { value: [] });
+  return {
+    price: reply('price'),
+    buy: reply('buy'),
+    list: reply('list'),
+    restore: reply('restore'),
+    finish: jest.fn(async () => undefined),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+}
+
+test.each([
+  ['getPrice', 'price'],
+  ['buy', 'buy'],
+  ['restore', 'restore'],
+  ['current', 'list'],
+])('%s asks the store about the Pro product', async (method, nativeMethod) => {
+  const store = aStore();
+
+  await createBilling(store, PRODUCT)[method]();
+
+  expect(store[nativeMethod]).toHaveBeenCalledWith('ramak_pro');
+});
+
+test('the price is in the store’s own words', async () => {
+  const billing = createBilling(aStore({ price: { value: '4,99 €' } }), PRODUCT);
+
+  expect(await billing.getPrice()).toEqual({ outcome: 'priced', price: '4,99 €' });
+});
+
+test('a paid purchase comes back with its proof', async () => {
+  const billing = createBilling(aStore({ buy: { value: [aPurchase()] } }), PRODUCT);
+
+  expect(await billing.buy()).toMatchObject({
+    outcome: 'owned',
+    purchase: { id: '42', proof: { store: 'apple', jws: 'signed' } },
+  });
+});
+
+test('a purchase that Play has not been paid for is pending', async () => {
+  const store = aStore({ buy: { value: [aPurchase({ state: 'pending' })] } });
+
+  expect(await createBilling(store, PRODUCT).buy()).toEqual({ outcome: 'pending' });
+});
+
+test.each([
+  ['pending', 'pending'],
+  ['userCancelled', 'cancelled'],
+  ['USER_CANCELED', 'cancelled'],
+  ['networkError', 'offline'],
+  ['NETWORK_ERROR', 'offline'],
+  ['SERVICE_UNAVAILABLE', 'offline'],
+  ['noProduct', 'unavailable'],
+  ['notAvailableInStorefront', 'unavailable'],
+  ['productUnavailable', 'unavailable'],
+  ['purchaseNotAllowed', 'unavailable'],
+  ['BILLING_UNAVAILABLE', 'unavailable'],
+  ['ITEM_UNAVAILABLE', 'unavailable'],
+  ['FEATURE_NOT_SUPPORTED', 'unavailable'],
+  ['SERVICE_DISCONNECTED', 'unavailable'],
+  ['unverified', 'failed'],
+  ['ERROR', 'failed'],
+  ['DEVELOPER_ERROR', 'failed'],
+  ['ITEM_NOT_OWNED', 'failed'],
+  ['RESPONSE_CODE_99', 'failed'],
+])('the store’s %s means %s', async (error, outcome) => {
+  const billing = createBilling(aStore({ buy: { error } }), PRODUCT);
+
+  expect(await billing.buy()).toEqual({ outcome });
+});
+
+test.each([
+  ['purchased', 'owned'],
+  ['revoked', 'revoked'],
+  ['pending', 'pending'],
+  ['unspecified', 'none'],
+])('a purchase listed as %s counts as %s', async (state, outcome) => {
+  const billing = createBilling(aStore({ list: { value: [aPurchase({ state })] } }), PRODUCT);
+
+  expect(await billing.current()).toMatchObject({ outcome });
+});
+
+test('buying what the store already lists opens no sheet', async () => {
+  const store = aStore({ list: { value: [aPurchase()] } });
+
+  const answer = await createBilling(store, PRODUCT).buy();
+
+  expect(answer.outcome).toBe('owned');
+  expect(store.buy).not.toHaveBeenCalled();
+});
+
+test('a refunded product can be bought again', async () => {
+  const store = aStore({
+    list: { value: [aPurchase({ state: 'revoked' })] },
+    buy: { value: [aPurchase()] },
+  });
+
+  expect(await createBilling(store, PRODUCT).buy()).toMatchObject({ outcome: 'owned' });
+});
+
+test.each([
+  ['owned', [aPurchase()]],
+  ['pending', [aPurchase({ state: 'pending' })]],
+  ['failed', []],
+])('after Play’s ITEM_ALREADY_OWNED, a new listing decides on %s', async (outcome, listing) => {
+  const store = aStore({ buy: { error: 'ITEM_ALREADY_OWNED' }, list: { value: listing } });
+  store.list.mockResolvedValueOnce({ value: [] });
+
+  expect(await createBilling(store, PRODUCT).buy()).toMatchObject({ outcome });
+});
+
+test('a native call that throws is a failure', async () => {
+  const store = aStore();
+  store.buy.mockRejectedValue(new Error('The current activity is no longer available'));
+
+  expect(await createBilling(store, PRODUCT).buy()).toEqual({ outcome: 'failed' });
+});
+
+test('without the native module, Pro is unavailable', async () => {
+  expect(await createBilling(null, PRODUCT).getPrice()).toEqual({ outcome: 'unavailable' });
+});
+
+test('without a product id, Pro is unavailable', async () => {
+  expect(await createBilling(aStore(), '').getPrice()).toEqual({ outcome: 'unavailable' });
+});
+
+test('a purchase is finished by its id', async () => {
+  const store = aStore();
+
+  await createBilling(store, PRODUCT).finish(aPurchase());
+
+  expect(store.finish).toHaveBeenCalledWith('42');
+});
+
+test('an acknowledged purchase is not acknowledged again', async () => {
+  const store = aStore();
+
+  await createBilling(store, PRODUCT).finish(aPurchase({ isAcknowledged: true }));
+
+  expect(store.finish).not.toHaveBeenCalled();
+});
+
+test('the store’s event reaches the listener', () => {
+  const store = aStore();
+  const listener = jest.fn();
+
+  createBilling(store, PRODUCT).onChange(listener);
+
+  expect(store.addListener).toHaveBeenCalledWith('onChange', listener);
+});
+
+test('a listener can stop listening', () => {
+  const store = aStore();
+  const stop = createBilling(store, PRODUCT).onChange(jest.fn());
+
+  stop();
+
+  expect(store.addListener.mock.results[0].value.remove).toHaveBeenCalled();
+});
