@@ -1,6 +1,4 @@
-import { decodeJwt, generateKeyPair, SignJWT } from 'jose';
-import type { PurchaseProof } from '@ramak/contract';
-import { z } from 'zod';
+import { generateKeyPair, SignJWT } from 'jose';
 import type { Provider } from '../src/accounts/identity';
 import { createIdentityVerifier, type VerifyIdentity } from '../src/accounts/identity-token';
 import type { Vendors } from '../src/vendors';
@@ -17,7 +15,8 @@ const { privateKey, publicKey } = await generateKeyPair('RS256');
 
 export const standInVendors: Vendors = {
   verifyIdentity: { google: verifierFor('google'), apple: verifierFor('apple') },
-  verifyPurchase: (proof) => Promise.resolve(proof).then(purchaseIdOf),
+  // The app's fake store signs nothing: its proof is the purchase's id.
+  verifyPurchase: (proof) => Promise.resolve(proof.store === 'apple' ? proof.jws : proof.json),
   revokeAppleSignIn: () => Promise.resolve(),
 };
 
@@ -32,10 +31,4 @@ export function issueIdToken(provider: Provider, nonce: string): Promise<string>
 
 function verifierFor(provider: Provider): VerifyIdentity {
   return createIdentityVerifier({ keys: () => publicKey, issuer: provider, audience: AUDIENCE });
-}
-
-/** The app's stand-in store signs nothing, so its word is taken. */
-function purchaseIdOf(proof: PurchaseProof): string {
-  if (proof.store === 'apple') return z.string().parse(decodeJwt(proof.jws).originalTransactionId);
-  return z.object({ purchaseToken: z.string() }).parse(JSON.parse(proof.json)).purchaseToken;
 }

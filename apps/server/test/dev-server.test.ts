@@ -36,6 +36,18 @@ for (const provider of ['google', 'apple']) {
   });
 }
 
+test("the fake store's purchase is linked under its id", async (t) => {
+  const server = await startDevServer(t);
+  const { token } = await signIn(server, 'google');
+  const proof = { store: 'apple', jws: 'purchase-1' };
+
+  await post(server, '/purchases', proof, { authorization: `Bearer ${token}` });
+
+  assert.deepEqual(await database.query('SELECT purchase_id FROM purchases'), [
+    { purchase_id: 'purchase-1' },
+  ]);
+});
+
 test('the preview may read replies', async (t) => {
   assert.equal(await originAllowedFor(await startDevServer(t), PREVIEW), PREVIEW);
 });
