@@ -9,9 +9,12 @@ const QUERY_LIMIT_MS = 5000;
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const OUTAGE_STATES = /^(08|53|57)/;
 
+/** A statement with a name is planned once for each connection, not at every use. */
+type Sql = string | { name: string; text: string };
+
 export interface Database {
   /** Rejects with `database_unavailable` while PostgreSQL is away, and reconnects afterwards. */
-  query: <Row extends QueryResultRow>(sql: string, values?: unknown[]) => Promise<Row[]>;
+  query: <Row extends QueryResultRow>(sql: Sql, values?: unknown[]) => Promise<Row[]>;
   close: () => Promise<void>;
 }
 
@@ -25,7 +28,7 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
   pool.on('error', ({ message }) => log.warn(`Lost an idle database connection: ${message}`));
 
   return {
-    async query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]> {
+    async query<Row extends QueryResultRow>(sql: Sql, values?: unknown[]): Promise<Row[]> {
       try {
         const { rows } = await pool.query<Row>(sql, values);
         return rows;

@@ -7,6 +7,14 @@ const LIFETIME = '180 days';
 /** A session is renewed at most once a day, so that nearly every request only reads. */
 const RENEW_BELOW = '179 days';
 
+// Every signed-in request runs this, and planning it takes longer than running it.
+const FIND_SESSION = {
+  name: 'find-session',
+  text: `SELECT ${USER_COLUMNS}, expires_at < now() + $2 AS "needsRenewal"
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE token_hash = $1 AND expires_at > now()`,
+};
+
 /** Returns the session token. Only its hash is stored. */
 export async function startSession(database: Database, uid: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
@@ -20,12 +28,10 @@ export async function startSession(database: Database, uid: string): Promise<str
 /** Finds the user of a live session, and counts that as a use. */
 export async function resumeSession(database: Database, token: string): Promise<User | null> {
   const hash = hashOf(token);
-  const [row] = await database.query<User & { needsRenewal: boolean }>(
-    `SELECT ${USER_COLUMNS}, expires_at < now() + $2 AS "needsRenewal"
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE token_hash = $1 AND expires_at > now()`,
-    [hash, RENEW_BELOW],
-  );
+  const [row] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [
+    hash,
+    RENEW_BELOW,
+  ]);
   if (!row) return null;
 
   const { needsRenewal, ...user } = row;
