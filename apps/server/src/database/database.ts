@@ -1,9 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { DatabaseError, Pool, type QueryResultRow } from 'pg';
+import { Client, DatabaseError, Pool, type QueryResultRow } from 'pg';
 import { ApiError } from '../errors';
+import { reasonOf, StartFailure } from '../start-failure';
 
 // Together they stay under the ten seconds that the app waits.
-export const CONNECT_LIMIT_MS = 3000;
+const CONNECT_LIMIT_MS = 3000;
 const QUERY_LIMIT_MS = 5000;
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
@@ -38,6 +39,19 @@ export function openDatabase(url: string, log: FastifyBaseLogger): Database {
     },
     close: () => pool.end(),
   };
+}
+
+/** One connection of its own, for work at start-up. */
+export async function connect(url: string): Promise<Client> {
+  try {
+    const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_LIMIT_MS });
+    await client.connect();
+    return client;
+  } catch (cause) {
+    throw new StartFailure(
+      `Cannot connect to PostgreSQL (${reasonOf(cause)}): start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`,
+    );
+  }
 }
 
 /** Only PostgreSQL's own answers are `DatabaseError`s. The rest are lost connections and timeouts. */

@@ -7,7 +7,7 @@ const LIFETIME = '180 days';
 /** A session is renewed at most once a day, so that nearly every request only reads. */
 const RENEW_BELOW = '179 days';
 
-// Every signed-in request runs this, and planning it takes longer than running it.
+// Named, because every signed-in request runs it.
 const FIND_SESSION = {
   name: 'find-session',
   text: `SELECT ${USER_COLUMNS}, expires_at < now() + $2 AS "needsRenewal"

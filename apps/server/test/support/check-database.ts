@@ -1,5 +1,5 @@
 /** Runs before the tests, so that a missing database is one sentence and not a failure per file. */
-import { connect } from '../../src/database/migrate';
+import { connect } from '../../src/database/database';
 import { exitOnStartFailure } from '../../src/start-failure';
 import { ADMIN_URL } from './postgres';
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { connect } from '../../src/database/migrate';
+import { connect } from '../../src/database/database';
 
 export const ADMIN_URL =
   process.env.DATABASE_URL?.trim() || 'postgres://postgres:postgres@localhost:5432/postgres';
