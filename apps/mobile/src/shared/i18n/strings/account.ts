@@ -38,7 +38,7 @@ export const account = phrases(
       'Ramak has no ads, analytics or tracking. Unless you sign in, it never contacts our server.',
     signingInTitle: 'If you sign in',
     signingInFacts:
-      'Our server keeps your Google or Apple user ID, your name and your session, but not your e-mail address. When you sign in with Google, Google may collect a user ID and your IP address.',
+      'Our server keeps your Google or Apple user ID, your name, the date you joined and your sessions, but not your e-mail address. When you sign in with Google, Google may collect a user ID and your IP address.',
     buyingTitle: 'If you buy Pro',
     buyingFacts:
       'Your phone’s store takes the payment, and we never see your card. If you are signed in, our server links the ID of the purchase to your account.',
@@ -83,7 +83,7 @@ export const account = phrases(
       'Ramak’ta reklam, kullanım analizi ya da takip yok. Sen giriş yapmadıkça uygulama sunucumuza hiç bağlanmaz.',
     signingInTitle: 'Giriş yaparsan',
     signingInFacts:
-      'Sunucumuz Google ya da Apple kullanıcı kimliğini, adını ve oturumunu saklar; e-posta adresini saklamaz. Google ile giriş yaparsan Google, kullanıcı kimliğini ve IP adresini toplayabilir.',
+      'Sunucumuz Google ya da Apple kullanıcı kimliğini, adını, kayıt tarihini ve oturumlarını saklar; e-posta adresini saklamaz. Google ile giriş yaparsan Google, kullanıcı kimliğini ve IP adresini toplayabilir.',
     buyingTitle: 'Pro alırsan',
     buyingFacts:
       'Ödemeyi telefonunun mağazası alır, kart bilgilerini biz görmeyiz. Giriş yaptıysan sunucumuz satın alım numarasını hesabına bağlar.',
