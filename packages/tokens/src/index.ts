@@ -65,7 +65,10 @@ export const paperColors = {
   smallPrint: '#555555',
 };
 
-export const penColors = {
+export const PEN_COLOR_NAMES = ['blue', 'black', 'red', 'green', 'purple', 'amber'] as const;
+export type PenColor = (typeof PEN_COLOR_NAMES)[number];
+
+export const penColors: Record<PenColor, string> = {
   blue: '#1449C4',
   black: '#1B1B1F',
   red: '#C4161C',
@@ -73,8 +76,6 @@ export const penColors = {
   purple: '#8420A0',
   amber: '#A34E00',
 };
-
-export type PenColor = keyof typeof penColors;
 
 export const fonts = { serif: 'SourceSerif4_400Regular', mono: 'IBMPlexMono_500Medium' };
 

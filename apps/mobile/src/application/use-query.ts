@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { Work } from '@/infrastructure/database/database';
 import type { Query } from '@/shared/components/loaded';
 import { useApp } from './app-context';
@@ -10,11 +10,34 @@ import { useApp } from './app-context';
  */
 export function useQuery<Data>(read: Work<Data>): Query<Data> {
   const { database } = useApp();
+  const query = useRead(read);
+  const { reload } = query;
+
+  useFocusEffect(
+    useCallback(() => {
+      reload();
+      return database.onChange(reload);
+    }, [database, reload]),
+  );
+  return query;
+}
+
+/** Like `useQuery`, for data that must hold still: it reads again only when `read` changes. */
+export function useSnapshot<Data>(read: Work<Data>): Query<Data> {
+  const query = useRead(read);
+  const { reload } = query;
+
+  useEffect(reload, [reload]);
+  return query;
+}
+
+function useRead<Data>(read: Work<Data>): Query<Data> {
+  const { database } = useApp();
   const [data, setData] = useState<Data>();
   const [hasFailed, setHasFailed] = useState(false);
 
   // The database answers in the order of asking, so an older answer never replaces a newer one.
-  const load = useCallback(() => {
+  const reload = useCallback(() => {
     database.read(read).then(
       (answer) => {
         setData(answer);
@@ -24,12 +47,5 @@ export function useQuery<Data>(read: Work<Data>): Query<Data> {
     );
   }, [database, read]);
 
-  useFocusEffect(
-    useCallback(() => {
-      load();
-      return database.onChange(load);
-    }, [database, load]),
-  );
-
-  return { data, hasFailed, retry: load };
+  return { data, hasFailed, reload };
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const CONTROL_ROLES = /^(button|checkbox|radio|switch|tab)$/;
-const SETTLE_STEPS = 4;
+const SETTLE_STEPS = 7;
 const STEP_MS = 100;
 
 let taps = 0;

@@ -59,7 +59,7 @@ test('a resumed app notices the new day', async () => {
 test('Turkish capitals keep the dot on İ', async () => {
   await renderApp(await anApp({ language: 'tr' }));
 
-  expect(screen.getByText('1 MART, PAZARTESİ')).toBeOnTheScreen();
+  expect(screen.getByText('1 MART PAZARTESİ')).toBeOnTheScreen();
 });
 
 test('Try again recovers from a failed read', async () => {

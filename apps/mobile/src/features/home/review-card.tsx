@@ -5,7 +5,7 @@ import { Button } from '@/shared/components/button';
 import { LeadCard } from '@/shared/components/card';
 import { Ring } from '@/shared/components/ring';
 import { SideBySide } from '@/shared/components/side-by-side';
-import { Text } from '@/shared/components/text';
+import { Note, Text } from '@/shared/components/text';
 import type { Day } from '@/shared/core/days';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -29,9 +29,7 @@ export function ReviewCard({ summary, today }: ReviewCardProps): ReactNode {
         </Text>
         <View accessible aria-label={`${dueCount} ${dueWords}`}>
           <Text kind="figure">{dueCount}</Text>
-          <Text kind="small" color="textMuted">
-            {dueWords}
-          </Text>
+          <Note>{dueWords}</Note>
         </View>
       </SideBySide>
       <NextStep summary={summary} today={today} />
@@ -59,9 +57,7 @@ function NextStep({ summary, today }: ReviewCardProps): ReactNode {
         {t('home.allDone')}
       </Text>
       {nextDueDay && (
-        <Text kind="small" color="textMuted">
-          {t('home.nextDue', { day: describeDay(nextDueDay, today, language) })}
-        </Text>
+        <Note>{t('home.nextDue', { day: describeDay(nextDueDay, today, language) })}</Note>
       )}
     </View>
   );

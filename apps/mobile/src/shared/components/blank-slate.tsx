@@ -6,7 +6,7 @@ import { Button } from './button';
 import { Card } from './card';
 import { IconDisc } from './icon';
 import type { IconName } from './icon-names';
-import { Text } from './text';
+import { Note, Text } from './text';
 
 interface BlankSlateProps {
   icon: IconName;
@@ -22,9 +22,7 @@ export function BlankSlate({ icon, title, message, action }: BlankSlateProps): R
       <Text kind="heading" role="heading" isCentered>
         {title}
       </Text>
-      <Text kind="small" color="textMuted" isCentered>
-        {message}
-      </Text>
+      <Note isCentered>{message}</Note>
       {action && <Button kind="soft" {...action} style={styles.action} />}
     </Card>
   );

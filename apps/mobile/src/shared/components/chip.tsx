@@ -1,8 +1,7 @@
 import { corners, sizes, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/colors';
-import { useLayout } from '../theme/use-layout';
 import { Icon } from './icon';
 import type { IconName } from './icon-names';
 import { Target } from './target';
@@ -54,22 +53,6 @@ export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.wrap}>{children}</View>;
 }
 
-/** Chips that scroll sideways from edge to edge, as in a filter. It reaches into its parent's gutters. */
-export function ChipRail({ children }: { children: ReactNode }): ReactNode {
-  const { gutter } = useLayout();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.rail, { marginHorizontal: -gutter }]}
-      contentContainerStyle={{ gap: space.tight, paddingHorizontal: gutter }}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -85,5 +68,4 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
-  rail: { flexGrow: 0, flexShrink: 0 },
 });

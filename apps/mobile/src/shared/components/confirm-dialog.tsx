@@ -33,7 +33,7 @@ export function useConfirmation(): Confirmation {
   }
 
   function answer(isConfirmed: boolean): void {
-    void overlay.close().then(() => resolveAnswer.current?.(isConfirmed));
+    overlay.closeThen(() => resolveAnswer.current?.(isConfirmed));
   }
 
   return { ask, answer, warning, overlay };

@@ -2,7 +2,7 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../theme/use-layout';
-import { Text } from './text';
+import { Note, Text } from './text';
 
 export interface Figure {
   label: string;
@@ -21,9 +21,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
           style={!hasLargeText && styles.column}
         >
           <Text kind="heading">{value}</Text>
-          <Text kind="small" color="textMuted">
-            {label}
-          </Text>
+          <Note>{label}</Note>
         </View>
       ))}
     </View>

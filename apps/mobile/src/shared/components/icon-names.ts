@@ -50,6 +50,7 @@ export const iconNames = {
   subject: ['book', 'menu_book'],
   tag: ['tag', 'sell'],
   tick: ['checkmark', 'check'],
+  torch: ['bolt', 'bolt'],
   undo: ['arrow.uturn.backward', 'undo'],
   upload: ['square.and.arrow.up', 'upload'],
   warning: ['exclamationmark.circle', 'error'],

@@ -1,4 +1,4 @@
-import { sizes, space } from '@ramak/tokens';
+import { palettes, sizes, space } from '@ramak/tokens';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useColors } from '../theme/colors';
@@ -7,7 +7,7 @@ import { cardSurface } from './card';
 import { Icon } from './icon';
 import type { IconName } from './icon-names';
 import { Target } from './target';
-import { Text } from './text';
+import { Note, Text } from './text';
 
 interface RowWords {
   label: string;
@@ -83,7 +83,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNo
           <Switch
             value={isOn}
             trackColor={{ true: colors.accent, false: colors.edge }}
-            thumbColor={colors.card}
+            thumbColor={palettes.light.card}
           />
         </View>
       </RowContent>
@@ -116,11 +116,7 @@ function RowContent({
 }: RowWords & { children: ReactNode }): ReactNode {
   const colors = useColors();
   const { hasLargeText } = useLayout();
-  const valueText = value !== undefined && (
-    <Text kind="small" color="textMuted">
-      {value}
-    </Text>
-  );
+  const valueText = value !== undefined && <Note>{value}</Note>;
 
   return (
     <View style={[styles.row, detail !== undefined && styles.tallRow]}>
@@ -136,11 +132,7 @@ function RowContent({
       )}
       <View style={styles.words}>
         <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
-        {detail !== undefined && (
-          <Text kind="small" color="textMuted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Note>{detail}</Note>}
         {hasLargeText && valueText}
       </View>
       {!hasLargeText && valueText}

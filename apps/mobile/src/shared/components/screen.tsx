@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useScheme } from '../theme/colors';
 import { useLayout } from '../theme/use-layout';
 import { ButtonHeight } from './button';
+import { DoubleTapGuard } from './double-tap-guard';
 import { TextScaleLimit } from './text';
 import { ToastOutlet } from './toast';
 
@@ -53,7 +54,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
       <ButtonHeight value={ACTION_HEIGHT}>
-        <View style={[column, styles.actions]}>{children}</View>
+        <DoubleTapGuard style={[column, styles.actions]}>{children}</DoubleTapGuard>
       </ButtonHeight>
     </TextScaleLimit>
   );

@@ -5,7 +5,7 @@ import { Text } from './text';
 
 interface SectionProps {
   title: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A part of a screen under a mono overline. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Label } from '../core/labels';
 import { useTranslation } from '../i18n/use-translation';
-import { Chip, ChipRail } from './chip';
+import { Chip } from './chip';
+import { Rail } from './rail';
 
 interface SubjectFilterProps {
   subjects: Label[];
@@ -13,7 +14,7 @@ interface SubjectFilterProps {
 export function SubjectFilter({ subjects, subjectId, onChange }: SubjectFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ChipRail>
+    <Rail>
       <Chip
         label={t('common.allSubjects')}
         isOn={subjectId === null}
@@ -27,6 +28,6 @@ export function SubjectFilter({ subjects, subjectId, onChange }: SubjectFilterPr
           onPress={() => onChange(id === subjectId ? null : id)}
         />
       ))}
-    </ChipRail>
+    </Rail>
   );
 }

@@ -5,7 +5,7 @@ import { lengthOf, tidy } from '../core/text';
 import { useTranslation } from '../i18n/use-translation';
 import { useColors } from '../theme/colors';
 import { Icon } from './icon';
-import { Text } from './text';
+import { Note, Text } from './text';
 
 const COUNTER_FROM_SHARE = 0.8;
 
@@ -22,20 +22,16 @@ export function TextField({ label, value, limit, error, ...rest }: TextFieldProp
   const length = lengthOf(tidy(value));
   const message = length > limit ? t('common.tooLong', { limit }) : error;
 
+  const counter = length >= limit * COUNTER_FROM_SHARE && (
+    <Text kind="count" color={length > limit ? 'error' : 'textHint'}>
+      {`${length} / ${limit}`}
+    </Text>
+  );
+
   return (
-    <View style={styles.field}>
-      <View style={styles.head}>
-        <FieldLabel>{label}</FieldLabel>
-        {length >= limit * COUNTER_FROM_SHARE && (
-          <Text
-            kind="count"
-            color={length > limit ? 'error' : 'textHint'}
-          >{`${length} / ${limit}`}</Text>
-        )}
-      </View>
+    <Field label={label} aside={counter} error={message}>
       <InputBox aria-label={label} value={value} isInvalid={Boolean(message)} {...rest} />
-      <FieldError message={message} />
-    </View>
+    </Field>
   );
 }
 
@@ -71,22 +67,30 @@ export function InputBox({
   );
 }
 
-export function FieldLabel({ children }: { children: string }): ReactNode {
-  return (
-    <Text kind="small" color="textMuted" style={styles.shrinking}>
-      {children}
-    </Text>
-  );
+interface FieldProps {
+  label: string;
+  aside?: ReactNode;
+  error?: string | null;
+  children: ReactNode;
 }
 
-export function FieldError({ message }: { message?: string | null }): ReactNode {
-  if (!message) return null;
+/** Any input of a form, with its label above and its error below. */
+export function Field({ label, aside, error, children }: FieldProps): ReactNode {
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
-      <Icon name="warning" color="error" size={sizes.smallIcon} />
-      <Text kind="small" color="error" style={styles.shrinking}>
-        {message}
-      </Text>
+    <View style={styles.field}>
+      <View style={styles.head}>
+        <Note style={styles.shrinking}>{label}</Note>
+        {aside}
+      </View>
+      {children}
+      {error ? (
+        <View accessible role="alert" aria-live="polite" style={styles.error}>
+          <Icon name="warning" color="error" size={sizes.smallIcon} />
+          <Text kind="small" color="error" style={styles.shrinking}>
+            {error}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -46,11 +46,16 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={ownScaleLimits[kind] ?? scaleLimit}
+      maxFontSizeMultiplier={Math.min(scaleLimit, ownScaleLimits[kind] ?? scaleLimit)}
       style={[type, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...rest}
     >
       {words}
     </NativeText>
   );
+}
+
+/** A quiet line of explanation. */
+export function Note(props: Omit<TextProps, 'kind' | 'color'>): ReactNode {
+  return <Text kind="small" color="textMuted" {...props} />;
 }

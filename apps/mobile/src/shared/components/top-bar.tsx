@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
   },
   side: { flex: 1, flexDirection: 'row' },
-  words: { maxWidth: '58%' },
+  words: { maxWidth: '58%', paddingVertical: space.hair },
   action: { justifyContent: 'flex-end' },
 });

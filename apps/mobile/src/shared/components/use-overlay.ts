@@ -12,6 +12,8 @@ export interface Overlay {
    * sheet or another screen: iOS silently refuses those while a modal is still closing.
    */
   close: () => Promise<void>;
+  /** For the choices of a menu: closes, and then does the first thing that was chosen. */
+  closeThen: (chosen: () => void) => void;
   onFadedOut: () => void;
   onDismissed: () => void;
 }
@@ -33,6 +35,10 @@ export function useOverlay(): Overlay {
       await new Promise<void>((resolve) => waiting.current.push(resolve));
     }
 
+    function closeThen(chosen: () => void): void {
+      if (waiting.current.length === 0) void close().then(chosen);
+    }
+
     function onFadedOut(): void {
       setPhase('closed');
       // Android's modal goes at once and reports no dismissal.
@@ -44,7 +50,7 @@ export function useOverlay(): Overlay {
       for (const resolve of waiting.current.splice(0)) resolve();
     }
 
-    return { open, close, onFadedOut, onDismissed };
+    return { open, close, closeThen, onFadedOut, onDismissed };
   }, []);
 
   useEffect(() => controls.onDismissed, [controls]);

@@ -40,3 +40,11 @@ export function regionOn(size: Size, region: Region): Rect {
     height: region.height * size.height,
   };
 }
+
+export function rectOf({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
+export function turnedSize({ width, height }: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}

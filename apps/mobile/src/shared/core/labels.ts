@@ -1,4 +1,5 @@
 import type { Instant } from './days';
+import { sumOf } from './lists';
 import type { Language } from './profile';
 
 export interface Subject {
@@ -46,4 +47,25 @@ export function reasonLabels(reasons: ErrorReason[], language: Language): Reason
 
 export function nameOf(labels: Label[], id: number | null): string | null {
   return labels.find((label) => label.id === id)?.name ?? null;
+}
+
+/** How many questions share a subject and a reason. */
+export interface LabelGroup {
+  subjectId: number;
+  reasonId: number | null;
+  count: number;
+}
+
+export interface LabelFilter {
+  /** `null` lets every subject through. */
+  subjectId: number | null;
+  /** An empty list lets every reason through, and `null` in it stands for "no reason". */
+  reasonIds: (number | null)[];
+}
+
+export function countIn(groups: LabelGroup[], { subjectId, reasonIds }: LabelFilter): number {
+  const passing = groups
+    .filter((group) => subjectId === null || group.subjectId === subjectId)
+    .filter((group) => reasonIds.length === 0 || reasonIds.includes(group.reasonId));
+  return sumOf(passing.map(({ count }) => count));
 }

@@ -1,5 +1,6 @@
 import type { Day, Instant } from './days';
 import type { Rect, Region, Size } from './geometry';
+import { sumOf } from './lists';
 
 export const STAGES = ['wrong', 'revisited', 'closed', 'check'] as const;
 export type Stage = (typeof STAGES)[number];
@@ -65,7 +66,20 @@ export interface Progress {
   total: number;
 }
 
+export function isCompleted(stage: Stage): boolean {
+  return stage === 'closed' || stage === 'check';
+}
+
 export function progressOf(counts: StageCounts): Progress {
-  const completed = counts.closed + counts.check;
-  return { completed, total: completed + counts.wrong + counts.revisited };
+  return {
+    completed: sumOf(STAGES.filter(isCompleted).map((stage) => counts[stage])),
+    total: sumOf(Object.values(counts)),
+  };
+}
+
+export function photoPathsOf({
+  photo,
+  solutionPhotoPath,
+}: Pick<QuestionContent, 'photo' | 'solutionPhotoPath'>): string[] {
+  return solutionPhotoPath === null ? [photo.path] : [photo.path, solutionPhotoPath];
 }

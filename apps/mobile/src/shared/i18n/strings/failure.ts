@@ -4,6 +4,7 @@ export const failure = phrases(
   {
     diskFull: 'Your phone’s storage is full. Free some space and try again.',
     notSaved: 'That could not be saved to your phone’s storage. Nothing was changed.',
+    photoNotStored: 'A photo could not be copied into your archive, so nothing was saved yet.',
     notLoaded: 'Your archive could not be read just now.',
     notShared: 'The share sheet could not be opened.',
     needsInternet: 'Needs internet',
@@ -17,6 +18,7 @@ export const failure = phrases(
   {
     diskFull: 'Telefonunda yer kalmamış. Biraz yer açıp tekrar dene.',
     notSaved: 'Telefonun hafızasına kaydedilemedi. Hiçbir şey değişmedi.',
+    photoNotStored: 'Bir fotoğraf arşivine kopyalanamadığı için henüz hiçbir şey kaydedilmedi.',
     notLoaded: 'Arşivin şu an okunamadı.',
     notShared: 'Paylaşım menüsü açılamadı.',
     needsInternet: 'İnternet gerekiyor',

@@ -1,6 +1,16 @@
 export { account } from './account';
+export { archive } from './archive';
 export { backup } from './backup';
+export { camera } from './camera';
 export { common } from './common';
+export { draft } from './draft';
+export { editor } from './editor';
 export { failure } from './failure';
+export { guide } from './guide';
 export { home } from './home';
+export { labels } from './labels';
 export { pro } from './pro';
+export { profile } from './profile';
+export { report } from './report';
+export { review } from './review';
+export { worksheets } from './worksheets';

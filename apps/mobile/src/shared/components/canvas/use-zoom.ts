@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import {
+  fitted,
+  keptOnPage,
+  pinched,
+  type FingerPair,
+  type Scene,
+  type Viewport,
+} from '../../core/viewport';
+
+export interface Zoom {
+  viewport: Viewport;
+  pinch: (from: FingerPair, to: FingerPair) => void;
+  fit: () => void;
+}
+
+export function useZoom(scene: Scene): Zoom {
+  const [moved, setMoved] = useState<Viewport | null>(null);
+  // The window can change size under a zoomed page.
+  const shown = (viewport: Viewport | null): Viewport =>
+    viewport ? keptOnPage(viewport, scene) : fitted(scene);
+
+  return {
+    viewport: shown(moved),
+    pinch: (from, to) => setMoved((current) => pinched(shown(current), from, to, scene)),
+    fit: () => setMoved(null),
+  };
+}

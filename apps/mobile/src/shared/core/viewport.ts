@@ -1,0 +1,101 @@
+import {
+  clamp,
+  distanceBetween,
+  midpointOf,
+  scaleToFit,
+  type Point,
+  type Rect,
+  type Size,
+} from './geometry';
+
+const MOST_ZOOM = 5;
+
+/** A page seen through a window. The page counts in photo pixels, and the window in points. */
+export interface Scene {
+  window: Size;
+  page: Rect;
+  /** Points per photo pixel before any zoom. */
+  fitScale: number;
+}
+
+/** Where the page lies in the window: `screen = page × scale + offset`. */
+export interface Viewport extends Point {
+  scale: number;
+}
+
+export type FingerPair = [Point, Point];
+
+/** A scene that shows all of `content`, at least `inset` points from the window's edges. */
+export function sceneAround(content: Rect, window: Size, inset: number): Scene {
+  const fitScale = scaleToFit(content, {
+    width: window.width - 2 * inset,
+    height: window.height - 2 * inset,
+  });
+  const margin = inset / fitScale;
+  const page = {
+    x: content.x - margin,
+    y: content.y - margin,
+    width: content.width + 2 * margin,
+    height: content.height + 2 * margin,
+  };
+  return { window, page, fitScale };
+}
+
+/** Unzoomed, at the top of the page. */
+export function fitted(scene: Scene): Viewport {
+  const { page, fitScale } = scene;
+  return keptOnPage({ scale: fitScale, x: -page.x * fitScale, y: -page.y * fitScale }, scene);
+}
+
+/** Zooms by the fingers' spread and moves with their midpoint. */
+export function pinched(
+  viewport: Viewport,
+  from: FingerPair,
+  to: FingerPair,
+  scene: Scene,
+): Viewport {
+  const spread = Math.max(1, distanceBetween(...to)) / Math.max(1, distanceBetween(...from));
+  const scale = allowedScale(viewport.scale * spread, scene);
+  const held = toPage(midpointOf(...from), viewport);
+  const target = midpointOf(...to);
+  return keptOnPage({ scale, x: target.x - held.x * scale, y: target.y - held.y * scale }, scene);
+}
+
+export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
+  const { page, window } = scene;
+  const scale = allowedScale(viewport.scale, scene);
+
+  function offsetAlong(
+    offset: number,
+    start: number,
+    length: number,
+    windowLength: number,
+  ): number {
+    const flush = -start * scale;
+    const spare = windowLength - length * scale;
+    return spare >= 0 ? flush + spare / 2 : clamp(offset, flush + spare, flush);
+  }
+
+  return {
+    scale,
+    x: offsetAlong(viewport.x, page.x, page.width, window.width),
+    y: offsetAlong(viewport.y, page.y, page.height, window.height),
+  };
+}
+
+function allowedScale(scale: number, { fitScale }: Scene): number {
+  return clamp(scale, fitScale, fitScale * MOST_ZOOM);
+}
+
+export function toPage(point: Point, { scale, x, y }: Viewport): Point {
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function toScreen(rect: Rect, { scale, x, y }: Viewport): Rect {
+  return {
+    x: rect.x * scale + x,
+    y: rect.y * scale + y,
+    width: rect.width * scale,
+    height: rect.height * scale,
+  };
+}
