@@ -1,24 +1,29 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { ToastProvider } from '@/shared/components/toast';
 import { LanguageContext } from '@/shared/i18n/use-translation';
 import { SystemScheme } from '@/shared/theme/system-scheme';
 import type { App } from './app';
+import { createSelectionStore, SelectionContext } from './selection';
 
 const AppContext = createContext<App | null>(null);
 
 export function AppProvider({ app, children }: { app: App; children: ReactNode }): ReactNode {
   const language = useStore(app.profile, (profile) => profile.language);
+  const [selection] = useState(createSelectionStore);
+
   return (
     <AppContext value={app}>
-      <LanguageContext value={language}>
-        <ToastProvider>
-          <GestureHandlerRootView>
-            <SystemScheme>{children}</SystemScheme>
-          </GestureHandlerRootView>
-        </ToastProvider>
-      </LanguageContext>
+      <SelectionContext value={selection}>
+        <LanguageContext value={language}>
+          <ToastProvider>
+            <GestureHandlerRootView>
+              <SystemScheme>{children}</SystemScheme>
+            </GestureHandlerRootView>
+          </ToastProvider>
+        </LanguageContext>
+      </SelectionContext>
     </AppContext>
   );
 }

@@ -16,14 +16,25 @@ export class Failure extends Error {
   }
 }
 
+/** For a promise's `catch`: gives whatever went wrong a sentence. */
+export function failWith(sentence: StringKey, values?: StringValues): (cause: unknown) => never {
+  return (cause) => {
+    throw new Failure(sentence, { values, cause });
+  };
+}
+
 /**
- * Finds the sentence for any error. Each library words a full disk differently, and iOS words it
- * in the phone's language, so the disk is asked instead of the message read.
+ * Each library words a full disk differently, and iOS words it in the phone's language. So after a
+ * failure the disk is asked, and the message is not read.
  */
+export function isDiskFull(files: Files): boolean {
+  return (files.freeBytes() ?? Infinity) < FULL_DISK_BYTES;
+}
+
+/** Finds the sentence for any error. */
 export function explain(error: unknown, fallback: StringKey, files: Files): Failure {
   const failure = error instanceof Failure ? error : new Failure(fallback, { cause: error });
-  const isDiskFull = (files.freeBytes() ?? Infinity) < FULL_DISK_BYTES;
-  if (failure.cause !== undefined && isDiskFull)
-    return new Failure('failure.diskFull', { cause: error });
+  const isOwnRefusal = failure.cause === undefined;
+  if (!isOwnRefusal && isDiskFull(files)) return new Failure('failure.diskFull', { cause: error });
   return failure;
 }

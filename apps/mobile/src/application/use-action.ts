@@ -14,7 +14,7 @@ export interface Action<Inputs extends unknown[]> {
 
 /** Work that a tap starts. `fallback` is the sentence for an error that has none of its own. */
 export function useAction<Inputs extends unknown[]>(
-  work: (...inputs: Inputs) => Promise<void>,
+  work: (...inputs: Inputs) => unknown,
   fallback: StringKey = 'failure.notSaved',
 ): Action<Inputs> {
   const { files } = useApp();

@@ -6,6 +6,7 @@ export interface Condition {
   values: SqlValue[];
 }
 
+export const NO_LIMIT = -1;
 export const ALWAYS: Condition = { text: 'TRUE', values: [] };
 
 export function allOf(...conditions: Condition[]): Condition {

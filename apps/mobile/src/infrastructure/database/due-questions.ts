@@ -1,23 +1,16 @@
 import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
+import type { LabelFilter, LabelGroup } from '@/shared/core/labels';
 import type { Connection } from '../ports/connection';
-import { allOf, inSubject, oneOf } from './conditions';
+import { allOf, inSubject, NO_LIMIT, oneOf } from './conditions';
 import { getRow } from './database';
 
 const SCHEDULED = "questions INDEXED BY questions_due WHERE stage <> 'check'";
-const NO_LIMIT = -1;
 
-export interface DueFilter {
-  subjectId: number | null;
-  /** `null` stands for "no reason". With none chosen, every question passes. */
-  reasonIds: (number | null)[];
+export interface DueFilter extends LabelFilter {
   limit: number | null;
 }
 
-export interface DueGroup {
-  subjectId: number;
-  reasonId: number | null;
-  count: number;
-}
+export const EVERYTHING_DUE: DueFilter = { subjectId: null, reasonIds: [], limit: null };
 
 export interface DayCount {
   day: Day;
@@ -33,8 +26,8 @@ export async function countDue(sql: Connection, today: Day): Promise<number> {
   return count;
 }
 
-export function countDueByGroup(sql: Connection, today: Day): Promise<DueGroup[]> {
-  return sql.getAllAsync<DueGroup>(
+export function countDueByGroup(sql: Connection, today: Day): Promise<LabelGroup[]> {
+  return sql.getAllAsync<LabelGroup>(
     `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
      FROM ${SCHEDULED} AND due_date <= ? GROUP BY subject_id, error_reason_id`,
     [today],

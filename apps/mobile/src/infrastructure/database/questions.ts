@@ -1,12 +1,14 @@
 import type { Instant } from '@/shared/core/days';
-import type {
-  Question,
-  QuestionContent,
-  Schedule,
-  Stage,
-  StageCounts,
+import {
+  photoPathsOf,
+  type Question,
+  type QuestionContent,
+  type Schedule,
+  type Stage,
+  type StageCounts,
 } from '@/shared/core/question';
 import type { Connection } from '../ports/connection';
+import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
   contentValues,
@@ -92,11 +94,11 @@ export async function deleteQuestionRows(sql: Connection, ids: number[]): Promis
   const questions = await findQuestions(sql, ids);
   await sql.runAsync(`DELETE FROM questions WHERE id IN (${placeholdersFor(ids)})`, ids);
 
-  const photoPaths = questions.flatMap(({ photo, solutionPhotoPath }) => [
-    photo.path,
-    solutionPhotoPath,
-  ]);
-  return [...photoPaths, ...inks.map(({ path }) => path)].filter((path) => path !== null);
+  return [...questions.flatMap(photoPathsOf), ...inks.flatMap(({ path }) => path ?? [])];
+}
+
+export async function countQuestions(sql: Connection): Promise<number> {
+  return (await getRow<{ count: number }>(sql, 'SELECT COUNT(*) AS count FROM questions')).count;
 }
 
 export async function countByStage(sql: Connection): Promise<StageCounts> {

@@ -1,4 +1,5 @@
 import { daysAfter, DAYS_IN_WEEK, startOf, type Day } from '@/shared/core/days';
+import type { LabelGroup } from '@/shared/core/labels';
 import type { Connection } from '../ports/connection';
 import { allOf, inSubject, type Condition } from './conditions';
 import { getRow } from './database';
@@ -15,12 +16,6 @@ export interface WeekFigures {
   freeAttempts: number;
   /** Questions solved in review, each once, even if reopened since. */
   closed: number;
-}
-
-export interface WeekGroup {
-  subjectId: number;
-  reasonId: number | null;
-  count: number;
 }
 
 export interface TopicMisses {
@@ -73,9 +68,9 @@ export async function readWeekFigures(
   return { ...questions, ...attempts };
 }
 
-export function countWeekByGroup(sql: Connection, monday: Day): Promise<WeekGroup[]> {
+export function countWeekByGroup(sql: Connection, monday: Day): Promise<LabelGroup[]> {
   const where = touchedInWeek(monday);
-  return sql.getAllAsync<WeekGroup>(
+  return sql.getAllAsync<LabelGroup>(
     `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
      FROM questions WHERE ${where.text} GROUP BY subject_id, error_reason_id`,
     where.values,

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/shared/components/banner';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useApp } from '../app-context';
+
+/** Explains a refused permission, with the way to the system's settings. */
+export function PermissionBanner({ message }: { message: string }): ReactNode {
+  const { system } = useApp();
+  const { t } = useTranslation();
+  return (
+    <Banner
+      kind="notice"
+      message={message}
+      action={{ label: t('common.openSettings'), onPress: () => void system.openSettings() }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { listReasons } from '@/infrastructure/database/error-reasons';
+import { countBySubject, listSubjects } from '@/infrastructure/database/subjects';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { reasonLabels, sortedByName, type Label, type ReasonLabel } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+
+export interface Labels {
+  subjects: Label[];
+  reasons: ReasonLabel[];
+}
+
+/** Every subject and error reason, named and ordered for a language. */
+export async function readLabels(sql: Connection, language: Language): Promise<Labels> {
+  return {
+    subjects: sortedByName(await listSubjects(sql), language),
+    reasons: reasonLabels(await listReasons(sql), language),
+  };
+}
+
+export interface CountedLabel extends Label {
+  count: number;
+}
+
+export async function readCountedSubjects(
+  sql: Connection,
+  language: Language,
+): Promise<CountedLabel[]> {
+  const counts = await countBySubject(sql);
+  const subjects = sortedByName(await listSubjects(sql), language);
+  return subjects.map(({ id, name }) => ({ id, name, count: counts.get(id) ?? 0 }));
+}

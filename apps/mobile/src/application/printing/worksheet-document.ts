@@ -1,0 +1,101 @@
+import { paperColors } from '@ramak/tokens';
+import { scaleToFit, type Size } from '@/shared/core/geometry';
+import { chunked } from '@/shared/core/lists';
+import type { Language } from '@/shared/core/profile';
+import type { Question } from '@/shared/core/question';
+import { lengthOf } from '@/shared/core/text';
+import { translators, type Translate } from '@/shared/i18n/translate';
+import { ENTRY_GAP, layOutAnswerKey, type KeyEntry } from './answer-key';
+import { escapeHtml, HAIRLINE, type PrintDocument } from './print-document';
+
+export const PHOTO_BOX_MM: Size = { width: 150, height: 99 };
+
+const QUESTIONS_PER_PAGE = 2;
+/** A longer title is set smaller, so that it still fits on two lines. */
+const LONG_TITLE = 50;
+
+// Head, body and foot come to 244 mm. Older iPhones print a millimetre larger than it is, and a
+// taller block would spill onto a page of its own there.
+const CSS = `
+  .page { display: flex; flex-direction: column; min-height: 244mm; }
+  .page + .page { break-before: page; page-break-before: always; }
+  header { display: flex; flex-direction: column; justify-content: space-between; }
+  header { height: 26mm; padding-bottom: 2mm; border-bottom: ${HAIRLINE}; }
+  h1.long { font-size: 13pt; }
+  footer { align-items: flex-end; height: 8mm; margin-top: auto; }
+  .slot { display: flex; align-items: flex-start; gap: 3mm; height: 105mm; padding-top: 4mm; }
+  .slot + .slot { border-top: ${HAIRLINE}; }
+  .number { width: 9mm; height: 9mm; border: ${HAIRLINE}; }
+  .number { font-size: 14pt; line-height: 8.6mm; text-align: center; }
+  .photo { position: relative; }
+  .photo > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
+  .key-title { padding-bottom: 3mm; border-bottom: ${HAIRLINE}; }
+  .key { padding-top: 5mm; }
+  .key > div { width: 48%; }
+  .entry { display: flex; padding-bottom: ${ENTRY_GAP}pt; break-inside: avoid; }
+  .entry > :first-child { flex: none; width: 8mm; }`;
+
+export interface PrintedQuestion extends Question {
+  jpegBase64: string;
+}
+
+export function worksheetDocument(
+  title: string,
+  questions: PrintedQuestion[],
+  language: Language,
+): PrintDocument {
+  const t = translators[language];
+  const slots = questions.map((question, index) => slot(question, index + 1));
+  const questionPages = chunked(slots, QUESTIONS_PER_PAGE).map((pair) => pair.join(''));
+  const answers = questions.map(({ correctAnswer }) => correctAnswer);
+  const keyPages = layOutAnswerKey(answers).map((columns) => keyPage(columns, t));
+
+  const pages = [...questionPages, ...keyPages].map(
+    (content, index, { length }) => `
+      <section class="page">
+        ${index === 0 ? head(title, questions.length, t) : ''}
+        ${content}
+        <footer class="spread small-print">
+          <span>${t('common.appName')}</span><span>${index + 1} / ${length}</span>
+        </footer>
+      </section>`,
+  );
+  return { title, language, css: CSS, body: pages.join('') };
+}
+
+function head(title: string, count: number, t: Translate): string {
+  return `
+    <header>
+      <h1 class="${lengthOf(title) > LONG_TITLE ? 'long' : ''}">${escapeHtml(title)}</h1>
+      <p class="spread small-print">
+        <span>${t('common.questions', { count })}</span>
+        <span>${t('worksheets.nameBlank')} ${'_'.repeat(26)}</span>
+        <span>${t('worksheets.dateBlank')} ${'_'.repeat(14)}</span>
+      </p>
+    </header>`;
+}
+
+function slot({ photo, jpegBase64 }: PrintedQuestion, number: number): string {
+  const mmPerPixel = scaleToFit(photo, PHOTO_BOX_MM);
+  const covers = photo.covers.map(
+    ({ x, y, width, height }) => `<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`,
+  );
+  return `
+    <div class="slot">
+      <div class="number">${number}</div>
+      <div class="photo" style="width: ${photo.width * mmPerPixel}mm; height: ${photo.height * mmPerPixel}mm">
+        <img src="data:image/jpeg;base64,${jpegBase64}">
+        <svg viewBox="0 0 1 1" preserveAspectRatio="none" fill="${paperColors.photoGround}">${covers.join('')}</svg>
+      </div>
+    </div>`;
+}
+
+function keyPage(columns: KeyEntry[][], t: Translate): string {
+  const entryHtml = ({ number, answer }: KeyEntry): string =>
+    `<p class="entry"><span>${number}.</span> <span>${escapeHtml(answer)}</span></p>`;
+  return `
+    <h1 class="key-title">${t('worksheets.answerKey')}</h1>
+    <div class="key spread">
+      ${columns.map((entries) => `<div>${entries.map(entryHtml).join('')}</div>`).join('')}
+    </div>`;
+}
