@@ -1,0 +1,1 @@
+export { EditorScreen as default } from '@/features/add-question/editor/editor-screen';

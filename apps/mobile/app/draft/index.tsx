@@ -1,0 +1,1 @@
+export { QuestionFormScreen as default } from '@/features/add-question/form/question-form-screen';

@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { useAction } from '@/application/use-action';
+import { useForeground } from '@/application/use-foreground';
+import { Banner } from '@/shared/components/banner';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { Column, Screen } from '@/shared/components/screen';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { SchemeContext } from '@/shared/theme/colors';
+import { NEW_QUESTIONS, targetSchema } from '../draft/draft';
+import { useDraftStore } from '../draft/draft-context';
+import { ShootingScreen } from './shooting-screen';
+
+type CameraState = 'asking' | 'allowed' | 'denied' | 'broken';
+
+export function CameraScreen(): ReactNode {
+  const { camera, system } = useApp();
+  const { t } = useTranslation();
+  const store = useDraftStore();
+  const leave = useLeave();
+  const target = targetSchema.catch(NEW_QUESTIONS).parse(useLocalSearchParams());
+  const [state, setState] = useState<CameraState>('asking');
+
+  useEffect(() => void stateAfter(camera.askPermission()).then(setState), [camera]);
+  // The student may be back from Settings.
+  useForeground(() => void stateAfter(camera.isAllowed()).then(setState));
+
+  const pick = useAction(async () => {
+    if (await store.pickPhotos(target)) leave();
+  }, 'draft.notPicked');
+
+  if (state === 'allowed') {
+    return (
+      <SchemeContext value="dark">
+        <ShootingScreen target={target} pick={pick} onFailure={() => setState('broken')} />
+      </SchemeContext>
+    );
+  }
+  return (
+    <SchemeContext value="dark">
+      <Screen
+        topBar={<TopBar exit="close" title={t('draft.camera')} />}
+        actions={
+          state !== 'asking' && (
+            <Button icon="gallery" label={t('camera.chooseFromGallery')} onPress={pick.run} />
+          )
+        }
+      >
+        <Column>
+          {state === 'denied' && (
+            <BlankSlate
+              icon="camera"
+              title={t('camera.deniedTitle')}
+              message={t('camera.denied')}
+              action={{
+                label: t('common.openSettings'),
+                onPress: () => void system.openSettings(),
+              }}
+            />
+          )}
+          {state === 'broken' && (
+            <BlankSlate
+              icon="camera"
+              title={t('camera.brokenTitle')}
+              message={t('camera.broken')}
+              action={{ label: t('common.tryAgain'), onPress: () => setState('allowed') }}
+            />
+          )}
+          <Banner message={pick.failure} />
+        </Column>
+      </Screen>
+    </SchemeContext>
+  );
+}
+
+function stateAfter(permission: Promise<boolean>): Promise<CameraState> {
+  return permission.then(
+    (isAllowed) => (isAllowed ? 'allowed' : 'denied'),
+    () => 'broken',
+  );
+}

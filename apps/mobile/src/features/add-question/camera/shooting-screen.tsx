@@ -1,0 +1,118 @@
+import { corners, space } from '@ramak/tokens';
+import { useIsFocused } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { useAction, type Action } from '@/application/use-action';
+import type { Shutter } from '@/infrastructure/ports/camera';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { RoundButton } from '@/shared/components/round-button';
+import { Screen } from '@/shared/components/screen';
+import { Target } from '@/shared/components/target';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+import { haptics } from '@/shared/theme/haptics';
+import type { PhotoTarget } from '../draft/draft';
+import { useDraftStore } from '../draft/draft-context';
+
+interface ShootingScreenProps {
+  target: PhotoTarget;
+  pick: Action<[]>;
+  onFailure: () => void;
+}
+
+export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps): ReactNode {
+  const { camera } = useApp();
+  const { t } = useTranslation();
+  const colors = useColors();
+  const store = useDraftStore();
+  const leave = useLeave();
+  const isFocused = useIsFocused();
+  const shutter = useRef<Shutter>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [shotCount, setShotCount] = useState(0);
+
+  const shoot = useAction(async () => {
+    if (!shutter.current) return;
+    haptics.tapped();
+    store.addPhotos(target, [await shutter.current.shoot()]);
+    // New questions come one after another; a slot takes a single photo.
+    if (target.slot === 'new') setShotCount((count) => count + 1);
+    else leave();
+  }, 'camera.notTaken');
+
+  const torch = (
+    <RoundButton
+      icon="torch"
+      label={t('camera.torch')}
+      isActive={isTorchOn}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+
+  return (
+    <Screen
+      topBar={<TopBar exit="close" title={t('draft.camera')} action={torch} />}
+      actions={
+        <>
+          <Banner message={shoot.failure ?? pick.failure} />
+          <View style={styles.controls}>
+            <View style={styles.side}>
+              <RoundButton
+                icon="gallery"
+                label={t('camera.chooseFromGallery')}
+                onPress={pick.run}
+              />
+            </View>
+            <Target
+              label={t('camera.shutter')}
+              disabled={!isReady || shoot.isBusy}
+              onPress={shoot.run}
+              style={[styles.shutter, { borderColor: colors.text }]}
+            >
+              <View style={[styles.shutterFace, { backgroundColor: colors.text }]} />
+            </Target>
+            <View style={[styles.side, styles.end]}>
+              {shotCount > 0 && (
+                // Closing the camera in the middle of a shot would lose it.
+                <Button
+                  kind="soft"
+                  label={t('camera.done', { count: shotCount })}
+                  disabled={shoot.isBusy}
+                  onPress={leave}
+                />
+              )}
+            </View>
+          </View>
+        </>
+      }
+    >
+      {isFocused && (
+        <camera.Viewfinder
+          ref={shutter}
+          isTorchOn={isTorchOn}
+          onReady={() => setIsReady(true)}
+          onFailure={onFailure}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1 },
+  end: { alignItems: 'flex-end' },
+  shutter: {
+    width: 72,
+    height: 72,
+    padding: space.hair,
+    borderWidth: 3,
+    borderRadius: corners.round,
+  },
+  shutterFace: { flex: 1, borderRadius: corners.round },
+});

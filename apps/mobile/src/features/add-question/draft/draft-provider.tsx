@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { App } from '@/application/app';
+import { useApp } from '@/application/app-context';
+import { useForeground } from '@/application/use-foreground';
+import { useSnapshot } from '@/application/use-query';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { LoadingScreen } from '@/shared/components/loading-screen';
+import { useToast } from '@/shared/components/toast';
+import { parseId } from '@/shared/core/route-params';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { EMPTY_DRAFT, type Draft, type PhotoTarget } from './draft';
+import { DraftContext } from './draft-context';
+import { createDraftStore } from './draft-store';
+import { takePickNote } from './interrupted-pick';
+import { readDraftOf } from './saved-draft';
+
+interface Opening {
+  draft: Draft;
+  /** Where an interrupted pick was headed. */
+  target?: PhotoTarget;
+}
+
+async function readOpening(
+  app: App,
+  sql: Connection,
+  params: Record<string, unknown>,
+): Promise<Opening> {
+  const note = params.resume === undefined ? null : await takePickNote(app);
+  if (note) return note;
+  const questionId = parseId(params.question);
+  const saved = questionId === null ? null : await readDraftOf(sql, app.files, questionId);
+  return { draft: saved ?? EMPTY_DRAFT };
+}
+
+/** Holds one draft for the form, the camera and the photo editor. */
+export function DraftProvider({ children }: { children: ReactNode }): ReactNode {
+  const app = useApp();
+  const [params] = useState(useLocalSearchParams());
+  const query = useSnapshot(useCallback((sql) => readOpening(app, sql, params), [app, params]));
+
+  if (!query.data) return <LoadingScreen query={query} />;
+  return <OpenDraft {...query.data}>{children}</OpenDraft>;
+}
+
+function OpenDraft({ draft, target, children }: Opening & { children: ReactNode }): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [store] = useState(() => createDraftStore(app, draft));
+
+  function recoverPick(): void {
+    if (!target) return;
+    app.photoPicker
+      .recover()
+      .then((uris) => store.addPhotos(target, uris))
+      .catch(() => toast(t('draft.notPicked')));
+  }
+
+  // Android hands the interrupted pick over before or just after the app is back in front.
+  useForeground(recoverPick);
+  const onOpen = useEffectEvent(recoverPick);
+
+  useEffect(() => {
+    onOpen();
+    void store.prepare();
+    return () => void store.close();
+  }, [store]);
+
+  return <DraftContext value={store}>{children}</DraftContext>;
+}

@@ -1,0 +1,160 @@
+import { sizes, space } from '@ramak/tokens';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { useAction } from '@/application/use-action';
+import type { Picture } from '@/infrastructure/ports/photos';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { Measured } from '@/shared/components/canvas/measured';
+import { ConfirmDialog } from '@/shared/components/confirm-dialog';
+import { RoundButton } from '@/shared/components/round-button';
+import { Screen } from '@/shared/components/screen';
+import { Note } from '@/shared/components/text';
+import { ToolTray } from '@/shared/components/tool-tray';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { useLeaveGuard } from '@/shared/components/use-leave-guard';
+import { parseId } from '@/shared/core/route-params';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { SchemeContext } from '@/shared/theme/colors';
+import { NO_EDIT, type DraftItem } from '../draft/draft';
+import { useDraft, useDraftStore } from '../draft/draft-context';
+import { EditorCanvas } from './editor-canvas';
+import { createEditorStore, selectedArea, type Editor } from './editor-store';
+import { editsOf, framesOf, markupOf, TOOLS, turned } from './markup';
+import { spokenEditing } from './spoken-editing';
+
+export function EditorScreen(): ReactNode {
+  const key = parseId(useLocalSearchParams().item);
+  const item = useDraft(({ items }) => items.find((other) => other.key === key));
+  if (!item?.photo.page) return <Redirect href="/" />;
+
+  return (
+    <SchemeContext value="dark">
+      <GestureHandlerRootView>
+        <PhotoEditor item={item} page={item.photo.page} />
+      </GestureHandlerRootView>
+    </SchemeContext>
+  );
+}
+
+function PhotoEditor({
+  item: { key, photo },
+  page,
+}: {
+  item: DraftItem;
+  page: Picture;
+}): ReactNode {
+  const { t } = useTranslation();
+  const draft = useDraftStore();
+  const leave = useLeave();
+  const canCut = photo.savedPath === null;
+  const [store] = useState(() =>
+    createEditorStore(markupOf(photo.edit), canCut ? 'crop' : 'cover'),
+  );
+  const editor = useStore(store);
+
+  const guard = useLeaveGuard(editor.past.length > 0, {
+    title: t('draft.leaveTitle'),
+    message: t('editor.leaveMessage'),
+    confirmLabel: t('common.discard'),
+  });
+
+  const apply = useAction(() => {
+    draft.editPhoto(key, editsOf(editor.markup));
+    guard.allowLeaving();
+    leave();
+  });
+
+  const reset = (
+    <Button
+      kind="plain"
+      label={t('editor.reset')}
+      onPress={() => editor.commit(markupOf(NO_EDIT))}
+    />
+  );
+
+  return (
+    <Screen
+      topBar={<TopBar exit="close" title={t(`editor.${editor.tool}`)} action={reset} />}
+      actions={
+        <>
+          <EditorTools editor={editor} canCut={canCut} />
+          <Banner message={apply.failure} />
+          <Button
+            label={t('editor.use', { count: framesOf(editor.markup).length })}
+            onPress={apply.run}
+          />
+        </>
+      }
+    >
+      <Measured {...spokenEditing(editor, t)}>
+        {(window) => (
+          <EditorCanvas
+            key={editor.markup.quarterTurns}
+            editor={editor}
+            page={page}
+            window={window}
+          />
+        )}
+      </Measured>
+      <ConfirmDialog confirmation={guard.confirmation} />
+    </Screen>
+  );
+}
+
+function EditorTools({ editor, canCut }: { editor: Editor; canCut: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const tools = TOOLS.filter((tool) => canCut || tool === 'cover');
+  const canRemove = editor.tool !== 'crop' && selectedArea(editor) !== undefined;
+
+  return (
+    <View style={styles.tools}>
+      <Note isCentered>{t(`editor.${editor.tool}Hint`)}</Note>
+      <View style={styles.trays}>
+        <ToolTray>
+          {tools.map((tool) => (
+            <RoundButton
+              key={tool}
+              icon={tool}
+              label={t(`editor.${tool}`)}
+              isActive={tool === editor.tool}
+              onPress={() => editor.pickTool(tool)}
+            />
+          ))}
+          {canCut && (
+            <RoundButton
+              icon="rotate"
+              label={t('editor.rotate')}
+              onPress={() => editor.commit(turned(editor.markup))}
+            />
+          )}
+          <RoundButton
+            icon="undo"
+            label={t('common.undo')}
+            disabled={editor.past.length === 0}
+            onPress={editor.undo}
+          />
+        </ToolTray>
+        {canRemove && (
+          <ToolTray>
+            <RoundButton icon="delete" label={t('common.remove')} onPress={editor.removeSelected} />
+          </ToolTray>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    alignItems: 'center',
+    gap: space.tight,
+    marginTop: -space.gap,
+    marginBottom: space.hair,
+  },
+  trays: { flexDirection: 'row', gap: space.tight, minHeight: sizes.bar },
+});

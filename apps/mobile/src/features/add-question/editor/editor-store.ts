@@ -1,0 +1,113 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Point, Region, Size } from '@/shared/core/geometry';
+import { contains } from '@/shared/core/regions';
+import { dragFrom, pointsBetween, type AreaDrag } from './area-drag';
+import { withArea, type Markup, type Tool } from './markup';
+
+const TAP_SLOP = 5;
+/** In points on screen. Anything smaller was a slip of the finger. */
+const SMALLEST_SIDE: Record<Tool, number> = { crop: 16, split: 16, cover: 4 };
+
+export interface Editor {
+  tool: Tool;
+  markup: Markup;
+  /** The index of the tool's selected area. */
+  selected: number | null;
+  past: Markup[];
+
+  pickTool: (tool: Tool) => void;
+  select: (index: number | null) => void;
+  /** One step that can be undone. */
+  commit: (markup: Markup) => void;
+  removeSelected: () => void;
+  undo: () => void;
+  startDrag: (point: Point, photoOnScreen: Size) => void;
+  moveDrag: (point: Point) => void;
+  endDrag: () => void;
+  cancelDrag: () => void;
+}
+
+interface Drag extends AreaDrag {
+  start: Point;
+  photoOnScreen: Size;
+  before: Markup;
+  /** `null` for as long as the drag could still be a tap. */
+  area: Region | null;
+}
+
+/** The one crop is always selected. A new frame or cover is not, so the next can start at its corner. */
+function restingSelection(tool: Tool): number | null {
+  return tool === 'crop' ? 0 : null;
+}
+
+export function selectedArea({ markup, tool, selected }: Editor): Region | undefined {
+  return selected === null ? undefined : markup[tool][selected];
+}
+
+export function createEditorStore(markup: Markup, firstTool: Tool): StoreApi<Editor> {
+  let drag: Drag | null = null;
+
+  return createStore<Editor>((set, get) => ({
+    tool: firstTool,
+    markup,
+    selected: restingSelection(firstTool),
+    past: [],
+
+    pickTool: (tool) => set({ tool, selected: restingSelection(tool) }),
+    select: (index) => set({ selected: index ?? restingSelection(get().tool) }),
+    commit: (next) => set((editor) => ({ markup: next, past: [...editor.past, editor.markup] })),
+
+    removeSelected() {
+      const { markup: current, tool, selected, commit, select } = get();
+      commit({ ...current, [tool]: current[tool].filter((_, index) => index !== selected) });
+      select(null);
+    },
+
+    undo() {
+      const { past, tool } = get();
+      const previous = past.at(-1);
+      if (previous)
+        set({ markup: previous, past: past.slice(0, -1), selected: restingSelection(tool) });
+    },
+
+    startDrag(start, photoOnScreen) {
+      const areaDrag = dragFrom(start, selectedArea(get()), photoOnScreen);
+      drag = { ...areaDrag, start, photoOnScreen, before: get().markup, area: null };
+    },
+
+    moveDrag(point) {
+      if (!drag) return;
+      if (!drag.area && pointsBetween(drag.start, point, drag.photoOnScreen) < TAP_SLOP) return;
+      const { tool } = get();
+      const selected = drag.isNew ? restingSelection(tool) : get().selected;
+      drag.area = drag.areaAt(point);
+      set({
+        selected,
+        markup: withArea(drag.before, tool, selected ?? drag.before[tool].length, drag.area),
+      });
+    },
+
+    endDrag() {
+      if (!drag) return;
+      const { start, before, area, photoOnScreen } = drag;
+      const { tool, past, select } = get();
+      drag = null;
+
+      if (!area) {
+        const tapped = before[tool].findLastIndex((other) => contains(other, start));
+        select(tapped === -1 ? null : tapped);
+        return;
+      }
+      const shortSide = Math.min(
+        area.width * photoOnScreen.width,
+        area.height * photoOnScreen.height,
+      );
+      set(shortSide < SMALLEST_SIDE[tool] ? { markup: before } : { past: [...past, before] });
+    },
+
+    cancelDrag() {
+      if (drag) set({ markup: drag.before });
+      drag = null;
+    },
+  }));
+}

@@ -1,0 +1,60 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/shared/components/banner';
+import { cardSurface } from '@/shared/components/card';
+import { DoubleTapGuard } from '@/shared/components/double-tap-guard';
+import { IconDisc } from '@/shared/components/icon';
+import { Target } from '@/shared/components/target';
+import { Note, Text } from '@/shared/components/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+import { NEW_QUESTIONS } from '../draft/draft';
+import { usePhotoSources } from './photo-source';
+
+/** Fills the form while it has no photo. It is no sheet, which iOS would refuse while the form slides in. */
+export function FirstSourceChoice(): ReactNode {
+  const { t } = useTranslation();
+  const { openCamera, openGallery, failure } = usePhotoSources(NEW_QUESTIONS);
+  return (
+    <DoubleTapGuard style={styles.choices}>
+      <SourceCard source="camera" onPress={openCamera} />
+      <SourceCard source="gallery" onPress={openGallery} />
+      <Banner message={failure} />
+      <Note isCentered style={styles.hint}>
+        {t('draft.pageHint')}
+      </Note>
+    </DoubleTapGuard>
+  );
+}
+
+function SourceCard({
+  source,
+  onPress,
+}: {
+  source: 'camera' | 'gallery';
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Target
+      label={t(`draft.${source}`)}
+      onPress={onPress}
+      style={[cardSurface(colors), styles.card]}
+    >
+      <IconDisc name={source} size={56} />
+      <Text kind="heading" style={styles.title}>
+        {t(`draft.${source}`)}
+      </Text>
+      <Note isCentered>{t(`draft.${source}Hint`)}</Note>
+    </Target>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.gap, marginVertical: 'auto' },
+  card: { alignItems: 'center', padding: space.section },
+  title: { marginTop: space.gap },
+  hint: { padding: space.gap },
+});

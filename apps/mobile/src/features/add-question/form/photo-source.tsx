@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAction } from '@/application/use-action';
+import { Banner } from '@/shared/components/banner';
+import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { Sheet } from '@/shared/components/sheet';
+import type { Overlay } from '@/shared/components/use-overlay';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { PhotoTarget } from '../draft/draft';
+import { useDraftStore } from '../draft/draft-context';
+
+interface PhotoSources {
+  openCamera: () => void;
+  openGallery: () => void;
+  failure: string | null;
+}
+
+export function usePhotoSources(target: PhotoTarget): PhotoSources {
+  const store = useDraftStore();
+  const pick = useAction(() => store.pickPhotos(target), 'draft.notPicked');
+  return {
+    openCamera: () => router.navigate({ pathname: '/draft/camera', params: target }),
+    openGallery: pick.run,
+    failure: pick.failure,
+  };
+}
+
+interface SourceSheetProps {
+  overlay: Overlay;
+  title: string;
+  target: PhotoTarget;
+}
+
+/** Offers the camera and the gallery. A failed pick is reported where this is placed. */
+export function SourceSheet({ overlay, title, target }: SourceSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { openCamera, openGallery, failure } = usePhotoSources(target);
+  return (
+    <>
+      <Banner message={failure} />
+      <Sheet overlay={overlay} title={title}>
+        <RowGroup>
+          <ListRow
+            icon="camera"
+            label={t('draft.camera')}
+            onPress={() => overlay.closeThen(openCamera)}
+          />
+          <ListRow
+            icon="gallery"
+            label={t('draft.gallery')}
+            onPress={() => overlay.closeThen(openGallery)}
+          />
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

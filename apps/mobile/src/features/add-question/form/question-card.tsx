@@ -1,0 +1,140 @@
+import { pressedScale, space } from '@ramak/tokens';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/shared/components/card';
+import { Chip, ChipWrap } from '@/shared/components/chip';
+import { RoundButton } from '@/shared/components/round-button';
+import { Target } from '@/shared/components/target';
+import { Text } from '@/shared/components/text';
+import { TextField } from '@/shared/components/text-field';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { TEXT_LIMITS, tidy } from '@/shared/core/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { Label } from '@/shared/core/labels';
+import type { DraftItem } from '../draft/draft';
+import { useDraftStore } from '../draft/draft-context';
+import { DraftPicture, PhotoProblem } from './draft-picture';
+import { SourceSheet } from './photo-source';
+import { OwnReasonField } from './reason-field';
+import { SolutionField } from './solution-field';
+
+const OPTIONS = ['A', 'B', 'C', 'D', 'E'];
+
+interface QuestionCardProps {
+  item: DraftItem;
+  number: number;
+  isNew: boolean;
+  isOneOfMany: boolean;
+  reasons: Label[];
+}
+
+export const QuestionCard = memo(function QuestionCard({
+  item,
+  number,
+  isNew,
+  isOneOfMany,
+  reasons,
+}: QuestionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { removeItem } = useDraftStore();
+  const replaceSheet = useOverlay();
+  const { key, photo } = item;
+  const isSaved = photo.savedPath !== null;
+  const openEditor = (): void => router.navigate(`/draft/editor?item=${key}`);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.head}>
+        {isNew && (
+          <Text kind="heading" role="heading" style={styles.title}>
+            {t('draft.question', { number })}
+          </Text>
+        )}
+        {!photo.problem && (
+          <Chip
+            icon={isSaved ? 'cover' : 'crop'}
+            label={t(isSaved ? 'editor.cover' : 'draft.crop')}
+            disabled={!photo.page}
+            onPress={openEditor}
+          />
+        )}
+        {(!isNew || photo.problem) && (
+          <Chip icon="photo" label={t('draft.replace')} onPress={replaceSheet.open} />
+        )}
+        {isNew && (
+          <RoundButton
+            icon="delete"
+            label={t('draft.removePhoto')}
+            onPress={() => removeItem(key)}
+          />
+        )}
+      </View>
+      <SourceSheet
+        overlay={replaceSheet}
+        title={t('common.questionPhoto')}
+        target={{ slot: 'photo', item: key }}
+      />
+
+      {photo.problem ? (
+        <PhotoProblem photo={photo} />
+      ) : (
+        <Target
+          label={t('common.questionPhoto')}
+          disabled={!photo.page}
+          onPress={openEditor}
+          pressedStyle={styles.pressed}
+        >
+          <DraftPicture photo={photo} style={styles.picture} />
+        </Target>
+      )}
+
+      <AnswerField item={item} />
+      <View>
+        <SolutionField item={item} />
+        {(isOneOfMany || item.reasonId !== 'shared') && (
+          <OwnReasonField item={item} reasons={reasons} />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+function AnswerField({ item: { key, answer } }: { item: DraftItem }): ReactNode {
+  const { t } = useTranslation();
+  const { changeItem } = useDraftStore();
+  const chosen = tidy(answer).toUpperCase();
+  const setAnswer = (text: string): void => changeItem(key, { answer: text });
+
+  return (
+    <>
+      <TextField
+        // An answer such as "x = 2" must not be capitalised or corrected.
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('draft.answer')}
+        limit={TEXT_LIMITS.answer}
+        value={answer}
+        onChangeText={setAnswer}
+      />
+      <ChipWrap>
+        {OPTIONS.map((option) => (
+          <Chip
+            key={option}
+            label={option}
+            isOn={option === chosen}
+            onPress={() => setAnswer(option === chosen ? '' : option)}
+          />
+        ))}
+      </ChipWrap>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.gap, paddingBottom: space.tight },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
+  title: { flexGrow: 1 },
+  picture: { width: '100%', aspectRatio: 3 / 2 },
+  pressed: { transform: [{ scale: pressedScale }] },
+});

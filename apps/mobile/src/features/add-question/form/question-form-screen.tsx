@@ -1,0 +1,118 @@
+import { space } from '@ramak/tokens';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { readLabels } from '@/application/labels';
+import { useSnapshot } from '@/application/use-query';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { ConfirmDialog } from '@/shared/components/confirm-dialog';
+import { NotLoaded } from '@/shared/components/loaded';
+import { Column, Screen, useColumnStyle } from '@/shared/components/screen';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeaveGuard } from '@/shared/components/use-leave-guard';
+import { findNameProblem, isTooLong, TEXT_LIMITS } from '@/shared/core/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { hasUnsavedWork, type DraftItem } from '../draft/draft';
+import { useDraft } from '../draft/draft-context';
+import { DraftStrip } from './draft-strip';
+import { FirstSourceChoice } from './first-source-choice';
+import { QuestionCard } from './question-card';
+import { ReasonField } from './reason-field';
+import { SubjectField } from './subject-field';
+import { TopicField } from './topic-field';
+import { useSaveDraft } from './use-save-draft';
+
+export function QuestionFormScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const column = useColumnStyle();
+  const draft = useDraft((state) => state);
+  const query = useSnapshot(useCallback((sql) => readLabels(sql, language), [language]));
+  const list = useRef<FlatList<DraftItem>>(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const labels = query.data;
+  const isNew = draft.questionId === null;
+  const hasPhotos = draft.items.length > 0;
+  const savableCount = draft.items.filter(({ photo }) => photo.problem === null).length;
+
+  const guard = useLeaveGuard(hasUnsavedWork(draft), {
+    title: t('draft.leaveTitle'),
+    message: t(isNew ? 'draft.leaveNew' : 'draft.leaveEdit'),
+    confirmLabel: t('common.discard'),
+  });
+  const save = useSaveDraft(guard.allowLeaving);
+
+  function submit(): void {
+    setWasSubmitted(true);
+    if (
+      findNameProblem(draft.subject, TEXT_LIMITS.subject) ||
+      isTooLong(draft.topic, TEXT_LIMITS.topic)
+    ) {
+      list.current?.scrollToOffset({ offset: 0 });
+      return;
+    }
+    save.run();
+  }
+
+  return (
+    <Screen
+      topBar={<TopBar exit="close" title={t(isNew ? 'draft.addTitle' : 'draft.editTitle')} />}
+      actions={
+        hasPhotos && (
+          <>
+            <Banner message={save.failure} />
+            <Button
+              label={
+                isNew
+                  ? t('draft.save', { count: Math.max(1, savableCount) })
+                  : t('draft.saveChanges')
+              }
+              disabled={savableCount === 0}
+              isBusy={save.isBusy}
+              onPress={submit}
+            />
+          </>
+        )
+      }
+    >
+      {hasPhotos && labels ? (
+        <FlatList
+          ref={list}
+          data={draft.items}
+          keyExtractor={({ key }) => String(key)}
+          keyboardShouldPersistTaps="handled"
+          // Android would detach a focused field that the keyboard pushes out of view.
+          removeClippedSubviews={false}
+          contentContainerStyle={column}
+          ListHeaderComponentStyle={styles.sharedFields}
+          ListHeaderComponent={
+            <>
+              {isNew && <DraftStrip />}
+              <SubjectField subjects={labels.subjects} isRequiredNow={wasSubmitted} />
+              <TopicField />
+              <ReasonField reasons={labels.reasons} />
+            </>
+          }
+          renderItem={({ item, index }) => (
+            <QuestionCard
+              item={item}
+              number={index + 1}
+              isNew={isNew}
+              isOneOfMany={draft.items.length > 1}
+              reasons={labels.reasons}
+            />
+          )}
+        />
+      ) : (
+        <Column>
+          {hasPhotos ? <NotLoaded query={query} skeleton={[72, 160, 72]} /> : <FirstSourceChoice />}
+        </Column>
+      )}
+      <ConfirmDialog confirmation={guard.confirmation} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sharedFields: { gap: space.gutter, marginBottom: space.gap },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/shared/components/button';
+import { Chip, ChipWrap } from '@/shared/components/chip';
+import { ChoiceRow, RowGroup } from '@/shared/components/list-row';
+import { Sheet } from '@/shared/components/sheet';
+import { Field } from '@/shared/components/text-field';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { nameOf, type Label } from '@/shared/core/labels';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { DraftItem } from '../draft/draft';
+import { useDraft, useDraftStore } from '../draft/draft-context';
+import { CARD_LINK } from './card-link';
+
+/** The reason that the draft's questions share. */
+export function ReasonField({ reasons }: { reasons: Label[] }): ReactNode {
+  const { t } = useTranslation();
+  const { change } = useDraftStore();
+  const reasonId = useDraft((draft) => draft.reasonId);
+
+  return (
+    <Field label={t('draft.reason')}>
+      <ChipWrap>
+        {reasons.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isOn={id === reasonId}
+            onPress={() => change({ reasonId: id === reasonId ? null : id })}
+          />
+        ))}
+      </ChipWrap>
+    </Field>
+  );
+}
+
+/** Gives one question a reason other than the shared one. */
+export function OwnReasonField({
+  item,
+  reasons,
+}: {
+  item: DraftItem;
+  reasons: Label[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { changeItem } = useDraftStore();
+  const sheet = useOverlay();
+  const { key, reasonId } = item;
+  const choices: { id: DraftItem['reasonId']; name: string }[] = [
+    { id: 'shared', name: t('draft.sharedReason') },
+    ...reasons,
+    { id: null, name: t('common.noReason') },
+  ];
+
+  function choose(id: DraftItem['reasonId']): void {
+    changeItem(key, { reasonId: id });
+    void sheet.close();
+  }
+
+  return (
+    <>
+      <Button
+        kind="plain"
+        icon="tag"
+        label={
+          reasonId === 'shared'
+            ? t('draft.ownReason')
+            : (nameOf(reasons, reasonId) ?? t('common.noReason'))
+        }
+        onPress={sheet.open}
+        style={CARD_LINK}
+      />
+      <Sheet overlay={sheet} title={t('draft.ownReason')}>
+        <RowGroup>
+          {choices.map(({ id, name }) => (
+            <ChoiceRow
+              key={id}
+              label={name}
+              isChosen={id === reasonId}
+              onPress={() => choose(id)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { space } from '@ramak/tokens';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSnapshot } from '@/application/use-query';
+import { listTopics } from '@/infrastructure/database/question-search';
+import { Chip } from '@/shared/components/chip';
+import { Rail } from '@/shared/components/rail';
+import { TextField } from '@/shared/components/text-field';
+import { searchKey, TEXT_LIMITS } from '@/shared/core/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useDraft, useDraftStore } from '../draft/draft-context';
+
+const MOST_SUGGESTIONS = 8;
+
+export function TopicField(): ReactNode {
+  const { t } = useTranslation();
+  const { change } = useDraftStore();
+  const subject = useDraft((draft) => draft.subject);
+  const topic = useDraft((draft) => draft.topic);
+  const { data: usedTopics = [] } = useSnapshot(
+    useCallback((sql) => listTopics(sql, subject), [subject]),
+  );
+
+  const typed = searchKey(topic);
+  const suggestions = usedTopics
+    .filter((used) => used !== topic && searchKey(used).includes(typed))
+    .slice(0, MOST_SUGGESTIONS);
+
+  return (
+    <View style={{ gap: space.tight }}>
+      <TextField
+        label={t('draft.topic')}
+        limit={TEXT_LIMITS.topic}
+        value={topic}
+        onChangeText={(text) => change({ topic: text })}
+      />
+      {suggestions.length > 0 && (
+        <Rail>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              icon="clock"
+              label={suggestion}
+              onPress={() => change({ topic: suggestion })}
+            />
+          ))}
+        </Rail>
+      )}
+    </View>
+  );
+}
