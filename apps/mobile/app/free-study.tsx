@@ -1,0 +1,1 @@
+export { FreeStudyScreen as default } from '@/features/review/setup/free-study-screen';

@@ -1,0 +1,1 @@
+export { ReviewSetupScreen as default } from '@/features/review/setup/review-setup-screen';

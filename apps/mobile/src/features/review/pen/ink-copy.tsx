@@ -1,0 +1,48 @@
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { PixelRatio } from 'react-native';
+import Svg from 'react-native-svg';
+import { useApp } from '@/application/app-context';
+import type { InkPicture } from '@/application/results';
+import { scaleToFit, type Rect } from '@/shared/core/geometry';
+import { withTimeLimit } from '@/shared/core/time-limit';
+import type { InkStore } from './ink-store';
+import { FinishedStrokes } from './strokes';
+
+const PICTURE_BOX = { width: 2048, height: 2048 };
+const CAPTURE_LIMIT_MS = 4000;
+
+/** Resolves with `null` if the picture cannot be taken. */
+export type CaptureInk = () => Promise<InkPicture | null>;
+
+interface InkCopyProps {
+  ref: Ref<CaptureInk>;
+  ink: InkStore;
+  page: Rect;
+}
+
+/** The whole page's ink, unzoomed and alone, to take its picture from. It lies hidden under the paper. */
+export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
+  const { snapshots } = useApp();
+  const drawing = useRef<Svg>(null);
+  const scale = scaleToFit(page, PICTURE_BOX);
+  const pixels = { width: Math.round(page.width * scale), height: Math.round(page.height * scale) };
+
+  useImperativeHandle(ref, () => async () => {
+    if (!drawing.current) return null;
+    return withTimeLimit(CAPTURE_LIMIT_MS, snapshots.ofDrawing(drawing.current, pixels)).then(
+      (pngBase64) => ({ pngBase64, page }),
+      () => null,
+    );
+  });
+
+  return (
+    <Svg
+      ref={drawing}
+      width={pixels.width / PixelRatio.get()}
+      height={pixels.height / PixelRatio.get()}
+      viewBox={`${page.x} ${page.y} ${page.width} ${page.height}`}
+    >
+      <FinishedStrokes ink={ink} />
+    </Svg>
+  );
+}

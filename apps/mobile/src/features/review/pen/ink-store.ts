@@ -1,0 +1,137 @@
+import { penColors, type PenColor } from '@ramak/tokens';
+import { createStore, type StoreApi } from 'zustand';
+import type { Point } from '@/shared/core/geometry';
+import {
+  extendStroke,
+  finishStroke,
+  startStroke,
+  strokesSwept,
+  type LiveStroke,
+  type Stroke,
+} from '@/shared/core/ink';
+
+const UNDO_STEPS = 50;
+
+/** The sizes of both tools at the present zoom, in photo pixels. */
+export interface Nib {
+  penWidth: number;
+  eraserRadius: number;
+}
+
+export interface InkState {
+  tool: 'pen' | 'eraser';
+  color: PenColor;
+  showsColors: boolean;
+  /** `null` until a stylus has been seen. */
+  isStylusOnly: boolean | null;
+  savesInk: boolean;
+  strokes: Stroke[];
+  /** The stroke being drawn. A touch point changes nothing else, so nothing else renders. */
+  livePath: string;
+  past: Stroke[][];
+  future: Stroke[][];
+
+  startDrag: (point: Point, nib: Nib) => void;
+  moveDrag: (point: Point) => void;
+  endDrag: () => void;
+  cancelDrag: () => void;
+  undo: () => void;
+  redo: () => void;
+  clear: () => void;
+  /** A blank page for the next question, with the same pen. */
+  turnPage: () => void;
+}
+
+export type InkStore = StoreApi<InkState>;
+
+type Drag =
+  | { tool: 'pen'; stroke: LiveStroke }
+  | { tool: 'eraser'; tip: Point; radius: number; before: Stroke[] };
+
+const BLANK_PAGE = { strokes: [], livePath: '', past: [], future: [], showsColors: false };
+
+export function createInkStore(): InkStore {
+  let drag: Drag | null = null;
+  let strokesDrawn = 0;
+
+  return createStore<InkState>((set, get) => {
+    function addUndoStep(before: Stroke[], strokes: Stroke[]): void {
+      if (strokes === before) return;
+      set({ strokes, livePath: '', past: [...get().past, before].slice(-UNDO_STEPS), future: [] });
+    }
+
+    function erase(from: Point, to: Point, radius: number): void {
+      const { strokes } = get();
+      const swept = strokesSwept(strokes, { from, to, radius });
+      if (swept.length > 0) set({ strokes: strokes.filter((stroke) => !swept.includes(stroke)) });
+    }
+
+    return {
+      tool: 'pen',
+      color: 'blue',
+      isStylusOnly: null,
+      savesInk: false,
+      ...BLANK_PAGE,
+
+      startDrag(point, { penWidth, eraserRadius }) {
+        const { tool, color, strokes } = get();
+        if (tool === 'pen') {
+          drag = { tool, stroke: startStroke({ color: penColors[color], width: penWidth }, point) };
+          set({ livePath: drag.stroke.path, showsColors: false });
+        } else {
+          drag = { tool, tip: point, radius: eraserRadius, before: strokes };
+          erase(point, point, eraserRadius);
+        }
+      },
+
+      moveDrag(point) {
+        if (drag?.tool === 'pen') {
+          extendStroke(drag.stroke, point);
+          set({ livePath: drag.stroke.path });
+        } else if (drag) {
+          erase(drag.tip, point, drag.radius);
+          drag.tip = point;
+        }
+      },
+
+      endDrag() {
+        const { strokes } = get();
+        if (drag?.tool === 'pen') {
+          strokesDrawn += 1;
+          addUndoStep(strokes, [...strokes, finishStroke(drag.stroke, strokesDrawn)]);
+        } else if (drag) {
+          addUndoStep(drag.before, strokes);
+        }
+        drag = null;
+      },
+
+      cancelDrag() {
+        set(drag?.tool === 'eraser' ? { strokes: drag.before } : { livePath: '' });
+        drag = null;
+      },
+
+      undo() {
+        const { strokes, past, future } = get();
+        const previous = past.at(-1);
+        if (previous)
+          set({ strokes: previous, past: past.slice(0, -1), future: [...future, strokes] });
+      },
+
+      redo() {
+        const { strokes, past, future } = get();
+        const next = future.at(-1);
+        if (next) set({ strokes: next, past: [...past, strokes], future: future.slice(0, -1) });
+      },
+
+      clear() {
+        const { strokes } = get();
+        if (strokes.length > 0) addUndoStep(strokes, []);
+      },
+
+      turnPage() {
+        drag = null;
+        set(BLANK_PAGE);
+      },
+    };
+  });
+}

@@ -1,0 +1,149 @@
+import {
+  corners,
+  paperColors,
+  PEN_COLOR_NAMES,
+  penColors,
+  sizes,
+  space,
+  type PenColor,
+} from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/shared/components/icon';
+import { RoundButton } from '@/shared/components/round-button';
+import { Target } from '@/shared/components/target';
+import { ToolTray } from '@/shared/components/tool-tray';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { SchemeContext } from '@/shared/theme/colors';
+import { haptics } from '@/shared/theme/haptics';
+import type { InkStore } from './ink-store';
+
+interface PenToolsProps {
+  ink: InkStore;
+  /** Floats at the other end of the row. */
+  children: ReactNode;
+}
+
+export function PenTools({ ink, children }: PenToolsProps): ReactNode {
+  const { t } = useTranslation();
+  const tool = useStore(ink, (state) => state.tool);
+  const color = useStore(ink, (state) => state.color);
+  const canUndo = useStore(ink, (state) => state.past.length > 0);
+  const canRedo = useStore(ink, (state) => state.future.length > 0);
+  const hasInk = useStore(ink, (state) => state.strokes.length > 0);
+  const showsColors = useStore(ink, (state) => state.showsColors);
+  const { undo, redo, clear } = ink.getState();
+
+  function pickTool(next: typeof tool): void {
+    const isPenAgain = next === 'pen' && tool === 'pen';
+    ink.setState({ tool: next, showsColors: isPenAgain && !showsColors });
+  }
+
+  function pickColor(next: PenColor): void {
+    haptics.picked();
+    ink.setState({ color: next, showsColors: false });
+  }
+
+  return (
+    <View style={styles.tools}>
+      {showsColors && (
+        <ToolTray>
+          {PEN_COLOR_NAMES.map((name) => (
+            <ColorDot
+              key={name}
+              color={name}
+              isChosen={name === color}
+              onPress={() => pickColor(name)}
+            />
+          ))}
+        </ToolTray>
+      )}
+      {canRedo && !showsColors && (
+        <View style={styles.aboveUndo}>
+          <ToolTray>
+            <RoundButton icon="redo" label={t('review.redo')} onPress={redo} />
+          </ToolTray>
+        </View>
+      )}
+      <View style={styles.row}>
+        <ToolTray>
+          <RoundButton
+            icon="pen"
+            label={t('review.pen')}
+            isActive={tool === 'pen'}
+            onPress={() => pickTool('pen')}
+          >
+            <View style={[styles.dot, styles.penDot, { backgroundColor: penColors[color] }]} />
+          </RoundButton>
+          <RoundButton
+            icon="eraser"
+            label={t('review.eraser')}
+            isActive={tool === 'eraser'}
+            onPress={() => pickTool('eraser')}
+          />
+          <RoundButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
+          <RoundButton icon="clear" label={t('review.clear')} disabled={!hasInk} onPress={clear} />
+        </ToolTray>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface ColorDotProps {
+  color: PenColor;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function ColorDot({ color, isChosen, onPress }: ColorDotProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Target
+      role="radio"
+      label={t(`review.${color}`)}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.dot, styles.colorDot, { backgroundColor: penColors[color] }]}>
+        {/* Inks are dark in both themes, so the tick is always the light one. */}
+        <SchemeContext value="light">
+          {isChosen && <Icon name="tick" color="onAccent" size={sizes.smallIcon} />}
+        </SchemeContext>
+      </View>
+    </Target>
+  );
+}
+
+const centered = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: corners.round,
+} as const;
+
+const styles = StyleSheet.create({
+  tools: {
+    position: 'absolute',
+    left: space.gap,
+    right: space.gap,
+    bottom: space.gap,
+    alignItems: 'flex-start',
+    gap: space.tight,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.tight,
+    pointerEvents: 'box-none',
+  },
+  aboveUndo: { marginLeft: 2 * sizes.target },
+  target: { ...centered, width: sizes.target, height: sizes.target },
+  dot: { ...centered, borderColor: paperColors.photoGround },
+  colorDot: { width: 28, height: 28, borderWidth: 2 },
+  penDot: { position: 'absolute', right: 0, bottom: 0, width: 14, height: 14, borderWidth: 1.5 },
+});

@@ -1,0 +1,51 @@
+import type { Href } from 'expo-router';
+import { listDueIds, type DueFilter } from '@/infrastructure/database/due-questions';
+import { EVERY_QUESTION, searchQuestionIds } from '@/infrastructure/database/question-search';
+import type { Connection } from '@/infrastructure/ports/connection';
+import type { Day } from '@/shared/core/days';
+import { parseId } from '@/shared/core/route-params';
+
+/** Which questions a session goes through. */
+export type SessionPlan =
+  | { kind: 'due'; filter: DueFilter }
+  | { kind: 'subject'; subjectId: number }
+  | { kind: 'question'; questionId: number };
+
+export function dueSessionHref({ subjectId, reasonIds, limit }: DueFilter): Href {
+  const reasons = reasonIds.map((id) => id ?? 'none').join(',');
+  return {
+    pathname: '/review/session',
+    params: { subject: subjectId ?? '', reasons, limit: limit ?? '' },
+  };
+}
+
+export function freeSessionHref(subjectId: number): Href {
+  return { pathname: '/review/session', params: { study: subjectId } };
+}
+
+export function parsePlan(params: Record<string, unknown>): SessionPlan {
+  const questionId = parseId(params.question);
+  if (questionId !== null) return { kind: 'question', questionId };
+
+  const subjectId = parseId(params.study);
+  if (subjectId !== null) return { kind: 'subject', subjectId };
+
+  const reasons =
+    typeof params.reasons === 'string' ? params.reasons.split(',').filter(Boolean) : [];
+  const filter = {
+    subjectId: parseId(params.subject),
+    reasonIds: reasons.map(parseId),
+    limit: parseId(params.limit),
+  };
+  return { kind: 'due', filter };
+}
+
+export async function listPlannedIds(
+  sql: Connection,
+  plan: SessionPlan,
+  today: Day,
+): Promise<number[]> {
+  if (plan.kind === 'question') return [plan.questionId];
+  if (plan.kind === 'due') return listDueIds(sql, today, plan.filter);
+  return searchQuestionIds(sql, { ...EVERY_QUESTION, subjectId: plan.subjectId });
+}

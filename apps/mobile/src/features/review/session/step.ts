@@ -1,0 +1,29 @@
+import { findQuestion } from '@/infrastructure/database/questions';
+import { listSubjects } from '@/infrastructure/database/subjects';
+import type { Connection } from '@/infrastructure/ports/connection';
+import type { Day } from '@/shared/core/days';
+import { nameOf } from '@/shared/core/labels';
+import type { Mode, Question } from '@/shared/core/question';
+import { modeOn } from '@/shared/core/schedule';
+
+/** The question on screen, and what solving it counts as. */
+export interface Step {
+  question: Question;
+  subject: string | null;
+  mode: Mode;
+}
+
+export async function readStep(
+  sql: Connection,
+  id: number,
+  isFreeStudy: boolean,
+  today: Day,
+): Promise<Step | null> {
+  const question = await findQuestion(sql, id);
+  if (!question) return null;
+  return {
+    question,
+    subject: nameOf(await listSubjects(sql), question.subjectId),
+    mode: isFreeStudy ? 'free' : modeOn(question, today),
+  };
+}

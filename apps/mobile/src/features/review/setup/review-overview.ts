@@ -1,0 +1,48 @@
+import { readLabels, type Labels } from '@/application/labels';
+import {
+  countDueByGroup,
+  countWeekAhead,
+  findNextDueDay,
+  listDueIds,
+  type DayCount,
+  type DueFilter,
+} from '@/infrastructure/database/due-questions';
+import { findQuestions } from '@/infrastructure/database/questions';
+import type { Connection } from '@/infrastructure/ports/connection';
+import type { Day } from '@/shared/core/days';
+import type { LabelGroup } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+import type { Question } from '@/shared/core/question';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+
+const THUMBNAILS = 8;
+
+export interface ReviewOverview extends Labels {
+  /** Everything that is due, whatever the filter. */
+  dueGroups: LabelGroup[];
+  /** The head of the filtered queue, as much of it as a worksheet takes. */
+  printableIds: number[];
+  firstQuestions: Question[];
+  weekAhead: DayCount[];
+  nextDueDay: Day | null;
+}
+
+export async function readReviewOverview(
+  sql: Connection,
+  today: Day,
+  filter: DueFilter,
+  language: Language,
+): Promise<ReviewOverview> {
+  const printableIds = await listDueIds(sql, today, {
+    ...filter,
+    limit: filter.limit ?? MOST_WORKSHEET_QUESTIONS,
+  });
+  return {
+    ...(await readLabels(sql, language)),
+    dueGroups: await countDueByGroup(sql, today),
+    printableIds,
+    firstQuestions: await findQuestions(sql, printableIds.slice(0, THUMBNAILS)),
+    weekAhead: await countWeekAhead(sql, today),
+    nextDueDay: await findNextDueDay(sql, today),
+  };
+}

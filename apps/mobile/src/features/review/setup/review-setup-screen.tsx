@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { shownPhoto } from '@/application/shown-photo';
+import { useToday } from '@/application/today';
+import { useQuery } from '@/application/use-query';
+import { EVERYTHING_DUE } from '@/infrastructure/database/due-questions';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { LeadCard } from '@/shared/components/card';
+import { Loaded } from '@/shared/components/loaded';
+import { Column, Screen } from '@/shared/components/screen';
+import { Section } from '@/shared/components/section';
+import { Note, Text } from '@/shared/components/text';
+import { ThumbnailStrip } from '@/shared/components/thumbnail-strip';
+import { TopBar } from '@/shared/components/top-bar';
+import type { Day } from '@/shared/core/days';
+import { countIn } from '@/shared/core/labels';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { dueSessionHref } from '../session/session-plan';
+import { DueFilters } from './due-filters';
+import { readReviewOverview, type ReviewOverview } from './review-overview';
+import { WeekAhead } from './week-ahead';
+
+export function ReviewSetupScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const [filter, setFilter] = useState(EVERYTHING_DUE);
+  const query = useQuery(
+    useCallback(
+      (sql) => readReviewOverview(sql, today, filter, language),
+      [today, filter, language],
+    ),
+  );
+
+  const groups = query.data?.dueGroups ?? [];
+  const dueCount = countIn(groups, EVERYTHING_DUE);
+  const chosenCount = Math.min(countIn(groups, filter), filter.limit ?? Infinity);
+  const start = (): void => router.replace(dueSessionHref(filter));
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('home.todaysReview')} />}
+      actions={
+        dueCount > 0 && (
+          <Button label={t('common.start')} disabled={chosenCount === 0} onPress={start} />
+        )
+      }
+    >
+      <Column>
+        <Loaded query={query} skeleton={[120, 96, 72]}>
+          {(overview) => (
+            <>
+              {dueCount === 0 && <NothingDue nextDueDay={overview.nextDueDay} today={today} />}
+              {dueCount > 0 && <CountCard chosenCount={chosenCount} dueCount={dueCount} />}
+              {dueCount > 0 && (
+                <DueFilters overview={overview} filter={filter} onChange={setFilter} />
+              )}
+              {chosenCount > 0 && <UpNext overview={overview} chosenCount={chosenCount} />}
+              <WeekAhead days={overview.weekAhead} />
+            </>
+          )}
+        </Loaded>
+      </Column>
+    </Screen>
+  );
+}
+
+function CountCard({
+  chosenCount,
+  dueCount,
+}: {
+  chosenCount: number;
+  dueCount: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const words = t('review.inThisReview', { count: chosenCount });
+  return (
+    <LeadCard hasWorkWaiting>
+      <View accessible aria-label={`${chosenCount} ${words}`} aria-live="polite">
+        <Text kind="figure">{chosenCount}</Text>
+        <Note>
+          {chosenCount < dueCount
+            ? `${words} · ${t('review.dueInAll', { count: dueCount })}`
+            : words}
+        </Note>
+      </View>
+    </LeadCard>
+  );
+}
+
+function UpNext({
+  overview,
+  chosenCount,
+}: {
+  overview: ReviewOverview;
+  chosenCount: number;
+}): ReactNode {
+  const { files } = useApp();
+  const { t } = useTranslation();
+  const { printableIds, firstQuestions } = overview;
+
+  return (
+    <Section title={t('review.upNext')}>
+      <ThumbnailStrip
+        photos={firstQuestions.map((question) => shownPhoto(files, question))}
+        total={chosenCount}
+      />
+      <Button
+        kind="outline"
+        icon="print"
+        label={
+          chosenCount > MOST_WORKSHEET_QUESTIONS
+            ? t('review.printFirst', { count: MOST_WORKSHEET_QUESTIONS })
+            : t('review.printThese')
+        }
+        onPress={() => router.navigate(`/worksheet/new?questions=${printableIds.join(',')}`)}
+      />
+    </Section>
+  );
+}
+
+function NothingDue({ nextDueDay, today }: { nextDueDay: Day | null; today: Day }): ReactNode {
+  const { t, language } = useTranslation();
+  return (
+    <BlankSlate
+      icon="tick"
+      title={t('review.nothingDue')}
+      message={
+        nextDueDay
+          ? t('home.nextDue', { day: describeDay(nextDueDay, today, language) })
+          : t('review.nothingScheduled')
+      }
+      action={{ label: t('common.freeStudy'), onPress: () => router.replace('/free-study') }}
+    />
+  );
+}
