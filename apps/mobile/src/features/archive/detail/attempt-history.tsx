@@ -1,0 +1,76 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { badgeLooks } from '@/shared/components/badge';
+import { Card } from '@/shared/components/card';
+import { Chip, ChipWrap } from '@/shared/components/chip';
+import { IconDisc } from '@/shared/components/icon';
+import type { ShownPhoto } from '@/shared/components/photo';
+import { PhotoViewer } from '@/shared/components/photo-viewer';
+import { Note, Text } from '@/shared/components/text';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { dayOf, type Day } from '@/shared/core/days';
+import type { Attempt, SavedInk } from '@/shared/core/question';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+
+interface AttemptHistoryProps {
+  attempts: Attempt[];
+  photo: ShownPhoto;
+  today: Day;
+}
+
+export function AttemptHistory({ attempts, photo, today }: AttemptHistoryProps): ReactNode {
+  const { t, language } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Card>
+      {attempts.length === 0 && <Text color="textMuted">{t('archive.noAttempts')}</Text>}
+      {attempts.toReversed().map(({ id, at, result, mode, ink }, index) => (
+        <View key={id} style={styles.attempt}>
+          <View style={styles.rail}>
+            <IconDisc {...badgeLooks[result === 'solved' ? 'closed' : 'revisited']} size={28} />
+            {index < attempts.length - 1 && (
+              <View style={[styles.line, { backgroundColor: colors.rule }]} />
+            )}
+          </View>
+          <View style={styles.body}>
+            <View accessible>
+              <Text kind="strong">{t(`common.${result}`)}</Text>
+              <Note>{`${describeDay(dayOf(at), today, language)} · ${t(`common.${mode}Mode`)}`}</Note>
+            </View>
+            {ink && <InkLink ink={ink} photo={photo} />}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function InkLink({ ink, photo }: { ink: SavedInk; photo: ShownPhoto }): ReactNode {
+  const { files } = useApp();
+  const { t } = useTranslation();
+  const viewer = useOverlay();
+
+  return (
+    <ChipWrap>
+      <Chip icon="pen" label={t('archive.savedInk')} onPress={viewer.open} />
+      <PhotoViewer
+        overlay={viewer}
+        title={t('archive.savedInk')}
+        photo={photo}
+        ink={{ uri: files.uriOf(ink.path), page: ink.page }}
+      />
+    </ChipWrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  attempt: { flexDirection: 'row', gap: space.gap },
+  rail: { alignItems: 'center' },
+  line: { flexGrow: 1, width: 2, marginBottom: -space.gap },
+  body: { flex: 1, gap: space.tight },
+});

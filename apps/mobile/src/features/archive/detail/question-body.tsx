@@ -1,0 +1,141 @@
+import { space } from '@ramak/tokens';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { deleteQuestions } from '@/application/questions';
+import { useSelection } from '@/application/selection';
+import { shownPhoto, solutionUri } from '@/application/shown-photo';
+import { useAction } from '@/application/use-action';
+import { Answer } from '@/shared/components/answer';
+import { Badge } from '@/shared/components/badge';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { Card } from '@/shared/components/card';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
+import { EnlargeablePhoto } from '@/shared/components/enlargeable-photo';
+import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { Section } from '@/shared/components/section';
+import { Panes } from '@/shared/components/side-by-side';
+import { Note } from '@/shared/components/text';
+import { useToast } from '@/shared/components/toast';
+import { useLeave } from '@/shared/components/use-leave';
+import type { Day } from '@/shared/core/days';
+import { clamp } from '@/shared/core/geometry';
+import type { Question } from '@/shared/core/question';
+import { isDue } from '@/shared/core/schedule';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { deleteWarning } from '../delete-warning';
+import { AttemptHistory } from './attempt-history';
+import type { QuestionDetail } from './question-detail';
+import { StagePath } from './stage-path';
+import { stageSteps } from './stage-steps';
+
+const TALLEST_FRAME = 1;
+const WIDEST_FRAME = 3;
+
+export function QuestionBody({ detail, today }: { detail: QuestionDetail; today: Day }): ReactNode {
+  const { files } = useApp();
+  const { t } = useTranslation();
+  const [showsAnswer, setShowsAnswer] = useState(false);
+  const { question, reason, attempts } = detail;
+  const photo = shownPhoto(files, question);
+  const aspectRatio = clamp(photo.width / photo.height, TALLEST_FRAME, WIDEST_FRAME);
+
+  return (
+    <Panes
+      left={
+        <EnlargeablePhoto
+          label={t('common.questionPhoto')}
+          photo={showsAnswer ? { ...photo, covers: [] } : photo}
+          style={{ aspectRatio }}
+        />
+      }
+    >
+      <Card>
+        <StagePath steps={stageSteps(question, attempts)} today={today} />
+        <NextDate question={question} today={today} />
+      </Card>
+      {(question.topic ?? reason) !== null && (
+        <RowGroup>
+          {question.topic !== null && (
+            <ListRow icon="subject" label={question.topic} detail={t('common.topic')} />
+          )}
+          {reason !== null && <ListRow icon="tag" label={reason} detail={t('common.reason')} />}
+        </RowGroup>
+      )}
+      <Button
+        kind="soft"
+        icon={showsAnswer ? 'cover' : 'reveal'}
+        label={t(showsAnswer ? 'common.hideAnswer' : 'common.showAnswer')}
+        onPress={() => setShowsAnswer(!showsAnswer)}
+      />
+      {showsAnswer && (
+        <Card>
+          <Answer answer={question.correctAnswer} solutionUri={solutionUri(files, question)} />
+        </Card>
+      )}
+      <Section title={t('archive.attempts')}>
+        <AttemptHistory attempts={attempts} photo={photo} today={today} />
+      </Section>
+      <DeleteButton id={question.id} />
+    </Panes>
+  );
+}
+
+function NextDate({ question, today }: { question: Question; today: Day }): ReactNode {
+  const { t, language } = useTranslation();
+  const { dueDate, stage } = question;
+  if (dueDate === null) return <Note isCentered>{t('archive.finished')}</Note>;
+
+  const isWaiting = isDue(question, today);
+  const day = describeDay(isWaiting ? today : dueDate, today, language);
+  return (
+    <View style={styles.nextDate}>
+      {isWaiting && <Badge kind="due" />}
+      <Note>{t(stage === 'closed' ? 'archive.nextCheck' : 'home.nextDue', { day })}</Note>
+    </View>
+  );
+}
+
+function DeleteButton({ id }: { id: number }): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const leave = useLeave();
+  const confirmation = useConfirmation();
+  const unpick = useSelection((selection) => selection.unpick);
+
+  const remove = useAction(async () => {
+    if (!(await confirmation.ask(deleteWarning(1, t)))) return;
+    await deleteQuestions(app, [id]);
+    unpick(id);
+    toast(t('archive.deleted', { count: 1 }));
+    leave();
+  });
+
+  return (
+    <>
+      <Banner message={remove.failure} />
+      <Button
+        kind="destructive"
+        icon="delete"
+        label={t('common.delete')}
+        onPress={remove.run}
+        style={styles.delete}
+      />
+      <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextDate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tight,
+  },
+  delete: { marginTop: space.inset },
+});

@@ -1,0 +1,31 @@
+import { readLabels } from '@/application/labels';
+import { listAttempts } from '@/infrastructure/database/attempts';
+import { findQuestion } from '@/infrastructure/database/questions';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { nameOf } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+import type { Attempt, Question } from '@/shared/core/question';
+
+export interface QuestionDetail {
+  question: Question;
+  subject: string | null;
+  reason: string | null;
+  attempts: Attempt[];
+}
+
+export async function readQuestionDetail(
+  sql: Connection,
+  id: number | null,
+  language: Language,
+): Promise<QuestionDetail | null> {
+  const question = id === null ? null : await findQuestion(sql, id);
+  if (!question) return null;
+
+  const { subjects, reasons } = await readLabels(sql, language);
+  return {
+    question,
+    subject: nameOf(subjects, question.subjectId),
+    reason: nameOf(reasons, question.errorReasonId),
+    attempts: await listAttempts(sql, question.id),
+  };
+}

@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useToday } from '@/application/today';
+import { useQuery } from '@/application/use-query';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { Loaded } from '@/shared/components/loaded';
+import { Column, Screen } from '@/shared/components/screen';
+import { Note } from '@/shared/components/text';
+import { TopBar } from '@/shared/components/top-bar';
+import { parseId } from '@/shared/core/route-params';
+import { modeOn } from '@/shared/core/schedule';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { QuestionBody } from './question-body';
+import { readQuestionDetail } from './question-detail';
+
+const countsAs = {
+  review: 'archive.countsAsReview',
+  check: 'archive.countsAsCheck',
+  free: 'archive.countsAsFree',
+} as const;
+
+export function QuestionScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const id = parseId(useLocalSearchParams().id);
+  const query = useQuery(
+    useCallback((sql) => readQuestionDetail(sql, id, language), [id, language]),
+  );
+  const question = query.data?.question;
+
+  return (
+    <Screen
+      topBar={
+        <TopBar
+          title={query.data?.subject ?? ''}
+          action={
+            question && (
+              <Button
+                kind="plain"
+                label={t('common.edit')}
+                onPress={() => router.navigate(`/draft?question=${question.id}`)}
+              />
+            )
+          }
+        />
+      }
+      actions={
+        question && (
+          <>
+            <Note isCentered>{t(countsAs[modeOn(question, today)])}</Note>
+            <Button
+              icon="pen"
+              label={t('archive.solveNow')}
+              onPress={() => router.navigate(`/review/session?question=${question.id}`)}
+            />
+          </>
+        )
+      }
+    >
+      <Column hasPanes>
+        <Loaded query={query} skeleton={[240, 132, 112]}>
+          {(detail) =>
+            detail ? (
+              <QuestionBody detail={detail} today={today} />
+            ) : (
+              <BlankSlate
+                icon="archive"
+                title={t('archive.goneTitle')}
+                message={t('failure.questionGone')}
+              />
+            )
+          }
+        </Loaded>
+      </Column>
+    </Screen>
+  );
+}

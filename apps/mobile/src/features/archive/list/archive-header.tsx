@@ -1,0 +1,132 @@
+import { space } from '@ramak/tokens';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelection } from '@/application/selection';
+import type { QuestionFilter } from '@/infrastructure/database/question-search';
+import { Button } from '@/shared/components/button';
+import { Chip } from '@/shared/components/chip';
+import { Rail } from '@/shared/components/rail';
+import { RoundButton } from '@/shared/components/round-button';
+import { ScreenTitle } from '@/shared/components/screen-title';
+import { InputBox } from '@/shared/components/text-field';
+import type { Label } from '@/shared/core/labels';
+import { toggled } from '@/shared/core/lists';
+import { STAGES } from '@/shared/core/question';
+import { TEXT_LIMITS } from '@/shared/core/text';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+interface FilterProps {
+  reasons: Label[];
+  filter: QuestionFilter;
+  onChange: (filter: QuestionFilter) => void;
+}
+
+export function ArchiveHeader({
+  total,
+  reasons,
+  filter,
+  onChange,
+}: FilterProps & { total: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { isSelecting, ids, start, stop } = useSelection((selection) => selection);
+  const [showsSearch, setShowsSearch] = useState(false);
+  const [showsFilters, setShowsFilters] = useState(false);
+
+  // A search or filter that is put away stops filtering, so nothing is hidden by what cannot be seen.
+  function toggleSearch(): void {
+    setShowsSearch(!showsSearch);
+    onChange({ ...filter, search: '' });
+  }
+
+  function toggleFilters(): void {
+    setShowsFilters(!showsFilters);
+    onChange({ ...filter, stages: [], reasonIds: [], isOftenMissed: false });
+  }
+
+  const count = total === undefined ? ' ' : t('common.questions', { count: total });
+  if (!total) return <ScreenTitle overline={count} title={t('common.archive')} />;
+
+  return (
+    <>
+      <ScreenTitle
+        overline={isSelecting ? t('archive.selecting') : count}
+        title={isSelecting ? `${ids.length} / ${MOST_WORKSHEET_QUESTIONS}` : t('common.archive')}
+        action={
+          <View style={styles.actions}>
+            <RoundButton
+              icon="search"
+              label={t('archive.search')}
+              isActive={showsSearch}
+              onPress={toggleSearch}
+            />
+            <RoundButton
+              icon="filter"
+              label={t('archive.filter')}
+              isActive={showsFilters}
+              onPress={toggleFilters}
+            />
+            <Button
+              kind="plain"
+              label={t(isSelecting ? 'common.cancel' : 'archive.select')}
+              onPress={isSelecting ? stop : start}
+            />
+          </View>
+        }
+      />
+      {showsSearch && (
+        <InputBox
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={TEXT_LIMITS.answer}
+          aria-label={t('archive.searchHint')}
+          placeholder={t('archive.searchHint')}
+          value={filter.search}
+          onChangeText={(search) => onChange({ ...filter, search })}
+        />
+      )}
+      {showsFilters && <FilterChips reasons={reasons} filter={filter} onChange={onChange} />}
+    </>
+  );
+}
+
+function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  const { stages, reasonIds, isOftenMissed } = filter;
+
+  return (
+    <>
+      <Rail>
+        {STAGES.map((stage) => (
+          <Chip
+            key={stage}
+            label={t(`common.${stage}`)}
+            isOn={stages.includes(stage)}
+            onPress={() => onChange({ ...filter, stages: toggled(stages, stage) })}
+          />
+        ))}
+      </Rail>
+      <Rail>
+        <Chip
+          label={t('archive.oftenMissed')}
+          isOn={isOftenMissed}
+          onPress={() => onChange({ ...filter, isOftenMissed: !isOftenMissed })}
+        />
+        {[...reasons, { id: null, name: t('common.noReason') }].map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isOn={reasonIds.includes(id)}
+            onPress={() => onChange({ ...filter, reasonIds: toggled(reasonIds, id) })}
+          />
+        ))}
+      </Rail>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.hair, marginRight: -space.gap },
+});

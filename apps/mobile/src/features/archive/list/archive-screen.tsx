@@ -1,0 +1,95 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { QuestionGrid } from '@/application/components/question-grid';
+import { readLabels, type Labels } from '@/application/labels';
+import { useSelection } from '@/application/selection';
+import { useQuery } from '@/application/use-query';
+import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
+import { countQuestions } from '@/infrastructure/database/questions';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Screen } from '@/shared/components/screen';
+import { SubjectFilter } from '@/shared/components/subject-filter';
+import { nameOf } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { ArchiveHeader } from './archive-header';
+import { SelectableTile } from './selectable-tile';
+import { SelectionActions } from './selection-actions';
+
+async function readOverview(
+  sql: Connection,
+  language: Language,
+): Promise<Labels & { total: number }> {
+  return { ...(await readLabels(sql, language)), total: await countQuestions(sql) };
+}
+
+export function ArchiveScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const [filter, setFilter] = useState(EVERY_QUESTION);
+  const isSelecting = useSelection((selection) => selection.isSelecting);
+  const overview = useQuery(useCallback((sql) => readOverview(sql, language), [language]));
+  const { subjects = [], reasons = [], total } = overview.data ?? {};
+  useBackStopsSelecting();
+
+  return (
+    <Screen
+      actions={
+        isSelecting && total !== 0 && <SelectionActions filter={filter} subjects={subjects} />
+      }
+    >
+      <QuestionGrid
+        filter={filter}
+        header={
+          <ArchiveHeader total={total} reasons={reasons} filter={filter} onChange={setFilter} />
+        }
+        pinned={
+          Boolean(total) && (
+            <SubjectFilter
+              subjects={subjects}
+              subjectId={filter.subjectId}
+              onChange={(subjectId) => setFilter({ ...filter, subjectId })}
+            />
+          )
+        }
+        renderTile={(question) => (
+          <SelectableTile question={question} subject={nameOf(subjects, question.subjectId)} />
+        )}
+        whenEmpty={
+          total ? (
+            <BlankSlate
+              icon="search"
+              title={t('archive.noMatchTitle')}
+              message={t('archive.noMatch')}
+              action={{ label: t('archive.showAll'), onPress: () => setFilter(EVERY_QUESTION) }}
+            />
+          ) : (
+            <BlankSlate
+              icon="archive"
+              title={t('archive.emptyTitle')}
+              message={t('archive.empty')}
+              action={{ label: t('common.addQuestion'), onPress: () => router.navigate('/draft') }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function useBackStopsSelecting(): void {
+  const isSelecting = useSelection((selection) => selection.isSelecting);
+  const stop = useSelection((selection) => selection.stop);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        stop();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting, stop]),
+  );
+}

@@ -1,0 +1,115 @@
+import { space } from '@ramak/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { deleteQuestions } from '@/application/questions';
+import { useSelection } from '@/application/selection';
+import { useAction } from '@/application/use-action';
+import { searchQuestionIds, type QuestionFilter } from '@/infrastructure/database/question-search';
+import { moveQuestions } from '@/infrastructure/database/questions';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
+import { RoundButton } from '@/shared/components/round-button';
+import { Sheet } from '@/shared/components/sheet';
+import { useToast } from '@/shared/components/toast';
+import { useOverlay } from '@/shared/components/use-overlay';
+import type { Label } from '@/shared/core/labels';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { deleteWarning } from '../delete-warning';
+import { usePick } from './use-pick';
+
+interface SelectionActionsProps {
+  filter: QuestionFilter;
+  subjects: Label[];
+}
+
+export function SelectionActions({ filter, subjects }: SelectionActionsProps): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const pick = usePick();
+  const { ids, stop } = useSelection((selection) => selection);
+  const menu = useOverlay();
+  const subjectSheet = useOverlay();
+  const confirmation = useConfirmation();
+  const count = ids.length;
+
+  const selectAll = useAction(async () => {
+    // One more than fits, to learn whether any were left out.
+    const limit = MOST_WORKSHEET_QUESTIONS + 1;
+    pick(await app.database.read((sql) => searchQuestionIds(sql, filter, limit)));
+  }, 'failure.notLoaded');
+
+  const move = useAction(async (subjectId: number) => {
+    await subjectSheet.close();
+    await app.database.write((sql) =>
+      moveQuestions(sql, ids, subjectId, app.clock.now().toISOString()),
+    );
+    toast(t('archive.moved', { count }));
+    stop();
+  });
+
+  const remove = useAction(async () => {
+    await menu.close();
+    if (!(await confirmation.ask(deleteWarning(count, t)))) return;
+    await deleteQuestions(app, ids);
+    toast(t('archive.deleted', { count }));
+    stop();
+  });
+
+  return (
+    <>
+      <Banner message={selectAll.failure ?? move.failure ?? remove.failure} />
+      <View style={styles.row}>
+        <RoundButton
+          icon="more"
+          label={t('common.more')}
+          disabled={count === 0}
+          onPress={menu.open}
+        />
+        <Button
+          kind="outline"
+          label={t('archive.selectAll')}
+          onPress={selectAll.run}
+          style={styles.button}
+        />
+        <Button
+          label={t('worksheets.create')}
+          disabled={count === 0}
+          onPress={() => router.navigate(`/worksheet/new?questions=${ids.join(',')}`)}
+          style={styles.button}
+        />
+      </View>
+
+      <Sheet overlay={menu} title={t('common.questions', { count })}>
+        <RowGroup>
+          {subjects.length > 1 && (
+            <LinkRow
+              icon="subject"
+              label={t('archive.move')}
+              onPress={() => menu.closeThen(subjectSheet.open)}
+            />
+          )}
+          <ListRow icon="delete" isDestructive label={t('common.delete')} onPress={remove.run} />
+        </RowGroup>
+      </Sheet>
+      <Sheet overlay={subjectSheet} title={t('archive.move')}>
+        <RowGroup>
+          {subjects.map(({ id, name }) => (
+            <ListRow key={id} label={name} onPress={() => move.run(id)} />
+          ))}
+        </RowGroup>
+      </Sheet>
+      <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  button: { flex: 1 },
+});
