@@ -1,0 +1,1 @@
+export { WorksheetListScreen as default } from '@/features/worksheets/list/worksheet-list-screen';

@@ -1,0 +1,1 @@
+export { MarkingScreen as default } from '@/features/worksheets/marking/marking-screen';

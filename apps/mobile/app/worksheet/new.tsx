@@ -1,0 +1,1 @@
+export { CreateWorksheetScreen as default } from '@/features/worksheets/create/create-worksheet-screen';

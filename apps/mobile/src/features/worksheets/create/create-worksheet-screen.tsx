@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useToday } from '@/application/today';
+import { useSnapshot } from '@/application/use-query';
+import { findQuestions } from '@/infrastructure/database/questions';
+import { listSubjects } from '@/infrastructure/database/subjects';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { LoadingScreen } from '@/shared/components/loading-screen';
+import { Column, Screen } from '@/shared/components/screen';
+import { TopBar } from '@/shared/components/top-bar';
+import type { Question } from '@/shared/core/question';
+import { parseIds } from '@/shared/core/route-params';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { formatDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { WorksheetForm } from './worksheet-form';
+
+interface Chosen {
+  questions: Question[];
+  /** Set if all of the questions have the same subject. */
+  subject: string | undefined;
+}
+
+async function readChosen(sql: Connection, ids: number[]): Promise<Chosen> {
+  const questions = ids.length > MOST_WORKSHEET_QUESTIONS ? [] : await findQuestions(sql, ids);
+  const subjects = await listSubjects(sql);
+  const shared = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
+  return { questions, subject: shared?.name };
+}
+
+export function CreateWorksheetScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const { questions: idList } = useLocalSearchParams<{ questions?: string }>();
+  const query = useSnapshot(useCallback((sql) => readChosen(sql, parseIds(idList)), [idList]));
+  if (!query.data) return <LoadingScreen query={query} />;
+
+  const { questions, subject = t('worksheets.mixedTitle') } = query.data;
+  if (questions.length > 0) {
+    return (
+      <WorksheetForm
+        questions={questions}
+        suggestedTitle={`${subject} · ${formatDay(today, 'short', language)}`}
+      />
+    );
+  }
+  return (
+    <Screen topBar={<TopBar exit="close" title={t('worksheets.create')} />}>
+      <Column>
+        <BlankSlate
+          icon="document"
+          title={t('worksheets.nothingSelectedTitle')}
+          message={t('worksheets.nothingSelected', { limit: MOST_WORKSHEET_QUESTIONS })}
+        />
+      </Column>
+    </Screen>
+  );
+}

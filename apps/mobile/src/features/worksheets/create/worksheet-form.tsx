@@ -1,0 +1,129 @@
+import { space } from '@ramak/tokens';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { useSelection } from '@/application/selection';
+import { shownPhoto } from '@/application/shown-photo';
+import { useAction } from '@/application/use-action';
+import { createWorksheet } from '@/application/worksheets';
+import { Badge } from '@/shared/components/badge';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { Dialog } from '@/shared/components/dialog';
+import { Meter } from '@/shared/components/meter';
+import { Column, Screen } from '@/shared/components/screen';
+import { Section } from '@/shared/components/section';
+import { Note, Text } from '@/shared/components/text';
+import { TextField } from '@/shared/components/text-field';
+import { ThumbnailStrip } from '@/shared/components/thumbnail-strip';
+import { useToast } from '@/shared/components/toast';
+import { TopBar } from '@/shared/components/top-bar';
+import { useOverlay } from '@/shared/components/use-overlay';
+import type { Question } from '@/shared/core/question';
+import { findNameProblem, TEXT_LIMITS, tidy } from '@/shared/core/text';
+import { formatDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { haptics } from '@/shared/theme/haptics';
+import { useQuota, type Quota } from '../use-quota';
+
+interface WorksheetFormProps {
+  questions: Question[];
+  suggestedTitle: string;
+}
+
+export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const toast = useToast();
+  const quota = useQuota();
+  const progress = useOverlay();
+  const stopSelecting = useSelection((selection) => selection.stop);
+  const [title, setTitle] = useState(suggestedTitle);
+  const [photosDone, setPhotosDone] = useState(0);
+  const titleProblem = findNameProblem(title, TEXT_LIMITS.worksheetTitle);
+
+  function createWithProgress(): Promise<'created' | 'quotaUsedUp'> {
+    setPhotosDone(0);
+    progress.open();
+    return createWorksheet(app, {
+      title: tidy(title),
+      questions,
+      onProgress: setPhotosDone,
+    }).finally(progress.close);
+  }
+
+  const create = useAction(async () => {
+    if (titleProblem) return;
+    if (quota.isUsedUp || (await createWithProgress()) === 'quotaUsedUp') {
+      router.navigate('/pro');
+      return;
+    }
+    haptics.succeeded();
+    toast(t('worksheets.created'));
+    stopSelecting();
+    router.dismissTo('/pdfs');
+  });
+
+  const reassurance = quota.isPro ? '' : ` ${t('worksheets.quotaKept')}`;
+
+  return (
+    <Screen
+      topBar={<TopBar exit="close" title={t('worksheets.create')} />}
+      actions={
+        <>
+          <Banner message={create.failure && create.failure + reassurance} />
+          <QuotaLine quota={quota} />
+          <Button
+            icon="document"
+            label={t('worksheets.create')}
+            isBusy={create.isBusy}
+            onPress={create.run}
+          />
+        </>
+      }
+    >
+      <Column>
+        <TextField
+          label={t('worksheets.title')}
+          limit={TEXT_LIMITS.worksheetTitle}
+          value={title}
+          error={titleProblem === 'blank' ? t('worksheets.titleNeeded') : null}
+          onChangeText={setTitle}
+        />
+        <Section title={t('common.questions', { count: questions.length })}>
+          <ThumbnailStrip
+            isNumbered
+            photos={questions.map((question) => shownPhoto(app.files, question))}
+          />
+          <Note>{t('worksheets.layout')}</Note>
+        </Section>
+      </Column>
+
+      <Dialog overlay={progress} icon="document" title={t('worksheets.creating')}>
+        <Text color="textMuted">
+          {t(photosDone < questions.length ? 'worksheets.preparingPhotos' : 'worksheets.printing')}
+        </Text>
+        <Meter done={photosDone} total={questions.length} />
+      </Dialog>
+    </Screen>
+  );
+}
+
+function QuotaLine({ quota }: { quota: Quota }): ReactNode {
+  const { t, language } = useTranslation();
+  if (quota.isUsedUp) {
+    const day = formatDay(quota.renewsOn, 'long', language);
+    return <Banner kind="notice" message={t('worksheets.quotaUsedUp', { day })} />;
+  }
+  return (
+    <View style={styles.quota}>
+      {quota.isPro && <Badge kind="pro" />}
+      <Note isCentered>{quota.summary}</Note>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  quota: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
+});

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useSelection } from '@/application/selection';
+import { useQuery } from '@/application/use-query';
+import { listWorksheets } from '@/infrastructure/database/worksheets';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { Loaded } from '@/shared/components/loaded';
+import { Screen, useColumnStyle } from '@/shared/components/screen';
+import { ScreenTitle } from '@/shared/components/screen-title';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useQuota } from '../use-quota';
+import { WorksheetRow } from './worksheet-row';
+
+export function WorksheetListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const column = useColumnStyle();
+  const quota = useQuota();
+  const query = useQuery(listWorksheets);
+  const startSelecting = useSelection((selection) => selection.start);
+
+  function pickQuestions(): void {
+    startSelecting();
+    router.navigate('/archive');
+  }
+
+  return (
+    <Screen actions={<Button icon="add" label={t('worksheets.new')} onPress={pickQuestions} />}>
+      <FlatList
+        data={query.hasFailed ? [] : query.data}
+        contentContainerStyle={[column, { flexGrow: 1 }]}
+        ListHeaderComponent={<ScreenTitle overline={quota.summary} title={t('common.pdfs')} />}
+        renderItem={({ item }) => <WorksheetRow worksheet={item} />}
+        ListEmptyComponent={
+          <Loaded query={query} skeleton={[82, 82, 82]}>
+            {() => (
+              <BlankSlate
+                icon="document"
+                title={t('worksheets.emptyTitle')}
+                message={t('worksheets.empty')}
+              />
+            )}
+          </Loaded>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { Failure } from '@/application/failure';
+import { useProfile } from '@/application/profile';
+import { useAction } from '@/application/use-action';
+import { deleteWorksheet } from '@/application/worksheets';
+import {
+  ConfirmDialog,
+  useConfirmation,
+  type Confirmation,
+} from '@/shared/components/confirm-dialog';
+import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { Sheet } from '@/shared/components/sheet';
+import { useToast } from '@/shared/components/toast';
+import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import { fileNameFor } from '@/shared/core/file-name';
+import type { Worksheet } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+export interface WorksheetActions {
+  menu: Overlay;
+  confirmation: Confirmation;
+  share: (worksheet: Worksheet) => void;
+  remove: (worksheet: Worksheet) => void;
+  failure: string | null;
+}
+
+export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
+  const app = useApp();
+  const { t } = useTranslation();
+  const { isPro } = useProfile();
+  const toast = useToast();
+  const menu = useOverlay();
+  const confirmation = useConfirmation();
+
+  const share = useAction(async ({ title, filePath }: Worksheet) => {
+    if ((await app.files.sizeOf(filePath)) === null) throw new Failure('worksheets.broken');
+    await app.sharing.share({
+      uri: app.files.uriOf(filePath),
+      name: fileNameFor(title, 'pdf'),
+      mimeType: 'application/pdf',
+    });
+  }, 'failure.notShared');
+
+  const remove = useAction(async (worksheet: Worksheet) => {
+    const quotaNote = isPro ? '' : ` ${t('worksheets.deleteKeepsQuota')}`;
+    const isConfirmed = await confirmation.ask({
+      title: t('worksheets.deleteTitle'),
+      message: t('worksheets.deleteMessage') + quotaNote,
+      confirmLabel: t('worksheets.delete'),
+    });
+    if (!isConfirmed) return;
+    await deleteWorksheet(app, worksheet);
+    toast(t('worksheets.deleted'));
+    onDeleted?.();
+  });
+
+  return {
+    menu,
+    confirmation,
+    share: share.run,
+    remove: remove.run,
+    failure: remove.failure ?? share.failure,
+  };
+}
+
+interface WorksheetMenuProps {
+  worksheet: Worksheet;
+  actions: WorksheetActions;
+  offersOpen?: boolean;
+}
+
+export function WorksheetMenu({ worksheet, actions, offersOpen }: WorksheetMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { menu, confirmation } = actions;
+  const goTo = (href: string): void => menu.closeThen(() => router.navigate(href));
+  const share = (): void => menu.closeThen(() => actions.share(worksheet));
+  const remove = (): void => menu.closeThen(() => actions.remove(worksheet));
+
+  return (
+    <>
+      <Sheet overlay={menu} title={worksheet.title}>
+        <RowGroup>
+          {offersOpen && (
+            <ListRow
+              icon="document"
+              label={t('worksheets.open')}
+              onPress={() => goTo(`/worksheet/${worksheet.id}`)}
+            />
+          )}
+          <ListRow
+            icon="marks"
+            label={t('worksheets.mark')}
+            onPress={() => goTo(`/worksheet/${worksheet.id}/mark`)}
+          />
+          <ListRow icon="share" label={t('common.share')} onPress={share} />
+          {/* Saving to Files is one of the share sheet's targets. */}
+          <ListRow icon="folder" label={t('worksheets.saveToFiles')} onPress={share} />
+          <ListRow icon="delete" isDestructive label={t('common.delete')} onPress={remove} />
+        </RowGroup>
+      </Sheet>
+      <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}

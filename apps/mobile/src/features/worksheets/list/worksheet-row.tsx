@@ -1,0 +1,79 @@
+import { space } from '@ramak/tokens';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/application/today';
+import { Banner } from '@/shared/components/banner';
+import { cardSurface } from '@/shared/components/card';
+import { PageDrawing } from '@/shared/components/page-drawing';
+import { RoundButton } from '@/shared/components/round-button';
+import { Target } from '@/shared/components/target';
+import { Note, Text } from '@/shared/components/text';
+import { dayOf } from '@/shared/core/days';
+import type { Worksheet } from '@/shared/core/worksheet';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+import { useWorksheetActions, WorksheetMenu } from './worksheet-menu';
+
+export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode {
+  const { t, language } = useTranslation();
+  const colors = useColors();
+  const today = useToday();
+  const actions = useWorksheetActions();
+  const { id, title, createdAt, questionCount, markedCount } = worksheet;
+
+  const facts = [
+    describeDay(dayOf(createdAt), today, language),
+    t('common.questions', { count: questionCount }),
+  ];
+  if (markedCount > 0) facts.push(t('worksheets.markedCount', { count: markedCount }));
+
+  return (
+    <View style={styles.item}>
+      <View style={[cardSurface(colors), styles.card]}>
+        <Target
+          label={[title, ...facts].join(', ')}
+          onPress={() => router.navigate(`/worksheet/${id}`)}
+          style={styles.link}
+        >
+          <PageDrawing width={40} />
+          <View style={styles.words}>
+            <Text kind="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Note>{facts.join(' · ')}</Note>
+          </View>
+        </Target>
+        <RoundButton
+          icon="more"
+          label={t('worksheets.optionsFor', { title })}
+          onPress={actions.menu.open}
+        />
+      </View>
+      <Banner message={actions.failure} />
+      <WorksheetMenu worksheet={worksheet} actions={actions} offersOpen />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: space.tight },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingRight: space.hair,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    minHeight: 80,
+    padding: space.gap,
+    paddingRight: 0,
+  },
+  words: { flex: 1 },
+  title: { fontSize: 18, lineHeight: 24 },
+});

@@ -1,0 +1,141 @@
+import { corners, palettes, paperColors, space } from '@ramak/tokens';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { useSnapshot } from '@/application/use-query';
+import { findWorksheet } from '@/infrastructure/database/worksheets';
+import type { Connection } from '@/infrastructure/ports/connection';
+import type { Files } from '@/infrastructure/ports/files';
+import { A4_POINTS, type PagePosition } from '@/infrastructure/ports/pdf';
+import { Banner } from '@/shared/components/banner';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { Loaded } from '@/shared/components/loaded';
+import { RoundButton } from '@/shared/components/round-button';
+import { Column, Screen } from '@/shared/components/screen';
+import { Text } from '@/shared/components/text';
+import { TopBar } from '@/shared/components/top-bar';
+import { useLeave } from '@/shared/components/use-leave';
+import { parseId } from '@/shared/core/route-params';
+import type { Worksheet } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { raisedSurface, useColors } from '@/shared/theme/colors';
+import { useWorksheetActions, WorksheetMenu } from './worksheet-menu';
+
+interface OpenedWorksheet extends Worksheet {
+  hasFile: boolean;
+}
+
+async function openWorksheet(
+  sql: Connection,
+  files: Files,
+  id: number | null,
+): Promise<OpenedWorksheet | null> {
+  const worksheet = await findWorksheet(sql, id);
+  return worksheet && { ...worksheet, hasFile: (await files.sizeOf(worksheet.filePath)) !== null };
+}
+
+export function WorksheetScreen(): ReactNode {
+  const { files } = useApp();
+  const { t } = useTranslation();
+  const id = parseId(useLocalSearchParams().id);
+  const query = useSnapshot(useCallback((sql) => openWorksheet(sql, files, id), [files, id]));
+  const actions = useWorksheetActions(useLeave());
+  const [isDamaged, setIsDamaged] = useState(false);
+
+  const worksheet = query.data ?? undefined;
+  const isReadable = worksheet?.hasFile && !isDamaged;
+
+  return (
+    <Screen
+      topBar={
+        <TopBar
+          title={worksheet?.title ?? ''}
+          action={
+            worksheet && (
+              <RoundButton icon="more" label={t('common.more')} onPress={actions.menu.open} />
+            )
+          }
+        />
+      }
+      actions={
+        <>
+          <Banner message={actions.failure} />
+          {isReadable && (
+            <Button
+              icon="share"
+              label={t('common.share')}
+              onPress={() => actions.share(worksheet)}
+            />
+          )}
+        </>
+      }
+    >
+      {isReadable ? (
+        <Pages uri={files.uriOf(worksheet.filePath)} onFailure={() => setIsDamaged(true)} />
+      ) : (
+        <Column>
+          <Loaded query={query} skeleton={[440]}>
+            {() => (
+              <BlankSlate
+                icon="document"
+                title={t('worksheets.brokenTitle')}
+                message={t('worksheets.broken')}
+                action={
+                  worksheet && {
+                    label: t('common.delete'),
+                    onPress: () => actions.remove(worksheet),
+                  }
+                }
+              />
+            )}
+          </Loaded>
+        </Column>
+      )}
+      {worksheet && <WorksheetMenu worksheet={worksheet} actions={actions} />}
+    </Screen>
+  );
+}
+
+function Pages({ uri, onFailure }: { uri: string; onFailure: () => void }): ReactNode {
+  const { PdfViewer } = useApp();
+  const colors = useColors();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [position, setPosition] = useState<PagePosition | null>(null);
+
+  return (
+    <View style={[styles.pages, { backgroundColor: colors.well }]}>
+      <PdfViewer
+        uri={uri}
+        onLoad={() => setIsLoaded(true)}
+        onPageChange={setPosition}
+        onFailure={onFailure}
+      />
+      {!isLoaded && <ActivityIndicator color={palettes.light.accent} style={styles.blankPage} />}
+      {position && (
+        <View style={[raisedSurface(colors), styles.position]}>
+          <Text kind="count">{`${position.page} / ${position.pageCount}`}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { flex: 1, overflow: 'hidden' },
+  blankPage: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: A4_POINTS.width / A4_POINTS.height,
+    backgroundColor: paperColors.photoGround,
+  },
+  position: {
+    position: 'absolute',
+    bottom: space.gap,
+    alignSelf: 'center',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.hair,
+    borderRadius: corners.round,
+  },
+});

@@ -1,0 +1,95 @@
+import { space } from '@ramak/tokens';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { shownPhoto } from '@/application/shown-photo';
+import { Card } from '@/shared/components/card';
+import { Chip } from '@/shared/components/chip';
+import { EnlargeablePhoto } from '@/shared/components/enlargeable-photo';
+import { Note, Text } from '@/shared/components/text';
+import type { Day } from '@/shared/core/days';
+import type { Result } from '@/shared/core/question';
+import { modeOn } from '@/shared/core/schedule';
+import type { WorksheetEntry } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+/** In the order that the solving screen has them. */
+const CHOICES: Result[] = ['unsolved', 'solved'];
+
+interface EntryCardProps {
+  entry: WorksheetEntry;
+  today: Day;
+  /** Chosen here, and not yet saved. */
+  result: Result | null;
+  onChange: (number: number, result: Result | null) => void;
+}
+
+export const EntryCard = memo(function EntryCard({
+  entry,
+  today,
+  result,
+  onChange,
+}: EntryCardProps): ReactNode {
+  const { files } = useApp();
+  const { t } = useTranslation();
+  const { number, question, mark } = entry;
+  const numberText = (
+    <Text kind="heading" style={styles.number}>
+      {number}
+    </Text>
+  );
+
+  if (!question) {
+    return (
+      <Card style={[styles.card, styles.row]}>
+        {numberText}
+        <Note style={styles.fill}>{t('worksheets.questionDeleted')}</Note>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {numberText}
+        <EnlargeablePhoto
+          label={t('draft.question', { number })}
+          photo={shownPhoto(files, question)}
+          style={styles.photo}
+        />
+        <View accessible style={styles.fill}>
+          {question.correctAnswer === null ? (
+            <Text color="textMuted">{t('common.noAnswer')}</Text>
+          ) : (
+            <Text kind="heading">{question.correctAnswer}</Text>
+          )}
+          <Note>
+            {mark
+              ? t('worksheets.recorded', { result: t(`common.${mark}`) })
+              : t(`worksheets.${modeOn(question, today)}Mark`)}
+          </Note>
+        </View>
+      </View>
+      {!mark && (
+        <View style={styles.row}>
+          {CHOICES.map((choice) => (
+            <View key={choice} style={styles.fill}>
+              <Chip
+                label={t(`common.${choice}`)}
+                isOn={choice === result}
+                onPress={() => onChange(number, choice === result ? null : choice)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: space.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  fill: { flex: 1 },
+  number: { minWidth: 24, textAlign: 'center' },
+  photo: { width: 76, height: 57, borderRadius: space.tight },
+});

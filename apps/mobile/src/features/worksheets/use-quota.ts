@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useProfile } from '@/application/profile';
+import { useToday } from '@/application/today';
+import { useQuery } from '@/application/use-query';
+import { readFreeWorksheetsLeft } from '@/application/worksheets';
+import { firstOfNextMonth, type Day } from '@/shared/core/days';
+import { FREE_WORKSHEETS_A_MONTH } from '@/shared/core/worksheet';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+export interface Quota {
+  /** What is left, in words. */
+  summary: string;
+  isPro: boolean;
+  isUsedUp: boolean;
+  renewsOn: Day;
+}
+
+export function useQuota(): Quota {
+  const { t } = useTranslation();
+  const { isPro } = useProfile();
+  const today = useToday();
+  const { data: left } = useQuery(
+    useCallback((sql) => readFreeWorksheetsLeft(sql, today), [today]),
+  );
+  const freeSummary =
+    left === undefined ? ' ' : t('worksheets.quota', { left, limit: FREE_WORKSHEETS_A_MONTH });
+
+  return {
+    summary: isPro ? t('worksheets.unlimited') : freeSummary,
+    isPro,
+    isUsedUp: !isPro && left === 0,
+    renewsOn: firstOfNextMonth(today),
+  };
+}
