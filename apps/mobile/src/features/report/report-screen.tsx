@@ -1,0 +1,148 @@
+import { sizes, space } from '@ramak/tokens';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QuestionGrid } from '@/application/components/question-grid';
+import { QuestionTile } from '@/application/components/question-tile';
+import { useToday } from '@/application/today';
+import { useQuery } from '@/application/use-query';
+import { headlineFigures } from '@/application/week-figures';
+import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
+import { Button } from '@/shared/components/button';
+import { Card, LeadCard } from '@/shared/components/card';
+import { Figures } from '@/shared/components/figures';
+import { Loaded } from '@/shared/components/loaded';
+import { RoundButton } from '@/shared/components/round-button';
+import { Screen } from '@/shared/components/screen';
+import { Section } from '@/shared/components/section';
+import { SubjectFilter } from '@/shared/components/subject-filter';
+import { Note, Text } from '@/shared/components/text';
+import { TopBar } from '@/shared/components/top-bar';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { daysAfter, DAYS_IN_WEEK, mondayOf } from '@/shared/core/days';
+import { nameOf } from '@/shared/core/labels';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { ShareSheet } from './share/share-sheet';
+import { TallyRows } from './tally-rows';
+import { listsOf, readWeekReport, type WeekReport } from './week-report';
+
+export function ReportScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const shareSheet = useOverlay();
+  const [subjectId, setSubjectId] = useState<number | null>(null);
+  const [weeksBack, setWeeksBack] = useState(0);
+
+  const monday = daysAfter(mondayOf(today), -weeksBack * DAYS_IN_WEEK);
+  const filter = useMemo(
+    () => ({ ...EVERY_QUESTION, week: monday, subjectId }),
+    [monday, subjectId],
+  );
+  const query = useQuery(
+    useCallback(
+      (sql) => readWeekReport(sql, { monday, subjectId }, language),
+      [monday, subjectId, language],
+    ),
+  );
+  const subjects = query.data?.subjects ?? [];
+  const hasQuestions = Boolean(query.data?.bySubject.length);
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('home.weeklyReport')} />}
+      actions={
+        <Button
+          icon="share"
+          label={t('common.share')}
+          disabled={!hasQuestions}
+          onPress={shareSheet.open}
+        />
+      }
+    >
+      <QuestionGrid
+        filter={filter}
+        renderTile={(question) => (
+          <QuestionTile question={question} subject={nameOf(subjects, question.subjectId)} />
+        )}
+        header={
+          <Loaded query={query} skeleton={[44, 148, 160]}>
+            {(report) => (
+              <>
+                <SubjectFilter subjects={subjects} subjectId={subjectId} onChange={setSubjectId} />
+                <FiguresCard report={report} weeksBack={weeksBack} onStep={setWeeksBack} />
+                {hasQuestions ? <TallyCards report={report} /> : <Note>{t('report.quiet')}</Note>}
+                {hasQuestions && <Section title={t('report.questions')} />}
+              </>
+            )}
+          </Loaded>
+        }
+      />
+      {query.data && <ShareSheet overlay={shareSheet} report={query.data} />}
+    </Screen>
+  );
+}
+
+interface FiguresCardProps {
+  report: WeekReport;
+  weeksBack: number;
+  onStep: (weeksBack: number) => void;
+}
+
+function FiguresCard({
+  report: { dates, figures },
+  weeksBack,
+  onStep,
+}: FiguresCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LeadCard>
+      <View style={styles.dates}>
+        <Text kind="strong" role="heading" style={styles.fill}>
+          {dates}
+        </Text>
+        <RoundButton
+          icon="back"
+          label={t('report.previousWeek')}
+          onPress={() => onStep(weeksBack + 1)}
+        />
+        <RoundButton
+          icon="forward"
+          label={t('report.nextWeek')}
+          disabled={weeksBack === 0}
+          onPress={() => onStep(weeksBack - 1)}
+        />
+      </View>
+      <Figures figures={headlineFigures(figures, t)} />
+      {figures.freeAttempts > 0 && (
+        <Note>{t('report.freeAttempts', { count: figures.freeAttempts })}</Note>
+      )}
+    </LeadCard>
+  );
+}
+
+function TallyCards({ report }: { report: WeekReport }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.cards}>
+      {listsOf(report).map(({ title, tallies }) => (
+        <Card key={title} style={styles.card}>
+          <Text kind="overline" color="textHint" role="heading">
+            {t(title)}
+          </Text>
+          <TallyRows tallies={tallies} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dates: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -space.tight,
+    marginRight: -space.gap,
+  },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.column / 2 - space.gutter },
+});

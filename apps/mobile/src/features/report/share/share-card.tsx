@@ -1,0 +1,103 @@
+import { palettes, space } from '@ramak/tokens';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { headlineFigures } from '@/application/week-figures';
+import { LeadCard } from '@/shared/components/card';
+import { Note, Text, TextScaleLimit } from '@/shared/components/text';
+import { sumOf } from '@/shared/core/lists';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { SchemeContext } from '@/shared/theme/colors';
+import { TallyRows } from '../tally-rows';
+import type { Tally, WeekReport } from '../week-report';
+
+export const SHARE_CARD_SIZE = { width: 360, height: 450 };
+
+const MOST_ROWS = 4;
+const colors = palettes.light;
+
+/** The rows that fit, with the last standing for all that do not. */
+function fittingRows(tallies: Tally[], restName: string): Tally[] {
+  if (tallies.length <= MOST_ROWS) return tallies;
+  const rest = tallies.slice(MOST_ROWS - 1).map(({ count }) => count);
+  return [...tallies.slice(0, MOST_ROWS - 1), { name: restName, count: sumOf(rest) }];
+}
+
+/** The report as a picture. It looks the same whatever the phone's theme and text size. */
+export function ShareCard({ report, ref }: { report: WeekReport; ref: Ref<View> }): ReactNode {
+  const { t } = useTranslation();
+  const figures = headlineFigures(report.figures, t);
+  const tallies = report.subject === null ? report.bySubject : report.byReason;
+
+  return (
+    <SchemeContext value="light">
+      <TextScaleLimit value={1}>
+        <View ref={ref} collapsable={false} style={styles.page}>
+          <LeadCard style={styles.fill}>
+            <View>
+              <Text kind="overline" color="accent">
+                {report.dates}
+              </Text>
+              <Text kind="headline" numberOfLines={1} adjustsFontSizeToFit>
+                {report.subject ?? t('common.allSubjects')}
+              </Text>
+            </View>
+            <View style={styles.figures}>
+              {figures.map((figure) => (
+                <View key={figure.label} style={styles.fill}>
+                  <Text
+                    kind="figure"
+                    color={figure === figures.at(-1) ? 'accent' : 'text'}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                  >
+                    {figure.value}
+                  </Text>
+                  <Note>{figure.label}</Note>
+                </View>
+              ))}
+            </View>
+            <TallyRows tallies={fittingRows(tallies, t('report.other'))} nameLines={1} />
+            <View style={styles.foot}>
+              <AppMark />
+              <Text kind="overline" color="textMuted">
+                {t('common.appName')}
+              </Text>
+            </View>
+          </LeadCard>
+        </View>
+      </TextScaleLimit>
+    </SchemeContext>
+  );
+}
+
+function AppMark(): ReactNode {
+  return (
+    <Svg width={20} height={20} viewBox="0 0 100 100">
+      <Path
+        d="M50 14A36 36 0 1 0 86 50M35 50l10 10 17-20"
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={10}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle cx={75.5} cy={24.5} r={6.5} fill={colors.dueMark} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...SHARE_CARD_SIZE, padding: space.gutter, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  figures: { flexDirection: 'row', marginBottom: space.hair },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight,
+    marginTop: 'auto',
+    paddingTop: space.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+});

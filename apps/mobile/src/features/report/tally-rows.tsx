@@ -1,0 +1,36 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThinMeter } from '@/shared/components/meter';
+import { Text } from '@/shared/components/text';
+import type { Tally } from './week-report';
+
+export function TallyRows({
+  tallies,
+  nameLines,
+}: {
+  tallies: Tally[];
+  nameLines?: number;
+}): ReactNode {
+  const largest = Math.max(...tallies.map(({ count }) => count));
+
+  return tallies.map(({ name, count }, index) => (
+    <View key={index} accessible aria-label={`${name}: ${count}`} style={styles.tally}>
+      <View style={styles.words}>
+        <Text kind="small" numberOfLines={nameLines} style={styles.name}>
+          {name}
+        </Text>
+        <Text kind="count" color="textMuted">
+          {count}
+        </Text>
+      </View>
+      <ThinMeter done={count} total={largest} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  tally: { gap: space.hair },
+  words: { flexDirection: 'row', gap: space.gap },
+  name: { flex: 1 },
+});

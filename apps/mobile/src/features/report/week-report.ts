@@ -1,0 +1,102 @@
+import { readLabels } from '@/application/labels';
+import {
+  countMissesByTopic,
+  countWeekByGroup,
+  readWeekFigures,
+  type ReportScope,
+  type TopicMisses,
+  type WeekFigures,
+} from '@/infrastructure/database/weekly-report';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
+import { countIn, nameOf, type Label } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+import { nameKey } from '@/shared/core/text';
+import { formatDay } from '@/shared/i18n/dates';
+import { translators, type StringKey } from '@/shared/i18n/translate';
+
+const MOST_TOPICS = 5;
+
+export interface Tally {
+  name: string;
+  count: number;
+}
+
+export interface WeekReport {
+  dates: string;
+  /** `null` when the report covers every subject. */
+  subject: string | null;
+  figures: WeekFigures;
+  /** Each list has its largest count first. */
+  bySubject: Tally[];
+  byReason: Tally[];
+  topics: Tally[];
+  /** The subjects that the report can be narrowed to. */
+  subjects: Label[];
+}
+
+export async function readWeekReport(
+  sql: Connection,
+  scope: ReportScope,
+  language: Language,
+): Promise<WeekReport> {
+  const { monday, subjectId } = scope;
+  const { subjects, reasons } = await readLabels(sql, language);
+  const groups = await countWeekByGroup(sql, monday);
+  const coveredSubjects = subjects.filter(({ id }) => subjectId === null || id === subjectId);
+  const everyReason = [...reasons, { id: null, name: translators[language]('common.noReason') }];
+
+  return {
+    dates: describeWeek(monday, language),
+    subject: nameOf(subjects, subjectId),
+    figures: await readWeekFigures(sql, scope),
+    bySubject: ranked(
+      coveredSubjects.map(({ id, name }) => ({
+        name,
+        count: countIn(groups, { subjectId: id, reasonIds: [] }),
+      })),
+    ),
+    byReason: ranked(
+      everyReason.map(({ id, name }) => ({
+        name,
+        count: countIn(groups, { subjectId, reasonIds: [id] }),
+      })),
+    ),
+    topics: ranked(mergeSpellings(await countMissesByTopic(sql, scope))).slice(0, MOST_TOPICS),
+    subjects,
+  };
+}
+
+function describeWeek(monday: Day, language: Language): string {
+  const sunday = daysAfter(monday, DAYS_IN_WEEK - 1);
+  return `${formatDay(monday, 'short', language)} – ${formatDay(sunday, 'withYear', language)}`;
+}
+
+function ranked(tallies: Tally[]): Tally[] {
+  return tallies.filter(({ count }) => count > 0).sort((one, other) => other.count - one.count);
+}
+
+/** "Limit" and "limit" are one topic, under the spelling that comes first. */
+function mergeSpellings(misses: TopicMisses[]): Tally[] {
+  const tallies = new Map<string, Tally>();
+  for (const { topic, count } of misses) {
+    const key = nameKey(topic);
+    const { name, count: countSoFar } = tallies.get(key) ?? { name: topic, count: 0 };
+    tallies.set(key, { name, count: countSoFar + count });
+  }
+  return [...tallies.values()];
+}
+
+/** The report's lists that have rows, each with the key of its heading. */
+export function listsOf({
+  bySubject,
+  byReason,
+  topics,
+}: WeekReport): { title: StringKey; tallies: Tally[] }[] {
+  const lists = [
+    { title: 'report.bySubject', tallies: bySubject },
+    { title: 'report.byReason', tallies: byReason },
+    { title: 'report.topics', tallies: topics },
+  ] as const;
+  return lists.filter(({ tallies }) => tallies.length > 0);
+}
