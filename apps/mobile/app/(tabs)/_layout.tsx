@@ -1,7 +1,19 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useProfile } from '@/application/profile';
+import { useInterruptedPick } from '@/features/add-question/draft/interrupted-pick';
+import { ReminderWatch } from '@/features/profile/reminders/reminder-watch';
 import { TabBar } from '@/shared/components/tab-bar';
 
 export default function TabsLayout(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  const { onboardingSeen } = useProfile();
+  useInterruptedPick();
+
+  if (!onboardingSeen) return <Redirect href="/guide" />;
+  return (
+    <ReminderWatch>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+    </ReminderWatch>
+  );
 }

@@ -1,0 +1,1 @@
+export { ReasonsScreen as default } from '@/features/profile/labels/reasons-screen';

@@ -1,0 +1,51 @@
+import { corners, space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LeadCard } from '@/shared/components/card';
+import { Text, TextScaleLimit } from '@/shared/components/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+import { AddMiniature, PenMiniature, PrintMiniature, ReviewMiniature } from './miniatures';
+
+export const GUIDE_TOPICS = ['add', 'review', 'pen', 'print'] as const;
+
+const miniatures = {
+  add: AddMiniature,
+  review: ReviewMiniature,
+  pen: PenMiniature,
+  print: PrintMiniature,
+};
+
+export function GuideCard({ topic }: { topic: (typeof GUIDE_TOPICS)[number] }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const Miniature = miniatures[topic];
+
+  return (
+    <LeadCard style={styles.card}>
+      <View aria-hidden style={[styles.stage, { backgroundColor: colors.well }]}>
+        <TextScaleLimit value={1}>
+          <Miniature />
+        </TextScaleLimit>
+      </View>
+      <View style={styles.words}>
+        <Text kind="headline" role="heading">
+          {t(`guide.${topic}Title`)}
+        </Text>
+        <Text color="textMuted">{t(`guide.${topic}Text`)}</Text>
+      </View>
+    </LeadCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginVertical: 'auto', gap: space.inset },
+  stage: {
+    height: 248,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+    borderRadius: corners.control,
+  },
+  words: { minHeight: 116, gap: space.hair },
+});

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import type { CountedLabel } from '@/application/labels';
+import { useAction } from '@/application/use-action';
+import { useQuery } from '@/application/use-query';
+import {
+  addReason,
+  countByReason,
+  deleteReason,
+  listReasons,
+  renameReason,
+} from '@/infrastructure/database/error-reasons';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
+import { Loaded } from '@/shared/components/loaded';
+import { Column, Screen } from '@/shared/components/screen';
+import { Note } from '@/shared/components/text';
+import { TopBar } from '@/shared/components/top-bar';
+import { reasonLabels, type ErrorReason, type LabelCounts } from '@/shared/core/labels';
+import { LANGUAGES } from '@/shared/core/profile';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { LabelSheet, useLabelEditing } from './label-sheet';
+
+async function readReasons(
+  sql: Connection,
+): Promise<{ reasons: ErrorReason[]; counts: LabelCounts }> {
+  return { reasons: await listReasons(sql), counts: await countByReason(sql) };
+}
+
+export function ReasonsScreen(): ReactNode {
+  const { database } = useApp();
+  const { t, language } = useTranslation();
+  const query = useQuery(readReasons);
+  const editing = useLabelEditing();
+  const confirmation = useConfirmation();
+  // A name must stay unique after a change of language too.
+  const inEveryLanguage = LANGUAGES.flatMap((code) =>
+    reasonLabels(query.data?.reasons ?? [], code),
+  );
+
+  function save(name: string): Promise<unknown> {
+    const { label } = editing;
+    if (label) return database.write((sql) => renameReason(sql, label.id, name));
+    return database.write((sql) => addReason(sql, name));
+  }
+
+  const remove = useAction(async ({ id, count }: CountedLabel) => {
+    const warning = {
+      title: t('labels.deleteReasonTitle'),
+      message: t('labels.deleteReasonMessage'),
+      confirmLabel: t('labels.deleteReason'),
+    };
+    if (count > 0 && !(await confirmation.ask(warning))) return;
+    await database.write((sql) => deleteReason(sql, id));
+  });
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('labels.reasonList')} />}
+      actions={
+        <Button icon="add" label={t('labels.reasonAdd')} onPress={() => editing.start(null)} />
+      }
+    >
+      <Column>
+        <Banner message={remove.failure} />
+        <Loaded query={query} skeleton={[284]}>
+          {({ reasons, counts }) => (
+            <RowGroup>
+              {reasonLabels(reasons, language).map(({ id, name, isBuiltIn }) => {
+                const count = counts.get(id) ?? 0;
+                const words = { label: name, value: t('common.questions', { count }) };
+                if (isBuiltIn) return <ListRow key={id} {...words} endIcon="lock" />;
+                return (
+                  <LinkRow key={id} {...words} onPress={() => editing.start({ id, name, count })} />
+                );
+              })}
+            </RowGroup>
+          )}
+        </Loaded>
+        <Note>{t('labels.builtInNote')}</Note>
+      </Column>
+      <LabelSheet
+        kind="reason"
+        editing={editing}
+        existing={inEveryLanguage}
+        onSave={save}
+        onDelete={remove.run}
+      />
+      <ConfirmDialog confirmation={confirmation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { readCountedSubjects, type CountedLabel } from '@/application/labels';
+import { useAction } from '@/application/use-action';
+import { useQuery } from '@/application/use-query';
+import {
+  deleteSubject,
+  findOrAddSubject,
+  mergeSubject,
+  renameSubject,
+} from '@/infrastructure/database/subjects';
+import { Banner } from '@/shared/components/banner';
+import { BlankSlate } from '@/shared/components/blank-slate';
+import { Button } from '@/shared/components/button';
+import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/list-row';
+import { Loaded } from '@/shared/components/loaded';
+import { Column, Screen } from '@/shared/components/screen';
+import { Sheet } from '@/shared/components/sheet';
+import { Text } from '@/shared/components/text';
+import { TopBar } from '@/shared/components/top-bar';
+import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import type { Label } from '@/shared/core/labels';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { LabelSheet, useLabelEditing } from './label-sheet';
+
+export function SubjectsScreen(): ReactNode {
+  const { database, clock } = useApp();
+  const { t, language } = useTranslation();
+  const query = useQuery(useCallback((sql) => readCountedSubjects(sql, language), [language]));
+  const editing = useLabelEditing();
+  const moveSheet = useOverlay();
+  const subjects = query.data ?? [];
+
+  function save(name: string): Promise<unknown> {
+    const { label } = editing;
+    if (label) return database.write((sql) => renameSubject(sql, label.id, name));
+    return database.write((sql) => findOrAddSubject(sql, name, clock.now().toISOString()));
+  }
+
+  const remove = useAction(async ({ id, count }: CountedLabel) => {
+    if (count > 0) moveSheet.open();
+    else await database.write((sql) => deleteSubject(sql, id));
+  });
+
+  return (
+    <Screen
+      topBar={<TopBar title={t('labels.subjectList')} />}
+      actions={
+        <Button icon="add" label={t('labels.subjectAdd')} onPress={() => editing.start(null)} />
+      }
+    >
+      <Column>
+        <Banner message={remove.failure} />
+        <Loaded query={query} skeleton={[168]}>
+          {() =>
+            subjects.length === 0 ? (
+              <BlankSlate
+                icon="subject"
+                title={t('labels.noSubjectsTitle')}
+                message={t('labels.noSubjects')}
+              />
+            ) : (
+              <RowGroup>
+                {subjects.map((subject) => (
+                  <LinkRow
+                    key={subject.id}
+                    label={subject.name}
+                    value={t('common.questions', { count: subject.count })}
+                    onPress={() => editing.start(subject)}
+                  />
+                ))}
+              </RowGroup>
+            )
+          }
+        </Loaded>
+      </Column>
+      <LabelSheet
+        kind="subject"
+        editing={editing}
+        existing={subjects}
+        onSave={save}
+        onDelete={remove.run}
+      />
+      {editing.label && (
+        <MoveQuestionsSheet
+          key={editing.label.id}
+          overlay={moveSheet}
+          subject={editing.label}
+          subjects={subjects}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface MoveQuestionsSheetProps {
+  overlay: Overlay;
+  subject: Label;
+  subjects: Label[];
+}
+
+function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetProps): ReactNode {
+  const { database, clock } = useApp();
+  const { t } = useTranslation();
+  const [heirId, setHeirId] = useState<number | null>(null);
+  const others = subjects.filter(({ id }) => id !== subject.id);
+  const canMove = others.length > 0;
+
+  const move = useAction(async () => {
+    if (heirId === null) return;
+    await database.write((sql) => mergeSubject(sql, subject.id, heirId, clock.now().toISOString()));
+    await overlay.close();
+  });
+
+  return (
+    <Sheet
+      overlay={overlay}
+      title={t('labels.moveFirstTitle')}
+      action={
+        canMove && (
+          <Button label={t('labels.moveAndDelete')} disabled={heirId === null} onPress={move.run} />
+        )
+      }
+    >
+      <Text color="textMuted">
+        {t(canMove ? 'labels.moveFirst' : 'labels.nowhereToMove', { name: subject.name })}
+      </Text>
+      <Banner message={move.failure} />
+      {canMove && (
+        <RowGroup>
+          {others.map(({ id, name }) => (
+            <ChoiceRow
+              key={id}
+              label={name}
+              isChosen={id === heirId}
+              onPress={() => setHeirId(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { updateProfile } from '@/application/profile';
+import { useAction } from '@/application/use-action';
+import { Banner } from '@/shared/components/banner';
+import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/list-row';
+import { Sheet } from '@/shared/components/sheet';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { LANGUAGES, type Language } from '@/shared/core/profile';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+const OWN_NAMES = { tr: 'Türkçe', en: 'English' };
+
+export function LanguageRow(): ReactNode {
+  const app = useApp();
+  const { t, language } = useTranslation();
+  const sheet = useOverlay();
+
+  const choose = useAction(async (next: Language) => {
+    await updateProfile(app, { language: next });
+    await sheet.close();
+  });
+
+  return (
+    <>
+      <LinkRow
+        icon="language"
+        label={t('profile.language')}
+        value={OWN_NAMES[language]}
+        onPress={sheet.open}
+      />
+      <Sheet overlay={sheet} title={t('profile.language')}>
+        <RowGroup>
+          {LANGUAGES.map((code) => (
+            <ChoiceRow
+              key={code}
+              label={OWN_NAMES[code]}
+              isChosen={code === language}
+              onPress={() => choose.run(code)}
+            />
+          ))}
+        </RowGroup>
+        <Banner message={choose.failure} />
+      </Sheet>
+    </>
+  );
+}

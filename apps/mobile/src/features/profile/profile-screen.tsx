@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { useProfile } from '@/application/profile';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
+import { Column, Screen } from '@/shared/components/screen';
+import { ScreenTitle } from '@/shared/components/screen-title';
+import { Section } from '@/shared/components/section';
+import { Note } from '@/shared/components/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { IdentityCard } from './identity/identity-card';
+import { LanguageRow } from './language-row';
+import { ProgressCard } from './progress-card';
+import { ReminderSettings } from './reminders/reminder-settings';
+
+const PROVIDER_NAMES = { google: 'Google', apple: 'Apple' };
+
+export function ProfileScreen(): ReactNode {
+  const { system } = useApp();
+  const { t } = useTranslation();
+  const { authProvider, isPro } = useProfile();
+  const opens = (href: string) => () => router.navigate(href);
+
+  return (
+    <Screen>
+      <Column>
+        <ScreenTitle overline={t('common.appName')} title={t('common.profile')} />
+        <IdentityCard />
+        <ProgressCard />
+
+        <Section title={t('profile.study')}>
+          <RowGroup>
+            <LinkRow icon="subject" label={t('labels.subjectList')} onPress={opens('/subjects')} />
+            <LinkRow icon="tag" label={t('labels.reasonList')} onPress={opens('/reasons')} />
+          </RowGroup>
+        </Section>
+
+        <Section title={t('profile.reminders')}>
+          <ReminderSettings />
+        </Section>
+
+        <Section title={t('backup.title')}>
+          <RowGroup>
+            <LinkRow icon="upload" label={t('backup.export')} onPress={opens('/backup/export')} />
+            <LinkRow icon="download" label={t('backup.import')} onPress={opens('/backup/import')} />
+          </RowGroup>
+          <Note>{t('profile.onlyCopy')}</Note>
+        </Section>
+
+        <Section title={t('account.title')}>
+          <RowGroup>
+            <LinkRow
+              icon="profile"
+              label={
+                authProvider
+                  ? t('profile.signedInWith', { provider: PROVIDER_NAMES[authProvider] })
+                  : t('account.signIn')
+              }
+              onPress={opens('/account')}
+            />
+            <LinkRow
+              icon="pro"
+              label={t('pro.title')}
+              value={t(isPro ? 'profile.proOwned' : 'profile.proOffer')}
+              onPress={opens('/pro')}
+            />
+            <LinkRow icon="privacy" label={t('account.privacy')} onPress={opens('/privacy')} />
+          </RowGroup>
+        </Section>
+
+        <Section title={t('profile.app')}>
+          <RowGroup>
+            <LanguageRow />
+            <LinkRow icon="guide" label={t('profile.showGuide')} onPress={opens('/guide')} />
+            <ListRow icon="info" label={t('profile.version')} value={system.appVersion} />
+          </RowGroup>
+        </Section>
+      </Column>
+    </Screen>
+  );
+}

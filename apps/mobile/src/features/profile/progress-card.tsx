@@ -1,0 +1,53 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useQuery } from '@/application/use-query';
+import { countByStage } from '@/infrastructure/database/questions';
+import { Badge } from '@/shared/components/badge';
+import { Card } from '@/shared/components/card';
+import { Loaded } from '@/shared/components/loaded';
+import { Ring } from '@/shared/components/ring';
+import { SideBySide } from '@/shared/components/side-by-side';
+import { Text } from '@/shared/components/text';
+import { progressOf, STAGES } from '@/shared/core/question';
+import { useTranslation } from '@/shared/i18n/use-translation';
+
+export function ProgressCard(): ReactNode {
+  const { t } = useTranslation();
+  const query = useQuery(countByStage);
+
+  return (
+    <Loaded query={query} skeleton={[158]}>
+      {(counts) => (
+        <Card>
+          <SideBySide aside={<Ring {...progressOf(counts)} />}>
+            {STAGES.map((stage) => (
+              <View
+                key={stage}
+                accessible
+                aria-label={`${t(`common.${stage}`)}: ${counts[stage]}`}
+                style={styles.stage}
+              >
+                <View>
+                  <Badge kind={stage} />
+                </View>
+                <Text kind="heading">{counts[stage]}</Text>
+              </View>
+            ))}
+          </SideBySide>
+        </Card>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: 320,
+    paddingVertical: 2,
+    paddingRight: space.tight,
+  },
+});

@@ -1,0 +1,85 @@
+import { use, useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app-context';
+import { PermissionBanner } from '@/application/components/permission-banner';
+import { useProfile } from '@/application/profile';
+import { useAction } from '@/application/use-action';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { LinkRow, RowGroup, SwitchRow } from '@/shared/components/list-row';
+import { Sheet } from '@/shared/components/sheet';
+import { useOverlay } from '@/shared/components/use-overlay';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { ReminderStatusContext } from './reminder-watch';
+import { changeReminders, type ReminderChanges } from './reminders';
+
+export function ReminderSettings(): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const { reminderOn, weeklyReminderOn, reminderTime } = useProfile();
+  const status = use(ReminderStatusContext);
+  const wheelSheet = useOverlay();
+  const [wasRefused, setWasRefused] = useState(false);
+  const [wheelTime, setWheelTime] = useState(reminderTime);
+  const { timePicker } = app;
+
+  const change = useAction(async (changes: ReminderChanges) => {
+    setWasRefused((await changeReminders(app, changes)) === 'denied');
+  }, 'profile.remindersFailed');
+
+  const pickTime = useAction(async () => {
+    if (timePicker.kind === 'wheel') {
+      setWheelTime(reminderTime);
+      wheelSheet.open();
+      return;
+    }
+    const time = await timePicker.ask(reminderTime);
+    if (time !== null) change.run({ reminderTime: time });
+  }, 'profile.remindersFailed');
+
+  const saveWheelTime = (): void =>
+    wheelSheet.closeThen(() => change.run({ reminderTime: wheelTime }));
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon="bell"
+          label={t('profile.daily')}
+          isOn={reminderOn}
+          onChange={(isOn) => change.run({ reminderOn: isOn })}
+        />
+        <LinkRow
+          icon="clock"
+          label={t('profile.time')}
+          value={reminderTime}
+          onPress={pickTime.run}
+        />
+        <SwitchRow
+          icon="chart"
+          label={t('profile.weekly')}
+          detail={t('profile.weeklyDetail')}
+          isOn={weeklyReminderOn}
+          onChange={(isOn) => change.run({ weeklyReminderOn: isOn })}
+        />
+      </RowGroup>
+      {(wasRefused || status === 'denied') && (
+        <PermissionBanner message={t('profile.remindersDenied')} />
+      )}
+      <Banner
+        message={
+          status === 'failed' ? t('profile.remindersFailed') : (change.failure ?? pickTime.failure)
+        }
+      />
+
+      {timePicker.kind === 'wheel' && (
+        <Sheet
+          overlay={wheelSheet}
+          title={t('profile.time')}
+          action={<Button label={t('common.save')} onPress={saveWheelTime} />}
+        >
+          <timePicker.Wheel time={wheelTime} onChange={setWheelTime} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { App } from '@/application/app';
+import { updateProfile } from '@/application/profile';
+import { REMINDER_KINDS } from '@/infrastructure/ports/notifications';
+import type { Preferences } from '@/shared/core/profile';
+import { createSerialQueue } from '@/shared/core/serial-queue';
+import { translators } from '@/shared/i18n/translate';
+
+export type ReminderChanges = Partial<
+  Pick<Preferences, 'reminderOn' | 'weeklyReminderOn' | 'reminderTime'>
+>;
+export type ReminderOutcome = 'done' | 'denied';
+
+const ALL_OFF = { reminderOn: false, weeklyReminderOn: false };
+
+// However quickly settings change, the last change is the last to reach the system.
+const enqueue = createSerialQueue();
+
+/** Schedules first and saves after, so that a switch is never on without its reminder. */
+export function changeReminders(app: App, changes: ReminderChanges): Promise<ReminderOutcome> {
+  return enqueue(async () => {
+    const before = app.profile.getState();
+    if (changes.reminderOn === true || changes.weeklyReminderOn === true) {
+      await nameChannel(app);
+      if (!(await app.notifications.askPermission())) return 'denied';
+    }
+
+    try {
+      await schedule(app, { ...before, ...changes });
+      await updateProfile(app, changes);
+      return 'done';
+    } catch (error) {
+      await schedule(app, before);
+      throw error;
+    }
+  });
+}
+
+/** Makes the system's reminders match the profile, and turns them off if permission has gone. */
+export function syncReminders(app: App): Promise<ReminderOutcome> {
+  return enqueue(async () => {
+    const { reminderOn, weeklyReminderOn } = app.profile.getState();
+    const isDenied = (reminderOn || weeklyReminderOn) && !(await app.notifications.isAllowed());
+    if (isDenied) await updateProfile(app, ALL_OFF);
+
+    await nameChannel(app);
+    await schedule(app, app.profile.getState());
+    return isDenied ? 'denied' : 'done';
+  });
+}
+
+function nameChannel(app: App): Promise<void> {
+  const t = translators[app.profile.getState().language];
+  return app.notifications.nameChannel(t('profile.reminders'));
+}
+
+async function schedule({ notifications }: App, preferences: Preferences): Promise<void> {
+  const t = translators[preferences.language];
+  const isOn = { daily: preferences.reminderOn, weekly: preferences.weeklyReminderOn };
+
+  for (const kind of REMINDER_KINDS) {
+    const words = { title: t(`profile.${kind}Title`), body: t(`profile.${kind}Body`) };
+    if (isOn[kind])
+      await notifications.schedule({ kind, time: preferences.reminderTime, ...words });
+    else await notifications.cancel(kind);
+  }
+}
