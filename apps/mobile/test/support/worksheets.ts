@@ -1,0 +1,23 @@
+import { createWorksheet } from '@/application/worksheets';
+import { listWorksheets } from '@/infrastructure/database/worksheets';
+
+export function makeWorksheet(app, questions, title = 'Practice') {
+  return createWorksheet(app, { title, questions, onProgress: () => undefined });
+}
+
+export async function spendFreeWorksheets(app, question) {
+  for (const title of ['First', 'Second', 'Third']) await makeWorksheet(app, [question], title);
+}
+
+export function storedWorksheets(app) {
+  return app.database.read(listWorksheets);
+}
+
+export function printedHtml(app) {
+  return app.printer.printToFile.mock.lastCall[0];
+}
+
+export function printedAnswerKey(app) {
+  const entries = printedHtml(app).matchAll(/<p class="entry">(.*?)<\/p>/g);
+  return Array.from(entries, ([, entry]) => entry.replace(/<\/?span>/g, ''));
+}
