@@ -14,8 +14,7 @@ export function PageDrawing({ width }: { width: number }): ReactNode {
       viewBox={`0 0 ${PAGE.width} ${PAGE.height}`}
     >
       <Rect
-        x={0.4}
-        y={0.4}
+        transform="translate(0.4 0.4)"
         width={39.2}
         height={55.2}
         rx={2}

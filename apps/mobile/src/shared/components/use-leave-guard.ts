@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useConfirmation, type Confirmation, type Warning } from './confirm-dialog';
@@ -12,7 +12,8 @@ export interface LeaveGuard {
 
 /** Asks before a screen with unsaved work is left, by its own button or the system's. */
 export function useLeaveGuard(hasUnsavedWork: boolean, warning: Warning): LeaveGuard {
-  const navigation = useNavigation();
+  // The root's, because a nested screen would sign the action with a key that the root stack lacks.
+  const navigation = useNavigationContainerRef();
   const confirmation = useConfirmation();
   const mayLeave = useRef(false);
 

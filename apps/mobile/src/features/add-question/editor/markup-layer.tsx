@@ -63,8 +63,7 @@ function NumberedFrame({ frame, number }: { frame: Rect; number: number }): Reac
       <WhiteLine path={outlineOf(frame)} width={2} />
       <Circle cx={x} cy={y} r={NUMBER_RADIUS} fill={accent} />
       <SvgText
-        x={x}
-        y={y + 4.5}
+        transform={`translate(${x} ${y + 4.5})`}
         fill={white}
         fontFamily={fonts.mono}
         fontSize={13}
