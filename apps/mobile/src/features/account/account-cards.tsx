@@ -4,7 +4,7 @@ import { useProfile } from '@/application/profile';
 import { Badge } from '@/shared/components/badge';
 import { LeadCard } from '@/shared/components/card';
 import { IconDisc } from '@/shared/components/icon';
-import { Text } from '@/shared/components/text';
+import { Note, Text } from '@/shared/components/text';
 import type { AuthProvider } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
@@ -16,14 +16,12 @@ export function InvitationCard(): ReactNode {
       <Text kind="heading" role="heading">
         {t('account.optional')}
       </Text>
-      <Text kind="small" color="textMuted">
-        {t('account.purpose')}
-      </Text>
+      <Note>{t('account.purpose')}</Note>
     </LeadCard>
   );
 }
 
-export function IdentityCard({ provider }: { provider: AuthProvider }): ReactNode {
+export function SignedInCard({ provider }: { provider: AuthProvider }): ReactNode {
   const { t } = useTranslation();
   const { displayName, isPro } = useProfile();
   return (
@@ -37,9 +35,7 @@ export function IdentityCard({ provider }: { provider: AuthProvider }): ReactNod
         </Text>
       </View>
       {isPro && <Badge kind="pro" />}
-      <Text kind="small" color="textMuted">
-        {t('account.purpose')}
-      </Text>
+      <Note>{t('account.purpose')}</Note>
     </LeadCard>
   );
 }

@@ -12,7 +12,7 @@ import { Column, Screen } from '@/shared/components/screen';
 import { useToast } from '@/shared/components/toast';
 import { TopBar } from '@/shared/components/top-bar';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { IdentityCard, InvitationCard } from './account-cards';
+import { InvitationCard, SignedInCard } from './account-cards';
 import { deleteAccount } from './delete-account';
 import { signIn } from './sign-in';
 import { SignInButtons } from './sign-in-buttons';
@@ -56,7 +56,7 @@ export function AccountScreen(): ReactNode {
       }
     >
       <Column>
-        {authProvider ? <IdentityCard provider={authProvider} /> : <InvitationCard />}
+        {authProvider ? <SignedInCard provider={authProvider} /> : <InvitationCard />}
         <RowGroup>
           <LinkRow
             icon="privacy"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LeadCard } from '@/shared/components/card';
-import { Text } from '@/shared/components/text';
+import { Note, Text } from '@/shared/components/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { WorksheetFan } from './worksheet-fan';
 
@@ -18,9 +18,7 @@ export function ProCard({ isOwned }: { isOwned: boolean }): ReactNode {
           {t(isOwned ? 'pro.owned' : 'pro.payOnce')}
         </Text>
       </View>
-      <Text kind="small" color="textMuted" isCentered>
-        {t(isOwned ? 'pro.thanks' : 'pro.restIsFree')}
-      </Text>
+      <Note isCentered>{t(isOwned ? 'pro.thanks' : 'pro.restIsFree')}</Note>
     </LeadCard>
   );
 }
