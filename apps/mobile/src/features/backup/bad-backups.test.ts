@@ -118,6 +118,14 @@ test.each([
   await expectRefusal(file, 'backup.badRows');
 });
 
+test('a refusal names the field that is not valid', async () => {
+  const file = await edited(zip, ({ archive }) => (archive.questions[1].dueDate = '15.03.2027'));
+
+  await expect(importZip(app, file)).rejects.toMatchObject({
+    values: { place: 'archive.questions.1.dueDate' },
+  });
+});
+
 test.each([
   ['questions', 'subjectId'],
   ['questions', 'errorReasonId'],
@@ -145,6 +153,12 @@ test('a small zip that there is no room to unpack is refused', async () => {
 
 test('a file that its provider fails to deliver is refused', async () => {
   app.files.copyIn = () => Promise.reject(new Error('Unable to open input stream'));
+
+  await expectRefusal(zip, 'backup.notFetched');
+});
+
+test('a file that its provider delivers empty is not blamed for it', async () => {
+  app.files.copyIn = (_, path) => app.files.write(path, new Uint8Array());
 
   await expectRefusal(zip, 'backup.notFetched');
 });

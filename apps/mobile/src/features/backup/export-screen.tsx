@@ -13,7 +13,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
 import { exportBackup } from './export-backup';
 import { JobDialog, useJobRunner } from './job-dialog';
-import { KeptBackupRows } from './kept-backup-rows';
+import { KeptBackupRows, NoKeptBackup } from './kept-backup-rows';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
@@ -40,6 +40,11 @@ export function ExportScreen(): ReactNode {
     share.run(outcome.path);
   }, 'backup.notExported');
 
+  function forgetBackup(): void {
+    setMissingCount(0);
+    kept.retry();
+  }
+
   return (
     <Screen
       topBar={<TopBar title={t('backup.export')} />}
@@ -51,22 +56,18 @@ export function ExportScreen(): ReactNode {
           <Banner kind="notice" message={t('backup.missingOnPhone', { count: missingCount })} />
         )}
         <ArchiveCard note={t('backup.exportNote')} />
-        <Loaded query={kept} skeleton={[84]}>
-          {(backup) => (
-            <>
-              <Banner
-                kind="notice"
-                message={t(backup ? 'backup.keepElsewhere' : 'backup.onlyHere')}
+        <Loaded query={kept} skeleton={[64, 72]}>
+          {(backup) =>
+            backup ? (
+              <KeptBackupRows
+                backup={backup}
+                onShare={() => share.run(backup.path)}
+                onDeleted={forgetBackup}
               />
-              {backup && (
-                <KeptBackupRows
-                  backup={backup}
-                  onShare={() => share.run(backup.path)}
-                  onDeleted={kept.retry}
-                />
-              )}
-            </>
-          )}
+            ) : (
+              <NoKeptBackup />
+            )
+          }
         </Loaded>
       </Column>
       <JobDialog runner={runner} />

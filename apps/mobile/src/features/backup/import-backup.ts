@@ -4,6 +4,7 @@ import { writeWithProfile } from '@/application/profile';
 import { discardFiles, removeFiles, withNewFiles } from '@/application/stored-files';
 import { listReferencedPaths } from '@/infrastructure/database/file-references';
 import { replaceArchive } from '@/infrastructure/database/replace-archive';
+import type { Files } from '@/infrastructure/ports/files';
 import type { PickedFile } from '@/infrastructure/ports/sharing';
 import type { Job } from './job';
 import { requireFreeSpace } from './limits';
@@ -13,7 +14,7 @@ import { openBackup, unpackBackup, type Backup } from './read-backup';
 export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<Backup> {
   return withNewFiles(app, async (newPath) => {
     const path = newPath('transit');
-    await takeCopy(app, picked, path);
+    await takeCopy(app.files, picked, path).finally(() => discardFiles(app, [picked.uri]));
     const backup = await openBackup(app.files, path);
     requireFreeSpace(app.files, backup.unpackedBytes);
     await job.checkpoint();
@@ -21,16 +22,17 @@ export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<B
   });
 }
 
-/** A zip is read from its end, and an Android provider may offer its document only as a stream. */
-async function takeCopy(app: App, picked: PickedFile, path: string): Promise<void> {
+/** A zip is read from its end, which an Android provider may not allow on its own document. */
+async function takeCopy(files: Files, picked: PickedFile, path: string): Promise<void> {
+  requireFreeSpace(files, picked.size ?? 0);
   try {
-    requireFreeSpace(app.files, picked.size ?? 0);
-    await app.files.copyIn(picked.uri, path).catch((cause: unknown) => {
-      throw new Failure('backup.notFetched', { cause });
-    });
-  } finally {
-    await discardFiles(app, [picked.uri]);
+    await files.copyIn(picked.uri, path);
+  } catch (cause) {
+    throw new Failure('backup.notFetched', { cause });
   }
+  // A document that its provider streams has no length, and Expo copies it as an empty file.
+  const hasArrivedEmpty = picked.size !== 0 && (await files.sizeOf(path)) === 0;
+  if (hasArrivedEmpty) throw new Failure('backup.notFetched');
 }
 
 /** Wherever this stops, one archive is whole: the old one before the commit, the new one after. */

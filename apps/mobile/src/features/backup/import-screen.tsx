@@ -6,8 +6,9 @@ import type { PickedFile } from '@/infrastructure/ports/sharing';
 import { Banner } from '@/shared/components/banner';
 import { BlankSlate } from '@/shared/components/blank-slate';
 import { Button } from '@/shared/components/button';
-import { ListRow, RowGroup } from '@/shared/components/list-row';
 import { Column, Screen } from '@/shared/components/screen';
+import { Section } from '@/shared/components/section';
+import { Text } from '@/shared/components/text';
 import { useToast } from '@/shared/components/toast';
 import { TopBar } from '@/shared/components/top-bar';
 import { useLeave } from '@/shared/components/use-leave';
@@ -79,10 +80,9 @@ function ImportGuide(): ReactNode {
   return (
     <>
       <ArchiveCard note={t('backup.importNote')} />
-      <RowGroup>
-        <ListRow icon="search" label={t('backup.findTitle')} detail={t('backup.findDetail')} />
-        <ListRow icon="lock" label={t('backup.staysTitle')} detail={t('backup.staysDetail')} />
-      </RowGroup>
+      <Section title={t('backup.findTitle')}>
+        <Text color="textMuted">{t('backup.findDetail')}</Text>
+      </Section>
     </>
   );
 }

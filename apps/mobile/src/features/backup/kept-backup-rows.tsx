@@ -32,6 +32,7 @@ export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsPro
 
   return (
     <>
+      <Banner kind="notice" message={t('backup.keepElsewhere')} />
       <Banner message={deleting.failure} />
       <RowGroup>
         <ListRow
@@ -44,6 +45,18 @@ export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsPro
         <ListRow icon="delete" label={t('common.delete')} isDestructive onPress={deleting.run} />
       </RowGroup>
       <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}
+
+export function NoKeptBackup(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner kind="notice" message={t('backup.onlyHere')} />
+      <RowGroup>
+        <ListRow icon="archive" label={t('backup.latest')} detail={t('backup.noneKept')} />
+      </RowGroup>
     </>
   );
 }

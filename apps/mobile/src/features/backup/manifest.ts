@@ -34,7 +34,10 @@ export function decodeManifest(bytes: Bytes): Manifest {
   if (head.data.version > VERSION) throw new Failure('backup.newer');
 
   const manifest = manifestSchema.safeParse(json);
-  if (!manifest.success) throw new Failure('backup.badRows', { cause: manifest.error });
+  if (!manifest.success) {
+    const place = manifest.error.issues[0]?.path.join('.') ?? MANIFEST_NAME;
+    throw new Failure('backup.badRows', { values: { place } });
+  }
   if (hasBrokenLinks(manifest.data.archive)) throw new Failure('backup.brokenLinks');
   return manifest.data;
 }

@@ -8,7 +8,7 @@ export interface ZipSource {
   read: () => Bytes | Promise<Bytes>;
 }
 
-/** Writes a zip with one source in memory at a time. Photos and PDFs would not shrink, so none is compressed. */
+/** Holds one source in memory at a time. Photos would not shrink, so nothing is compressed. */
 export async function writeZip(files: Files, path: string, sources: ZipSource[]): Promise<void> {
   const writer = await files.openWriter(path);
   try {

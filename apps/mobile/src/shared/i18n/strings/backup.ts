@@ -24,6 +24,7 @@ export const backup = phrases(
         '%{count} photos or files were already missing from this phone. The backup has the rest.',
     },
     latest: 'Latest backup',
+    noneKept: 'None on this phone',
     shareAgain: 'Share again',
     delete: 'Delete backup',
     deleteTitle: 'Delete this backup?',
@@ -31,11 +32,11 @@ export const backup = phrases(
     notDeleted: 'The backup could not be deleted. Try again.',
 
     import: 'Import backup',
-    importNote: 'A backup replaces all of this, and your settings. You see what it holds first.',
-    findTitle: 'Find your zip file',
-    findDetail: 'Its name is “ramak” and a date.',
-    staysTitle: 'What stays as it is',
-    staysDetail: 'Pro, sign-in and your free PDFs.',
+    importNote:
+      'A backup replaces all of this, and your settings. Pro, sign-in and your free PDFs stay as they are.',
+    findTitle: 'Which file?',
+    findDetail:
+      'Look for a zip named “ramak” and a date. You will see what it holds before anything changes.',
     choose: 'Choose backup file',
     checking: 'Checking the file',
     replaceTitle: 'Replace your archive?',
@@ -68,7 +69,7 @@ export const backup = phrases(
     newer: 'This backup was made by a newer Ramak. Update the app to import it.',
     badJson:
       'The file %{name} in this backup is no longer valid UTF-8 JSON. Use the original backup.',
-    badRows: 'Some records in this backup are not valid. Use the original backup.',
+    badRows: 'A record in this backup is not valid (%{place}). Use the original backup.',
     brokenLinks:
       'Some records in this backup point to others that are not in it. Use the original backup.',
     incomplete:
@@ -93,11 +94,12 @@ export const backup = phrases(
       'Arşivin sadece bu telefonda duruyor. Yedek alıp bir kopyasını başka bir yerde sakla.',
     keepElsewhere: 'Telefonun kaybolursa bu yedek de gider. Bir kopyasını telefon dışında sakla.',
     exporting: 'Yedeğin hazırlanıyor',
-    exportCancelled: 'Yedek almaktan vazgeçtin. Hiçbir şey değişmedi.',
+    exportCancelled: 'Yedek alınmadı. Hiçbir şey değişmedi.',
     notExported: 'Yedek alınamadı. Telefonunda yer olduğundan emin olup tekrar dene.',
     missingOnPhone:
       '%{count} fotoğraf ya da dosya telefonunda bulunamadı. Geri kalan her şey yedekte.',
     latest: 'Son yedek',
+    noneKept: 'Bu telefonda yedek yok',
     shareAgain: 'Tekrar paylaş',
     delete: 'Yedeği sil',
     deleteTitle: 'Bu yedek silinsin mi?',
@@ -106,11 +108,10 @@ export const backup = phrases(
 
     import: 'Yedekten geri yükle',
     importNote:
-      'Yedek, bunların ve ayarlarının yerini alır. Yüklemeden önce içinde ne var görürsün.',
-    findTitle: 'Zip dosyanı bul',
-    findDetail: 'Adında “ramak” ve tarih yazar.',
-    staysTitle: 'Bunlar değişmez',
-    staysDetail: 'Pro, hesabın ve PDF hakların.',
+      'Yedek, bunların ve ayarlarının yerini alır. Pro, hesabın ve PDF hakların aynı kalır.',
+    findTitle: 'Hangi dosya?',
+    findDetail:
+      'Adında “ramak” ve tarih yazan zip dosyasını seç. Yüklemeden önce içinde ne olduğunu göreceksin.',
     choose: 'Yedek dosyasını seç',
     checking: 'Dosya kontrol ediliyor',
     replaceTitle: 'Arşivin değiştirilsin mi?',
@@ -121,7 +122,7 @@ export const backup = phrases(
     missingInBackup: 'Bu yedek alınırken %{count} fotoğraf ya da dosya zaten eksikti.',
     replace: 'Arşivi değiştir',
     importing: 'Yedeğin geri yükleniyor',
-    importCancelled: 'Geri yüklemekten vazgeçtin. Hiçbir şey değişmedi.',
+    importCancelled: 'Yedek yüklenmedi. Hiçbir şey değişmedi.',
     imported: 'Yedeğin geri yüklendi',
     importedCount: 'Arşivinde artık %{count} soru var.',
 
@@ -136,7 +137,7 @@ export const backup = phrases(
     newer: 'Bu yedek Ramak’ın daha yeni bir sürümüyle alınmış. Yüklemek için uygulamayı güncelle.',
     badJson:
       'Yedekteki %{name} dosyası artık geçerli bir UTF-8 JSON değil. Yedeğin orijinalini kullan.',
-    badRows: 'Bu yedekteki bazı kayıtlar hatalı. Yedeğin orijinalini kullan.',
+    badRows: 'Bu yedekte hatalı bir kayıt var (%{place}). Yedeğin orijinalini kullan.',
     brokenLinks:
       'Bu yedekteki bazı kayıtlar, yedekte olmayan kayıtlara bağlı. Yedeğin orijinalini kullan.',
     incomplete:
