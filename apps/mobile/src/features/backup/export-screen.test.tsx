@@ -4,6 +4,7 @@ import { seedQuestion, seedQuestions } from '@test/support/archive';
 import { doubleTap, tap, wait } from '@test/support/student';
 
 const KEPT_ZIP = 'backups/ramak-2027-02-14-091500.zip';
+const SLOW_READ_MS = 2000;
 
 async function openWithKeptZip(options) {
   const app = await anApp(options);
@@ -12,12 +13,12 @@ async function openWithKeptZip(options) {
   return app;
 }
 
-/** Each photo takes a second to read. */
 async function openWithSlowPhotos(count) {
   const app = await anApp();
   await seedQuestions(app, count);
   const { read } = app.files;
-  app.files.read = (path) => new Promise((resolve) => setTimeout(() => resolve(read(path)), 1000));
+  app.files.read = (path) =>
+    new Promise((resolve) => setTimeout(() => resolve(read(path)), SLOW_READ_MS));
   await renderApp(app, '/backup/export');
   return app;
 }
@@ -46,7 +47,7 @@ test('the dialog counts the files', async () => {
   await openWithSlowPhotos(3);
 
   await tap('Export backup');
-  await wait(1000);
+  await wait(SLOW_READ_MS);
 
   expect(screen.getByRole('progressbar', { name: '2 / 3' })).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ test('Cancel stops an export before the share sheet', async () => {
   await tap('Export backup');
 
   await tap('Cancel');
-  await wait(1000);
+  await wait(SLOW_READ_MS);
 
   expect(screen.getByText('Export cancelled. Nothing was changed.')).toBeOnTheScreen();
   expect(app.sharing.share).not.toHaveBeenCalled();
@@ -125,7 +126,7 @@ test('Delete removes the kept zip once confirmed', async () => {
   await tap('Delete backup');
 
   expect(app.files.paths()).toEqual([]);
-  expect(screen.queryByText('Latest backup')).toBeNull();
+  expect(screen.getByText('None on this phone')).toBeOnTheScreen();
 });
 
 test('a Delete that is cancelled keeps the zip', async () => {

@@ -3,17 +3,17 @@ import { anApp, renderApp } from '@test/support/app';
 import { seedQuestions, storedQuestions } from '@test/support/archive';
 import { asPicked, everythingIn, exportZip } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';
-import { doubleTap, settle, tap, wait } from '@test/support/student';
+import { controls, doubleTap, tap, wait } from '@test/support/student';
 
 // Mounting the routes fakes the timers, and jszip needs real ones until then.
 beforeEach(() => jest.useRealTimers());
 
 /** Opens the screen on a phone with three questions, whose picker will give this file. */
-async function openToPick(file, window = {}) {
+async function openToPick(file, { route = '/backup/import', ...window } = {}) {
   const app = await anApp();
   await seedQuestions(app, 3);
   app.documentPicker.pickZip.mockResolvedValueOnce(file && asPicked(app, file));
-  await renderApp(app, '/backup/import', window);
+  await renderApp(app, route, window);
   return app;
 }
 
@@ -21,11 +21,6 @@ async function chooseBackupOf(oldPhone, window) {
   const app = await openToPick(await exportZip(oldPhone), window);
   await tap('Choose backup file');
   return app;
-}
-
-async function replaceArchive() {
-  await tap('Replace archive');
-  await settle();
 }
 
 test('an archive exported on one phone comes back whole on another', async () => {
@@ -37,7 +32,7 @@ test('an archive exported on one phone comes back whole on another', async () =>
 
   const app = await openToPick(oldPhone.files.bytesAt(uri));
   await tap('Choose backup file');
-  await replaceArchive();
+  await tap('Replace archive');
 
   expect(screen.getByText('Your archive now has 2 questions.')).toBeOnTheScreen();
   expect(await everythingIn(app)).toEqual(await everythingIn(oldPhone));
@@ -98,7 +93,6 @@ test('a double tap on Replace unpacks each file once', async () => {
   const write = jest.spyOn(app.files, 'write');
 
   await doubleTap('Replace archive');
-  await settle();
 
   expect(write).toHaveBeenCalledTimes(6);
 });
@@ -106,14 +100,36 @@ test('a double tap on Replace unpacks each file once', async () => {
 test('the language follows the backup at once', async () => {
   await chooseBackupOf(await anApp({ language: 'tr' }));
 
-  await replaceArchive();
+  await tap('Replace archive');
 
   expect(screen.getByText('Yedeğin geri yüklendi')).toBeOnTheScreen();
 });
 
+test('the reminders follow the backup at once', async () => {
+  const app = await chooseBackupOf(await anApp({ reminderOn: true }));
+
+  await tap('Replace archive');
+
+  expect([...app.notifications.scheduled.keys()]).toEqual(['daily']);
+});
+
+test('a selection begun in the old archive is ended', async () => {
+  await openToPick(await exportZip(await aFullPhone()), { route: '/archive' });
+  await tap('Select');
+  await tap('Profile');
+  await tap(/^Import backup/);
+  await tap('Choose backup file');
+  await tap('Replace archive');
+
+  await tap('Done');
+  await tap('Archive');
+
+  expect(controls('Select')).toHaveLength(1);
+});
+
 test('Home shows the imported archive', async () => {
   await chooseBackupOf(await aFullPhone());
-  await replaceArchive();
+  await tap('Replace archive');
 
   await tap('Done');
 

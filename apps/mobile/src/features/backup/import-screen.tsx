@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
+import { useSelection } from '@/application/selection';
 import { useAction } from '@/application/use-action';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
 import type { PickedFile } from '@/infrastructure/ports/sharing';
@@ -24,6 +25,7 @@ export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const leave = useLeave();
+  const stopSelecting = useSelection((selection) => selection.stop);
   const runner = useJobRunner();
   const prompt = useReplacePrompt();
   const [imported, setImported] = useState<Backup | null>(null);
@@ -45,8 +47,13 @@ export function ImportScreen(): ReactNode {
     const picked = await app.documentPicker.pickZip();
     if (!picked) return;
     const outcome = await importFile(picked);
-    if (outcome === 'cancelled') showToast(t('backup.importCancelled'));
-    else setImported(outcome);
+    if (outcome === 'cancelled') {
+      showToast(t('backup.importCancelled'));
+      return;
+    }
+    // The ids picked in the old archive would now mean other questions.
+    stopSelecting();
+    setImported(outcome);
   }, 'backup.notImported');
 
   return (

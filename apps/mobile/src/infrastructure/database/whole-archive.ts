@@ -1,7 +1,7 @@
-import type { Instant } from '@/shared/core/days';
 import type { ErrorReason, Subject } from '@/shared/core/labels';
 import type { Preferences } from '@/shared/core/profile';
 import type { Attempt, Question, Result } from '@/shared/core/question';
+import type { Worksheet } from '@/shared/core/worksheet';
 import type { Connection } from '../ports/connection';
 import { selectAttempts } from './attempts';
 import { getRow } from './database';
@@ -10,12 +10,7 @@ import { readProfile } from './profile';
 import { selectQuestions } from './question-rows';
 import { listSubjects } from './subjects';
 
-interface WorksheetRow {
-  id: number;
-  title: string;
-  filePath: string;
-  createdAt: Instant;
-}
+type WorksheetRow = Pick<Worksheet, 'id' | 'title' | 'filePath' | 'createdAt'>;
 
 interface WorksheetEntryRow {
   worksheetId: number;
