@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { clockTimeOf, momentAt, type ClockTime } from '@/shared/core/clock-time';
 import type { TimePicker, TimeWheelProps } from '../ports/system';
 
-function ask(time: ClockTime): Promise<ClockTime | null> {
+export function askTime(time: ClockTime): Promise<ClockTime | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode: 'time',
@@ -17,7 +17,7 @@ function ask(time: ClockTime): Promise<ClockTime | null> {
   });
 }
 
-function Wheel({ time, onChange }: TimeWheelProps): ReactNode {
+export function TimeWheel({ time, onChange }: TimeWheelProps): ReactNode {
   return (
     <DateTimePicker
       mode="time"
@@ -32,4 +32,6 @@ function Wheel({ time, onChange }: TimeWheelProps): ReactNode {
 }
 
 export const timePicker: TimePicker =
-  Platform.OS === 'android' ? { kind: 'dialog', ask } : { kind: 'wheel', Wheel };
+  Platform.OS === 'android'
+    ? { kind: 'dialog', ask: askTime }
+    : { kind: 'wheel', Wheel: TimeWheel };

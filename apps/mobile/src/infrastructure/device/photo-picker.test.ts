@@ -1,0 +1,43 @@
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { photoPicker } from './photo-picker';
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+const picked = { canceled: false, assets: [{ uri: 'file:///b' }, { uri: 'file:///a' }] };
+
+test('several photos are asked for in the order of tapping', async () => {
+  launchImageLibraryAsync.mockResolvedValue(picked);
+
+  await photoPicker.pick(30);
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: 'images',
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: 30,
+  });
+});
+
+test('a cancel picks nothing', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await photoPicker.pick(1)).toEqual([]);
+});
+
+test.each([
+  [picked, ['file:///b', 'file:///a']],
+  [null, []],
+])('the pending result %j is recovered as %j', async (pending, uris) => {
+  getPendingResultAsync.mockResolvedValue(pending);
+
+  expect(await photoPicker.recover()).toEqual(uris);
+});
+
+test('a pending error is a failure', async () => {
+  getPendingResultAsync.mockResolvedValue({ code: 'E_READ', message: 'Unreadable' });
+
+  await expect(photoPicker.recover()).rejects.toThrow('Unreadable');
+});
