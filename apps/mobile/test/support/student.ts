@@ -43,6 +43,15 @@ export async function tap(name, index = 0) {
   await settle();
 }
 
+/** Taps every control of this name, once each. */
+export async function tapEach(name) {
+  for (const target of controls(name)) {
+    taps += 1;
+    fireEvent.press(target);
+  }
+  await settle();
+}
+
 export async function doubleTap(name) {
   const target = control(name);
   act(() => {

@@ -1,0 +1,206 @@
+import { screen } from '@testing-library/react-native';
+import { readPicture, UNREADABLE } from '@test/fakes/photos';
+import { anApp, renderApp } from '@test/support/app';
+import { seedQuestion, storedQuestions } from '@test/support/archive';
+import { REASONS } from '@test/support/builders';
+import { pickPhotos } from '@test/support/journeys';
+import { controls, doubleTap, tap, type, wait } from '@test/support/student';
+
+const ANSWER = 'Correct answer (optional)';
+
+let app;
+
+beforeEach(async () => {
+  app = await anApp();
+});
+
+async function openForm(...pictures) {
+  await renderApp(app);
+  await pickPhotos(app, ...pictures);
+}
+
+async function openMathForm(...pictures) {
+  await openForm(...pictures);
+  await tap('Math');
+}
+
+describe('saving', () => {
+  test('returns to Home', async () => {
+    await openMathForm({}, {});
+
+    await tap('Save 2 questions');
+
+    expect(screen.getByText('0/2')).toBeOnTheScreen();
+  });
+
+  test('needs a subject', async () => {
+    await openForm({});
+
+    await tap('Save question');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a subject.');
+  });
+
+  test('happens once on a double tap', async () => {
+    await openMathForm({});
+
+    await doubleTap('Save question');
+
+    expect(await storedQuestions(app)).toHaveLength(1);
+  });
+
+  test('leaves nothing in the cache', async () => {
+    await openMathForm({}, {});
+
+    await tap('Save 2 questions');
+
+    expect(app.files.cachedUris()).toEqual([]);
+  });
+
+  test('names the question whose answer is too long', async () => {
+    await openMathForm({}, {});
+    await type(ANSWER, 'x'.repeat(201), 1);
+
+    await tap('Save 2 questions');
+
+    expect(
+      screen.getByText('The answer to question 2 is longer than 200 characters.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('names a full disk as the cause', async () => {
+    await openMathForm({});
+    app.files.setFreeBytes(0);
+
+    await tap('Save question');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/storage is full/);
+  });
+
+  test('after a failure stores what was typed before it', async () => {
+    await openMathForm({});
+    await type(ANSWER, '42');
+    app.faults.failWrite(1);
+    await tap('Save question');
+
+    await tap('Save question');
+
+    expect(await storedQuestions(app)).toMatchObject([{ correctAnswer: '42' }]);
+  });
+});
+
+describe('fields', () => {
+  test('typing the name of an existing subject picks that subject', async () => {
+    const { subjectId } = await seedQuestion(app, { subject: 'Fizik' });
+    await openForm({});
+
+    await tap('New subject');
+    await type('Subject name', ' FİZİK ');
+    await tap('Save question');
+
+    expect((await storedQuestions(app))[1].subjectId).toBe(subjectId);
+  });
+
+  test('topics complete from those used in the same subject', async () => {
+    await seedQuestion(app, { subject: 'Math', topic: 'Üslü sayılar' });
+    await seedQuestion(app, { subject: 'Math', topic: 'Limit' });
+    await seedQuestion(app, { subject: 'Physics', topic: 'Üslü gösterim' });
+    await openMathForm({});
+
+    await type('Topic (optional)', 'uslu');
+
+    expect(controls(/Üslü|Limit/).map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Üslü sayılar',
+    ]);
+  });
+
+  test('one question can have a reason other than the shared one', async () => {
+    await openMathForm({}, {});
+    await tap('Careless');
+
+    await tap('Reason for this question', 1);
+    await tap('Misread');
+    await tap('Save 2 questions');
+
+    expect(await storedQuestions(app)).toMatchObject([
+      { errorReasonId: REASONS.careless },
+      { errorReasonId: REASONS.misread },
+    ]);
+  });
+
+  test('a solution photo is stored with its own question', async () => {
+    await openMathForm({}, {});
+    app.photoPicker.willPick({ name: 'solution' });
+
+    await tap('Add solution photo', 1);
+    await tap('Gallery');
+    await tap('Save 2 questions');
+
+    const [, { solutionPhotoPath }] = await storedQuestions(app);
+    expect(readPicture(app.files, app.files.uriOf(solutionPhotoPath)).name).toBe('solution');
+  });
+});
+
+describe('photos', () => {
+  test('an unreadable one is marked with the cause', async () => {
+    await openForm({}, UNREADABLE);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/damaged or is not a photo/);
+  });
+
+  test('an unreadable one does not keep the others from being saved', async () => {
+    await openMathForm(UNREADABLE, {});
+    await tap('B', 1);
+
+    await tap('Save question');
+
+    expect(await storedQuestions(app)).toMatchObject([{ correctAnswer: 'B' }]);
+  });
+
+  test('one that proves unreadable after Save stops the save', async () => {
+    app.photoLab.decodeMs = 5000;
+    await openMathForm({}, UNREADABLE);
+
+    await tap('Save 2 questions');
+    await wait(10_000);
+
+    expect(screen.getByText(/A photo could not be read/)).toBeOnTheScreen();
+  });
+
+  test('only one is decoded at a time', async () => {
+    app.photoLab.decodeMs = 1000;
+    await openForm({}, {}, {}, {});
+    app.photoPicker.willPick({}, {});
+
+    await tap('Add photos');
+    await tap('Gallery');
+    await wait(6000);
+
+    expect(app.photoLab.mostDecodedAtOnce).toBe(1);
+  });
+
+  test('a pick past the batch limit is refused', async () => {
+    await openForm(...Array(201).fill({}));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/200 questions at a time/);
+  });
+});
+
+describe('leaving', () => {
+  test('with unsaved photos asks first', async () => {
+    await openForm({});
+
+    await tap('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('deletes the temporary photos', async () => {
+    await openForm({});
+    await tap('Close');
+
+    await tap('Discard');
+
+    expect(app.files.cachedUris()).toEqual([]);
+  });
+});

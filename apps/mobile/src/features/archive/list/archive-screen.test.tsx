@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SectionList } from 'react-native';
+import { anApp, renderApp } from '@test/support/app';
+import { seedQuestion, storedQuestions } from '@test/support/archive';
+import { covers } from '@test/support/canvas';
+import { ANY_TILE } from '@test/support/journeys';
+import { control, controls, settle, tap, type } from '@test/support/student';
+
+const MATH = { subject: 'Math' };
+const PHYSICS = { subject: 'Physics', topic: 'Optics', stage: 'closed' };
+
+async function archiveOf(...questions) {
+  const app = await anApp();
+  for (const fields of questions) await seedQuestion(app, fields);
+  await renderApp(app, '/archive');
+  return app;
+}
+
+function tiles() {
+  return controls(ANY_TILE).map(({ props }) => props.accessibilityLabel);
+}
+
+test('the newest question comes first', async () => {
+  await archiveOf(MATH, PHYSICS);
+
+  expect(tiles()).toEqual(['Physics · Optics, Closed', 'Math, Wrong']);
+});
+
+test('a thumbnail shows the covers of its photo', async () => {
+  await archiveOf({ covers: [{ x: 0.5, y: 0.5, width: 0.25, height: 0.1 }] });
+
+  expect(covers()[0].props).toMatchObject({ x: 600, y: 450, width: 300, height: 90 });
+});
+
+test('reaching the end of the list reads further', async () => {
+  await archiveOf(...Array(70).fill(MATH));
+  const list = screen.UNSAFE_getByType(SectionList);
+  const countRead = () => list.props.sections[0].data.flat().length;
+  expect(countRead()).toBe(48);
+
+  fireEvent(list, 'endReached');
+  await settle();
+
+  expect(countRead()).toBe(70);
+});
+
+test('a subject chip filters the archive', async () => {
+  await archiveOf(MATH, PHYSICS);
+
+  await tap('Math');
+
+  expect(tiles()).toEqual(['Math, Wrong']);
+});
+
+test('search narrows the archive', async () => {
+  await archiveOf(MATH, PHYSICS);
+
+  await tap('Search');
+  await type('Subject, topic or answer', 'optic');
+
+  expect(tiles()).toEqual(['Physics · Optics, Closed']);
+});
+
+test('Show all ends a filter that matches nothing', async () => {
+  await archiveOf(MATH);
+  await tap('Filter');
+  await tap('Missed 3 times or more');
+
+  await tap('Show all');
+
+  expect(tiles()).toEqual(['Math, Wrong']);
+});
+
+describe('selecting', () => {
+  test('starts with a long press', async () => {
+    await archiveOf(MATH);
+
+    fireEvent(control(ANY_TILE), 'longPress');
+
+    expect(screen.getByText('1 / 60')).toBeOnTheScreen();
+  });
+
+  test('survives filtering', async () => {
+    await archiveOf(MATH, PHYSICS);
+    await tap('Select');
+    await tap('Math, Wrong');
+
+    await tap('Physics');
+    await tap('Select all');
+
+    expect(screen.getByText('2 / 60')).toBeOnTheScreen();
+  });
+
+  test('stops at 60', async () => {
+    await archiveOf(...Array(61).fill(MATH));
+    await tap('Select');
+
+    await tap('Select all');
+
+    expect(screen.getByText('60 / 60')).toBeOnTheScreen();
+    expect(screen.getByText('A worksheet takes up to 60 questions.')).toBeOnTheScreen();
+  });
+
+  test('nothing leaves Create PDF disabled', async () => {
+    await archiveOf(MATH);
+
+    await tap('Select');
+
+    expect(control('Create PDF')).toBeDisabled();
+  });
+
+  test('can move questions to another subject', async () => {
+    await archiveOf(MATH, PHYSICS);
+    await tap('Select');
+    await tap('Select all');
+
+    await tap('Options');
+    await tap('Move to another subject');
+    await tap('Math');
+
+    expect(tiles()).toEqual(['Math · Optics, Closed', 'Math, Wrong']);
+  });
+
+  test('can delete questions', async () => {
+    const app = await archiveOf(MATH, PHYSICS);
+    await tap('Select');
+    await tap('Math, Wrong');
+
+    await tap('Options');
+    await tap('Delete');
+    await tap('Delete question');
+
+    expect(await storedQuestions(app)).toMatchObject([{ topic: 'Optics' }]);
+  });
+});
