@@ -1,0 +1,16 @@
+import { readFile } from 'node:fs/promises';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+/** Each page's size in whole points, and its text. */
+export async function readPdf(path) {
+  const pdf = await getDocument({ data: new Uint8Array(await readFile(path)) }).promise;
+  const pages = [];
+  while (pages.length < pdf.numPages) {
+    const page = await pdf.getPage(pages.length + 1);
+    const { width, height } = page.getViewport({ scale: 1 });
+    const { items } = await page.getTextContent();
+    const text = items.map(({ str, hasEOL }) => str + (hasEOL ? ' ' : '')).join('');
+    pages.push({ width: Math.round(width), height: Math.round(height), text });
+  }
+  return pages;
+}

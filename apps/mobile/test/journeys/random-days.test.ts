@@ -1,0 +1,128 @@
+/** A student's random days, played on the app and in a notebook side by side. */
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { addQuestions, deleteQuestions, editQuestion } from '@/application/questions';
+import { readHomeSummary } from '@/features/home/home-summary';
+import { readWeekReport } from '@/features/report/week-report';
+import { createSessionStore } from '@/features/review/session/session-store';
+import { readStep } from '@/features/review/session/step';
+import {
+  countDueByGroup,
+  EVERYTHING_DUE,
+  listDueIds,
+} from '@/infrastructure/database/due-questions';
+import { dayOf, mondayOf } from '@/shared/core/days';
+import { referencedPaths } from '../support/archive';
+import { at } from '../support/builders';
+import { anEntry } from '../support/entries';
+import { anApp } from '../support/launch';
+import { seededRandom } from '../support/random';
+import { countBy, createNotebook } from './notebook';
+
+// These days take in a clock change and New Year.
+const FIRST_MONDAY = at('2027-10-18 12:00');
+const DAYS = 90;
+const INK = { pngBase64: btoa('ink'), page: { x: 0, y: 0, width: 10, height: 20 } };
+
+function someLabels(random) {
+  return {
+    subject: random.pick(['Math', 'Physics', 'History']),
+    reasonId: random.pick([null, 1, 2, 3]),
+  };
+}
+
+async function add({ app, notebook, random, day }) {
+  const labels = someLabels(random);
+  await addQuestions(app, labels.subject, [anEntry(app, { errorReasonId: labels.reasonId })]);
+  notebook.add(day, labels);
+}
+
+async function edit({ app, notebook, random }) {
+  const id = random.pick(notebook.ids());
+  const labels = someLabels(random);
+  await editQuestion(app, id, labels.subject, anEntry(app, { errorReasonId: labels.reasonId }));
+  notebook.put({ ...notebook.get(id), ...labels });
+}
+
+async function remove({ app, notebook, random }) {
+  const id = random.pick(notebook.ids());
+  await deleteQuestions(app, [id]);
+  notebook.remove(id);
+}
+
+async function review(play) {
+  const { app, notebook, day } = play;
+  const queue = await app.database.read((sql) =>
+    listDueIds(sql, dayOf(app.clock.now()), EVERYTHING_DUE),
+  );
+  expect(queue).toEqual(notebook.queueOn(day));
+  await playSession(play, queue, false);
+}
+
+function studyFreely(play) {
+  return playSession(play, play.notebook.ids().slice(-3), true);
+}
+
+async function playSession({ app, notebook, random, day }, ids, isFree) {
+  const store = createSessionStore(app, ids, isFree);
+  const earlierPages = [];
+
+  for (let session = store.getState(); session.position < ids.length; session = store.getState()) {
+    const id = ids[session.position];
+    const move = random.pick(['solved', 'solved', 'unsolved', 'unsolved', 'skip', 'undo']);
+    if (move === 'skip') {
+      session.skip();
+    } else if (move === 'undo') {
+      await session.undo();
+      if (earlierPages.length > 0) notebook.put(earlierPages.pop());
+    } else {
+      const hasInk = random.below(4) === 0;
+      const step = await app.database.read((sql) =>
+        readStep(sql, id, isFree, dayOf(app.clock.now())),
+      );
+      await session.record({ ...step, result: move }, hasInk ? async () => INK : undefined);
+      earlierPages.push(notebook.get(id));
+      notebook.attempt(id, day, { isFree, isSolved: move === 'solved', hasInk });
+    }
+  }
+}
+
+function whatTheAppShows(app) {
+  const today = dayOf(app.clock.now());
+  return app.database.read(async (sql) => {
+    const home = await readHomeSummary(sql, today);
+    const report = await readWeekReport(sql, { monday: mondayOf(today), subjectId: null }, 'en');
+    return {
+      dueCount: home.dueCount,
+      dueByReason: countBy(await countDueByGroup(sql, today), 'reasonId'),
+      ring: home.progress,
+      week: report.figures,
+      weekBySubject: countBy(report.bySubject, 'name'),
+      fileCount: app.files.paths().length,
+    };
+  });
+}
+
+test.each([1, 2, 3, 4, 5])(
+  'every figure agrees with a plain recount on each day of seed %i',
+  async (seed) => {
+    const app = await anApp();
+    const notebook = createNotebook();
+    const random = seededRandom(seed);
+
+    for (let day = 0; day < DAYS; day += 1) {
+      const date = lightFormat(addDays(FIRST_MONDAY, day), 'yyyy-MM-dd');
+      for (const time of ['00:00', '15:30', '23:59']) {
+        app.clock.set(`${date} ${time}`);
+        const doing =
+          notebook.ids().length === 0
+            ? add
+            : random.pick([add, add, add, review, review, studyFreely, edit, remove]);
+        await doing({ app, notebook, random, day });
+      }
+
+      expect(await whatTheAppShows(app)).toEqual(notebook.recount(day));
+      expect(app.files.paths()).toEqual(await referencedPaths(app));
+    }
+  },
+);
