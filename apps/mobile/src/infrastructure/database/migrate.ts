@@ -2,6 +2,12 @@ import type { Connection } from '../ports/connection';
 import { getRow, inTransaction } from './database';
 import { MIGRATIONS } from './schema';
 
+// A search reads every question. Up to 16 MB of pages keep even a very large archive off the disk.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000`;
+
 /** Brings the database up to date. One from a newer release is left untouched. */
 export async function migrate(
   sql: Connection,
@@ -13,7 +19,7 @@ export async function migrate(
   );
   if (version > migrations.length) return 'tooNew';
 
-  await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await sql.execAsync(CONNECTION_SETTINGS);
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;
     await inTransaction(sql, () =>

@@ -1,10 +1,11 @@
 import type { Day } from '@/shared/core/days';
-import type { LabelFilter } from '@/shared/core/labels';
+import type { LabelFilter, Subject } from '@/shared/core/labels';
 import type { Question, Stage } from '@/shared/core/question';
 import { nameKey, searchKey } from '@/shared/core/text';
 import type { Connection } from '../ports/connection';
 import { allOf, ALWAYS, inSubject, NO_LIMIT, oneOf, type Condition } from './conditions';
-import { selectQuestions } from './question-rows';
+import { placeholdersFor, selectQuestions } from './question-rows';
+import { listSubjects } from './subjects';
 import { touchedInWeek } from './weekly-report';
 
 const OFTEN = 3;
@@ -33,14 +34,16 @@ const OFTEN_MISSED: Condition = {
 };
 
 /** `instr` has no wildcards, so % and _ are plain text. */
-function mentions(word: string): Condition {
+function mentions(word: string, subjects: Subject[]): Condition {
+  const named = subjects.filter(({ name }) => searchKey(name).includes(word)).map(({ id }) => id);
   return {
-    text: 'instr(search_key, ?) OR subject_id IN (SELECT id FROM subjects WHERE instr(search_key, ?))',
-    values: [word, word],
+    text: `instr(search_key, ?) OR subject_id IN (${placeholdersFor(named)})`,
+    values: [word, ...named],
   };
 }
 
-function passing(filter: QuestionFilter): Condition {
+async function passing(sql: Connection, filter: QuestionFilter): Promise<Condition> {
+  const subjects = await listSubjects(sql);
   const words = searchKey(filter.search).split(' ').filter(Boolean);
   return allOf(
     inSubject(filter.subjectId),
@@ -48,18 +51,18 @@ function passing(filter: QuestionFilter): Condition {
     oneOf('+stage', filter.stages),
     oneOf('error_reason_id', filter.reasonIds),
     filter.week === null ? ALWAYS : touchedInWeek(filter.week),
-    ...words.map(mentions),
+    ...words.map((word) => mentions(word, subjects)),
     filter.isOftenMissed ? OFTEN_MISSED : ALWAYS,
   );
 }
 
 /** Newest first. */
-export function searchQuestions(
+export async function searchQuestions(
   sql: Connection,
   filter: QuestionFilter,
   limit: number,
 ): Promise<Question[]> {
-  const where = passing(filter);
+  const where = await passing(sql, filter);
   return selectQuestions(sql, `WHERE ${where.text} ORDER BY id DESC LIMIT ?`, [
     ...where.values,
     limit,
@@ -72,7 +75,7 @@ export async function searchQuestionIds(
   filter: QuestionFilter,
   limit = NO_LIMIT,
 ): Promise<number[]> {
-  const where = passing(filter);
+  const where = await passing(sql, filter);
   const rows = await sql.getAllAsync<{ id: number }>(
     `SELECT id FROM questions WHERE ${where.text} ORDER BY id DESC LIMIT ?`,
     [...where.values, limit],

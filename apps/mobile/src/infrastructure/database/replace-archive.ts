@@ -1,4 +1,4 @@
-import { nameKey, searchKey } from '@/shared/core/text';
+import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlValue } from '../ports/connection';
 import { writeProfile } from './profile';
 import {
@@ -30,14 +30,8 @@ export async function replaceArchive(sql: Connection, archive: WholeArchive): Pr
 async function insertLabels(sql: Connection, { subjects, reasons }: WholeArchive): Promise<void> {
   await insertRows(
     sql,
-    'subjects (id, name, name_key, search_key, created_at)',
-    subjects.map(({ id, name, createdAt }) => [
-      id,
-      name,
-      nameKey(name),
-      searchKey(name),
-      createdAt,
-    ]),
+    'subjects (id, name, name_key, created_at)',
+    subjects.map(({ id, name, createdAt }) => [id, name, nameKey(name), createdAt]),
   );
   await insertRows(
     sql,

@@ -11,7 +11,6 @@ export const MIGRATIONS = [
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
     name_key TEXT NOT NULL UNIQUE,
-    search_key TEXT NOT NULL,
     created_at TEXT NOT NULL
   ) STRICT;
 

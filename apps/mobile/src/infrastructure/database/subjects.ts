@@ -1,6 +1,6 @@
 import type { Instant } from '@/shared/core/days';
 import type { LabelCounts, Subject } from '@/shared/core/labels';
-import { nameKey, searchKey, tidy } from '@/shared/core/text';
+import { nameKey, tidy } from '@/shared/core/text';
 import type { Connection } from '../ports/connection';
 
 export function listSubjects(sql: Connection): Promise<Subject[]> {
@@ -23,17 +23,16 @@ export async function findOrAddSubject(
   if (existing) return existing.id;
 
   const { lastInsertRowId } = await sql.runAsync(
-    'INSERT INTO subjects (name, name_key, search_key, created_at) VALUES (?, ?, ?, ?)',
-    [tidy(name), nameKey(name), searchKey(name), now],
+    'INSERT INTO subjects (name, name_key, created_at) VALUES (?, ?, ?)',
+    [tidy(name), nameKey(name), now],
   );
   return lastInsertRowId;
 }
 
 export async function renameSubject(sql: Connection, id: number, name: string): Promise<void> {
-  await sql.runAsync('UPDATE subjects SET name = ?, name_key = ?, search_key = ? WHERE id = ?', [
+  await sql.runAsync('UPDATE subjects SET name = ?, name_key = ? WHERE id = ?', [
     tidy(name),
     nameKey(name),
-    searchKey(name),
     id,
   ]);
 }

@@ -89,7 +89,7 @@ export function countMissesByTopic(
        SELECT topic FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
        UNION ALL
        SELECT topic FROM ${ATTEMPTS_WITH_QUESTIONS} WHERE ${attempted.text} AND result = 'unsolved'
-     ) WHERE topic IS NOT NULL GROUP BY topic ORDER BY count DESC`,
+     ) WHERE topic IS NOT NULL GROUP BY topic`,
     [...added.values, ...attempted.values],
   );
 }
