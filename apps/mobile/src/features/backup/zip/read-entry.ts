@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import { Failure } from '@/application/failure';
 import type { Bytes } from '@/infrastructure/ports/files';
@@ -29,10 +30,14 @@ export async function readEntry(zip: ZipFile, entry: ZipEntry): Promise<Bytes> {
     readField(header, LOCAL_HEADER.extraLength);
   const packed = await zip.read(entry.headerOffset, headerLength + entry.packedSize);
 
-  const content = await unpackOnlyEntry(zipOfOne(entry, packed));
+  const unpacked = await unpackOnlyEntry(zipOfOne(entry, packed));
   // If damage makes an entry's name look like a folder's, jszip empties it without complaint.
-  if (content?.byteLength !== entry.size) throw new Failure('backup.damaged');
-  return new Uint8Array(content);
+  if (unpacked?.byteLength !== entry.size) throw new Failure('backup.damaged');
+
+  // jszip's own check goes a byte at a time, and this library sixteen. Its result is signed.
+  const content = new Uint8Array(unpacked);
+  if (CRC32.buf(content) >>> 0 !== entry.crc) throw new Failure('backup.damaged');
+  return content;
 }
 
 /** jszip opens only whole zips, so the entry gets a directory and an end record of its own. */
@@ -53,7 +58,7 @@ function zipOfOne(entry: ZipEntry, packed: Bytes): Bytes {
 
 async function unpackOnlyEntry(bytes: Bytes): Promise<ArrayBuffer | undefined> {
   try {
-    const { files } = await JSZip.loadAsync(bytes, { checkCRC32: true });
+    const { files } = await JSZip.loadAsync(bytes);
     return await Object.values(files)[0]?.async('arraybuffer');
   } catch (cause) {
     throw new Failure('backup.damaged', { cause });
