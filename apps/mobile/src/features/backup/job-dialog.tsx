@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Dialog } from '@/shared/components/dialog';
@@ -63,7 +64,14 @@ export function JobDialog({ runner }: { runner: JobRunner }): ReactNode {
       ) : (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
       )}
-      <Text color="textMuted">{t('backup.keepOpen')}</Text>
+      <KeepOpenNote />
     </Dialog>
   );
+}
+
+/** A year of photos can outlast the screen's timeout, and a locked phone would pause the job. */
+function KeepOpenNote(): ReactNode {
+  const { t } = useTranslation();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <Text color="textMuted">{t('backup.keepOpen')}</Text>;
 }

@@ -5,7 +5,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export type AuthProvider = 'google' | 'apple';
 
-/** The part of the profile that the student sets, and that a backup carries. */
+/** The part of the profile that the student sets. */
 export interface Preferences {
   avatarType: 'emoji' | 'photo';
   /** The emoji itself, or the path of the photo. */
