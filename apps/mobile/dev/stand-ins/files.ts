@@ -72,7 +72,6 @@ export async function openBrowserFiles(): Promise<Files> {
     readPart: async (path, offset, length) =>
       bytesOf((await fileAt(path)).slice(offset, offset + length)),
     write,
-    writeBase64: (path, base64) => copyIn(`data:;base64,${base64}`, path),
     openWriter,
     async move(path, toPath) {
       await write(toPath, await read(path));

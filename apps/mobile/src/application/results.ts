@@ -44,7 +44,8 @@ async function storeInk(
   { pngBase64, page }: InkPicture,
 ): Promise<SavedInk | null> {
   try {
-    await app.files.writeBase64(path, pngBase64);
+    const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
+    await app.files.write(path, png);
     return { path, page };
   } catch {
     await removeFiles(app, [path]);

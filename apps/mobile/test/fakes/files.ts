@@ -49,7 +49,6 @@ export function createFakeFiles(faults) {
     readPart: async (path, offset, length) =>
       bytesAt(DOCUMENTS + path).slice(offset, offset + length),
     write,
-    writeBase64: (path, base64) => write(path, Uint8Array.from(Buffer.from(base64, 'base64'))),
     openWriter,
     async move(path, toPath) {
       faults.countWrite();

@@ -31,12 +31,6 @@ test('a write replaces all of a longer file', async () => {
   expect(await contentOf('photos/a.jpg')).toEqual([9]);
 });
 
-test('base64 is stored as its bytes', async () => {
-  await files.writeBase64('ink/a.png', 'AQID');
-
-  expect(await contentOf('ink/a.png')).toEqual([1, 2, 3]);
-});
-
 test('a writer appends in order', async () => {
   const writer = await files.openWriter('transit/a.zip');
 

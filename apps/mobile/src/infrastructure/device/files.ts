@@ -53,7 +53,6 @@ export const files: Files = {
       handle.close();
     }
   },
-  writeBase64: async (path, base64) => newFileAt(path).write(base64, { encoding: 'base64' }),
   async openWriter(path) {
     const handle = openEmpty(path);
     return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };

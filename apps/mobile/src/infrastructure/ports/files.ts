@@ -22,7 +22,6 @@ export interface Files {
   /** Gives fewer bytes than `length` if the file ends first. */
   readPart: (path: string, offset: number, length: number) => Promise<Bytes>;
   write: (path: string, bytes: Bytes) => Promise<void>;
-  writeBase64: (path: string, base64: string) => Promise<void>;
   /** Starts an empty file. */
   openWriter: (path: string) => Promise<FileWriter>;
   /** Replaces any file at `toPath`. */
