@@ -11,13 +11,13 @@ import { useApp } from './app-context';
 export function useQuery<Data>(read: Work<Data>): Query<Data> {
   const { database } = useApp();
   const query = useRead(read);
-  const { retry } = query;
+  const { reload } = query;
 
   useFocusEffect(
     useCallback(() => {
-      retry();
-      return database.onChange(retry);
-    }, [database, retry]),
+      reload();
+      return database.onChange(reload);
+    }, [database, reload]),
   );
   return query;
 }
@@ -25,9 +25,9 @@ export function useQuery<Data>(read: Work<Data>): Query<Data> {
 /** Like `useQuery`, for data that must hold still: it reads again only when `read` changes. */
 export function useSnapshot<Data>(read: Work<Data>): Query<Data> {
   const query = useRead(read);
-  const { retry } = query;
+  const { reload } = query;
 
-  useEffect(retry, [retry]);
+  useEffect(reload, [reload]);
   return query;
 }
 
@@ -37,7 +37,7 @@ function useRead<Data>(read: Work<Data>): Query<Data> {
   const [hasFailed, setHasFailed] = useState(false);
 
   // The database answers in the order of asking, so an older answer never replaces a newer one.
-  const retry = useCallback(() => {
+  const reload = useCallback(() => {
     database.read(read).then(
       (answer) => {
         setData(answer);
@@ -47,5 +47,5 @@ function useRead<Data>(read: Work<Data>): Query<Data> {
     );
   }, [database, read]);
 
-  return { data, hasFailed, retry };
+  return { data, hasFailed, reload };
 }

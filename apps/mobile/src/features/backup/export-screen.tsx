@@ -36,13 +36,13 @@ export function ExportScreen(): ReactNode {
       return;
     }
     setMissingCount(outcome.missingCount);
-    kept.retry();
+    kept.reload();
     share.run(outcome.path);
   }, 'backup.notExported');
 
   function forgetBackup(): void {
     setMissingCount(0);
-    kept.retry();
+    kept.reload();
   }
 
   return (

@@ -11,7 +11,7 @@ export interface Query<Data> {
   /** `undefined` until the first read has finished. */
   data: Data | undefined;
   hasFailed: boolean;
-  retry: () => void;
+  reload: () => void;
 }
 
 interface LoadedProps<Data> {
@@ -36,7 +36,7 @@ export function NotLoaded({ query, skeleton }: Omit<LoadedProps<unknown>, 'child
     return (
       <Banner
         message={t('failure.notLoaded')}
-        action={{ label: t('common.tryAgain'), onPress: query.retry }}
+        action={{ label: t('common.tryAgain'), onPress: query.reload }}
       />
     );
   }
