@@ -52,6 +52,25 @@ test('a subject chip filters the archive', async () => {
   expect(tiles()).toEqual(['Math, Wrong']);
 });
 
+test('a filter on a subject ends when the subject is deleted', async () => {
+  await archiveOf(MATH, PHYSICS);
+  await tap('Math');
+
+  for (const name of [
+    'Profile',
+    'Subjects',
+    /^Math/,
+    'Delete',
+    'Physics',
+    'Move and delete',
+    'Back',
+    'Archive',
+  ])
+    await tap(name);
+
+  expect(tiles()).toHaveLength(2);
+});
+
 test('search narrows the archive', async () => {
   await archiveOf(MATH, PHYSICS);
 

@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { QuestionGrid } from '@/application/components/question-grid';
 import { readLabels, type Labels } from '@/application/labels';
@@ -17,6 +17,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveHeader } from './archive-header';
 import { SelectableTile } from './selectable-tile';
 import { SelectionActions } from './selection-actions';
+import { useArchiveFilter } from './use-archive-filter';
 
 async function readOverview(
   sql: Connection,
@@ -27,10 +28,10 @@ async function readOverview(
 
 export function ArchiveScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const [filter, setFilter] = useState(EVERY_QUESTION);
   const isSelecting = useSelection((selection) => selection.isSelecting);
   const overview = useQuery(useCallback((sql) => readOverview(sql, language), [language]));
   const { subjects = [], reasons = [], total } = overview.data ?? {};
+  const [filter, setFilter] = useArchiveFilter({ subjects, reasons });
   useBackStopsSelecting();
 
   return (
