@@ -1,9 +1,9 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Tally } from '@/infrastructure/database/weekly-report';
 import { ThinMeter } from '@/shared/components/meter';
 import { Text } from '@/shared/components/text';
-import type { Tally } from './week-report';
 
 export function TallyRows({
   tallies,

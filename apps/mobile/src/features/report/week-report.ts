@@ -1,26 +1,18 @@
 import { readLabels } from '@/application/labels';
 import {
-  countMissesByTopic,
   countWeekByGroup,
+  listMostMissedTopics,
   readWeekFigures,
   type ReportScope,
-  type TopicMisses,
+  type Tally,
   type WeekFigures,
 } from '@/infrastructure/database/weekly-report';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
 import { countIn, nameOf, type Label } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
-import { nameKey } from '@/shared/core/text';
 import { formatDay } from '@/shared/i18n/dates';
 import { translators, type StringKey } from '@/shared/i18n/translate';
-
-const MOST_TOPICS = 5;
-
-export interface Tally {
-  name: string;
-  count: number;
-}
 
 export interface WeekReport {
   dates: string;
@@ -62,7 +54,7 @@ export async function readWeekReport(
         count: countIn(groups, { subjectId, reasonIds: [id] }),
       })),
     ),
-    topics: ranked(mergeSpellings(await countMissesByTopic(sql, scope))).slice(0, MOST_TOPICS),
+    topics: await listMostMissedTopics(sql, scope),
     subjects,
   };
 }
@@ -74,17 +66,6 @@ function describeWeek(monday: Day, language: Language): string {
 
 function ranked(tallies: Tally[]): Tally[] {
   return tallies.filter(({ count }) => count > 0).sort((one, other) => other.count - one.count);
-}
-
-/** "Limit" and "limit" are one topic, under the spelling that comes first. */
-function mergeSpellings(misses: TopicMisses[]): Tally[] {
-  const tallies = new Map<string, Tally>();
-  for (const { topic, count } of misses) {
-    const key = nameKey(topic);
-    const { name, count: countSoFar } = tallies.get(key) ?? { name: topic, count: 0 };
-    tallies.set(key, { name, count: countSoFar + count });
-  }
-  return [...tallies.values()];
 }
 
 /** The report's lists that have rows, each with the key of its heading. */

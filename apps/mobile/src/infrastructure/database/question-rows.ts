@@ -1,6 +1,6 @@
 import { rectListSchema } from '@/shared/core/geometry-schemas';
 import type { Question, QuestionContent, Schedule } from '@/shared/core/question';
-import { searchKey } from '@/shared/core/text';
+import { nameKey, searchKey } from '@/shared/core/text';
 import type { Connection, SqlValue } from '../ports/connection';
 
 interface QuestionRow extends Omit<Question, 'photo'> {
@@ -31,14 +31,15 @@ export async function selectQuestions(
   }));
 }
 
-export const CONTENT_COLUMNS = `subject_id, topic, error_reason_id, correct_answer, search_key,
-  photo_path, photo_width, photo_height, covers, solution_photo_path`;
+export const CONTENT_COLUMNS = `subject_id, topic, topic_key, error_reason_id, correct_answer,
+  search_key, photo_path, photo_width, photo_height, covers, solution_photo_path`;
 
 export function contentValues(content: QuestionContent): SqlValue[] {
   const { topic, correctAnswer, photo } = content;
   return [
     content.subjectId,
     topic,
+    topic && nameKey(topic),
     content.errorReasonId,
     correctAnswer,
     searchKey(`${topic ?? ''} ${correctAnswer ?? ''}`),

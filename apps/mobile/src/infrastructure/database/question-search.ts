@@ -88,7 +88,7 @@ export async function listTopics(sql: Connection, subjectName: string): Promise<
   const rows = await sql.getAllAsync<{ topic: string }>(
     `SELECT topic FROM questions
      WHERE subject_id = (SELECT id FROM subjects WHERE name_key = ?) AND topic IS NOT NULL
-     GROUP BY topic ORDER BY MAX(id) DESC`,
+     GROUP BY topic_key ORDER BY MAX(id) DESC`,
     [nameKey(subjectName)],
   );
   return rows.map(({ topic }) => topic);

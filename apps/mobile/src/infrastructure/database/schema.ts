@@ -33,6 +33,7 @@ export const MIGRATIONS = [
     subject_id INTEGER NOT NULL REFERENCES subjects,
     error_reason_id INTEGER REFERENCES error_reasons ON DELETE SET NULL,
     search_key TEXT NOT NULL,
+    topic_key TEXT,
     stage TEXT NOT NULL CHECK (stage IN ('wrong', 'revisited', 'closed', 'check')),
     interval_step INTEGER NOT NULL CHECK (interval_step BETWEEN 0 AND 3),
     due_date TEXT,

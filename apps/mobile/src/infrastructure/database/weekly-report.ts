@@ -18,10 +18,12 @@ export interface WeekFigures {
   closed: number;
 }
 
-export interface TopicMisses {
-  topic: string;
+export interface Tally {
+  name: string;
   count: number;
 }
+
+const MOST_TOPICS = 5;
 
 function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
   const bounds = [monday, daysAfter(monday, DAYS_IN_WEEK)];
@@ -78,18 +80,19 @@ export function countWeekByGroup(sql: Connection, monday: Day): Promise<LabelGro
 }
 
 /** Adding a question counts as a miss of its topic, and so does each attempt that failed. */
-export function countMissesByTopic(
+export function listMostMissedTopics(
   sql: Connection,
   { monday, subjectId }: ReportScope,
-): Promise<TopicMisses[]> {
+): Promise<Tally[]> {
   const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
   const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
-  return sql.getAllAsync<TopicMisses>(
-    `SELECT topic, COUNT(*) AS count FROM (
-       SELECT topic FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
+  return sql.getAllAsync<Tally>(
+    `SELECT MAX(topic) AS name, COUNT(*) AS count FROM (
+       SELECT topic, topic_key FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
        UNION ALL
-       SELECT topic FROM ${ATTEMPTS_WITH_QUESTIONS} WHERE ${attempted.text} AND result = 'unsolved'
-     ) WHERE topic IS NOT NULL GROUP BY topic`,
-    [...added.values, ...attempted.values],
+       SELECT topic, topic_key FROM ${ATTEMPTS_WITH_QUESTIONS}
+       WHERE ${attempted.text} AND result = 'unsolved'
+     ) WHERE topic IS NOT NULL GROUP BY topic_key ORDER BY count DESC, topic_key LIMIT ?`,
+    [...added.values, ...attempted.values, MOST_TOPICS],
   );
 }

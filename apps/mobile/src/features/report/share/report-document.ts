@@ -1,10 +1,11 @@
 import { paperColors } from '@ramak/tokens';
 import { escapeHtml, HAIRLINE, type PrintDocument } from '@/application/printing/print-document';
 import { headlineFigures } from '@/application/week-figures';
+import type { Tally } from '@/infrastructure/database/weekly-report';
 import type { Figure } from '@/shared/components/figures';
 import type { Language } from '@/shared/core/profile';
 import { translators } from '@/shared/i18n/translate';
-import { listsOf, type Tally, type WeekReport } from '../week-report';
+import { listsOf, type WeekReport } from '../week-report';
 
 // The bars are borders, because iOS prints no backgrounds.
 const CSS = `

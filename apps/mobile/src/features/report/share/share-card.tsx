@@ -3,13 +3,14 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { headlineFigures } from '@/application/week-figures';
+import type { Tally } from '@/infrastructure/database/weekly-report';
 import { LeadCard } from '@/shared/components/card';
 import { Note, Text, TextScaleLimit } from '@/shared/components/text';
 import { sumOf } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
 import { TallyRows } from '../tally-rows';
-import type { Tally, WeekReport } from '../week-report';
+import type { WeekReport } from '../week-report';
 
 export const SHARE_CARD_SIZE = { width: 360, height: 450 };
 
