@@ -29,6 +29,9 @@ export default function RootLayout(): ReactNode {
       <Stack.Screen name="review/session" options={fullScreen} />
       <Stack.Screen name="worksheet/new" options={fullScreen} />
       <Stack.Screen name="pro" options={fullScreen} />
+      {/* These can follow the paywall, and after a modal iOS would make them page sheets. */}
+      <Stack.Screen name="account" options={fullScreen} />
+      <Stack.Screen name="privacy" options={fullScreen} />
     </Stack>
   );
 }

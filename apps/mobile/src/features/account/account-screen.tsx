@@ -42,7 +42,7 @@ export function AccountScreen(): ReactNode {
 
   return (
     <Screen
-      topBar={<TopBar title={t('account.title')} />}
+      topBar={<TopBar exit="close" title={t('account.title')} />}
       actions={
         <>
           <Banner {...banner} />

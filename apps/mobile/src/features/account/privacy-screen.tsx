@@ -11,7 +11,7 @@ const TOPICS = ['tracking', 'signingIn', 'buying', 'leaving'] as const;
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen topBar={<TopBar title={t('account.privacy')} />}>
+    <Screen topBar={<TopBar exit="close" title={t('account.privacy')} />}>
       <Column>
         <LeadCard>
           <Text kind="heading" role="heading">

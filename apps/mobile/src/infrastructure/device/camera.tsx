@@ -18,6 +18,8 @@ function Viewfinder({ ref, isTorchOn, onReady, onFailure }: ViewfinderProps): Re
     <CameraView
       ref={view}
       facing="back"
+      // Without a ratio, Android shows less than it shoots.
+      ratio="4:3"
       enableTorch={isTorchOn}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}

@@ -21,6 +21,14 @@ test('several photos are asked for in the order of tapping', async () => {
   });
 });
 
+test('no more are asked for than Android allows', async () => {
+  launchImageLibraryAsync.mockResolvedValue(picked);
+
+  await photoPicker.pick(200);
+
+  expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(100);
+});
+
 test('a cancel picks nothing', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 

@@ -1,4 +1,5 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { sessionToken } from './session-token';
 
 jest.mock('expo-secure-store', () => ({
@@ -22,10 +23,12 @@ test('the token is read from where it was stored', async () => {
   expect(await sessionToken.read()).toBe('secret');
 });
 
-test('a token that cannot be decrypted counts as none', async () => {
+test('a token that cannot be read counts as none only on Android', async () => {
   getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
 
-  expect(await sessionToken.read()).toBeNull();
+  const outcome = await sessionToken.read().catch(() => 'failed');
+
+  expect(outcome).toBe(Platform.select({ android: null, ios: 'failed' }));
 });
 
 test('erasing deletes the stored token', async () => {

@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useColors } from '../theme/colors';
 import { easeOut, useReducedMotion } from '../theme/motion';
 import type { Overlay } from './use-overlay';
@@ -35,7 +36,10 @@ export function OverlayFrame(props: OverlayFrameProps): ReactNode {
       onRequestClose={onRequestClose}
       onDismiss={overlay.onDismissed}
     >
-      <FadingContent {...props} />
+      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
+      <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>
+        <FadingContent {...props} />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

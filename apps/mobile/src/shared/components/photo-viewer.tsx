@@ -1,7 +1,6 @@
 import { durationsMs, paperColors, sizes, space } from '@ramak/tokens';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { rectOf, type Point, type Rect, type Size } from '../core/geometry';
 import { sceneAround, toScreen } from '../core/viewport';
@@ -47,15 +46,13 @@ export function PhotoViewer({
       onRequestClose={close}
       style={frame}
     >
-      <GestureHandlerRootView>
-        <View style={styles.bar}>
-          <RoundButton icon="close" label={t('common.close')} onPress={close} />
-          <Text kind="heading" role="heading" isCentered style={styles.title}>
-            {title}
-          </Text>
-        </View>
-        <Measured>{(window) => <ZoomablePicture window={window} {...picture} />}</Measured>
-      </GestureHandlerRootView>
+      <View style={styles.bar}>
+        <RoundButton icon="close" label={t('common.close')} onPress={close} />
+        <Text kind="heading" role="heading" isCentered style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Measured>{(window) => <ZoomablePicture window={window} {...picture} />}</Measured>
     </OverlayFrame>
   );
 }

@@ -31,6 +31,8 @@ export function Photo({ photo, style }: PhotoProps): ReactNode {
         source={{ uri: photo.uri }}
         recyclingKey={photo.uri}
         contentFit="contain"
+        // iOS would otherwise decode every thumbnail at full size.
+        enforceEarlyResizing
         // A copy in the image cache on disk would outlive a deleted question.
         cachePolicy="memory"
         onError={() => setMissingUri(photo.uri)}

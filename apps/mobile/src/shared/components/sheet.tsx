@@ -1,7 +1,7 @@
 import { corners, durationsMs, sizes, space } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/use-translation';
 import { raisedSurface, useColors } from '../theme/colors';
@@ -59,27 +59,24 @@ function Panel({
   return (
     <Animated.View
       aria-modal
-      onAccessibilityEscape={onClose}
       style={[
         raisedSurface(colors),
         styles.panel,
         { paddingBottom: insets.bottom + space.gap, transform: [{ translateY: dragged }] },
       ]}
     >
-      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.head}>
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.handle}>
-            <View style={[styles.grip, { backgroundColor: colors.edge }]} />
-            <Text kind="heading" role="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-          </View>
-        </GestureDetector>
-        <View style={styles.close}>
-          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={styles.handle}>
+          <View style={[styles.grip, { backgroundColor: colors.edge }]} />
+          <Text kind="heading" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
         </View>
-      </GestureHandlerRootView>
+      </GestureDetector>
+      <View style={styles.close}>
+        <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
@@ -98,7 +95,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
   },
-  head: { flexGrow: 0 },
   handle: { gap: space.gap, paddingHorizontal: space.gutter, paddingVertical: space.tight },
   grip: { alignSelf: 'center', width: 38, height: 4, borderRadius: 2, opacity: 0.5 },
   title: { marginRight: sizes.target },

@@ -1,6 +1,8 @@
 import { fonts, textScaleLimits, typeScale, type ColorName, type TypeName } from '@ramak/tokens';
 import { createContext, use, type ReactNode } from 'react';
 import {
+  PixelRatio,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -35,7 +37,7 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const { language } = useTranslation();
-  const scaleLimit = use(TextScaleLimit);
+  const scaleLimit = Math.min(use(TextScaleLimit), ownScaleLimits[kind] ?? Infinity);
   const type: TextStyle = typeScale[kind];
 
   let words = String(children);
@@ -46,13 +48,24 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(scaleLimit, ownScaleLimits[kind] ?? scaleLimit)}
-      style={[type, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={scaleLimit}
+      style={[
+        type,
+        { color: colors[color], lineHeight: lineHeightWithin(scaleLimit, kind) },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     >
       {words}
     </NativeText>
   );
+}
+
+/** Android holds only the letters to a scale limit, and goes on scaling the lines. */
+function lineHeightWithin(scaleLimit: number, kind: TypeName): number {
+  const excess = Platform.OS === 'android' ? PixelRatio.getFontScale() / scaleLimit : 1;
+  return typeScale[kind].lineHeight / Math.max(1, excess);
 }
 
 /** A quiet line of explanation. */

@@ -1,6 +1,6 @@
 import { paperColors, space } from '@ramak/tokens';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/application/app-context';
 import { shownPhoto } from '@/application/shown-photo';
@@ -107,12 +107,12 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
       <ThinMeter done={position} total={questionIds.length} />
       <LastResult session={session} onUndo={() => move.run(session.undo)} />
       <View style={[styles.fill, hasTwoPanes && styles.row]}>
-        <View style={styles.fill}>
+        <View style={styles.paper}>
           <Measured
             key={questionId}
             accessible
             aria-label={t('review.canvas')}
-            style={styles.paper}
+            style={styles.canvas}
           >
             {(window) =>
               step && (
@@ -147,7 +147,9 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  paper: { backgroundColor: paperColors.photoGround },
+  paper: { flex: 1, backgroundColor: paperColors.photoGround },
+  // On Android a stroke from the very edge would be the Back gesture.
+  canvas: { marginHorizontal: Platform.OS === 'android' ? space.gap : 0 },
   side: { width: 320, paddingBottom: space.hair },
   answerBelow: { maxHeight: '40%' },
 });
