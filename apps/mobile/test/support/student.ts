@@ -32,6 +32,10 @@ export function controls(name) {
     .filter(({ props }) => CONTROL_ROLES.test(props.role));
 }
 
+export function controlNames(name) {
+  return controls(name).map(({ props }) => props.accessibilityLabel);
+}
+
 export function control(name, index = 0) {
   // The slower search runs only to fail with a list of what is on screen.
   return controls(name)[index] ?? front().getAllByRole(CONTROL_ROLES, { name })[index];

@@ -1,13 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { Dialog } from '@/shared/components/dialog';
-import { Meter, type Steps } from '@/shared/components/meter';
-import { Text } from '@/shared/components/text';
+import type { Steps } from '@/shared/components/meter';
+import { ProgressDialog } from '@/shared/components/progress-dialog';
 import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { useColors } from '@/shared/theme/colors';
 import { Cancellation, createJob, type Job } from './job';
 
 interface JobRunner {
@@ -53,25 +49,17 @@ export function useJobRunner(): JobRunner {
 
 export function JobDialog({ runner }: { runner: JobRunner }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { overlay, status, steps } = runner;
   if (!status) return null;
 
   return (
-    <Dialog overlay={overlay} icon="archive" title={t(status.title)} onCancel={status.cancel}>
-      {steps ? (
-        <Meter {...steps} />
-      ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-      )}
-      <KeepOpenNote />
-    </Dialog>
+    <ProgressDialog
+      overlay={overlay}
+      icon="archive"
+      title={t(status.title)}
+      message={t('backup.keepOpen')}
+      steps={steps}
+      onCancel={status.cancel}
+    />
   );
-}
-
-/** A year of photos can outlast the screen's timeout, and a locked phone would pause the job. */
-function KeepOpenNote(): ReactNode {
-  const { t } = useTranslation();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <Text color="textMuted">{t('backup.keepOpen')}</Text>;
 }

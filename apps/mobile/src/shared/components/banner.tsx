@@ -1,10 +1,11 @@
 import { corners, space } from '@ramak/tokens';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface NamedAction {
   label: string;
@@ -22,10 +23,7 @@ interface BannerProps {
 export function Banner({ message, kind = 'failure', action }: BannerProps): ReactNode {
   const colors = useColors();
   const isFailure = kind === 'failure';
-
-  useEffect(() => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === null) return null;
   return (

@@ -22,7 +22,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** For the loss of work or data, and for long jobs. */
+/** Stops the student: `ConfirmDialog` and `ProgressDialog` are its two kinds. */
 export function Dialog({
   overlay,
   icon,

@@ -6,6 +6,7 @@ import { useTranslation } from '../i18n/use-translation';
 import { useColors } from '../theme/colors';
 import { Icon } from './icon';
 import { Note, Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const COUNTER_FROM_SHARE = 0.8;
 
@@ -76,6 +77,7 @@ interface FieldProps {
 
 /** Any input of a form, with its label above and its error below. */
 export function Field({ label, aside, error, children }: FieldProps): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.head}>
@@ -84,7 +86,7 @@ export function Field({ label, aside, error, children }: FieldProps): ReactNode 
       </View>
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View accessible role="alert" style={styles.error}>
           <Icon name="warning" color="error" size={sizes.smallIcon} />
           <Text kind="small" color="error" style={styles.shrinking}>
             {error}

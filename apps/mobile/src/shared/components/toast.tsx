@@ -1,10 +1,11 @@
 import { durationsMs, sizes, space } from '@ramak/tokens';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { raisedSurface, useColors } from '../theme/colors';
 import { FadeIn } from './fade-in';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type ShowToast = (message: string) => void;
 
@@ -15,10 +16,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   // An object, so that the same words shown again get their full time again.
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const show = useCallback((message: string) => setToast({ message }), []);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), durationsMs.toast);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,5 +1,6 @@
 import { corners, space } from '@ramak/tokens';
 import { useIsFocused } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
@@ -12,11 +13,14 @@ import { Screen } from '@/shared/components/screen';
 import { Target } from '@/shared/components/target';
 import { TopBar } from '@/shared/components/top-bar';
 import { useLeave } from '@/shared/components/use-leave';
+import { withTimeLimit } from '@/shared/core/time-limit';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
 import type { PhotoTarget } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
+
+const SHOT_LIMIT_MS = 15_000;
 
 interface ShootingScreenProps {
   target: PhotoTarget;
@@ -39,11 +43,14 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
   const shoot = useAction(async () => {
     if (!shutter.current) return;
     haptics.tapped();
-    store.addPhotos(target, [await shutter.current.shoot()]);
+    store.addPhotos(target, [await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot())]);
     // New questions come one after another; a slot takes a single photo.
     if (target.slot === 'new') setShotCount((count) => count + 1);
     else leave();
   }, 'camera.notTaken');
+
+  // Closing the camera in the middle of a shot would lose it.
+  usePreventRemove(shoot.isBusy && target.slot === 'new', () => undefined);
 
   const torch = (
     <RoundButton
@@ -78,7 +85,6 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
             </Target>
             <View style={[styles.side, styles.end]}>
               {shotCount > 0 && (
-                // Closing the camera in the middle of a shot would lose it.
                 <Button
                   kind="soft"
                   label={t('camera.done', { count: shotCount })}

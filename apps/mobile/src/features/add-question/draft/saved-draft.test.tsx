@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { drag, layOutCanvas } from '@test/support/canvas';
-import { controls, tap, type } from '@test/support/student';
+import { controlNames, tap, type } from '@test/support/student';
+
+const EDITOR_TOOLS = /^(Crop|Split|Cover|Rotate)$/;
 
 let app;
 let question;
@@ -73,8 +75,18 @@ test('a saved photo can be covered', async () => {
   });
 });
 
-test('a saved photo cannot be cut', async () => {
+test('a saved photo can only be covered', async () => {
   await tap('Cover');
 
-  expect(controls(/^(Crop|Split|Rotate)$/)).toEqual([]);
+  expect(controlNames(EDITOR_TOOLS)).toEqual(['Cover']);
+});
+
+test('a replacement cannot be split into further questions', async () => {
+  app.photoPicker.willPick({});
+  await tap('Replace');
+  await tap('Gallery');
+
+  await tap('Crop');
+
+  expect(controlNames(EDITOR_TOOLS)).toEqual(['Crop', 'Cover', 'Rotate']);
 });

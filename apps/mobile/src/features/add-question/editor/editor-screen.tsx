@@ -57,11 +57,7 @@ function PhotoEditor({
   );
   const editor = useStore(store);
 
-  const guard = useLeaveGuard(editor.past.length > 0, {
-    title: t('draft.leaveTitle'),
-    message: t('editor.leaveMessage'),
-    confirmLabel: t('common.discard'),
-  });
+  const guard = useLeaveGuard(editor.past.length > 0, t('editor.leaveMessage'));
 
   const apply = useAction(() => {
     draft.editPhoto(key, editsOf(editor.markup));
@@ -108,7 +104,9 @@ function PhotoEditor({
 
 function EditorTools({ editor, canCut }: { editor: Editor; canCut: boolean }): ReactNode {
   const { t } = useTranslation();
-  const tools = TOOLS.filter((tool) => canCut || tool === 'cover');
+  const isAdding = useDraft(({ questionId }) => questionId === null);
+  const isOffered = { crop: canCut, split: isAdding, cover: true };
+  const tools = TOOLS.filter((tool) => isOffered[tool]);
   const canRemove = editor.tool !== 'crop' && selectedArea(editor) !== undefined;
 
   return (

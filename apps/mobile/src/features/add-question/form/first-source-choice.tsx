@@ -1,7 +1,6 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/shared/components/banner';
 import { cardSurface } from '@/shared/components/card';
 import { DoubleTapGuard } from '@/shared/components/double-tap-guard';
 import { IconDisc } from '@/shared/components/icon';
@@ -15,12 +14,12 @@ import { usePhotoSources } from './photo-source';
 /** Fills the form while it has no photo. It is no sheet, which iOS would refuse while the form slides in. */
 export function FirstSourceChoice(): ReactNode {
   const { t } = useTranslation();
-  const { openCamera, openGallery, failure } = usePhotoSources(NEW_QUESTIONS);
+  const { openCamera, openGallery, status } = usePhotoSources(NEW_QUESTIONS);
   return (
     <DoubleTapGuard style={styles.choices}>
       <SourceCard source="camera" onPress={openCamera} />
       <SourceCard source="gallery" onPress={openGallery} />
-      <Banner message={failure} />
+      {status}
       <Note isCentered style={styles.hint}>
         {t('draft.pageHint')}
       </Note>

@@ -12,16 +12,22 @@ import { useDraftStore } from '../draft/draft-context';
 interface PhotoSources {
   openCamera: () => void;
   openGallery: () => void;
-  failure: string | null;
+  /** Says that a pick is on its way, which takes a while from the cloud, or that it failed. */
+  status: ReactNode;
 }
 
 export function usePhotoSources(target: PhotoTarget): PhotoSources {
+  const { t } = useTranslation();
   const store = useDraftStore();
   const pick = useAction(() => store.pickPhotos(target), 'draft.notPicked');
   return {
     openCamera: () => router.navigate({ pathname: '/draft/camera', params: target }),
     openGallery: pick.run,
-    failure: pick.failure,
+    status: pick.isBusy ? (
+      <Banner kind="notice" message={t('draft.fetching')} />
+    ) : (
+      <Banner message={pick.failure} />
+    ),
   };
 }
 
@@ -31,13 +37,13 @@ interface SourceSheetProps {
   target: PhotoTarget;
 }
 
-/** Offers the camera and the gallery. A failed pick is reported where this is placed. */
+/** Offers the camera and the gallery. The pick's status shows where this is placed. */
 export function SourceSheet({ overlay, title, target }: SourceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { openCamera, openGallery, failure } = usePhotoSources(target);
+  const { openCamera, openGallery, status } = usePhotoSources(target);
   return (
     <>
-      <Banner message={failure} />
+      {status}
       <Sheet overlay={overlay} title={title}>
         <RowGroup>
           <ListRow

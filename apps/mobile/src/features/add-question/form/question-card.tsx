@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/shared/components/card';
 import { Chip, ChipWrap } from '@/shared/components/chip';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
 import { RoundButton } from '@/shared/components/round-button';
 import { Target } from '@/shared/components/target';
 import { Text } from '@/shared/components/text';
@@ -37,7 +38,6 @@ export const QuestionCard = memo(function QuestionCard({
   reasons,
 }: QuestionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { removeItem } = useDraftStore();
   const replaceSheet = useOverlay();
   const { key, photo } = item;
   const isSaved = photo.savedPath !== null;
@@ -62,13 +62,7 @@ export const QuestionCard = memo(function QuestionCard({
         {(!isNew || photo.problem) && (
           <Chip icon="photo" label={t('draft.replace')} onPress={replaceSheet.open} />
         )}
-        {isNew && (
-          <RoundButton
-            icon="delete"
-            label={t('draft.removePhoto')}
-            onPress={() => removeItem(key)}
-          />
-        )}
+        {isNew && <RemoveButton item={item} />}
       </View>
       <SourceSheet
         overlay={replaceSheet}
@@ -99,6 +93,28 @@ export const QuestionCard = memo(function QuestionCard({
     </Card>
   );
 });
+
+function RemoveButton({ item: { key, photo } }: { item: DraftItem }): ReactNode {
+  const { t } = useTranslation();
+  const { removeItem } = useDraftStore();
+  const confirmation = useConfirmation();
+
+  async function remove(): Promise<void> {
+    const warning = {
+      title: t('draft.removeTitle'),
+      message: t('draft.removeMessage'),
+      confirmLabel: t('common.remove'),
+    };
+    if (photo.problem !== null || (await confirmation.ask(warning))) removeItem(key);
+  }
+
+  return (
+    <>
+      <RoundButton icon="delete" label={t('draft.removePhoto')} onPress={() => void remove()} />
+      <ConfirmDialog confirmation={confirmation} />
+    </>
+  );
+}
 
 function AnswerField({ item: { key, answer } }: { item: DraftItem }): ReactNode {
   const { t } = useTranslation();

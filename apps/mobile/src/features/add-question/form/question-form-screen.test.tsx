@@ -4,7 +4,7 @@ import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
 import { pickPhotos } from '@test/support/journeys';
-import { controls, doubleTap, tap, type, wait } from '@test/support/student';
+import { controlNames, doubleTap, tap, type, wait } from '@test/support/student';
 
 const ANSWER = 'Correct answer (optional)';
 
@@ -47,6 +47,15 @@ describe('saving', () => {
     await doubleTap('Save question');
 
     expect(await storedQuestions(app)).toHaveLength(1);
+  });
+
+  test('shows its progress while photos are still being prepared', async () => {
+    app.photoLab.decodeMs = 5000;
+    await openMathForm({}, {});
+
+    await tap('Save 2 questions');
+
+    expect(screen.getByRole('progressbar', { name: '0 / 2' })).toBeOnTheScreen();
   });
 
   test('leaves nothing in the cache', async () => {
@@ -109,9 +118,7 @@ describe('fields', () => {
 
     await type('Topic (optional)', 'uslu');
 
-    expect(controls(/Üslü|Limit/).map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Üslü sayılar',
-    ]);
+    expect(controlNames(/Üslü|Limit/)).toEqual(['Üslü sayılar']);
   });
 
   test('one question can have a reason other than the shared one', async () => {
@@ -165,6 +172,15 @@ describe('photos', () => {
     await wait(10_000);
 
     expect(screen.getByText(/A photo could not be read/)).toBeOnTheScreen();
+  });
+
+  test('one is removed once that is confirmed', async () => {
+    await openForm({}, {});
+
+    await tap('Remove photo');
+    await tap('Remove');
+
+    expect(screen.getByText('Save question')).toBeOnTheScreen();
   });
 
   test('only one is decoded at a time', async () => {

@@ -1,6 +1,6 @@
 import { space } from '@ramak/tokens';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { readLabels } from '@/application/labels';
 import { useSnapshot } from '@/application/use-query';
 import { Banner } from '@/shared/components/banner';
@@ -10,6 +10,7 @@ import { NotLoaded } from '@/shared/components/loaded';
 import { Column, Screen, useColumnStyle } from '@/shared/components/screen';
 import { TopBar } from '@/shared/components/top-bar';
 import { useLeaveGuard } from '@/shared/components/use-leave-guard';
+import { useOverlay } from '@/shared/components/use-overlay';
 import { findNameProblem, isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { hasUnsavedWork, type DraftItem } from '../draft/draft';
@@ -18,6 +19,7 @@ import { DraftStrip } from './draft-strip';
 import { FirstSourceChoice } from './first-source-choice';
 import { QuestionCard } from './question-card';
 import { ReasonField } from './reason-field';
+import { SavingDialog } from './saving-dialog';
 import { SubjectField } from './subject-field';
 import { TopicField } from './topic-field';
 import { useSaveDraft } from './use-save-draft';
@@ -35,12 +37,12 @@ export function QuestionFormScreen(): ReactNode {
   const hasPhotos = draft.items.length > 0;
   const savableCount = draft.items.filter(({ photo }) => photo.problem === null).length;
 
-  const guard = useLeaveGuard(hasUnsavedWork(draft), {
-    title: t('draft.leaveTitle'),
-    message: t(isNew ? 'draft.leaveNew' : 'draft.leaveEdit'),
-    confirmLabel: t('common.discard'),
-  });
-  const save = useSaveDraft(guard.allowLeaving);
+  const guard = useLeaveGuard(
+    hasUnsavedWork(draft),
+    t(isNew ? 'draft.leaveNew' : 'draft.leaveEdit'),
+  );
+  const progress = useOverlay();
+  const save = useSaveDraft(progress, guard.allowLeaving);
 
   function submit(): void {
     setWasSubmitted(true);
@@ -51,6 +53,7 @@ export function QuestionFormScreen(): ReactNode {
       list.current?.scrollToOffset({ offset: 0 });
       return;
     }
+    Keyboard.dismiss();
     save.run();
   }
 
@@ -108,6 +111,7 @@ export function QuestionFormScreen(): ReactNode {
           {hasPhotos ? <NotLoaded query={query} skeleton={[72, 160, 72]} /> : <FirstSourceChoice />}
         </Column>
       )}
+      <SavingDialog overlay={progress} draft={draft} />
       <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );

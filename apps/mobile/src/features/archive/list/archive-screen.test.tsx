@@ -4,7 +4,7 @@ import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { covers } from '@test/support/canvas';
 import { ANY_TILE } from '@test/support/journeys';
-import { control, controls, settle, tap, type } from '@test/support/student';
+import { control, controlNames, settle, tap, type } from '@test/support/student';
 
 const MATH = { subject: 'Math' };
 const PHYSICS = { subject: 'Physics', topic: 'Optics', stage: 'closed' };
@@ -17,7 +17,7 @@ async function archiveOf(...questions) {
 }
 
 function tiles() {
-  return controls(ANY_TILE).map(({ props }) => props.accessibilityLabel);
+  return controlNames(ANY_TILE);
 }
 
 test('the newest question comes first', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
-import { controls, tap, type } from '@test/support/student';
+import { controlNames, tap, type } from '@test/support/student';
 
-const rows = () => controls(/questions?$/).map(({ props }) => props.accessibilityLabel);
+const rows = () => controlNames(/questions?$/);
 
 async function addSubject(name) {
   await tap('Add subject');

@@ -124,7 +124,18 @@ test('closing with ink on the page asks first', async () => {
 
   await tap('Close');
 
-  expect(screen.getByText('Leave this question?')).toBeOnTheScreen();
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('undoing the last result asks before it drops this question’s ink', async () => {
+  await tap('Solved');
+  await layOutCanvas();
+  drag(LINE);
+
+  await tap('Undo last result');
+  await tap('Cancel');
+
+  expect(strokes()).toHaveLength(1);
 });
 
 test('Show answer lifts the covers', async () => {

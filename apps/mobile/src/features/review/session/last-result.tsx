@@ -5,6 +5,7 @@ import { useToday } from '@/application/today';
 import { Button } from '@/shared/components/button';
 import { DoubleTapGuard } from '@/shared/components/double-tap-guard';
 import { Text, TextScaleLimit } from '@/shared/components/text';
+import { useAnnouncement } from '@/shared/components/use-announcement';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { Session, SessionResult } from './session-store';
@@ -20,6 +21,7 @@ export function LastResult({
   const { t, language } = useTranslation();
   const today = useToday();
   const last = session.results.at(-1);
+  useAnnouncement(last && describe(last));
   if (!last) return null;
 
   function describe({ attempt, after, wasInkLost }: SessionResult): string {
@@ -33,17 +35,12 @@ export function LastResult({
   return (
     <TextScaleLimit value={textScaleLimits.figure}>
       <DoubleTapGuard step={session.position} style={styles.row}>
-        <Text
-          kind="small"
-          color={last.wasInkLost ? 'error' : 'textMuted'}
-          aria-live="polite"
-          style={styles.words}
-        >
+        <Text kind="small" color={last.wasInkLost ? 'error' : 'textMuted'} style={styles.words}>
           {describe(last)}
         </Text>
         <Button
           kind="plain"
-          label={t('common.undo')}
+          label={t('review.undoShort')}
           spokenLabel={t('review.undoResult')}
           onPress={onUndo}
           style={styles.undo}

@@ -52,11 +52,7 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
   );
   const step = query.data?.question.id === questionId ? query.data : null;
 
-  const guard = useLeaveGuard(hasInk, {
-    title: t('review.leaveTitle'),
-    message: t('review.leaveMessage'),
-    confirmLabel: t('review.leave'),
-  });
+  const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
 
   // Marking, skipping and undoing share one action, so that none can overtake another.
   const move = useAction(async (leaveQuestion: () => Promise<void> | void) => {
@@ -75,7 +71,13 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
     });
   }
 
-  const skip = (): void => move.run(session.skip);
+  function moveUnmarked(leaveQuestion: () => Promise<void> | void): void {
+    void guard.mayDiscard().then((isConfirmed) => {
+      if (isConfirmed) move.run(leaveQuestion);
+    });
+  }
+
+  const skip = (): void => moveUnmarked(session.skip);
   const answer = step && showsAnswer && <AnswerPanel question={step.question} />;
   const marks = (
     <>
@@ -105,7 +107,7 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
       actions={!hasTwoPanes && marks}
     >
       <ThinMeter done={position} total={questionIds.length} />
-      <LastResult session={session} onUndo={() => move.run(session.undo)} />
+      <LastResult session={session} onUndo={() => moveUnmarked(session.undo)} />
       <View style={[styles.fill, hasTwoPanes && styles.row]}>
         <View style={styles.paper}>
           <Measured

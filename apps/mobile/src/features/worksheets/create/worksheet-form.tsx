@@ -10,15 +10,16 @@ import { createWorksheet } from '@/application/worksheets';
 import { Badge } from '@/shared/components/badge';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
-import { Dialog } from '@/shared/components/dialog';
-import { Meter } from '@/shared/components/meter';
+import { ConfirmDialog } from '@/shared/components/confirm-dialog';
+import { ProgressDialog } from '@/shared/components/progress-dialog';
 import { Column, Screen } from '@/shared/components/screen';
 import { Section } from '@/shared/components/section';
-import { Note, Text } from '@/shared/components/text';
+import { Note } from '@/shared/components/text';
 import { TextField } from '@/shared/components/text-field';
 import { ThumbnailStrip } from '@/shared/components/thumbnail-strip';
 import { useToast } from '@/shared/components/toast';
 import { TopBar } from '@/shared/components/top-bar';
+import { useLeaveGuard } from '@/shared/components/use-leave-guard';
 import { useOverlay } from '@/shared/components/use-overlay';
 import type { Question } from '@/shared/core/question';
 import { findNameProblem, TEXT_LIMITS, tidy } from '@/shared/core/text';
@@ -38,10 +39,11 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
   const toast = useToast();
   const quota = useQuota();
   const progress = useOverlay();
-  const stopSelecting = useSelection((selection) => selection.stop);
+  const selection = useSelection((state) => state);
   const [title, setTitle] = useState(suggestedTitle);
   const [photosDone, setPhotosDone] = useState(0);
   const titleProblem = findNameProblem(title, TEXT_LIMITS.worksheetTitle);
+  const guard = useLeaveGuard(title !== suggestedTitle, t('worksheets.leaveTitled'));
 
   function createWithProgress(): Promise<'created' | 'quotaUsedUp'> {
     setPhotosDone(0);
@@ -61,7 +63,8 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
     }
     haptics.succeeded();
     toast(t('worksheets.created'));
-    stopSelecting();
+    if (questions.every(({ id }, index) => id === selection.ids[index])) selection.stop();
+    guard.allowLeaving();
     router.dismissTo('/pdfs');
   });
 
@@ -100,12 +103,16 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
         </Section>
       </Column>
 
-      <Dialog overlay={progress} icon="document" title={t('worksheets.creating')}>
-        <Text color="textMuted">
-          {t(photosDone < questions.length ? 'worksheets.preparingPhotos' : 'worksheets.printing')}
-        </Text>
-        <Meter done={photosDone} total={questions.length} />
-      </Dialog>
+      <ProgressDialog
+        overlay={progress}
+        icon="document"
+        title={t('worksheets.creating')}
+        message={t(
+          photosDone < questions.length ? 'common.preparingPhotos' : 'worksheets.printing',
+        )}
+        steps={{ done: photosDone, total: questions.length }}
+      />
+      <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );
 }

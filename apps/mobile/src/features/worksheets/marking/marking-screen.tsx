@@ -62,11 +62,7 @@ function MarkingForm({ worksheet, entries }: Marking): ReactNode {
     setResults((current) => ({ ...current, [number]: result }));
   }, []);
 
-  const guard = useLeaveGuard(marks.length > 0, {
-    title: t('draft.leaveTitle'),
-    message: t('worksheets.leaveMessage'),
-    confirmLabel: t('common.discard'),
-  });
+  const guard = useLeaveGuard(marks.length > 0, t('worksheets.leaveMessage'));
 
   const save = useAction(async () => {
     await markWorksheet(app, worksheet.id, marks);

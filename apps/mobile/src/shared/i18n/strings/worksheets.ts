@@ -5,6 +5,7 @@ export const worksheets = phrases(
     create: 'Create PDF',
     title: 'Title',
     titleNeeded: 'Type a title.',
+    leaveTitled: 'The title you typed will be lost.',
     mixedTitle: 'Mixed questions',
     layout: 'A4, two questions to a page, with the answer key at the end.',
     quota: '%{left} of %{limit} free PDFs left this month',
@@ -14,7 +15,6 @@ export const worksheets = phrases(
     nothingSelectedTitle: 'No questions selected',
     nothingSelected: 'Pick 1 to %{limit} questions in the archive.',
     creating: 'Making your worksheet',
-    preparingPhotos: 'Preparing the photos…',
     printing: 'Laying out the pages…',
     created: 'Your worksheet is ready',
     photoUnreadable:
@@ -53,6 +53,7 @@ export const worksheets = phrases(
     create: 'PDF oluştur',
     title: 'Başlık',
     titleNeeded: 'Bir başlık yaz.',
+    leaveTitled: 'Yazdığın başlık kaybolur.',
     mixedTitle: 'Karışık sorular',
     layout: 'A4, her sayfada iki soru; cevap anahtarı en sonda.',
     quota: 'Bu ay kalan ücretsiz PDF: %{left}/%{limit}',
@@ -62,7 +63,6 @@ export const worksheets = phrases(
     nothingSelectedTitle: 'Soru seçilmedi',
     nothingSelected: 'Arşivden 1 ile %{limit} arasında soru seç.',
     creating: 'Çalışma kâğıdın hazırlanıyor',
-    preparingPhotos: 'Fotoğraflar hazırlanıyor…',
     printing: 'Sayfalar diziliyor…',
     created: 'Çalışma kâğıdın hazır',
     photoUnreadable:

@@ -1,0 +1,80 @@
+import { space } from '@ramak/tokens';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { discardFiles } from '@/application/stored-files';
+import { useAction } from '@/application/use-action';
+import { Banner } from '@/shared/components/banner';
+import { Button } from '@/shared/components/button';
+import { Field, TextField } from '@/shared/components/text-field';
+import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { Avatar, EmojiGrid } from './avatar';
+import { pickAvatarPhoto, saveIdentity, type AvatarChoice } from './save-identity';
+
+interface IdentityFormProps {
+  savedName: string;
+  savedAvatar: AvatarChoice;
+  onSaved: () => Promise<void>;
+}
+
+export function IdentityForm({ savedName, savedAvatar, onSaved }: IdentityFormProps): ReactNode {
+  const app = useApp();
+  const { t } = useTranslation();
+  const [name, setName] = useState(savedName);
+  const [newAvatar, setNewAvatar] = useState<AvatarChoice | null>(null);
+
+  useEffect(() => {
+    if (newAvatar && 'uri' in newAvatar) return () => void discardFiles(app, [newAvatar.uri]);
+  }, [app, newAvatar]);
+
+  const pickPhoto = useAction(async () => {
+    const photo = await pickAvatarPhoto(app);
+    if (photo) setNewAvatar(photo);
+  }, 'profile.photoUnreadable');
+
+  const save = useAction(async () => {
+    if (isTooLong(name, TEXT_LIMITS.displayName)) return;
+    await saveIdentity(app, name, newAvatar);
+    await onSaved();
+  });
+
+  return (
+    <>
+      <TextField
+        autoCapitalize="words"
+        label={t('profile.name')}
+        limit={TEXT_LIMITS.displayName}
+        value={name}
+        onChangeText={setName}
+      />
+      <Field label={t('profile.avatar')}>
+        <View style={styles.row}>
+          <Avatar avatar={newAvatar ?? savedAvatar} />
+          <Button
+            kind="soft"
+            icon="gallery"
+            label={t('profile.choosePhoto')}
+            isBusy={pickPhoto.isBusy}
+            onPress={pickPhoto.run}
+            style={styles.fill}
+          />
+        </View>
+        <Banner message={pickPhoto.failure} />
+        <EmojiGrid avatar={newAvatar ?? savedAvatar} onChange={setNewAvatar} />
+      </Field>
+      <Banner message={save.failure} />
+      <Button
+        label={t('common.save')}
+        isBusy={save.isBusy}
+        disabled={pickPhoto.isBusy}
+        onPress={save.run}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
+  fill: { flex: 1 },
+});
