@@ -9,7 +9,7 @@ import { writeWithProfile } from './profile';
 /** Takes its turn among the refreshes, so that none of them meets half a session or an older one. */
 export function beginSession(app: App, provider: AuthProvider, reply: SignInReply): Promise<void> {
   return app.entitlementQueue(async () => {
-    const displayName = reply.displayName ?? app.profile.getState().displayName;
+    const displayName = app.profile.getState().displayName ?? reply.displayName;
     await app.sessionToken.save(reply.token);
     await writeWithProfile(app, async (sql) => {
       await writeProfile(sql, { authUid: reply.uid, authProvider: provider, displayName });

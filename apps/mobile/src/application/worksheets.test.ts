@@ -1,3 +1,4 @@
+import { aProApp } from '@test/support/accounts';
 import { seedQuestion, seedQuestions, storedAttempts } from '@test/support/archive';
 import { anApp } from '@test/support/launch';
 import {
@@ -29,6 +30,14 @@ describe('the quota', () => {
     await deleteWorksheet(app, (await storedWorksheets(app))[0]);
 
     expect(await freeLeft(app)).toBe(2);
+  });
+
+  test('is not spent by a student with Pro', async () => {
+    const app = await aProApp();
+
+    await makeWorksheet(app, [await seedQuestion(app)]);
+
+    expect(await freeLeft(app)).toBe(3);
   });
 
   test('is not spent on a blank PDF', async () => {

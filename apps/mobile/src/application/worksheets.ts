@@ -57,7 +57,7 @@ export async function createWorksheet(
     await app.database.write(async (sql) => {
       const questionIds = questions.map(({ id }) => id);
       await insertWorksheet(sql, { title, filePath, questionIds, createdAt: now.toISOString() });
-      await spendQuota(sql, monthOf(dayOf(now)));
+      if (!isPro) await spendQuota(sql, monthOf(dayOf(now)));
     });
   });
   return 'created';

@@ -9,6 +9,7 @@ import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
 import { countQuestions } from '@/infrastructure/database/questions';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { BlankSlate } from '@/shared/components/blank-slate';
+import { NotLoaded } from '@/shared/components/loaded';
 import { Screen } from '@/shared/components/screen';
 import { SubjectFilter } from '@/shared/components/subject-filter';
 import { nameOf } from '@/shared/core/labels';
@@ -43,7 +44,10 @@ export function ArchiveScreen(): ReactNode {
       <QuestionGrid
         filter={filter}
         header={
-          <ArchiveHeader total={total} reasons={reasons} filter={filter} onChange={setFilter} />
+          <>
+            <ArchiveHeader total={total} reasons={reasons} filter={filter} onChange={setFilter} />
+            {overview.hasFailed && <NotLoaded query={overview} skeleton={[]} />}
+          </>
         }
         pinned={
           Boolean(total) && (

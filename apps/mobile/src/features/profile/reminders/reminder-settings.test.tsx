@@ -1,3 +1,4 @@
+import { seedQuestion } from '@test/support/archive';
 import { act, screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { control, returnToApp, settle, tap, type } from '@test/support/student';
@@ -110,4 +111,26 @@ test('a weekly reminder that launches the app opens the report', async () => {
   const view = await renderApp(app);
 
   expect(view.getPathname()).toBe('/report');
+});
+
+test('the reason goes once permission is given in Settings', async () => {
+  const app = await profileWith();
+  app.notifications.allowed = false;
+  await tap(DAILY);
+
+  app.notifications.allowed = true;
+  await returnToApp();
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a tap on the daily reminder does not interrupt a review', async () => {
+  const app = await anApp();
+  await seedQuestion(app);
+  const view = await renderApp(app, '/review/session');
+
+  act(() => app.notifications.tap('daily'));
+  await settle();
+
+  expect(view.getPathname()).toBe('/review/session');
 });

@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
 import { PermissionBanner } from '@/application/components/permission-banner';
 import { useProfile } from '@/application/profile';
@@ -9,21 +9,20 @@ import { LinkRow, RowGroup, SwitchRow } from '@/shared/components/list-row';
 import { Sheet } from '@/shared/components/sheet';
 import { useOverlay } from '@/shared/components/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { ReminderStatusContext } from './reminder-watch';
+import { useReminderReport } from './reminder-watch';
 import { changeReminders, type ReminderChanges } from './reminders';
 
 export function ReminderSettings(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const { reminderOn, weeklyReminderOn, reminderTime } = useProfile();
-  const status = use(ReminderStatusContext);
+  const { status, setStatus } = useReminderReport();
   const wheelSheet = useOverlay();
-  const [wasRefused, setWasRefused] = useState(false);
   const [wheelTime, setWheelTime] = useState(reminderTime);
   const { timePicker } = app;
 
   const change = useAction(async (changes: ReminderChanges) => {
-    setWasRefused((await changeReminders(app, changes)) === 'denied');
+    setStatus(await changeReminders(app, changes));
   }, 'profile.remindersFailed');
 
   const pickTime = useAction(async () => {
@@ -62,9 +61,7 @@ export function ReminderSettings(): ReactNode {
           onChange={(isOn) => change.run({ weeklyReminderOn: isOn })}
         />
       </RowGroup>
-      {(wasRefused || status === 'denied') && (
-        <PermissionBanner message={t('profile.remindersDenied')} />
-      )}
+      {status === 'denied' && <PermissionBanner message={t('profile.remindersDenied')} />}
       <Banner
         message={
           status === 'failed' ? t('profile.remindersFailed') : (change.failure ?? pickTime.failure)

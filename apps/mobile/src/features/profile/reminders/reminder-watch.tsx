@@ -1,33 +1,48 @@
-import { router } from 'expo-router';
-import { createContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
 import { useProfile } from '@/application/profile';
 import { useForeground } from '@/application/use-foreground';
+import type { ReminderKind } from '@/infrastructure/ports/notifications';
 import { useToast } from '@/shared/components/toast';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { syncReminders, type ReminderOutcome } from './reminders';
+import { syncReminders } from './reminders';
 
 const SCREENS = { daily: '/review', weekly: '/report' };
 
-type ReminderStatus = ReminderOutcome | 'failed';
+type ReminderStatus = 'done' | 'denied' | 'failed';
 
-/** How keeping the reminders in step last went, for Profile to explain. */
-export const ReminderStatusContext = createContext<ReminderStatus>('done');
+interface ReminderReport {
+  status: ReminderStatus;
+  setStatus: (status: ReminderStatus) => void;
+}
+
+const ReportContext = createContext<ReminderReport | null>(null);
+
+/** How setting the reminders last went, for Profile to explain. */
+export function useReminderReport(): ReminderReport {
+  const report = use(ReportContext);
+  if (!report) throw new Error('useReminderReport needs a ReminderWatch above it.');
+  return report;
+}
 
 /** Keeps the reminders in step with the profile and the permission, and follows a tap on one. */
 export function ReminderWatch({ children }: { children: ReactNode }): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const toast = useToast();
+  const pathname = usePathname();
   const { reminderOn, weeklyReminderOn, reminderTime, language } = useProfile();
   const [status, setStatus] = useState<ReminderStatus>('done');
 
   function sync(): void {
     syncReminders(app).then(
-      (outcome) => {
-        if (outcome === 'denied') toast(t('profile.remindersTurnedOff'));
-        // Once the switches are off, the reason for that stays on show.
-        if (reminderOn || weeklyReminderOn) setStatus(outcome);
+      ({ isAllowed, wereTurnedOff }) => {
+        if (wereTurnedOff) toast(t('profile.remindersTurnedOff'));
+        // The reason why the switches are off stays on show until permission is given.
+        setStatus((before) =>
+          wereTurnedOff || (before === 'denied' && !isAllowed) ? 'denied' : 'done',
+        );
       },
       () => setStatus('failed'),
     );
@@ -37,7 +52,11 @@ export function ReminderWatch({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => onSettingsChange(), [reminderOn, weeklyReminderOn, reminderTime, language]);
   useForeground(sync);
 
-  useEffect(() => app.notifications.onTap((kind) => router.navigate(SCREENS[kind])), [app]);
+  const onTap = useEffectEvent((kind: ReminderKind) => {
+    const isThereAlready = pathname.startsWith(SCREENS[kind]);
+    if (!isThereAlready) router.navigate(SCREENS[kind]);
+  });
+  useEffect(() => app.notifications.onTap((kind) => onTap(kind)), [app]);
 
-  return <ReminderStatusContext value={status}>{children}</ReminderStatusContext>;
+  return <ReportContext value={{ status, setStatus }}>{children}</ReportContext>;
 }

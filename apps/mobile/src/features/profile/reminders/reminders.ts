@@ -8,7 +8,6 @@ import { translators } from '@/shared/i18n/translate';
 export type ReminderChanges = Partial<
   Pick<Preferences, 'reminderOn' | 'weeklyReminderOn' | 'reminderTime'>
 >;
-export type ReminderOutcome = 'done' | 'denied';
 
 const ALL_OFF = { reminderOn: false, weeklyReminderOn: false };
 
@@ -16,7 +15,7 @@ const ALL_OFF = { reminderOn: false, weeklyReminderOn: false };
 const enqueue = createSerialQueue();
 
 /** Schedules first and saves after, so that a switch is never on without its reminder. */
-export function changeReminders(app: App, changes: ReminderChanges): Promise<ReminderOutcome> {
+export function changeReminders(app: App, changes: ReminderChanges): Promise<'done' | 'denied'> {
   return enqueue(async () => {
     const before = app.profile.getState();
     if (changes.reminderOn === true || changes.weeklyReminderOn === true) {
@@ -36,15 +35,16 @@ export function changeReminders(app: App, changes: ReminderChanges): Promise<Rem
 }
 
 /** Makes the system's reminders match the profile, and turns them off if permission has gone. */
-export function syncReminders(app: App): Promise<ReminderOutcome> {
+export function syncReminders(app: App): Promise<{ isAllowed: boolean; wereTurnedOff: boolean }> {
   return enqueue(async () => {
     const { reminderOn, weeklyReminderOn } = app.profile.getState();
-    const isDenied = (reminderOn || weeklyReminderOn) && !(await app.notifications.isAllowed());
-    if (isDenied) await updateProfile(app, ALL_OFF);
+    const isAllowed = await app.notifications.isAllowed();
+    const wereTurnedOff = (reminderOn || weeklyReminderOn) && !isAllowed;
+    if (wereTurnedOff) await updateProfile(app, ALL_OFF);
 
     await nameChannel(app);
     await schedule(app, app.profile.getState());
-    return isDenied ? 'denied' : 'done';
+    return { isAllowed, wereTurnedOff };
   });
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useSelection } from '@/application/selection';
 import { useQuery } from '@/application/use-query';
+import { countQuestions } from '@/infrastructure/database/questions';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
 import { BlankSlate } from '@/shared/components/blank-slate';
 import { Button } from '@/shared/components/button';
@@ -18,10 +19,11 @@ export function WorksheetListScreen(): ReactNode {
   const column = useColumnStyle();
   const quota = useQuota();
   const query = useQuery(listWorksheets);
+  const { data: questionCount } = useQuery(countQuestions);
   const startSelecting = useSelection((selection) => selection.start);
 
   function pickQuestions(): void {
-    startSelecting();
+    if (questionCount !== 0) startSelecting();
     router.navigate('/archive');
   }
 
