@@ -3,6 +3,7 @@ import { countBySubject, listSubjects } from '@/infrastructure/database/subjects
 import type { Connection } from '@/infrastructure/ports/connection';
 import { reasonLabels, sortedByName, type Label, type ReasonLabel } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
+import type { Translate } from '@/shared/i18n/translate';
 
 export interface Labels {
   subjects: Label[];
@@ -28,4 +29,12 @@ export async function readCountedSubjects(
   const counts = await countBySubject(sql);
   const subjects = sortedByName(await listSubjects(sql), language);
   return subjects.map(({ id, name }) => ({ id, name, count: counts.get(id) ?? 0 }));
+}
+
+/** The reasons, followed by the choice that stands for having none. */
+export function withNoReason(
+  reasons: Label[],
+  t: Translate,
+): { id: number | null; name: string }[] {
+  return [...reasons, { id: null, name: t('common.noReason') }];
 }

@@ -9,7 +9,7 @@ import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
 import { useQuery } from '../use-query';
 
-export const FIRST_PAGE_SIZE = 48;
+const FIRST_PAGE_SIZE = 48;
 
 interface QuestionGridProps {
   /** Must keep its identity between renders. */

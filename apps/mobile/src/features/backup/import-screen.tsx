@@ -7,6 +7,7 @@ import type { PickedFile } from '@/infrastructure/ports/sharing';
 import { Banner } from '@/shared/components/banner';
 import { BlankSlate } from '@/shared/components/blank-slate';
 import { Button } from '@/shared/components/button';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
 import { Column, Screen } from '@/shared/components/screen';
 import { Section } from '@/shared/components/section';
 import { Text } from '@/shared/components/text';
@@ -18,16 +19,16 @@ import { ArchiveCard } from './archive-card';
 import { importBackup, receiveBackup, releaseBackup } from './import-backup';
 import { JobDialog, useJobRunner } from './job-dialog';
 import type { Backup } from './read-backup';
-import { ReplaceDialog, useReplacePrompt } from './replace-dialog';
+import { replaceWarning } from './replace-warning';
 
 export function ImportScreen(): ReactNode {
   const app = useApp();
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const showToast = useToast();
   const leave = useLeave();
   const stopSelecting = useSelection((selection) => selection.stop);
   const runner = useJobRunner();
-  const prompt = useReplacePrompt();
+  const confirmation = useConfirmation();
   const [imported, setImported] = useState<Backup | null>(null);
 
   async function importFile(picked: PickedFile): Promise<Backup | 'cancelled'> {
@@ -35,7 +36,8 @@ export function ImportScreen(): ReactNode {
     if (backup === 'cancelled') return 'cancelled';
     try {
       const current = await app.database.read(countWholeArchive);
-      if (!(await prompt.ask({ backup, current }))) return 'cancelled';
+      const isConfirmed = await confirmation.ask(replaceWarning({ backup, current }, language));
+      if (!isConfirmed) return 'cancelled';
       const outcome = await runner.run('backup.importing', (job) => importBackup(app, backup, job));
       return outcome === 'cancelled' ? 'cancelled' : backup;
     } finally {
@@ -77,7 +79,7 @@ export function ImportScreen(): ReactNode {
         {imported ? <ImportResult backup={imported} /> : <ImportGuide />}
       </Column>
       <JobDialog runner={runner} />
-      <ReplaceDialog prompt={prompt} />
+      <ConfirmDialog confirmation={confirmation} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Folder, NewPath } from '@/application/stored-files';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import { photoPathsOf } from '@/shared/core/question';
 
 export interface Rename {
   from: string;
@@ -47,6 +48,11 @@ export function renameFiles(
 }
 
 /** The path of every file that a row points to, once for each such row. */
-export function filePathsOf(archive: WholeArchive): string[] {
-  return renameFiles(archive, (folder) => folder).renames.map(({ from }) => from);
+export function filePathsOf({ profile, questions, attempts, worksheets }: WholeArchive): string[] {
+  return [
+    ...questions.flatMap(photoPathsOf),
+    ...attempts.flatMap(({ ink }) => ink?.path ?? []),
+    ...worksheets.map(({ filePath }) => filePath),
+    ...(profile.avatarType === 'photo' ? [profile.avatarValue] : []),
+  ];
 }

@@ -1,4 +1,4 @@
-import { readLabels } from '@/application/labels';
+import { readLabels, withNoReason } from '@/application/labels';
 import {
   countWeekByGroup,
   listMostMissedTopics,
@@ -36,7 +36,7 @@ export async function readWeekReport(
   const { subjects, reasons } = await readLabels(sql, language);
   const groups = await countWeekByGroup(sql, monday);
   const coveredSubjects = subjects.filter(({ id }) => subjectId === null || id === subjectId);
-  const everyReason = [...reasons, { id: null, name: translators[language]('common.noReason') }];
+  const everyReason = withNoReason(reasons, translators[language]);
 
   return {
     dates: describeWeek(monday, language),

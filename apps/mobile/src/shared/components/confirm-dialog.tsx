@@ -9,6 +9,8 @@ export interface Warning {
   message: string;
   /** Names the loss, such as "Delete question". */
   confirmLabel: string;
+  /** Shown under the message. */
+  details?: ReactNode;
 }
 
 export interface Confirmation {
@@ -55,6 +57,7 @@ export function ConfirmDialog({ confirmation }: { confirmation: Confirmation }):
       onCancel={() => answer(false)}
     >
       <Text color="textMuted">{warning.message}</Text>
+      {warning.details}
     </Dialog>
   );
 }

@@ -6,7 +6,6 @@ export const iconNames = {
   archive: ['archivebox', 'inventory_2'],
   back: ['chevron.left', 'chevron_left'],
   bell: ['bell', 'notifications'],
-  calendar: ['calendar', 'calendar_today'],
   camera: ['camera', 'photo_camera'],
   chart: ['chart.bar', 'bar_chart'],
   clear: ['clear', 'delete_sweep'],

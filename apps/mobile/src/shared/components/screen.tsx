@@ -1,7 +1,7 @@
 import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useScheme } from '../theme/colors';
@@ -63,17 +63,15 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
 interface ColumnProps {
   /** Takes the whole width of a wide tablet, for two panes. */
   hasPanes?: boolean;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A screen's scrolling content, centred on a tablet. */
-export function Column({ hasPanes, ref, children }: ColumnProps): ReactNode {
+export function Column({ hasPanes, children }: ColumnProps): ReactNode {
   const column = useColumnStyle();
   const { hasTwoPanes } = useLayout();
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[column, styles.content, hasPanes && hasTwoPanes && styles.wide]}
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { withNoReason } from '@/application/labels';
 import { Button } from '@/shared/components/button';
 import { Chip, ChipWrap } from '@/shared/components/chip';
 import { ChoiceRow, RowGroup } from '@/shared/components/list-row';
@@ -47,8 +48,7 @@ export function OwnReasonField({
   const { key, reasonId } = item;
   const choices: { id: DraftItem['reasonId']; name: string }[] = [
     { id: 'shared', name: t('draft.sharedReason') },
-    ...reasons,
-    { id: null, name: t('common.noReason') },
+    ...withNoReason(reasons, t),
   ];
 
   function choose(id: DraftItem['reasonId']): void {

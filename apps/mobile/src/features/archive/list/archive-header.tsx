@@ -1,6 +1,7 @@
 import { space } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withNoReason } from '@/application/labels';
 import { useSelection } from '@/application/selection';
 import type { QuestionFilter } from '@/infrastructure/database/question-search';
 import { Button } from '@/shared/components/button';
@@ -114,7 +115,7 @@ function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
           isOn={isOftenMissed}
           onPress={() => onChange({ ...filter, isOftenMissed: !isOftenMissed })}
         />
-        {[...reasons, { id: null, name: t('common.noReason') }].map(({ id, name }) => (
+        {withNoReason(reasons, t).map(({ id, name }) => (
           <Chip
             key={id}
             label={name}

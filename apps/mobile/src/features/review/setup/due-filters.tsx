@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { withNoReason } from '@/application/labels';
 import { EVERYTHING_DUE, type DueFilter } from '@/infrastructure/database/due-questions';
 import { Chip, ChipWrap } from '@/shared/components/chip';
 import { Section } from '@/shared/components/section';
@@ -59,7 +60,7 @@ export function DueFilters({
             isOn={reasonIds.length === 0}
             onPress={() => onChange({ ...filter, reasonIds: [] })}
           />
-          {[...reasons, { id: null, name: t('common.noReason') }].map(({ id, name }) => {
+          {withNoReason(reasons, t).map(({ id, name }) => {
             const count = countIn(dueGroups, { subjectId, reasonIds: [id] });
             const isOn = reasonIds.includes(id);
             return (

@@ -1,11 +1,11 @@
 import { space } from '@ramak/tokens';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
-import { Button } from '@/shared/components/button';
-import { Dialog } from '@/shared/components/dialog';
+import type { Warning } from '@/shared/components/confirm-dialog';
 import { Text } from '@/shared/components/text';
-import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import type { Language } from '@/shared/core/profile';
+import { translators } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
@@ -17,54 +17,24 @@ interface Comparison {
   current: ArchiveCounts;
 }
 
-interface ReplacePrompt {
-  /** Resolves with whether to replace the archive, once the dialog has left the screen. */
-  ask: (comparison: Comparison) => Promise<boolean>;
-  asked: (Comparison & { answer: (isConfirmed: boolean) => void }) | null;
-  overlay: Overlay;
-}
-
-export function useReplacePrompt(): ReplacePrompt {
-  const overlay = useOverlay();
-  const [asked, setAsked] = useState<ReplacePrompt['asked']>(null);
-
-  async function ask(comparison: Comparison): Promise<boolean> {
-    overlay.open();
-    const isConfirmed = await new Promise<boolean>((answer) => setAsked({ ...comparison, answer }));
-    await overlay.close();
-    return isConfirmed;
-  }
-
-  return { ask, asked, overlay };
-}
-
-export function ReplaceDialog({ prompt }: { prompt: ReplacePrompt }): ReactNode {
-  const { t, language } = useTranslation();
-  if (!prompt.asked) return null;
-  const { backup, current, answer } = prompt.asked;
-
-  return (
-    <Dialog
-      overlay={prompt.overlay}
-      icon="warning"
-      title={t('backup.replaceTitle')}
-      isDestructive
-      actions={
-        <Button kind="destructive" label={t('backup.replace')} onPress={() => answer(true)} />
-      }
-      onCancel={() => answer(false)}
-    >
-      <Text color="textMuted">
-        {t('backup.replaceMessage', { date: formatMoment(backup.exportedAt, language) })}
-      </Text>
-      <CountTable backup={backup} current={current} />
-      {backup.missingCount > 0 && (
-        <Text kind="small" color="due">
-          {t('backup.missingInBackup', { count: backup.missingCount })}
-        </Text>
-      )}
-    </Dialog>
-  );
+/** What the student is asked before a backup takes the place of the archive. */
+export function replaceWarning({ backup, current }: Comparison, language: Language): Warning {
+  const t = translators[language];
+  return {
+    title: t('backup.replaceTitle'),
+    message: t('backup.replaceMessage', { date: formatMoment(backup.exportedAt, language) }),
+    confirmLabel: t('backup.replace'),
+    details: (
+      <>
+        <CountTable backup={backup} current={current} />
+        {backup.missingCount > 0 && (
+          <Text kind="small" color="due">
+            {t('backup.missingInBackup', { count: backup.missingCount })}
+          </Text>
+        )}
+      </>
+    ),
+  };
 }
 
 function CountTable({ backup, current }: Comparison): ReactNode {
