@@ -10,7 +10,6 @@ const TITLE = 'Üçgenler <1> & "İkinci" deneme';
 describe('from photo to worksheet', () => {
   let preview;
   let page;
-  let pdfPages;
 
   before(async () => {
     preview = await startPreview();
@@ -108,31 +107,37 @@ describe('from photo to worksheet', () => {
     assert.equal(await page.getByLabel('Math, Closed').count(), 3);
   });
 
-  test('four questions print on two A4 pages with a third for the key', async () => {
-    for (const name of ['Select', 'Select all', 'Create PDF']) await tap(page, name);
-    await page.getByLabel('Title').fill(TITLE);
-    await tap(page, 'Create PDF');
-    await tap(page, `Options for ${TITLE}`);
+  describe('the worksheet', () => {
+    let pdfPages;
 
-    const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
-    pdfPages = await readPdf(await download.path());
+    before(async () => {
+      for (const name of ['Select', 'Select all', 'Create PDF']) await tap(page, name);
+      await page.getByLabel('Title').fill(TITLE);
+      await tap(page, 'Create PDF');
+      await tap(page, `Options for ${TITLE}`);
 
-    assert.deepEqual(
-      pdfPages.map(({ width, height }) => [width, height]),
-      Array(3).fill([595, 842]),
-    );
-  });
+      const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
+      pdfPages = await readPdf(await download.path());
+    });
 
-  test('the title prints as it was typed', () => {
-    assert.equal(pdfPages[0].text.slice(0, TITLE.length), TITLE);
-  });
+    test('has two A4 pages of questions with a third for the key', () => {
+      assert.deepEqual(
+        pdfPages.map(({ width, height }) => [width, height]),
+        Array(3).fill([595, 842]),
+      );
+    });
 
-  test('the questions are numbered 1 to 4', () => {
-    assert.match(pdfPages[0].text, / 1 2 Ramak 1 \/ 3$/);
-    assert.equal(pdfPages[1].text, '3 4 Ramak 2 / 3');
-  });
+    test('prints the title as it was typed', () => {
+      assert.equal(pdfPages[0].text.slice(0, TITLE.length), TITLE);
+    });
 
-  test('the key lists two answers among two dashes', () => {
-    assert.equal(pdfPages[2].text, 'Answer key 1. C 2. — 3. x<y & ş 4. — Ramak 3 / 3');
+    test('numbers the questions 1 to 4', () => {
+      assert.match(pdfPages[0].text, / 1 2 Ramak 1 \/ 3$/);
+      assert.equal(pdfPages[1].text, '3 4 Ramak 2 / 3');
+    });
+
+    test('lists two answers among two dashes in its key', () => {
+      assert.equal(pdfPages[2].text, 'Answer key 1. C 2. — 3. x<y & ş 4. — Ramak 3 / 3');
+    });
   });
 });

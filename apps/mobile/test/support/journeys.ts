@@ -23,16 +23,11 @@ export async function startReview() {
   await tap('Start');
 }
 
-/** From any tab to Create PDF, with the archive's newest questions selected. */
-export async function openCreatePdf() {
+/** From any tab to PDFs, with a worksheet of the newest questions, or else to the paywall. */
+export async function createPdf() {
   await tap('Archive');
   await tap('Select');
   await tap('Select all');
   await tap('Create PDF');
-}
-
-/** From any tab to PDFs, with a new worksheet, or to the paywall. */
-export async function createPdf() {
-  await openCreatePdf();
   await tap('Create PDF');
 }

@@ -1,3 +1,4 @@
+import { aProApp } from '@test/support/accounts';
 import { screen } from '@testing-library/react-native';
 import { UNREADABLE } from '@test/fakes/photos';
 import { anApp, renderApp } from '@test/support/app';
@@ -76,4 +77,10 @@ test('an unreadable avatar photo says so', async () => {
   await chooseAvatarPhoto(UNREADABLE);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/damaged or is not a photo/);
+});
+
+test('a student with Pro has its badge', async () => {
+  await renderApp(await aProApp(), '/profile');
+
+  expect(screen.getByText('Pro')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { REASONS } from '@test/support/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 import { anApp, renderApp } from '@test/support/app';
@@ -69,6 +70,15 @@ test('a filter on a subject ends when the subject is deleted', async () => {
     await tap(name);
 
   expect(tiles()).toHaveLength(2);
+});
+
+test('a reason chip filters the archive', async () => {
+  await archiveOf({ ...MATH, errorReasonId: REASONS.misread }, PHYSICS);
+
+  await tap('Filter');
+  await tap('Misread');
+
+  expect(tiles()).toEqual(['Math, Wrong']);
 });
 
 test('search narrows the archive', async () => {

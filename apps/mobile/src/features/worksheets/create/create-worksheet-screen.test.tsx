@@ -84,3 +84,15 @@ test('a used-up quota names the day it comes back', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/come back on 1 April/);
 });
+
+test('after buying Pro, the form goes on where it was', async () => {
+  await spendFreeWorksheets(app, questions[0]);
+  await openForm();
+  await type('Title', 'Fourth');
+  await tap('Create PDF');
+
+  await tap(/^Buy/);
+  await tap('Create PDF');
+
+  expect(screen.getByLabelText('Fourth, Today, 2 questions')).toBeOnTheScreen();
+});
