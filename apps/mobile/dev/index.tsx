@@ -18,9 +18,9 @@ interface DevApp {
 }
 
 async function startDevApp(): Promise<DevApp> {
-  // Each side imports modules that the other cannot load.
-  const host =
-    Platform.OS === 'web' ? await import('./browser-services') : await import('./phone-services');
+  // Only one of the two may load: each holds modules that throw on the other's platform.
+  const isPreview = Platform.OS === 'web';
+  const host = await (isPreview ? import('./browser-services') : import('./phone-services'));
   const services = await host.createServices();
   const clock = await createMovableClock(services.files);
   const online = await createOnlineServices(services, host.bundlerHost);
@@ -39,8 +39,8 @@ function DevRoot(): ReactNode {
 
   return (
     <SafeAreaProvider>
-      {devApp && <DevPanel {...devApp} />}
       <Root start={start} language={system.language} />
+      {devApp && <DevPanel {...devApp} />}
     </SafeAreaProvider>
   );
 }

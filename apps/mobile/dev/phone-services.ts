@@ -1,10 +1,9 @@
 import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
 import { expoServices } from '@/infrastructure/device/expo-services';
 import { showRemindersInForeground } from '@/infrastructure/device/notifications';
 import type { HostServices } from './host-services';
 
-export const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+export const bundlerHost = String(process.env.EXPO_PUBLIC_LAN_ADDRESS);
 
 export async function createServices(): Promise<HostServices> {
   const { PdfViewer } = isRunningInExpoGo()

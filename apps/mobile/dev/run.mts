@@ -25,6 +25,11 @@ startPrintServer(printPort, previewOrigins);
 
 const serverPort = process.env.DATABASE_URL?.trim() ? await startSignInServer() : undefined;
 
+const lan = Object.values(networkInterfaces())
+  .flat()
+  .find((network) => network?.family === 'IPv4' && !network.internal);
+const lanAddress = lan?.address ?? 'localhost';
+
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const bundler = spawn(
   process.execPath,
@@ -37,16 +42,14 @@ const bundler = spawn(
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_PRINT_URL: `http://127.0.0.1:${printPort}`,
+      EXPO_PUBLIC_LAN_ADDRESS: lanAddress,
       EXPO_PUBLIC_DEV_SERVER_PORT: serverPort,
     },
   },
 );
 endTogether(bundler);
 
-const lan = Object.values(networkInterfaces())
-  .flat()
-  .find((network) => network?.family === 'IPv4' && !network.internal);
-const phoneHost = `${lan?.address ?? 'localhost'}:${port}`;
+const phoneHost = `${lanAddress}:${port}`;
 const signInService = serverPort
   ? `http://localhost:${serverPort}  (test logins)`
   : 'the app uses the fake sign-in service, because DATABASE_URL is not set';

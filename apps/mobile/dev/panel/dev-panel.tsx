@@ -15,7 +15,7 @@ interface DevPanelProps {
   store: FakeStore;
 }
 
-/** A strip above the app, so that it covers none of the app's controls. */
+/** A strip under the app, so that it covers none of the app's controls. */
 export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
   const [storeMode, setStoreMode] = useState(store.mode);
 
@@ -38,7 +38,7 @@ export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
   }
 
   return (
-    <SafeAreaView testID="dev-panel" edges={['top']} style={styles.panel}>
+    <SafeAreaView testID="dev-panel" edges={['bottom']} style={styles.panel}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <PanelButton label="Sample archive" onPress={() => loadSampleArchive(app)} />
         <PanelButton label="+1 day" onPress={() => moveOn(1)} />
