@@ -53,7 +53,7 @@ describe('by way of the account', () => {
     await reachPaywall(app);
     await tap(/^Sign in,/);
     await tap('Sign in with Google');
-    await tap('Back');
+    await tap('Close');
 
     await tap('Create PDF');
 

@@ -46,7 +46,7 @@ export function useSaveDraft(progress: Overlay, onSaved: () => void): Action<[]>
     const count = await saveWhenReady(app, store).finally(progress.close);
     haptics.succeeded();
     onSaved();
-    if (draft.questionId === null) {
+    if (store.state.getState().questionId === null) {
       toast(t('draft.saved', { count }));
       router.dismissTo('/');
     } else {
