@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { WeekAhead } from '@/application/components/week-ahead';
 import { useToday } from '@/application/today';
 import { useQuery } from '@/application/use-query';
 import { Button } from '@/shared/components/button';
@@ -14,8 +16,11 @@ import { readHomeSummary } from './home-summary';
 import { ReviewCard } from './review-card';
 import { WeekCard } from './week-card';
 
+const ROOM_FOR_WEEK_AHEAD = 800;
+
 export function HomeScreen(): ReactNode {
   const { t, language } = useTranslation();
+  const { height } = useWindowDimensions();
   const today = useToday();
   const query = useQuery(useCallback((sql) => readHomeSummary(sql, today), [today]));
   const isEmpty = query.data?.progress.total === 0;
@@ -53,6 +58,9 @@ export function HomeScreen(): ReactNode {
             )
           }
         </Loaded>
+        {query.data && !isEmpty && height >= ROOM_FOR_WEEK_AHEAD && (
+          <WeekAhead days={query.data.weekAhead} />
+        )}
       </Column>
     </Screen>
   );

@@ -1,4 +1,9 @@
-import { countDue, findNextDueDay } from '@/infrastructure/database/due-questions';
+import {
+  countDue,
+  countWeekAhead,
+  findNextDueDay,
+  type DayCount,
+} from '@/infrastructure/database/due-questions';
 import { countByStage } from '@/infrastructure/database/questions';
 import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/weekly-report';
 import type { Connection } from '@/infrastructure/ports/connection';
@@ -10,6 +15,7 @@ export interface HomeSummary {
   nextDueDay: Day | null;
   progress: Progress;
   week: WeekFigures;
+  weekAhead: DayCount[];
 }
 
 export async function readHomeSummary(sql: Connection, today: Day): Promise<HomeSummary> {
@@ -18,5 +24,6 @@ export async function readHomeSummary(sql: Connection, today: Day): Promise<Home
     nextDueDay: await findNextDueDay(sql, today),
     progress: progressOf(await countByStage(sql)),
     week: await readWeekFigures(sql, { monday: mondayOf(today), subjectId: null }),
+    weekAhead: await countWeekAhead(sql, today),
   };
 }

@@ -6,6 +6,8 @@ import { useTranslation } from '../i18n/use-translation';
 import { EnlargeablePhoto } from './enlargeable-photo';
 import { Text } from './text';
 
+const SHORT_ANSWER = 20;
+
 interface AnswerProps {
   answer: string | null;
   solutionUri: string | null;
@@ -21,10 +23,14 @@ export function Answer({ answer, solutionUri }: AnswerProps): ReactNode {
       <Text kind="overline" color="textHint">
         {t(answer === null ? 'common.solutionPhoto' : 'common.correctAnswer')}
       </Text>
-      {answer !== null && <Text kind="heading">{answer}</Text>}
+      {answer !== null && <AnswerText answer={answer} />}
       {solutionUri !== null && <SolutionPhoto uri={solutionUri} />}
     </View>
   );
+}
+
+export function AnswerText({ answer }: { answer: string }): ReactNode {
+  return <Text kind={answer.length > SHORT_ANSWER ? 'prose' : 'heading'}>{answer}</Text>;
 }
 
 function SolutionPhoto({ uri }: { uri: string }): ReactNode {

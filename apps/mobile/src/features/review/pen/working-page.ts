@@ -2,6 +2,8 @@ import { space } from '@ramak/tokens';
 import { scaleToFit, type Rect, type Size } from '@/shared/core/geometry';
 
 const PHOTO_INSET = space.gap;
+/** On a tablet, a wider photo would leave no room to write. */
+const WIDEST_PHOTO = 560;
 /** The floating tools cover this much of the window's foot. */
 const TOOLS_HEIGHT = 76;
 
@@ -11,7 +13,7 @@ const TOOLS_HEIGHT = 76;
  */
 export function workingPage(photo: Size, window: Size): Rect {
   const scale = scaleToFit(photo, {
-    width: window.width - 2 * PHOTO_INSET,
+    width: Math.min(window.width - 2 * PHOTO_INSET, WIDEST_PHOTO),
     height: Math.max(window.height - PHOTO_INSET - TOOLS_HEIGHT, window.height / 2),
   });
   const width = window.width / scale;

@@ -1,29 +1,24 @@
 import { corners, sizes, space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
 import { solutionUri } from '@/application/shown-photo';
 import { Answer } from '@/shared/components/answer';
 import { Button } from '@/shared/components/button';
+import { RoundButton } from '@/shared/components/round-button';
 import { TextScaleLimit } from '@/shared/components/text';
 import type { Question } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { raisedSurface, useColors } from '@/shared/theme/colors';
 
-export function AnswerPill({
-  isOpen,
-  onPress,
-}: {
-  isOpen: boolean;
-  onPress: () => void;
-}): ReactNode {
+export function AnswerPill({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
       <Button
         kind="plain"
-        label={t(isOpen ? 'common.hideAnswer' : 'common.showAnswer')}
+        label={t('common.showAnswer')}
         onPress={onPress}
         style={[raisedSurface(colors), styles.pill]}
       />
@@ -31,15 +26,26 @@ export function AnswerPill({
   );
 }
 
-export function AnswerPanel({ question }: { question: Question }): ReactNode {
+interface AnswerPanelProps {
+  question: Question;
+  onHide: () => void;
+}
+
+export function AnswerPanel({ question, onHide }: AnswerPanelProps): ReactNode {
   const { files } = useApp();
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <ScrollView
       style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.rule }]}
       contentContainerStyle={styles.content}
     >
-      <Answer answer={question.correctAnswer} solutionUri={solutionUri(files, question)} />
+      <View style={styles.answer}>
+        <Answer answer={question.correctAnswer} solutionUri={solutionUri(files, question)} />
+      </View>
+      <View style={styles.hide}>
+        <RoundButton icon="close" label={t('common.hideAnswer')} onPress={onHide} />
+      </View>
     </ScrollView>
   );
 }
@@ -52,5 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
   },
   panel: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1 },
-  content: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  answer: { flex: 1 },
+  hide: { marginTop: -space.tight, marginRight: -space.gap, marginBottom: -space.gap },
+  content: { flexDirection: 'row', paddingHorizontal: space.gutter, paddingVertical: space.gap },
 });

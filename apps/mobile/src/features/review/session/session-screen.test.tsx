@@ -146,6 +146,16 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Not solved: 1')).toBeOnTheScreen();
   });
 
+  test('leads on to what is still due', async () => {
+    await reviewOf({});
+    await tap('Options');
+    await tap('Skip this question');
+
+    await tap('Keep going, 1 question is still due');
+
+    expect(screen.getByLabelText('1 question in this review')).toBeOnTheScreen();
+  });
+
   test('can undo the last result', async () => {
     const app = await finishWithOneMiss();
 

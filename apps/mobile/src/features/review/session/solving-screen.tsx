@@ -78,7 +78,9 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
   }
 
   const skip = (): void => moveUnmarked(session.skip);
-  const answer = step && showsAnswer && <AnswerPanel question={step.question} />;
+  const answer = step && showsAnswer && (
+    <AnswerPanel question={step.question} onHide={() => setShowsAnswer(false)} />
+  );
   const marks = (
     <>
       {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
@@ -128,9 +130,12 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
               )
             }
           </Measured>
-          <PenTools ink={ink}>
-            <AnswerPill isOpen={showsAnswer} onPress={() => setShowsAnswer(!showsAnswer)} />
-          </PenTools>
+          {/* Above an open answer, the tools would lie on the student's working. */}
+          {(hasTwoPanes || !showsAnswer) && (
+            <PenTools ink={ink}>
+              {!showsAnswer && <AnswerPill onPress={() => setShowsAnswer(true)} />}
+            </PenTools>
+          )}
         </View>
         {hasTwoPanes ? (
           <View style={styles.side}>

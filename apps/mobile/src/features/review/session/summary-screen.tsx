@@ -1,14 +1,17 @@
 import { space } from '@ramak/tokens';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/application/today';
 import { useAction } from '@/application/use-action';
 import { useSnapshot } from '@/application/use-query';
+import { countDue } from '@/infrastructure/database/due-questions';
 import { countByStage } from '@/infrastructure/database/questions';
 import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { LeadCard } from '@/shared/components/card';
 import { Figures } from '@/shared/components/figures';
+import { LinkRow, RowGroup } from '@/shared/components/list-row';
 import { Ring } from '@/shared/components/ring';
 import { Column, Screen } from '@/shared/components/screen';
 import { SideBySide } from '@/shared/components/side-by-side';
@@ -32,7 +35,7 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
 
   const missedCount = withResult(results, 'unsolved').length;
   const skippedCount = session.questionIds.length - results.length;
-  const movedSchedule = results.some(({ attempt }) => attempt.mode !== 'free');
+  const wasReview = !session.isFreeStudy && results.every(({ attempt }) => attempt.mode !== 'free');
   const figures = [
     { label: t('common.solved'), value: withResult(results, 'solved').length },
     { label: t('common.unsolved'), value: missedCount },
@@ -46,9 +49,9 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
     >
       <Column>
         <LeadCard>
-          <SideBySide aside={movedSchedule && <MovingRing results={results} />}>
+          <SideBySide aside={wasReview && <MovingRing results={results} />}>
             <Text kind="headline" role="heading">
-              {t(movedSchedule ? 'review.finished' : 'review.studyFinished')}
+              {t(wasReview ? 'review.finished' : 'review.studyFinished')}
             </Text>
           </SideBySide>
           <Figures figures={figures} />
@@ -56,9 +59,9 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
         <View style={styles.notes}>
           <ReturnDay results={withResult(results, 'unsolved')} sentence="review.missedReturn" />
           <ReturnDay results={withResult(results, 'solved')} sentence="review.solvedReturn" />
-          {movedSchedule && skippedCount > 0 && <Note>{t('review.skippedStay')}</Note>}
-          {!movedSchedule && <Note>{t('review.datesStay')}</Note>}
+          {!wasReview && <Note>{t('review.datesStay')}</Note>}
         </View>
+        {wasReview && <StillDue />}
         {missedCount > 0 && (
           <Button
             kind="soft"
@@ -73,6 +76,24 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
         <Banner message={undo.failure} />
       </Column>
     </Screen>
+  );
+}
+
+function StillDue(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: count } = useSnapshot(useCallback((sql) => countDue(sql, today), [today]));
+  if (!count) return null;
+
+  return (
+    <RowGroup>
+      <LinkRow
+        icon="clock"
+        label={t('review.keepGoing')}
+        detail={t('review.stillDue', { count })}
+        onPress={() => router.replace('/review')}
+      />
+    </RowGroup>
   );
 }
 

@@ -43,13 +43,15 @@ export function DueFilters({
               />
             ))}
           </ChipWrap>
-          {dueSubjects.length > 1 && (
-            <SubjectFilter
-              subjects={dueSubjects}
-              subjectId={subjectId}
-              onChange={(id) => onChange({ ...filter, subjectId: id })}
-            />
-          )}
+        </Section>
+      )}
+      {portions.length > 0 && dueSubjects.length > 1 && (
+        <Section title={t('common.subject')}>
+          <SubjectFilter
+            subjects={dueSubjects}
+            subjectId={subjectId}
+            onChange={(id) => onChange({ ...filter, subjectId: id })}
+          />
         </Section>
       )}
       <Section title={t('common.reason')}>

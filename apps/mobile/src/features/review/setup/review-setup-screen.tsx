@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApp } from '@/application/app-context';
+import { WeekAhead } from '@/application/components/week-ahead';
 import { shownPhoto } from '@/application/shown-photo';
 import { useToday } from '@/application/today';
 import { useQuery } from '@/application/use-query';
@@ -23,7 +24,6 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { dueSessionHref } from '../session/session-plan';
 import { DueFilters } from './due-filters';
 import { readReviewOverview, type ReviewOverview } from './review-overview';
-import { WeekAhead } from './week-ahead';
 
 export function ReviewSetupScreen(): ReactNode {
   const { t, language } = useTranslation();

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
 import { shownPhoto } from '@/application/shown-photo';
+import { AnswerText } from '@/shared/components/answer';
 import { Card } from '@/shared/components/card';
 import { Chip } from '@/shared/components/chip';
 import { EnlargeablePhoto } from '@/shared/components/enlargeable-photo';
@@ -60,7 +61,7 @@ export const EntryCard = memo(function EntryCard({
           {question.correctAnswer === null ? (
             <Text color="textMuted">{t('common.noAnswer')}</Text>
           ) : (
-            <Text kind="heading">{question.correctAnswer}</Text>
+            <AnswerText answer={question.correctAnswer} />
           )}
           <Note>
             {mark

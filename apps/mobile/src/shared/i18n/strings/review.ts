@@ -43,7 +43,8 @@ export const review = phrases(
     skipped: 'Skipped',
     missedReturn: 'Missed ones return from: %{day}',
     solvedReturn: 'Solved ones get a last check: %{day}',
-    skippedStay: 'The ones you skipped are still due.',
+    keepGoing: 'Keep going',
+    stillDue: { one: '%{count} question is still due', other: '%{count} questions are still due' },
     retryMissed: 'Try the missed ones again',
   },
   {
@@ -88,7 +89,8 @@ export const review = phrases(
     skipped: 'Atladım',
     missedReturn: 'Çözemediklerinin ilk tekrarı: %{day}',
     solvedReturn: 'Çözdüklerinin son kontrolü: %{day}',
-    skippedStay: 'Atladıkların hâlâ sırada.',
+    keepGoing: 'Devam et',
+    stillDue: '%{count} soru daha sırada',
     retryMissed: 'Çözemediklerimi yeniden dene',
   },
 );
