@@ -99,7 +99,7 @@ test('marking 20 printed questions takes at most 25 taps', async () => {
     await tap('Options for Practice');
     await tap('Mark results');
     await tapEach('Solved');
-    await tap('Save 20 marks');
+    await tap('Save 20 results');
   });
 
   expect(await storedAttempts(app)).toHaveLength(20);

@@ -4,8 +4,8 @@ import { chunked, sumOf } from '@/shared/core/lists';
 const COLUMN_HEIGHT = 575;
 const LINE_HEIGHT = 15;
 export const ENTRY_GAP = 4;
-/** Three quarters of a column's width, since wrapping between words leaves lines short. */
-const LINE_WIDTH = 165;
+/** Less than a column's width, since wrapping between words leaves lines short. */
+const LINE_WIDTH = 190;
 const NARROW_CHARACTER = 6.5;
 const WIDE_CHARACTER = 13;
 

@@ -70,12 +70,13 @@ function ranked(tallies: Tally[]): Tally[] {
 
 /** The report's lists that have rows, each with the key of its heading. */
 export function listsOf({
+  subject,
   bySubject,
   byReason,
   topics,
 }: WeekReport): { title: StringKey; tallies: Tally[] }[] {
   const lists = [
-    { title: 'report.bySubject', tallies: bySubject },
+    { title: 'report.bySubject', tallies: subject === null ? bySubject : [] },
     { title: 'report.byReason', tallies: byReason },
     { title: 'report.topics', tallies: topics },
   ] as const;

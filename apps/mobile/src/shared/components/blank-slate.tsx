@@ -2,7 +2,7 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { NamedAction } from './banner';
-import { Button } from './button';
+import { Button, type ButtonKind } from './button';
 import { Card } from './card';
 import { IconDisc } from './icon';
 import type { IconName } from './icon-names';
@@ -12,7 +12,7 @@ interface BlankSlateProps {
   icon: IconName;
   title: string;
   message: string;
-  action?: NamedAction;
+  action?: NamedAction & { kind?: ButtonKind };
 }
 
 export function BlankSlate({ icon, title, message, action }: BlankSlateProps): ReactNode {

@@ -1,10 +1,10 @@
-import { corners, pressedScale, sizes, space, type ColorName } from '@ramak/tokens';
+import { corners, sizes, space, type ColorName } from '@ramak/tokens';
 import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/colors';
 import { Icon } from './icon';
 import type { IconName } from './icon-names';
-import { Target } from './target';
+import { SHRUNK, Target } from './target';
 import { Text } from './text';
 
 export type ButtonKind = 'solid' | 'soft' | 'outline' | 'plain' | 'destructive';
@@ -67,7 +67,7 @@ export function Button({
         look.border && { borderWidth: 1, borderColor: colors[look.border] },
         style,
       ]}
-      pressedStyle={[styles.pressed, { backgroundColor: colors[look.pressedFill ?? 'well'] }]}
+      pressedStyle={[SHRUNK, { backgroundColor: colors[look.pressedFill ?? 'well'] }]}
     >
       {isBusy && (
         <View aria-hidden>
@@ -93,6 +93,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.hair,
     borderRadius: corners.control,
   },
-  pressed: { transform: [{ scale: pressedScale }] },
   label: { flexShrink: 1 },
 });

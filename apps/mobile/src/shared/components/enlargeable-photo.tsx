@@ -1,9 +1,8 @@
-import { pressedScale } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Photo, type ShownPhoto } from './photo';
 import { PhotoViewer } from './photo-viewer';
-import { Target } from './target';
+import { SHRUNK, Target } from './target';
 import { useOverlay } from './use-overlay';
 
 interface EnlargeablePhotoProps {
@@ -16,11 +15,7 @@ export function EnlargeablePhoto({ label, photo, style }: EnlargeablePhotoProps)
   const viewer = useOverlay();
   return (
     <>
-      <Target
-        label={label}
-        onPress={viewer.open}
-        pressedStyle={{ transform: [{ scale: pressedScale }] }}
-      >
+      <Target label={label} onPress={viewer.open} pressedStyle={SHRUNK}>
         <Photo photo={photo} style={style} />
       </Target>
       <PhotoViewer overlay={viewer} title={label} photo={photo} />

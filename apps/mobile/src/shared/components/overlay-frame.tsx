@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -71,6 +72,12 @@ function FadingContent({
     });
   }, [phase, presence, durationMs, onFadedOut]);
 
+  // A tap that was meant to put the keyboard away must not also drop what was typed.
+  function tapScrim(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onRequestClose();
+  }
+
   const translateY = presence.interpolate({
     inputRange: [0, 1],
     outputRange: [isStill ? 0 : rise, 0],
@@ -86,7 +93,7 @@ function FadingContent({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View style={[styles.fill, style, { transform: [{ translateY }] }]}>
-          <Pressable aria-hidden onPress={onRequestClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden onPress={tapScrim} style={StyleSheet.absoluteFill} />
           {children}
         </Animated.View>
       </KeyboardAvoidingView>

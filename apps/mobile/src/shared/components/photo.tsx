@@ -6,7 +6,6 @@ import Svg, { Rect } from 'react-native-svg';
 import { regionOn, type Region, type Size } from '../core/geometry';
 import { useTranslation } from '../i18n/use-translation';
 import { useColors } from '../theme/colors';
-import { Icon } from './icon';
 import { Text } from './text';
 
 /** A photo that can be drawn, with the patches that lie on it. */
@@ -66,7 +65,6 @@ export function MissingPhoto(): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.missing, { backgroundColor: colors.well }]}>
-      <Icon name="photo" color="textHint" />
       <Text kind="tag" color="textHint" isCentered>
         {t('common.photoMissing')}
       </Text>
@@ -86,6 +84,6 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.hair,
+    padding: space.hair / 2,
   },
 });

@@ -1,7 +1,10 @@
-import { disabledOpacity } from '@ramak/tokens';
+import { disabledOpacity, pressedScale } from '@ramak/tokens';
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/colors';
+
+/** The pressed look of a target whose content would hide a fill. */
+export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
 
 interface TargetProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */

@@ -29,7 +29,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text kind="tag" color="textHint" numberOfLines={2} isCentered>
+            <Text kind="tag" color="textHint" numberOfLines={1} isCentered>
               {subtitle}
             </Text>
           )}
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
   },
   side: { flex: 1, flexDirection: 'row' },
-  words: { maxWidth: '58%', paddingVertical: space.hair },
+  words: { maxWidth: '56%', padding: space.hair },
   action: { justifyContent: 'flex-end' },
 });

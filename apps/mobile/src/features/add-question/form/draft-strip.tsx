@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/shared/components/icon';
 import { Rail } from '@/shared/components/rail';
-import { Target } from '@/shared/components/target';
+import { SHRUNK, Target } from '@/shared/components/target';
 import { THUMBNAIL } from '@/shared/components/thumbnail-strip';
 import { useOverlay } from '@/shared/components/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -11,9 +11,10 @@ import { useColors } from '@/shared/theme/colors';
 import { NEW_QUESTIONS } from '../draft/draft';
 import { useDraft } from '../draft/draft-context';
 import { DraftPicture } from './draft-picture';
+import { openEditor } from './open-editor';
 import { SourceSheet } from './photo-source';
 
-export function DraftStrip(): ReactNode {
+export function DraftStrip({ canAdd }: { canAdd: boolean }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const items = useDraft((draft) => draft.items);
@@ -22,16 +23,25 @@ export function DraftStrip(): ReactNode {
   return (
     <>
       <Rail>
-        {items.map(({ key, photo }) => (
-          <DraftPicture key={key} photo={photo} style={THUMBNAIL} />
+        {items.map(({ key, photo }, index) => (
+          <Target
+            key={key}
+            label={t('draft.question', { number: index + 1 })}
+            onPress={() => openEditor({ key, photo })}
+            pressedStyle={SHRUNK}
+          >
+            <DraftPicture photo={photo} style={THUMBNAIL} />
+          </Target>
         ))}
-        <Target
-          label={t('draft.addPhotos')}
-          onPress={sheet.open}
-          style={[styles.add, { borderColor: colors.edge }]}
-        >
-          <Icon name="add" color="accent" />
-        </Target>
+        {canAdd && (
+          <Target
+            label={t('draft.addPhotos')}
+            onPress={sheet.open}
+            style={[styles.add, { borderColor: colors.edge }]}
+          >
+            <Icon name="add" color="accent" />
+          </Target>
+        )}
       </Rail>
       <SourceSheet overlay={sheet} title={t('draft.addPhotos')} target={NEW_QUESTIONS} />
     </>

@@ -1,12 +1,11 @@
-import { pressedScale, space } from '@ramak/tokens';
-import { router } from 'expo-router';
+import { space } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/shared/components/card';
 import { Chip, ChipWrap } from '@/shared/components/chip';
 import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
 import { RoundButton } from '@/shared/components/round-button';
-import { Target } from '@/shared/components/target';
+import { SHRUNK, Target } from '@/shared/components/target';
 import { Text } from '@/shared/components/text';
 import { TextField } from '@/shared/components/text-field';
 import { useOverlay } from '@/shared/components/use-overlay';
@@ -16,6 +15,7 @@ import type { Label } from '@/shared/core/labels';
 import type { DraftItem } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 import { DraftPicture, PhotoProblem } from './draft-picture';
+import { openEditor } from './open-editor';
 import { SourceSheet } from './photo-source';
 import { OwnReasonField } from './reason-field';
 import { SolutionField } from './solution-field';
@@ -41,7 +41,6 @@ export const QuestionCard = memo(function QuestionCard({
   const replaceSheet = useOverlay();
   const { key, photo } = item;
   const isSaved = photo.savedPath !== null;
-  const openEditor = (): void => router.navigate(`/draft/editor?item=${key}`);
 
   return (
     <Card style={styles.card}>
@@ -56,7 +55,7 @@ export const QuestionCard = memo(function QuestionCard({
             icon={isSaved ? 'cover' : 'crop'}
             label={t(isSaved ? 'editor.cover' : 'draft.crop')}
             disabled={!photo.page}
-            onPress={openEditor}
+            onPress={() => openEditor(item)}
           />
         )}
         {(!isNew || photo.problem) && (
@@ -76,8 +75,8 @@ export const QuestionCard = memo(function QuestionCard({
         <Target
           label={t('common.questionPhoto')}
           disabled={!photo.page}
-          onPress={openEditor}
-          pressedStyle={styles.pressed}
+          onPress={() => openEditor(item)}
+          pressedStyle={SHRUNK}
         >
           <DraftPicture photo={photo} style={styles.picture} />
         </Target>
@@ -152,5 +151,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
   title: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 3 / 2 },
-  pressed: { transform: [{ scale: pressedScale }] },
 });

@@ -90,7 +90,7 @@ export function QuestionFormScreen(): ReactNode {
           ListHeaderComponentStyle={styles.sharedFields}
           ListHeaderComponent={
             <>
-              {isNew && <DraftStrip />}
+              <DraftStrip canAdd={isNew} />
               <SubjectField subjects={labels.subjects} isRequiredNow={wasSubmitted} />
               <TopicField />
               <ReasonField reasons={labels.reasons} />

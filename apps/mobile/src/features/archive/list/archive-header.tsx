@@ -33,16 +33,12 @@ export function ArchiveHeader({
   const { isSelecting, ids, start, stop } = useSelection((selection) => selection);
   const [showsSearch, setShowsSearch] = useState(false);
   const [showsFilters, setShowsFilters] = useState(false);
+  const isFiltering =
+    filter.stages.length > 0 || filter.reasonIds.length > 0 || filter.isOftenMissed;
 
-  // A search or filter that is put away stops filtering, so nothing is hidden by what cannot be seen.
   function toggleSearch(): void {
     setShowsSearch(!showsSearch);
     onChange({ ...filter, search: '' });
-  }
-
-  function toggleFilters(): void {
-    setShowsFilters(!showsFilters);
-    onChange({ ...filter, stages: [], reasonIds: [], isOftenMissed: false });
   }
 
   const count = total === undefined ? ' ' : t('common.questions', { count: total });
@@ -64,8 +60,8 @@ export function ArchiveHeader({
             <RoundButton
               icon="filter"
               label={t('archive.filter')}
-              isActive={showsFilters}
-              onPress={toggleFilters}
+              isActive={showsFilters || isFiltering}
+              onPress={() => setShowsFilters(!showsFilters)}
             />
             <Button
               kind="plain"

@@ -41,7 +41,10 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
   const selectAll = useAction(async () => {
     // One more than fits, to learn whether any were left out.
     const limit = MOST_WORKSHEET_QUESTIONS + 1;
-    pick(await app.database.read((sql) => searchQuestionIds(sql, filter, limit)));
+    const newestFirst = await app.database.read((sql) => searchQuestionIds(sql, filter, limit));
+    const leftOut = newestFirst.splice(MOST_WORKSHEET_QUESTIONS);
+    // An exam prints in the order that it was photographed.
+    pick([...newestFirst.toReversed(), ...leftOut]);
   }, 'failure.notLoaded');
 
   const move = useAction(async (subjectId: number) => {

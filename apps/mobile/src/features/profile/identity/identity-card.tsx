@@ -1,4 +1,4 @@
-import { pressedScale, space } from '@ramak/tokens';
+import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
@@ -7,7 +7,7 @@ import { Badge } from '@/shared/components/badge';
 import { LeadCard } from '@/shared/components/card';
 import { Icon } from '@/shared/components/icon';
 import { Sheet } from '@/shared/components/sheet';
-import { Target } from '@/shared/components/target';
+import { SHRUNK, Target } from '@/shared/components/target';
 import { Text } from '@/shared/components/text';
 import { useOverlay } from '@/shared/components/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -24,7 +24,7 @@ export function IdentityCard(): ReactNode {
 
   return (
     <>
-      <Target label={t('profile.edit')} onPress={sheet.open} pressedStyle={styles.pressed}>
+      <Target label={t('profile.edit')} onPress={sheet.open} pressedStyle={SHRUNK}>
         <LeadCard style={styles.row}>
           <Avatar avatar={avatar} />
           <View style={styles.words}>
@@ -50,5 +50,4 @@ export function IdentityCard(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
   words: { flex: 1, gap: space.hair },
-  pressed: { transform: [{ scale: pressedScale }] },
 });

@@ -1,5 +1,5 @@
 import { palettes, space } from '@ramak/tokens';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { headlineFigures } from '@/application/week-figures';
@@ -25,7 +25,7 @@ function fittingRows(tallies: Tally[], restName: string): Tally[] {
 }
 
 /** The report as a picture. It looks the same whatever the phone's theme and text size. */
-export function ShareCard({ report, ref }: { report: WeekReport; ref: Ref<View> }): ReactNode {
+export function ShareCard({ report }: { report: WeekReport }): ReactNode {
   const { t } = useTranslation();
   const figures = headlineFigures(report.figures, t);
   const tallies = report.subject === null ? report.bySubject : report.byReason;
@@ -33,7 +33,7 @@ export function ShareCard({ report, ref }: { report: WeekReport; ref: Ref<View> 
   return (
     <SchemeContext value="light">
       <TextScaleLimit value={1}>
-        <View ref={ref} collapsable={false} style={styles.page}>
+        <View style={styles.page}>
           <LeadCard style={styles.fill}>
             <View>
               <Text kind="overline" color="accent">

@@ -105,8 +105,12 @@ export function ShareSheet({
       }
     >
       <View style={[styles.preview, { borderColor: colors.rule }]}>
+        {/* The picture is taken of a full-size card, which lies hidden under the preview. */}
+        <View ref={card} collapsable={false} aria-hidden style={styles.original}>
+          <ShareCard report={report} />
+        </View>
         <View style={styles.scaled}>
-          <ShareCard ref={card} report={report} />
+          <ShareCard report={report} />
         </View>
       </View>
     </Sheet>
@@ -124,6 +128,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corners.control,
   },
+  original: { position: 'absolute' },
   scaled: { ...SHARE_CARD_SIZE, transform: [{ scale: PREVIEW_SCALE }] },
   buttons: { flexDirection: 'row', gap: space.gap },
   half: { flex: 1 },

@@ -84,6 +84,7 @@ export function WorksheetScreen(): ReactNode {
                 message={t('worksheets.broken')}
                 action={
                   worksheet && {
+                    kind: 'destructive',
                     label: t('common.delete'),
                     onPress: () => actions.remove(worksheet),
                   }

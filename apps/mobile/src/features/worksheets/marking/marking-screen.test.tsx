@@ -30,7 +30,7 @@ test('saving moves only the question that was due', async () => {
   await tap('Solved', 0);
   await tap('Solved', 1);
 
-  await tap('Save 2 marks');
+  await tap('Save 2 results');
 
   expect(await storedQuestions(app)).toMatchObject([{ stage: 'closed' }, { stage: 'wrong' }]);
 });
@@ -38,7 +38,7 @@ test('saving moves only the question that was due', async () => {
 test('a saved mark cannot be given again', async () => {
   await openMarking();
   await tap('Not solved', 0);
-  await tap('Save 1 mark');
+  await tap('Save 1 result');
   screen.unmount();
 
   await openMarking();

@@ -33,7 +33,7 @@ export const editor = phrases(
     reset: 'Sıfırla',
     cropHint: 'Soruyu çerçevele ya da bir köşeyi çek.',
     splitHint: 'Her soruyu ayrı bir çerçeveye al.',
-    coverHint: 'Cevabı ele veren yerin üstünden sürükle.',
+    coverHint: 'Cevabı belli eden yeri parmağınla kapat.',
     use: { one: 'Fotoğrafı kullan', other: '%{count} soruyu kullan' },
     canvas: '%{count} alanı işaretli fotoğraf',
     area: '%{number}. alan: genişlik yüzde %{width}, yükseklik %{height}, soldan %{x}, üstten %{y}',

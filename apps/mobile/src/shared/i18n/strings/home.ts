@@ -13,7 +13,7 @@ export const home = phrases(
   },
   {
     todaysReview: 'Bugünün tekrarı',
-    due: 'soru seni bekliyor',
+    due: 'tekrar edilecek soru',
     startReview: 'Tekrara başla',
     empty: 'Yapamadığın ilk soruyu ekle.',
     allDone: 'Bugünlük bu kadar',
