@@ -12,6 +12,7 @@ import { ScreenTitle } from '@/shared/components/screen-title';
 import { Panes } from '@/shared/components/side-by-side';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { FirstSteps } from './first-steps';
 import { readHomeSummary } from './home-summary';
 import { ReviewCard } from './review-card';
 import { WeekCard } from './week-card';
@@ -43,7 +44,10 @@ export function HomeScreen(): ReactNode {
         <Loaded query={query} skeleton={[196, 56, 108]}>
           {(summary) =>
             isEmpty ? (
-              <ReviewCard summary={summary} today={today} />
+              <>
+                <ReviewCard summary={summary} today={today} />
+                <FirstSteps />
+              </>
             ) : (
               <Panes left={<ReviewCard summary={summary} today={today} />}>
                 <RowGroup>

@@ -24,7 +24,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
         <View style={styles.side}>
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
-        <View style={styles.words}>
+        <View style={[styles.words, { maxWidth: action ? '56%' : '72%' }]}>
           <Text kind="heading" role="heading" numberOfLines={2} isCentered>
             {title}
           </Text>
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
   },
   side: { flex: 1, flexDirection: 'row' },
-  words: { maxWidth: '56%', padding: space.hair },
+  words: { padding: space.hair },
   action: { justifyContent: 'flex-end' },
 });
