@@ -82,5 +82,5 @@ test('a refused gallery permission is explained', async () => {
 
   await share('Save to gallery');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/may not add to your gallery/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/isn’t allowed to save to your gallery/);
 });

@@ -1,6 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../theme/use-layout';
 import { Text } from './text';
 
 interface ScreenTitleProps {
@@ -11,9 +12,10 @@ interface ScreenTitleProps {
 
 /** The head of a tab. */
 export function ScreenTitle({ overline, title, action }: ScreenTitleProps): ReactNode {
+  const { hasLargeText } = useLayout();
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
+    <View style={[styles.head, !hasLargeText && styles.row]}>
+      <View style={!hasLargeText && styles.words}>
         <Text kind="overline" color="accent">
           {overline}
         </Text>
@@ -27,6 +29,7 @@ export function ScreenTitle({ overline, title, action }: ScreenTitleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.tight, paddingTop: space.hair },
+  head: { gap: space.tight, paddingTop: space.hair },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   words: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../i18n/use-translation';
+import { useLayout } from '../theme/use-layout';
 import { RoundButton } from './round-button';
 import { Text, TextScaleLimit } from './text';
 import { useLeave } from './use-leave';
@@ -17,11 +18,13 @@ interface TopBarProps {
 export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
+  // Equal sides centre the title. Large text needs that room for the action's label.
+  const side = !useLayout().hasLargeText && styles.equalSide;
 
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={side}>
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
         <View style={[styles.words, { maxWidth: action ? '56%' : '72%' }]}>
@@ -34,7 +37,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
             </Text>
           )}
         </View>
-        <View style={[styles.side, styles.action]}>{action}</View>
+        <View style={[side, styles.action]}>{action}</View>
       </View>
     </TextScaleLimit>
   );
@@ -44,10 +47,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     minHeight: sizes.bar,
     paddingHorizontal: space.tight,
   },
-  side: { flex: 1, flexDirection: 'row' },
-  words: { padding: space.hair },
-  action: { justifyContent: 'flex-end' },
+  equalSide: { flex: 1 },
+  words: { flexShrink: 1, padding: space.hair },
+  action: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.target },
 });
