@@ -20,7 +20,7 @@ CREATE TABLE nonces (
   expires_at timestamptz NOT NULL
 );
 
--- An account is Pro while it has a row here.
+-- Owning any of these is what gives an account Pro.
 CREATE TABLE purchases (
   store text NOT NULL CHECK (store IN ('google', 'apple')),
   purchase_id text NOT NULL,

@@ -215,7 +215,7 @@ describe('the account', () => {
     expect(await isAccountPro(app)).toBe(false);
   });
 
-  test('an answer that arrives after sign-out is dropped', async () => {
+  test('a slow reply cannot bring Pro back once the student has signed out', async () => {
     const app = await signedIn(await anApp());
     app.authApi.readAccount = async () => {
       await endSession(app);
