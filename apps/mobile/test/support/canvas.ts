@@ -14,11 +14,12 @@ export async function layOutCanvas(layout = { width: 360, height: 500 }) {
 }
 
 /** Sends the event that the native side sends. `touches` holds a point for each pointer id. */
-export function touch(type, touches, { isStylus = false } = {}) {
+export function touch(type, touches, options = {}) {
+  const { isStylus = false, gesture = getByGestureTestId('touches') } = options;
   const changedTouches = Object.entries(touches).map(([id, [x, y]]) => ({ id: Number(id), x, y }));
   act(() => {
     DeviceEventEmitter.emit('onGestureHandlerEvent', {
-      handlerTag: getByGestureTestId('touches').handlerTag,
+      handlerTag: gesture.handlerTag,
       eventType: EVENT_TYPES[type],
       pointerType: isStylus ? PointerType.STYLUS : PointerType.TOUCH,
       changedTouches,

@@ -68,6 +68,7 @@ export const MIGRATIONS = [
   ) STRICT;
 
   CREATE INDEX attempts_by_time ON attempts (at, question_id, mode, result);
+  CREATE INDEX misses_by_time ON attempts (at, question_id) WHERE result = 'unsolved';
   CREATE INDEX attempts_by_question ON attempts (question_id, result);
 
   CREATE TABLE worksheets (

@@ -34,15 +34,17 @@ function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
 }
 
 // CROSS JOIN holds SQLite to starting from the week's attempts, not from a whole subject.
-const ATTEMPTS_WITH_QUESTIONS = 'attempts CROSS JOIN questions ON questions.id = question_id';
+const WITH_QUESTIONS = 'CROSS JOIN questions ON questions.id = question_id';
 
-/** The questions that were added or attempted in the week. */
+/**
+ * The questions that were added or attempted in the week. The plus has SQLite walk from the newest
+ * question and stop at a full page, where it would otherwise collect and sort the whole week.
+ */
 export function touchedInWeek(monday: Day): Condition {
   const added = inWeek('created_at', monday);
   const attempted = inWeek('at', monday);
   return {
-    text: `id IN (SELECT id FROM questions WHERE ${added.text}
-                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})`,
+    text: `(${added.text}) OR +id IN (SELECT question_id FROM attempts WHERE ${attempted.text})`,
     values: [...added.values, ...attempted.values],
   };
 }
@@ -64,18 +66,21 @@ export async function readWeekFigures(
     `SELECT COUNT(*) FILTER (WHERE mode <> 'free') AS reviews,
        COUNT(*) FILTER (WHERE mode = 'free') AS freeAttempts,
        COUNT(DISTINCT question_id) FILTER (WHERE mode = 'review' AND result = 'solved') AS closed
-     FROM ${subjectId === null ? 'attempts' : ATTEMPTS_WITH_QUESTIONS} WHERE ${attempted.text}`,
+     FROM attempts ${subjectId === null ? '' : WITH_QUESTIONS} WHERE ${attempted.text}`,
     attempted.values,
   );
   return { ...questions, ...attempts };
 }
 
 export function countWeekByGroup(sql: Connection, monday: Day): Promise<LabelGroup[]> {
-  const where = touchedInWeek(monday);
+  const added = inWeek('created_at', monday);
+  const attempted = inWeek('at', monday);
   return sql.getAllAsync<LabelGroup>(
-    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
-     FROM questions WHERE ${where.text} GROUP BY subject_id, error_reason_id`,
-    where.values,
+    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count FROM questions
+     WHERE id IN (SELECT id FROM questions WHERE ${added.text}
+                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})
+     GROUP BY subject_id, error_reason_id`,
+    [...added.values, ...attempted.values],
   );
 }
 
@@ -87,10 +92,10 @@ export function listMostMissedTopics(
   const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
   const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
   return sql.getAllAsync<Tally>(
-    `SELECT MAX(topic) AS name, COUNT(*) AS count FROM (
+    `SELECT topic AS name, COUNT(*) AS count FROM (
        SELECT topic, topic_key FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
        UNION ALL
-       SELECT topic, topic_key FROM ${ATTEMPTS_WITH_QUESTIONS}
+       SELECT topic, topic_key FROM attempts INDEXED BY misses_by_time ${WITH_QUESTIONS}
        WHERE ${attempted.text} AND result = 'unsolved'
      ) WHERE topic IS NOT NULL GROUP BY topic_key ORDER BY count DESC, topic_key LIMIT ?`,
     [...added.values, ...attempted.values, MOST_TOPICS],
