@@ -1,10 +1,8 @@
 import { paperColors, space } from '@ramak/tokens';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useApp } from '@/application/app-context';
 import { shownPhoto } from '@/application/shown-photo';
-import { useAction } from '@/application/use-action';
 import { useSnapshot } from '@/application/use-query';
 import { Banner } from '@/shared/components/banner';
 import { Measured } from '@/shared/components/canvas/measured';
@@ -13,11 +11,9 @@ import { NotLoaded } from '@/shared/components/loaded';
 import { ThinMeter } from '@/shared/components/meter';
 import { ActionBar, Screen } from '@/shared/components/screen';
 import { TopBar } from '@/shared/components/top-bar';
-import { useLeaveGuard } from '@/shared/components/use-leave-guard';
 import { dayOf } from '@/shared/core/days';
 import type { Result } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { haptics } from '@/shared/theme/haptics';
 import { useLayout } from '@/shared/theme/use-layout';
 import type { InkStore } from '../pen/ink-store';
 import { PenCanvas, type PenCanvasHandle } from '../pen/pen-canvas';
@@ -28,6 +24,7 @@ import { MarkButtons } from './mark-buttons';
 import { SessionMenu } from './session-menu';
 import type { Session } from './session-store';
 import { readStep } from './step';
+import { useMoves } from './use-moves';
 
 interface SolvingScreenProps {
   session: Session;
@@ -42,7 +39,7 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
   const { position, questionIds, isFreeStudy } = session;
   const canvas = useRef<PenCanvasHandle>(null);
   const [showsAnswer, setShowsAnswer] = useState(false);
-  const hasInk = useStore(ink, (state) => state.strokes.length > 0);
+  const moves = useMoves(session, ink, () => setShowsAnswer(false));
 
   const query = useSnapshot(
     useCallback(
@@ -52,32 +49,10 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
   );
   const step = query.data?.question.id === questionId ? query.data : null;
 
-  const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
-
-  // Marking, skipping and undoing share one action, so that none can overtake another.
-  const move = useAction(async (leaveQuestion: () => Promise<void> | void) => {
-    await leaveQuestion();
-    ink.getState().turnPage();
-    setShowsAnswer(false);
-  });
-
   function mark(result: Result): void {
-    if (!step) return;
-    const captureInk = hasInk && ink.getState().savesInk ? canvas.current?.captureInk : undefined;
-    move.run(async () => {
-      await session.record({ question: step.question, mode: step.mode, result }, captureInk);
-      if (result === 'solved') haptics.succeeded();
-      else haptics.tapped();
-    });
+    if (step) moves.mark({ ...step, result }, canvas.current?.captureInk);
   }
 
-  function moveUnmarked(leaveQuestion: () => Promise<void> | void): void {
-    void guard.mayDiscard().then((isConfirmed) => {
-      if (isConfirmed) move.run(leaveQuestion);
-    });
-  }
-
-  const skip = (): void => moveUnmarked(session.skip);
   const answer = step && showsAnswer && (
     <AnswerPanel question={step.question} onHide={() => setShowsAnswer(false)} />
   );
@@ -85,8 +60,8 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
     <>
       {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
       <Banner
-        message={query.data === null ? t('failure.questionGone') : move.failure}
-        action={{ label: t('review.skip'), onPress: skip }}
+        message={query.data === null ? t('failure.questionGone') : moves.failure}
+        action={{ label: t('review.skip'), onPress: moves.skip }}
       />
       <MarkButtons position={position} onMark={mark} />
     </>
@@ -103,13 +78,13 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
               ? [t(`common.${query.data.mode}Mode`), query.data.subject].join(' · ')
               : undefined
           }
-          action={<SessionMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={skip} />}
+          action={<SessionMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={moves.skip} />}
         />
       }
       actions={!hasTwoPanes && marks}
     >
       <ThinMeter done={position} total={questionIds.length} />
-      <LastResult session={session} onUndo={() => moveUnmarked(session.undo)} />
+      <LastResult session={session} onUndo={moves.undo} />
       <View style={[styles.fill, hasTwoPanes && styles.row]}>
         <View style={styles.paper}>
           <Measured
@@ -146,7 +121,7 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
           answer && <View style={styles.answerBelow}>{answer}</View>
         )}
       </View>
-      <ConfirmDialog confirmation={guard.confirmation} />
+      <ConfirmDialog confirmation={moves.confirmation} />
     </Screen>
   );
 }
