@@ -56,7 +56,7 @@ export function createFakePhotoLab(files) {
       });
     },
 
-    shrink: jest.fn(async (uri) => btoa((await decode(uri)).name)),
+    shrink: jest.fn(async ({ uri }) => btoa((await decode(uri)).name)),
   };
   return lab;
 }

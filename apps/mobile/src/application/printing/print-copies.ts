@@ -1,6 +1,7 @@
 import type { Question } from '@/shared/core/question';
 import type { App } from '../app';
 import { failWith } from '../failure';
+import { shownPhoto } from '../shown-photo';
 import { PHOTO_BOX_MM, type PrintedQuestion } from './worksheet-document';
 
 /** Android prints a blank page above about 14 MiB of HTML. With its text, a worksheet stays under 12. */
@@ -19,7 +20,7 @@ export async function makePrintCopies(
   const printed: PrintedQuestion[] = [];
 
   for (const question of questions) {
-    const jpegBase64 = await sharpestCopyWithin(app, question.photo.path, mostBytes).catch(
+    const jpegBase64 = await sharpestCopyWithin(app, question, mostBytes).catch(
       failWith('worksheets.photoUnreadable', { number: printed.length + 1 }),
     );
     printed.push({ ...question, jpegBase64 });
@@ -28,11 +29,15 @@ export async function makePrintCopies(
   return printed;
 }
 
-async function sharpestCopyWithin(app: App, path: string, mostBytes: number): Promise<string> {
+async function sharpestCopyWithin(
+  app: App,
+  question: Question,
+  mostBytes: number,
+): Promise<string> {
   for (const dpi of RESOLUTIONS_DPI) {
     const toPixels = (mm: number): number => Math.round((mm * dpi) / MM_PER_INCH);
     const box = { width: toPixels(PHOTO_BOX_MM.width), height: toPixels(PHOTO_BOX_MM.height) };
-    const copy = await app.photoLab.shrink(app.files.uriOf(path), box, JPEG_QUALITY);
+    const copy = await app.photoLab.shrink(shownPhoto(app.files, question), box, JPEG_QUALITY);
     if (copy.length <= mostBytes) return copy;
   }
   throw new Error('No copy of the photo is small enough to print.');

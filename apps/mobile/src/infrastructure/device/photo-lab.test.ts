@@ -79,7 +79,11 @@ test('the original and the cut are released even when saving fails', async () =>
 test('a print copy leaves no file in the cache', async () => {
   aPhoto(1600, 1200);
 
-  await lab.shrink('file:///in', { width: 800, height: 800 }, 0.7);
+  await lab.shrink(
+    { uri: 'file:///in', width: 1600, height: 1200 },
+    { width: 800, height: 800 },
+    0.7,
+  );
 
   expect(files.discard).toHaveBeenCalledWith('file:///cache/out.jpg');
 });

@@ -6,13 +6,14 @@ import {
   type ImageResult,
   type SaveOptions,
 } from 'expo-image-manipulator';
-import { WHOLE_PHOTO, type Region, type Size } from '@/shared/core/geometry';
+import type { Region, Size } from '@/shared/core/geometry';
 import {
   pixelsOf,
   sideToShrink,
   STORED_PHOTO_BOX,
   STORED_PHOTO_QUALITY,
 } from '@/shared/core/photo-sizing';
+import { isWholePhoto } from '@/shared/core/regions';
 import type { Files } from '../ports/files';
 import type { PhotoLab, Picture } from '../ports/photos';
 
@@ -25,20 +26,17 @@ export function createPhotoLab(files: Pick<Files, 'discard'>): PhotoLab {
 
       return withImage(original, async (image) => {
         const pictures: Picture[] = [];
-        for (const frame of frames) {
-          const saved = await saveFrame(image, frame, STORED_PHOTO_BOX, {
-            compress: STORED_PHOTO_QUALITY,
-          });
-          pictures.push({ uri: saved.uri, width: saved.width, height: saved.height });
-        }
+        for (const frame of frames) pictures.push(await saveFrame(image, frame));
         return pictures;
       });
     },
 
-    async shrink(uri, box, quality) {
-      const saved = await withImage(ImageManipulator.manipulate(uri), (image) =>
-        saveFrame(image, WHOLE_PHOTO, box, { compress: quality, base64: true }),
-      );
+    async shrink(picture, box, quality) {
+      const context = ImageManipulator.manipulate(picture.uri);
+      const saved = await saveJpeg(context, sideToShrink(picture, box), {
+        compress: quality,
+        base64: true,
+      });
       await files.discard(saved.uri);
       if (!saved.base64) throw new Error('The photo was saved without its base64 copy.');
       return saved.base64;
@@ -46,20 +44,23 @@ export function createPhotoLab(files: Pick<Files, 'discard'>): PhotoLab {
   };
 }
 
-function saveFrame(
-  image: ImageRef,
-  frame: Region,
-  box: Size,
+async function saveFrame(image: ImageRef, frame: Region): Promise<Picture> {
+  const { x, y, ...size } = pixelsOf(frame, image);
+  const context = ImageManipulator.manipulate(image);
+  if (!isWholePhoto(frame)) context.crop({ originX: x, originY: y, ...size });
+
+  const side = sideToShrink(size, STORED_PHOTO_BOX);
+  const { uri, width, height } = await saveJpeg(context, side, { compress: STORED_PHOTO_QUALITY });
+  return { uri, width, height };
+}
+
+function saveJpeg(
+  context: ImageManipulatorContext,
+  side: Partial<Size> | null,
   options: SaveOptions,
 ): Promise<ImageResult> {
-  const { x, y, width, height } = pixelsOf(frame, image);
-  const context = ImageManipulator.manipulate(image);
-  if (width < image.width || height < image.height) {
-    context.crop({ originX: x, originY: y, width, height });
-  }
-  const side = sideToShrink({ width, height }, box);
   if (side) context.resize(side);
-  return withImage(context, (part) => part.saveAsync({ format: SaveFormat.JPEG, ...options }));
+  return withImage(context, (image) => image.saveAsync({ format: SaveFormat.JPEG, ...options }));
 }
 
 /** A decoded photo can take 200 MB, so it is released at once and not left to the collector. */

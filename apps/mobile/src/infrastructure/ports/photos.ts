@@ -18,5 +18,5 @@ export interface PhotoLab {
    */
   cut: (uri: string, quarterTurns: number, frames: Region[]) => Promise<Picture[]>;
   /** A JPEG copy that fits in `box`, as base64. */
-  shrink: (uri: string, box: Size, quality: number) => Promise<string>;
+  shrink: (picture: Picture, box: Size, quality: number) => Promise<string>;
 }
