@@ -36,7 +36,9 @@ export function useOverlay(): Overlay {
     }
 
     function closeThen(chosen: () => void): void {
-      if (waiting.current.length === 0) void close().then(chosen);
+      const isFirstChoice = waiting.current.length === 0;
+      const closing = close();
+      if (isFirstChoice) void closing.then(chosen);
     }
 
     function onFadedOut(): void {
