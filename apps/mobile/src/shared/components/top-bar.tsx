@@ -1,8 +1,7 @@
 import { sizes, space, textScaleLimits } from '@ramak/tokens';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../i18n/use-translation';
-import { useLayout } from '../theme/use-layout';
 import { RoundButton } from './round-button';
 import { Text, TextScaleLimit } from './text';
 import { useLeave } from './use-leave';
@@ -18,16 +17,16 @@ interface TopBarProps {
 export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
-  // Equal sides centre the title. Large text needs that room for the action's label.
-  const side = !useLayout().hasLargeText && styles.equalSide;
+  // The exit is given the action's width to centre the title, and yields it to a long one.
+  const [actionWidth, setActionWidth] = useState(sizes.target);
 
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
       <View style={styles.bar}>
-        <View style={side}>
+        <View style={[styles.exit, { width: actionWidth }]}>
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
-        <View style={[styles.words, { maxWidth: action ? '56%' : '72%' }]}>
+        <View style={styles.words}>
           <Text kind="heading" role="heading" numberOfLines={2} isCentered>
             {title}
           </Text>
@@ -37,7 +36,12 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
             </Text>
           )}
         </View>
-        <View style={[side, styles.action]}>{action}</View>
+        <View
+          onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+          style={styles.action}
+        >
+          {action}
+        </View>
       </View>
     </TextScaleLimit>
   );
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.bar,
     paddingHorizontal: space.tight,
   },
-  equalSide: { flex: 1 },
+  exit: { flexShrink: 1000, minWidth: sizes.target },
   words: { flexShrink: 1, padding: space.hair },
-  action: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.target },
+  action: { minWidth: sizes.target },
 });
