@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as digest, randomBytes } from 'node:crypto';
 import type { Database } from './database';
 import { USER_COLUMNS, type User } from './users';
 
@@ -10,7 +10,7 @@ const RENEW_BELOW = '179 days';
 // Named, because every signed-in request runs it.
 const FIND_SESSION = {
   name: 'find-session',
-  text: `SELECT ${USER_COLUMNS}, expires_at < now() + $2 AS "needsRenewal"
+  text: `SELECT ${USER_COLUMNS}, expires_at < now() + interval '${RENEW_BELOW}' AS "needsRenewal"
      FROM sessions JOIN users ON users.id = sessions.user_id
      WHERE token_hash = $1 AND expires_at > now()`,
 };
@@ -28,10 +28,7 @@ export async function startSession(database: Database, uid: string): Promise<str
 /** Finds the user of a live session, and counts that as a use. */
 export async function resumeSession(database: Database, token: string): Promise<User | null> {
   const hash = hashOf(token);
-  const [row] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [
-    hash,
-    RENEW_BELOW,
-  ]);
+  const [row] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [hash]);
   if (!row) return null;
 
   const { needsRenewal, ...user } = row;
@@ -49,5 +46,5 @@ export async function endSession(database: Database, token: string): Promise<voi
 }
 
 function hashOf(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return digest('sha256', token, 'buffer');
 }
