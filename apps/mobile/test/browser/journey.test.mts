@@ -29,6 +29,7 @@ describe('from photo to worksheet', () => {
     });
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointsAt(1) });
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.evaluate(() => new Promise(requestIdleCallback));
   }
 
   test('only a photo above 1600 px is made smaller', async () => {
