@@ -43,8 +43,8 @@ function mentions(word: string, subjects: Subject[]): Condition {
 }
 
 async function passing(sql: Connection, filter: QuestionFilter): Promise<Condition> {
-  const subjects = await listSubjects(sql);
   const words = searchKey(filter.search).split(' ').filter(Boolean);
+  const subjects = words.length > 0 ? await listSubjects(sql) : [];
   return allOf(
     inSubject(filter.subjectId),
     // The plus keeps SQLite off the stage index, which would make it sort every match by id.
