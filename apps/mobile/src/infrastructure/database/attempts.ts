@@ -1,21 +1,33 @@
 import { rectSchema } from '@/shared/core/geometry-schemas';
 import type { Attempt } from '@/shared/core/question';
 import type { Connection, SqlValue } from '../ports/connection';
+import { placeholdersFor } from './question-rows';
 
 interface AttemptRow extends Omit<Attempt, 'ink'> {
   path: string | null;
   page: string | null;
 }
 
+export const ATTEMPT_COLUMNS = 'question_id, at, result, mode, ink_path, ink_page';
+
+export function attemptValues({
+  questionId,
+  at,
+  result,
+  mode,
+  ink,
+}: Omit<Attempt, 'id'>): SqlValue[] {
+  return [questionId, at, result, mode, ink && ink.path, ink && JSON.stringify(ink.page)];
+}
+
 export async function insertAttempt(
   sql: Connection,
   attempt: Omit<Attempt, 'id'>,
 ): Promise<number> {
-  const { questionId, at, result, mode, ink } = attempt;
+  const values = attemptValues(attempt);
   const { lastInsertRowId } = await sql.runAsync(
-    `INSERT INTO attempts (question_id, at, result, mode, ink_path, ink_page)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [questionId, at, result, mode, ink && ink.path, ink && JSON.stringify(ink.page)],
+    `INSERT INTO attempts (${ATTEMPT_COLUMNS}) VALUES (${placeholdersFor(values)})`,
+    values,
   );
   return lastInsertRowId;
 }

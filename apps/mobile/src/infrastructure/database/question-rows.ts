@@ -63,6 +63,17 @@ export function scheduleValues({
   return [stage, intervalStep, dueDate, closedAt, checkedAt];
 }
 
+export const QUESTION_COLUMNS = `${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, created_at, updated_at`;
+
+export function questionValues(question: Omit<Question, 'id'>): SqlValue[] {
+  return [
+    ...contentValues(question),
+    ...scheduleValues(question),
+    question.createdAt,
+    question.updatedAt,
+  ];
+}
+
 export function placeholdersFor(values: SqlValue[]): string {
   return values.map(() => '?').join(', ');
 }

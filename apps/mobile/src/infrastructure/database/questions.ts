@@ -13,6 +13,8 @@ import {
   CONTENT_COLUMNS,
   contentValues,
   placeholdersFor,
+  QUESTION_COLUMNS,
+  questionValues,
   SCHEDULE_COLUMNS,
   scheduleValues,
   selectQuestions,
@@ -22,15 +24,9 @@ export async function insertQuestion(
   sql: Connection,
   question: Omit<Question, 'id'>,
 ): Promise<number> {
-  const values = [
-    ...contentValues(question),
-    ...scheduleValues(question),
-    question.createdAt,
-    question.updatedAt,
-  ];
+  const values = questionValues(question);
   const { lastInsertRowId } = await sql.runAsync(
-    `INSERT INTO questions (${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, created_at, updated_at)
-     VALUES (${placeholdersFor(values)})`,
+    `INSERT INTO questions (${QUESTION_COLUMNS}) VALUES (${placeholdersFor(values)})`,
     values,
   );
   return lastInsertRowId;

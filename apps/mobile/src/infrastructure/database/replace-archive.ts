@@ -1,13 +1,8 @@
 import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlValue } from '../ports/connection';
+import { ATTEMPT_COLUMNS, attemptValues } from './attempts';
 import { writeProfile } from './profile';
-import {
-  CONTENT_COLUMNS,
-  contentValues,
-  placeholdersFor,
-  SCHEDULE_COLUMNS,
-  scheduleValues,
-} from './question-rows';
+import { placeholdersFor, QUESTION_COLUMNS, questionValues } from './question-rows';
 import type { WholeArchive } from './whole-archive';
 
 /** Every statement is a round trip to native code, and SQLite binds at most 32,766 values to one. */
@@ -48,27 +43,13 @@ async function insertQuestions(
 ): Promise<void> {
   await insertRows(
     sql,
-    `questions (id, ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, created_at, updated_at)`,
-    questions.map((question) => [
-      question.id,
-      ...contentValues(question),
-      ...scheduleValues(question),
-      question.createdAt,
-      question.updatedAt,
-    ]),
+    `questions (id, ${QUESTION_COLUMNS})`,
+    questions.map((question) => [question.id, ...questionValues(question)]),
   );
   await insertRows(
     sql,
-    'attempts (id, question_id, at, result, mode, ink_path, ink_page)',
-    attempts.map(({ id, questionId, at, result, mode, ink }) => [
-      id,
-      questionId,
-      at,
-      result,
-      mode,
-      ink && ink.path,
-      ink && JSON.stringify(ink.page),
-    ]),
+    `attempts (id, ${ATTEMPT_COLUMNS})`,
+    attempts.map((attempt) => [attempt.id, ...attemptValues(attempt)]),
   );
 }
 
