@@ -1,10 +1,10 @@
 import type { App } from '@/application/app';
-import { Failure } from '@/application/failure';
+import { failWith } from '@/application/failure';
 import { keepBackup } from '@/application/kept-backup';
 import { withNewFiles } from '@/application/stored-files';
 import { readWholeArchive } from '@/infrastructure/database/whole-archive';
 import type { Job } from './job';
-import { openBackup, type Backup } from './read-backup';
+import { openBackup } from './read-backup';
 import { writeBackup } from './write-backup';
 
 /** The previous zip stays until the new one has been written and read back. */
@@ -15,17 +15,11 @@ export function exportBackup(app: App, job: Job): Promise<{ path: string; missin
     const draftPath = newPath('transit');
 
     await writeBackup(app.files, draftPath, { archive, exportedAt: now.toISOString() }, job);
-    const { missingCount } = await readBack(app, draftPath);
+    // The reader's own sentences are about a file that the student chose.
+    const { missingCount } = await openBackup(app.files, draftPath).catch(
+      failWith('backup.notExported'),
+    );
     await job.checkpoint();
     return { path: await keepBackup(app, draftPath, now), missingCount };
   });
-}
-
-async function readBack(app: App, path: string): Promise<Backup> {
-  try {
-    return await openBackup(app.files, path);
-  } catch (cause) {
-    // The reader's own sentences are about a file that the student chose.
-    throw new Failure('backup.notExported', { cause });
-  }
 }

@@ -1,5 +1,5 @@
 import type { App } from '@/application/app';
-import { Failure } from '@/application/failure';
+import { Failure, failWith } from '@/application/failure';
 import { writeWithProfile } from '@/application/profile';
 import { discardFiles, removeFiles, withNewFiles } from '@/application/stored-files';
 import { listReferencedPaths } from '@/infrastructure/database/file-references';
@@ -25,11 +25,7 @@ export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<B
 /** A zip is read from its end, which an Android provider may not allow on its own document. */
 async function takeCopy(files: Files, picked: PickedFile, path: string): Promise<void> {
   requireFreeSpace(files, picked.size ?? 0);
-  try {
-    await files.copyIn(picked.uri, path);
-  } catch (cause) {
-    throw new Failure('backup.notFetched', { cause });
-  }
+  await files.copyIn(picked.uri, path).catch(failWith('backup.notFetched'));
   // A document that its provider streams has no length, and Expo copies it as an empty file.
   const hasArrivedEmpty = picked.size !== 0 && (await files.sizeOf(path)) === 0;
   if (hasArrivedEmpty) throw new Failure('backup.notFetched');
