@@ -1,4 +1,4 @@
-import { corners, sizes, space } from '@ramak/tokens';
+import { corners, space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Banner } from '@/shared/components/banner';
 import { Button } from '@/shared/components/button';
 import { Chip, ChipWrap } from '@/shared/components/chip';
 import { Column, Screen } from '@/shared/components/screen';
+import { BAR_ROW } from '@/shared/components/top-bar';
 import { LANGUAGES, type Language } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
@@ -118,15 +119,7 @@ function PageDots({ page }: { page: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: sizes.bar,
-    paddingTop: space.tight,
-    paddingLeft: space.gutter,
-    paddingRight: space.tight,
-  },
+  bar: { ...BAR_ROW, paddingTop: space.tight, paddingLeft: space.gutter },
   pages: { height: '100%' },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: space.tight },
   dot: { width: 6, height: 6, borderRadius: corners.round },

@@ -14,6 +14,7 @@ import { OverlayFrame } from './overlay-frame';
 import { Covers, type ShownPhoto } from './photo';
 import { RoundButton } from './round-button';
 import { Text } from './text';
+import { BAR_ROW } from './top-bar';
 import type { Overlay } from './use-overlay';
 
 interface Picture {
@@ -46,7 +47,7 @@ export function PhotoViewer({
       onRequestClose={close}
       style={frame}
     >
-      <View style={styles.bar}>
+      <View style={BAR_ROW}>
         <RoundButton icon="close" label={t('common.close')} onPress={close} />
         <Text kind="heading" role="heading" isCentered style={styles.title}>
           {title}
@@ -85,12 +86,6 @@ function ZoomablePicture({ photo, ink, window }: Picture & { window: Size }): Re
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.bar,
-    paddingHorizontal: space.tight,
-  },
   title: { flex: 1, marginRight: sizes.target },
   paper: { backgroundColor: paperColors.photoGround },
 });

@@ -1,10 +1,19 @@
 import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTranslation } from '../i18n/use-translation';
 import { RoundButton } from './round-button';
 import { Text, TextScaleLimit } from './text';
 import { useLeave } from './use-leave';
+
+/** The measures of a top bar, also for one with controls of its own. */
+export const BAR_ROW: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  minHeight: sizes.bar,
+  paddingHorizontal: space.tight,
+};
 
 interface TopBarProps {
   title: string;
@@ -22,7 +31,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
 
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
-      <View style={styles.bar}>
+      <View style={BAR_ROW}>
         <View style={[styles.exit, { width: actionWidth }]}>
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
@@ -48,13 +57,6 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: sizes.bar,
-    paddingHorizontal: space.tight,
-  },
   exit: { flexShrink: 1000, minWidth: sizes.target },
   words: { flexShrink: 1, padding: space.hair },
   action: { minWidth: sizes.target },
