@@ -18,6 +18,7 @@ export function TimeWheel({ time, onChange }: TimeWheelProps): ReactNode {
         colorScheme: useScheme(),
         fontSize: 28,
         padding: 12,
+        border: 'none',
         borderRadius: 12,
         alignSelf: 'center',
       }}
