@@ -108,6 +108,12 @@ describe('iOS', () => {
     assert.deepEqual(ios.entitlements, { 'com.apple.developer.applesignin': ['Default'] });
   });
 
+  test('the app declares its scene, without which an Xcode 27 build stops at launch', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+    assert.equal(UISceneConfigurations.UIWindowSceneSessionRoleApplication.length, 1);
+  });
+
   test('nothing runs in the background', () => {
     assert.equal(ios.infoPlist.UIBackgroundModes, undefined);
   });
