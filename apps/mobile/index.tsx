@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { startApp, type App } from '@/application/app';
-import { keepOutOfCloudBackup } from '@/infrastructure/device/cloud-backup';
+import { createOnlineServices } from '@/infrastructure/device/account/online-services';
 import { expoServices } from '@/infrastructure/device/expo-services';
-import { showRemindersInForeground } from '@/infrastructure/device/notifications';
-import { createOnlineServices } from '@/infrastructure/device/online-services';
-import { PdfViewer } from '@/infrastructure/device/pdf-viewer';
+import { PdfViewer } from '@/infrastructure/device/pdf/pdf-viewer';
+import { keepOutOfCloudBackup } from '@/infrastructure/device/storage/cloud-backup';
+import { showRemindersInForeground } from '@/infrastructure/device/system/notifications';
 import { Root } from './root';
 
 async function start(): Promise<App> {

@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { LaunchGate, type Launch } from '@/application/launch-gate';
+import { LaunchGate, type Launch } from '@/application/launch/launch-gate';
 
 void SplashScreen.preventAutoHideAsync();
 

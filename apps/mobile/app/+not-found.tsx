@@ -1,1 +1,1 @@
-export { HomeRedirect as default } from '@/shared/components/home-redirect';
+export { HomeRedirect as default } from '@/shared/components/navigation/home-redirect';

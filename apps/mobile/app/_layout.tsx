@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useMidnightWatch } from '@/application/today';
-import { useEntitlementWatch } from '@/application/use-entitlement-watch';
-import { useHousekeeping } from '@/application/use-housekeeping';
+import { useEntitlementWatch } from '@/application/account/use-entitlement-watch';
+import { useMidnightWatch } from '@/application/calendar/today';
+import { useHousekeeping } from '@/application/launch/use-housekeeping';
 import { useColors } from '@/shared/theme/colors';
 
-export { ScreenErrorBoundary as ErrorBoundary } from '@/shared/components/screen-error-boundary';
+export { ScreenErrorBoundary as ErrorBoundary } from '@/shared/components/status/screen-error-boundary';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

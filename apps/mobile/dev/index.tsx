@@ -4,12 +4,12 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startApp, type App } from '@/application/app';
-import { system } from '@/infrastructure/device/system';
+import { system } from '@/infrastructure/device/system/system';
 import { Root } from '../root';
 import { createOnlineServices } from './online-services';
 import { DevPanel } from './panel/dev-panel';
+import type { FakeStore } from './stand-ins/billing';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
-import type { FakeStore } from './stand-ins/store';
 
 interface DevApp {
   app: App;

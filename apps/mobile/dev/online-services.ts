@@ -1,9 +1,9 @@
-import { createHttpAuthApi } from '@/infrastructure/device/http-auth-api';
+import { createHttpAuthApi } from '@/infrastructure/device/account/http-auth-api';
 import type { OnlineServices } from '@/infrastructure/ports/services';
 import { createFakeAuthApi, EMPTY_SERVER, serverRecords } from '../test/fakes/auth-api';
 import type { HostServices } from './host-services';
-import { openMemory } from './stand-ins/memory';
-import { createFakeStore, NEW_CUSTOMER, storeRecords, type FakeStore } from './stand-ins/store';
+import { createFakeStore, NEW_CUSTOMER, storeRecords, type FakeStore } from './stand-ins/billing';
+import { openMemory } from './stand-ins/persisted-value';
 import { createTestLogins } from './stand-ins/test-logins';
 
 /** The fake store and the test logins, with the dev server if it is running and a fake one if not. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createHttpAuthApi } from '../../mobile/src/infrastructure/device/http-auth-api';
+import { createHttpAuthApi } from '../../mobile/src/infrastructure/device/account/http-auth-api';
 import { aGoogleProof } from './support/play-store';
 import { database, providers, startServer } from './support/test-server';
 

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { App } from '@/application/app';
-import { refreshToday } from '@/application/today';
+import { refreshToday } from '@/application/calendar/today';
 import { loadSampleArchive } from '../sample-archive/load';
+import { STORE_MODES, type FakeStore } from '../stand-ins/billing';
 import type { MovableClock } from '../stand-ins/clock';
-import { STORE_MODES, type FakeStore } from '../stand-ins/store';
 import { eraseApp } from './erase-app';
 
 interface DevPanelProps {

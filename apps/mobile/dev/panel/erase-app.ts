@@ -1,6 +1,6 @@
 import type { App } from '@/application/app';
-import { deleteKeptBackup } from '@/application/kept-backup';
-import { FILE_EXTENSIONS, removeFiles } from '@/application/stored-files';
+import { deleteKeptBackup } from '@/application/backup/kept-backup';
+import { FILE_EXTENSIONS, removeFiles } from '@/application/files/stored-files';
 
 /** Leaves the app as a fresh install would find it. It must be launched again afterwards. */
 export async function eraseApp(app: App): Promise<void> {

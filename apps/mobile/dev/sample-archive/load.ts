@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { Asset } from 'expo-asset';
 import type { App } from '@/application/app';
-import { withNewFiles } from '@/application/stored-files';
+import { withNewFiles } from '@/application/files/stored-files';
 import { insertAttempt } from '@/infrastructure/database/attempts';
 import { insertQuestion, updateSchedule } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';

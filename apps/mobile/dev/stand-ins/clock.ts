@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import type { Files } from '@/infrastructure/ports/files';
 import type { Clock } from '@/infrastructure/ports/system';
-import { openMemory } from './memory';
+import { openMemory } from './persisted-value';
 
 export interface MovableClock extends Clock {
   moveOn: (days: number) => Promise<void>;

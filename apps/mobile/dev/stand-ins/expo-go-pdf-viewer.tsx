@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import type { PdfViewerProps } from '@/infrastructure/ports/pdf';
-import { BlankSlate } from '@/shared/components/blank-slate';
-import { Column } from '@/shared/components/screen';
+import { Column } from '@/shared/components/layout/screen';
+import { BlankSlate } from '@/shared/components/status/empty-message';
 
 export function PdfViewer({ onLoad }: PdfViewerProps): ReactNode {
   useEffect(onLoad, [onLoad]);

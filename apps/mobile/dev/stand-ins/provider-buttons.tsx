@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { SIGN_IN_BUTTON_SIZE, type SignInButtonProps } from '@/infrastructure/ports/sign-in';
-import { Target } from '@/shared/components/target';
+import { Target } from '@/shared/components/controls/touchable';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useScheme } from '@/shared/theme/colors';
 

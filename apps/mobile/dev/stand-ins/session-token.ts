@@ -1,5 +1,5 @@
 import type { SessionToken } from '@/infrastructure/ports/sign-in';
-import type { Memory } from './memory';
+import type { Memory } from './persisted-value';
 
 /** Like the iOS keychain, it outlives a reset of the app. */
 export function createSessionToken(token: Memory<string | null>): SessionToken {

@@ -1,11 +1,11 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { ToastProvider } from '@/shared/components/toast';
+import { ToastProvider } from '@/shared/components/overlays/toast';
 import { LanguageContext } from '@/shared/i18n/use-translation';
 import { SystemScheme } from '@/shared/theme/system-scheme';
 import type { App } from './app';
-import { createSelectionStore, SelectionContext } from './selection';
+import { createSelectionStore, SelectionContext } from './questions/selection';
 
 const AppContext = createContext<App | null>(null);
 

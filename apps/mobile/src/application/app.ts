@@ -3,10 +3,10 @@ import { createDatabase, type Database } from '@/infrastructure/database/databas
 import { migrate } from '@/infrastructure/database/migrate';
 import { addProfileIfMissing, readProfile } from '@/infrastructure/database/profile';
 import type { Services } from '@/infrastructure/ports/services';
+import { createSerialQueue, type SerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf, type Day } from '@/shared/core/days';
 import type { Profile } from '@/shared/core/profile';
-import { createSerialQueue, type SerialQueue } from '@/shared/core/serial-queue';
-import { Failure } from './failure';
+import { Failure } from './errors/failure';
 
 /** The running app: the services that it was handed, its open database and its app-wide state. */
 export interface App extends Services {

@@ -1,9 +1,9 @@
 import type { AccountReply, PurchaseProof, SignInReply } from '@ramak/contract';
 import { z } from 'zod';
-import type { ApiProblem } from '@/application/notice';
+import type { ApiProblem } from '@/application/account/notice';
 import type { ApiResult, AuthApi } from '@/infrastructure/ports/auth-api';
 import type { Network } from '@/infrastructure/ports/network';
-import type { Memory } from '../../dev/stand-ins/memory';
+import type { Memory } from '../../dev/stand-ins/persisted-value';
 
 export const serverRecords = z.object({
   sessions: z.array(z.object({ token: z.string(), uid: z.string() })),

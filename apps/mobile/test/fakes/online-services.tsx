@@ -1,6 +1,6 @@
 import { Platform, Pressable } from 'react-native';
+import { createFakeStore, NEW_CUSTOMER } from '../../dev/stand-ins/billing';
 import { createSessionToken } from '../../dev/stand-ins/session-token';
-import { createFakeStore, NEW_CUSTOMER } from '../../dev/stand-ins/store';
 import { createFakeAuthApi, EMPTY_SERVER } from './auth-api';
 
 function inMemory(value) {

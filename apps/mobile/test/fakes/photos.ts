@@ -1,5 +1,5 @@
-import { scaleToFit } from '@/shared/core/geometry';
-import { pixelsOf, STORED_PHOTO_BOX } from '@/shared/core/photo-sizing';
+import { scaleToFit } from '@/shared/core/canvas/geometry';
+import { pixelsOf, STORED_PHOTO_BOX } from '@/shared/core/canvas/photo-sizing';
 
 /** A fake picture's file describes it in JSON. */
 export function pictureBytes({ name = 'photo', width = 4000, height = 3000, ...rest } = {}) {

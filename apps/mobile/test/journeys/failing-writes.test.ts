@@ -1,8 +1,12 @@
 /** Fails each write of each change in turn, as a passing fault and as the death of the app. */
-import { addQuestions, deleteQuestions, editQuestion } from '@/application/questions';
-import { recordResult } from '@/application/results';
-import { deleteWorksheet, markWorksheet } from '@/application/worksheets';
-import { saveIdentity } from '@/features/profile/identity/save-identity';
+import { saveIdentity } from '@/application/profile/save-identity';
+import {
+  addQuestions,
+  deleteQuestions,
+  editQuestion,
+} from '@/application/questions/save-questions';
+import { recordResult } from '@/application/results/record-result';
+import { deleteWorksheet, markWorksheet } from '@/application/worksheets/worksheets';
 import { pictureBytes } from '../fakes/photos';
 import { referencedPaths, seedAttempt, seedQuestions } from '../support/archive';
 import { anEntry } from '../support/entries';

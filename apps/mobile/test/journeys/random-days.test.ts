@@ -1,11 +1,15 @@
 /** A student's random days, played on the app and in a notebook side by side. */
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { addQuestions, deleteQuestions, editQuestion } from '@/application/questions';
+import {
+  addQuestions,
+  deleteQuestions,
+  editQuestion,
+} from '@/application/questions/save-questions';
 import { readHomeSummary } from '@/features/home/home-summary';
 import { readWeekReport } from '@/features/report/week-report';
-import { createSessionStore } from '@/features/review/session/session-store';
-import { readStep } from '@/features/review/session/step';
+import { readStep } from '@/features/review/quiz/quiz-question';
+import { createSessionStore } from '@/features/review/quiz/quiz-store';
 import {
   countDueByGroup,
   EVERYTHING_DUE,

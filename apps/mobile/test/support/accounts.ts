@@ -1,6 +1,6 @@
+import { refreshEntitlement } from '@/application/account/entitlement';
 import { startApp } from '@/application/app';
-import { refreshEntitlement } from '@/application/entitlement';
-import { updateProfile } from '@/application/profile';
+import { updateProfile } from '@/application/profile/profile';
 import { signIn } from '@/features/account/sign-in';
 import { obtainPro } from '@/features/pro/purchase';
 import { createFakeServices } from '../fakes/services';

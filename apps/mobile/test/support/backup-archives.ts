@@ -1,4 +1,4 @@
-import { updateProfile } from '@/application/profile';
+import { updateProfile } from '@/application/profile/profile';
 import { addReason } from '@/infrastructure/database/error-reasons';
 import { deleteQuestionRows } from '@/infrastructure/database/questions';
 import { MODES, RESULTS, STAGES } from '@/shared/core/question';

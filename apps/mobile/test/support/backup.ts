@@ -1,6 +1,6 @@
-import { exportBackup } from '@/features/backup/export-backup';
-import { importBackup, receiveBackup, releaseBackup } from '@/features/backup/import-backup';
-import { createJob } from '@/features/backup/job';
+import { exportBackup } from '@/application/backup/export-backup';
+import { importBackup, receiveBackup, releaseBackup } from '@/application/backup/import-backup';
+import { createJob } from '@/shared/core/async/job';
 import { unzip, zipOf } from './zips';
 
 export const MANIFEST = 'ramak-backup.json';

@@ -1,6 +1,6 @@
 import { startApp } from '@/application/app';
-import { updateProfile } from '@/application/profile';
-import { sweepFiles } from '@/application/stored-files';
+import { sweepFiles } from '@/application/files/stored-files';
+import { updateProfile } from '@/application/profile/profile';
 import { createFakeServices } from '../fakes/services';
 
 /** A started app on fakes and real SQLite, past its guide. Each fake's controls are on the app. */

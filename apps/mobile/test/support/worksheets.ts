@@ -1,4 +1,4 @@
-import { createWorksheet } from '@/application/worksheets';
+import { createWorksheet } from '@/application/worksheets/worksheets';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
 
 export function makeWorksheet(app, questions, title = 'Practice') {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/shared/components/banner';
+import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useApp } from '../app-context';
 

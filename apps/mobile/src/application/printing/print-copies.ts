@@ -1,7 +1,7 @@
 import type { Question } from '@/shared/core/question';
 import type { App } from '../app';
-import { failWith } from '../failure';
-import { shownPhoto } from '../shown-photo';
+import { failWith } from '../errors/failure';
+import { shownPhoto } from '../questions/shown-photo';
 import { PHOTO_BOX_MM, type PrintedQuestion } from './worksheet-document';
 
 /** Android prints a blank page above about 14 MiB of HTML. With its text, a worksheet stays under 12. */

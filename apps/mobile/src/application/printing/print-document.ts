@@ -1,8 +1,8 @@
 /** What the worksheet and the printed report share: the page style, and the way to the printer. */
 import { paperColors } from '@ramak/tokens';
+import { createSerialQueue } from '@/shared/core/async/serial-queue';
+import { withTimeLimit } from '@/shared/core/async/time-limit';
 import type { Language } from '@/shared/core/profile';
-import { createSerialQueue } from '@/shared/core/serial-queue';
-import { withTimeLimit } from '@/shared/core/time-limit';
 import type { App } from '../app';
 
 const PRINT_LIMIT_MS = 120_000;

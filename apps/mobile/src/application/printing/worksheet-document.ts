@@ -1,5 +1,5 @@
 import { paperColors } from '@ramak/tokens';
-import { scaleToFit, type Size } from '@/shared/core/geometry';
+import { scaleToFit, type Size } from '@/shared/core/canvas/geometry';
 import { chunked } from '@/shared/core/lists';
 import type { Language } from '@/shared/core/profile';
 import type { Question } from '@/shared/core/question';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useProfile } from '@/application/profile';
-import { Badge } from '@/shared/components/badge';
-import { LeadCard } from '@/shared/components/card';
-import { IconDisc } from '@/shared/components/icon';
-import { Note, Text } from '@/shared/components/text';
+import { useProfile } from '@/application/profile/profile';
+import { Badge } from '@/shared/components/display/badge';
+import { LeadCard } from '@/shared/components/display/card';
+import { IconDisc } from '@/shared/components/display/icon';
+import { Note, Text } from '@/shared/components/display/text';
 import type { AuthProvider } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 

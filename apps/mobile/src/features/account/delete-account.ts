@@ -1,6 +1,6 @@
+import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/account/notice';
+import { endSession, heedRefusal, resumeSession } from '@/application/account/session';
 import type { App } from '@/application/app';
-import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/notice';
-import { endSession, heedRefusal, resumeSession } from '@/application/session';
 
 /** Deletes the account on the server and signs out. Resolves with what came of it, unless cancelled. */
 export async function deleteAccount(app: App): Promise<Notice | null> {

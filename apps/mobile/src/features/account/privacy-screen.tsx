@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { LeadCard } from '@/shared/components/card';
-import { Column, Screen } from '@/shared/components/screen';
-import { Section } from '@/shared/components/section';
-import { Text } from '@/shared/components/text';
-import { TopBar } from '@/shared/components/top-bar';
+import { LeadCard } from '@/shared/components/display/card';
+import { Text } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { Section } from '@/shared/components/layout/section';
+import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 const TOPICS = ['tracking', 'signingIn', 'buying', 'leaving'] as const;

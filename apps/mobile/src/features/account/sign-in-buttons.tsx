@@ -2,7 +2,7 @@ import { disabledOpacity, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
-import { Banner } from '@/shared/components/banner';
+import { Banner } from '@/shared/components/status/banner';
 import type { AuthProvider } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';

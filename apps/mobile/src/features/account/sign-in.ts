@@ -1,7 +1,7 @@
+import { refreshEntitlementQuietly } from '@/application/account/entitlement';
+import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/account/notice';
+import { beginSession } from '@/application/account/session';
 import type { App } from '@/application/app';
-import { refreshEntitlementQuietly } from '@/application/entitlement';
-import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/notice';
-import { beginSession } from '@/application/session';
 import type { AuthProvider } from '@/shared/core/profile';
 
 /** Resolves with the reason if the student is still signed out. A cancel needs none. */

@@ -1,4 +1,4 @@
-import type { Warning } from '@/shared/components/confirm-dialog';
+import type { Warning } from '@/shared/components/dialogs/confirm-dialog';
 import type { Translate } from '@/shared/i18n/translate';
 
 export function deleteWarning(count: number, t: Translate): Warning {

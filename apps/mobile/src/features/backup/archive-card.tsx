@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useQuery } from '@/application/use-query';
+import { useQuery } from '@/application/hooks/use-query';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
-import { LeadCard } from '@/shared/components/card';
-import { Figures } from '@/shared/components/figures';
-import { Loaded } from '@/shared/components/loaded';
-import { Text } from '@/shared/components/text';
+import { LeadCard } from '@/shared/components/display/card';
+import { Figures } from '@/shared/components/display/figures';
+import { Text } from '@/shared/components/display/text';
+import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { COUNTED } from './wording';
 

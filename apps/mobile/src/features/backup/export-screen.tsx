@@ -1,17 +1,17 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { findKeptBackup } from '@/application/kept-backup';
-import { useAction } from '@/application/use-action';
-import { useQuery } from '@/application/use-query';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { Loaded } from '@/shared/components/loaded';
-import { Column, Screen } from '@/shared/components/screen';
-import { useToast } from '@/shared/components/toast';
-import { TopBar } from '@/shared/components/top-bar';
+import { exportBackup } from '@/application/backup/export-backup';
+import { findKeptBackup } from '@/application/backup/kept-backup';
+import { useAction } from '@/application/hooks/use-action';
+import { useQuery } from '@/application/hooks/use-query';
+import { Button } from '@/shared/components/controls/button';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { useToast } from '@/shared/components/overlays/toast';
+import { Banner } from '@/shared/components/status/banner';
+import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
-import { exportBackup } from './export-backup';
 import { JobDialog, useJobRunner } from './job-dialog';
 import { KeptBackupRows, NoKeptBackup } from './kept-backup-rows';
 

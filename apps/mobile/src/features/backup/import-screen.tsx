@@ -1,24 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { useSelection } from '@/application/selection';
-import { useAction } from '@/application/use-action';
+import type { Backup } from '@/application/backup/format/read-backup';
+import { importBackup, receiveBackup, releaseBackup } from '@/application/backup/import-backup';
+import { useAction } from '@/application/hooks/use-action';
+import { useSelection } from '@/application/questions/selection';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
 import type { PickedFile } from '@/infrastructure/ports/sharing';
-import { Banner } from '@/shared/components/banner';
-import { BlankSlate } from '@/shared/components/blank-slate';
-import { Button } from '@/shared/components/button';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
-import { Column, Screen } from '@/shared/components/screen';
-import { Section } from '@/shared/components/section';
-import { Text } from '@/shared/components/text';
-import { useToast } from '@/shared/components/toast';
-import { TopBar } from '@/shared/components/top-bar';
-import { useLeave } from '@/shared/components/use-leave';
+import { Button } from '@/shared/components/controls/button';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { Text } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { Section } from '@/shared/components/layout/section';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { useLeave } from '@/shared/components/navigation/use-leave';
+import { useToast } from '@/shared/components/overlays/toast';
+import { Banner } from '@/shared/components/status/banner';
+import { BlankSlate } from '@/shared/components/status/empty-message';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
-import { importBackup, receiveBackup, releaseBackup } from './import-backup';
 import { JobDialog, useJobRunner } from './job-dialog';
-import type { Backup } from './read-backup';
 import { replaceWarning } from './replace-warning';
 
 export function ImportScreen(): ReactNode {

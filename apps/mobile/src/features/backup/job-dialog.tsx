@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import type { Steps } from '@/shared/components/meter';
-import { ProgressDialog } from '@/shared/components/progress-dialog';
-import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import { ProgressDialog } from '@/shared/components/dialogs/progress-dialog';
+import type { Steps } from '@/shared/components/display/linear-progress';
+import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
+import { Cancellation, createJob, type Job } from '@/shared/core/async/job';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { Cancellation, createJob, type Job } from './job';
 
 interface JobRunner {
   /** Runs work behind the dialog, and settles once the dialog has left the screen. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { deleteKeptBackup, type KeptBackup } from '@/application/kept-backup';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
-import { ListRow, RowGroup } from '@/shared/components/list-row';
+import { deleteKeptBackup, type KeptBackup } from '@/application/backup/kept-backup';
+import { useAction } from '@/application/hooks/use-action';
+import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { formatMoment, formatSize } from './wording';
 

@@ -1,15 +1,15 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Backup } from '@/application/backup/format/read-backup';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
-import type { Warning } from '@/shared/components/confirm-dialog';
-import { Text } from '@/shared/components/text';
+import type { Warning } from '@/shared/components/dialogs/confirm-dialog';
+import { Text } from '@/shared/components/display/text';
 import type { Language } from '@/shared/core/profile';
 import { translators } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
-import type { Backup } from './read-backup';
 import { COUNTED, formatMoment } from './wording';
 
 interface Comparison {

@@ -1,9 +1,9 @@
+import { MEGABYTE } from '@/application/backup/format/limits';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
 import { clockTimeOf } from '@/shared/core/clock-time';
 import { dayOf, type Instant } from '@/shared/core/days';
 import type { Language } from '@/shared/core/profile';
 import { formatDay } from '@/shared/i18n/dates';
-import { MEGABYTE } from './limits';
 
 /** What the screens count, in the order that they show it. Each has a string of its name. */
 export const COUNTED: (keyof ArchiveCounts)[] = ['questions', 'attempts', 'worksheets'];

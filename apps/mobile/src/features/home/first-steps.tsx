@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ListRow, RowGroup } from '@/shared/components/list-row';
-import { Section } from '@/shared/components/section';
+import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Section } from '@/shared/components/layout/section';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 /** Tells a student with no questions yet what will become of the first. */

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/shared/components/button';
-import { LeadCard } from '@/shared/components/card';
-import { Ring } from '@/shared/components/ring';
-import { SideBySide } from '@/shared/components/side-by-side';
-import { Note, Text } from '@/shared/components/text';
+import { Button } from '@/shared/components/controls/button';
+import { LeadCard } from '@/shared/components/display/card';
+import { Ring } from '@/shared/components/display/ring';
+import { Note, Text } from '@/shared/components/display/text';
+import { SideBySide } from '@/shared/components/layout/side-by-side';
 import type { Day } from '@/shared/core/days';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,8 +1,8 @@
 import { corners, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LeadCard } from '@/shared/components/card';
-import { Text, TextScaleLimit } from '@/shared/components/text';
+import { LeadCard } from '@/shared/components/display/card';
+import { Text, TextScaleLimit } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { AddMiniature, PenMiniature, PrintMiniature, ReviewMiniature } from './miniatures';

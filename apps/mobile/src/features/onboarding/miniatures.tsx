@@ -3,12 +3,12 @@ import { corners, palettes, paperColors, penColors, sizes, space } from '@ramak/
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { LeadCard } from '@/shared/components/card';
-import { Icon, IconDisc } from '@/shared/components/icon';
-import { PageDrawing } from '@/shared/components/page-drawing';
-import { Ring } from '@/shared/components/ring';
-import { Note, Text } from '@/shared/components/text';
-import { ToolTray } from '@/shared/components/tool-tray';
+import { ToolTray } from '@/shared/components/controls/tool-tray';
+import { LeadCard } from '@/shared/components/display/card';
+import { Icon, IconDisc } from '@/shared/components/display/icon';
+import { PageDrawing } from '@/shared/components/display/page-drawing';
+import { Ring } from '@/shared/components/display/ring';
+import { Note, Text } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 

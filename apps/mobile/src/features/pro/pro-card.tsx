@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LeadCard } from '@/shared/components/card';
-import { Note, Text } from '@/shared/components/text';
+import { LeadCard } from '@/shared/components/display/card';
+import { Note, Text } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { WorksheetFan } from './worksheet-fan';
 

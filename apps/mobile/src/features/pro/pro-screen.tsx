@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useProfile } from '@/application/profile';
-import { Button } from '@/shared/components/button';
-import { LinkRow, RowGroup } from '@/shared/components/list-row';
-import { Column, Screen } from '@/shared/components/screen';
-import { TopBar } from '@/shared/components/top-bar';
-import { useLeave } from '@/shared/components/use-leave';
+import { useProfile } from '@/application/profile/profile';
+import { Button } from '@/shared/components/controls/button';
+import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { useLeave } from '@/shared/components/navigation/use-leave';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { Checkout } from './checkout';
 import { ProCard } from './pro-card';

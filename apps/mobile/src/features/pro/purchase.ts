@@ -1,6 +1,6 @@
+import { refreshEntitlement } from '@/application/account/entitlement';
+import { NEEDS_INTERNET, type Notice } from '@/application/account/notice';
 import type { App } from '@/application/app';
-import { refreshEntitlement } from '@/application/entitlement';
-import { NEEDS_INTERNET, type Notice } from '@/application/notice';
 import type { PriceAnswer, StoreAnswer } from '@/infrastructure/ports/billing';
 
 const STORE_NOTICES: Record<StoreAnswer['outcome'], Notice | null> = {

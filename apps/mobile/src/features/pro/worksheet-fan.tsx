@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PageDrawing } from '@/shared/components/page-drawing';
+import { PageDrawing } from '@/shared/components/display/page-drawing';
 
 /** Three printed worksheets, fanned out. */
 export function WorksheetFan(): ReactNode {

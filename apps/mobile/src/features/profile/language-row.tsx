@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { updateProfile } from '@/application/profile';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/list-row';
-import { Sheet } from '@/shared/components/sheet';
-import { useOverlay } from '@/shared/components/use-overlay';
+import { useAction } from '@/application/hooks/use-action';
+import { updateProfile } from '@/application/profile/profile';
+import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import { LANGUAGES, type Language } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 

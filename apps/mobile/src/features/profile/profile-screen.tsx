@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { useProfile } from '@/application/profile';
-import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
-import { Column, Screen } from '@/shared/components/screen';
-import { ScreenTitle } from '@/shared/components/screen-title';
-import { Section } from '@/shared/components/section';
-import { Note } from '@/shared/components/text';
+import { useProfile } from '@/application/profile/profile';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Note } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { ScreenTitle } from '@/shared/components/layout/screen-title';
+import { Section } from '@/shared/components/layout/section';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { IdentityCard } from './identity/identity-card';
 import { LanguageRow } from './language-row';

@@ -1,14 +1,14 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useQuery } from '@/application/use-query';
+import { useQuery } from '@/application/hooks/use-query';
 import { countByStage } from '@/infrastructure/database/questions';
-import { Badge } from '@/shared/components/badge';
-import { Card } from '@/shared/components/card';
-import { Loaded } from '@/shared/components/loaded';
-import { Ring } from '@/shared/components/ring';
-import { SideBySide } from '@/shared/components/side-by-side';
-import { Text } from '@/shared/components/text';
+import { Badge } from '@/shared/components/display/badge';
+import { Card } from '@/shared/components/display/card';
+import { Ring } from '@/shared/components/display/ring';
+import { Text } from '@/shared/components/display/text';
+import { SideBySide } from '@/shared/components/layout/side-by-side';
+import { Loaded } from '@/shared/components/status/loaded';
 import { progressOf, STAGES } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 

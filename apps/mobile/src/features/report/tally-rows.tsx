@@ -2,8 +2,8 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tally } from '@/infrastructure/database/weekly-report';
-import { ThinMeter } from '@/shared/components/meter';
-import { Text } from '@/shared/components/text';
+import { ThinMeter } from '@/shared/components/display/linear-progress';
+import { Text } from '@/shared/components/display/text';
 
 export function TallyRows({
   tallies,

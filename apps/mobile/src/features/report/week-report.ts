@@ -1,4 +1,4 @@
-import { readLabels, withNoReason } from '@/application/labels';
+import { readLabels, withNoReason } from '@/application/labels/read-labels';
 import {
   countWeekByGroup,
   listMostMissedTopics,
@@ -8,7 +8,7 @@ import {
   type WeekFigures,
 } from '@/infrastructure/database/weekly-report';
 import type { Connection } from '@/infrastructure/ports/connection';
-import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysAfter, type Day } from '@/shared/core/days';
 import { countIn, nameOf, type Label } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
 import { formatDay } from '@/shared/i18n/dates';

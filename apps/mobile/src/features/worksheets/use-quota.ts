@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useProfile } from '@/application/profile';
-import { useToday } from '@/application/today';
-import { useQuery } from '@/application/use-query';
-import { readFreeWorksheetsLeft } from '@/application/worksheets';
+import { useToday } from '@/application/calendar/today';
+import { useQuery } from '@/application/hooks/use-query';
+import { useProfile } from '@/application/profile/profile';
+import { readFreeWorksheetsLeft } from '@/application/worksheets/worksheets';
 import { firstOfNextMonth, type Day } from '@/shared/core/days';
 import { FREE_WORKSHEETS_A_MONTH } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';

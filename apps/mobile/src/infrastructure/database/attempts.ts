@@ -1,4 +1,4 @@
-import { rectSchema } from '@/shared/core/geometry-schemas';
+import { rectSchema } from '@/shared/core/canvas/geometry-schemas';
 import type { Attempt } from '@/shared/core/question';
 import type { Connection, SqlValue } from '../ports/connection';
 import { placeholdersFor } from './question-rows';

@@ -1,4 +1,4 @@
-import { createSerialQueue } from '@/shared/core/serial-queue';
+import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import type { Connection, SqlValue } from '../ports/connection';
 
 export type Work<Value> = (sql: Connection) => Promise<Value>;

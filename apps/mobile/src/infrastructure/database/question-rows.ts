@@ -1,4 +1,4 @@
-import { rectListSchema } from '@/shared/core/geometry-schemas';
+import { rectListSchema } from '@/shared/core/canvas/geometry-schemas';
 import type { Question, QuestionContent, Schedule } from '@/shared/core/question';
 import { nameKey, searchKey } from '@/shared/core/text';
 import type { Connection, SqlValue } from '../ports/connection';

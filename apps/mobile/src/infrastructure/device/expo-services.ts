@@ -1,18 +1,18 @@
-import { camera } from './camera';
-import { documentPicker } from './document-picker';
-import { files } from './files';
-import { gallery } from './gallery';
-import { network } from './network';
-import { notifications } from './notifications';
-import { createPhotoLab } from './photo-lab';
-import { photoPicker } from './photo-picker';
-import { printer } from './printer';
-import { sessionToken } from './session-token';
-import { sharing } from './sharing';
-import { snapshots } from './snapshots';
-import { openConnection } from './sqlite';
-import { clock, system } from './system';
-import { timePicker } from './time-picker';
+import { network } from './account/network';
+import { sessionToken } from './account/session-token';
+import { printer } from './pdf/printer';
+import { camera } from './photos/camera';
+import { gallery } from './photos/gallery';
+import { photoPicker } from './photos/photo-picker';
+import { createPhotoLab } from './photos/photo-processor';
+import { snapshots } from './photos/screenshots';
+import { documentPicker } from './storage/document-picker';
+import { files } from './storage/files';
+import { sharing } from './storage/sharing';
+import { openConnection } from './storage/sqlite';
+import { notifications } from './system/notifications';
+import { clock, system } from './system/system';
+import { timePicker } from './system/time-picker';
 
 /** The adapters whose native code is part of Expo, and so also of Expo Go. */
 export const expoServices = {

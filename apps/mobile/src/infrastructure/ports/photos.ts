@@ -1,4 +1,4 @@
-import type { Region, Size } from '@/shared/core/geometry';
+import type { Region, Size } from '@/shared/core/canvas/geometry';
 
 export interface Picture extends Size {
   uri: string;

@@ -8,9 +8,9 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewerProps, Printer } from './pdf';
 import type { PhotoLab, PhotoPicker } from './photos';
+import type { Snapshots } from './screenshots';
 import type { DocumentPicker, Gallery, Sharing } from './sharing';
 import type { SessionToken, SignInProviders } from './sign-in';
-import type { Snapshots } from './snapshots';
 import type { Clock, System, TimePicker } from './system';
 
 /** The services that reach beyond the phone. Everything else works offline. */

@@ -1,5 +1,5 @@
+import type { Rect, Region, Size } from './canvas/geometry';
 import type { Day, Instant } from './days';
-import type { Rect, Region, Size } from './geometry';
 import { sumOf } from './lists';
 
 export const STAGES = ['wrong', 'revisited', 'closed', 'check'] as const;

@@ -1,4 +1,4 @@
-import { Failure } from '@/application/failure';
+import { Failure } from '@/application/errors/failure';
 import {
   MOST_DRAFT_QUESTIONS,
   newPhoto,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { App } from '@/application/app';
-import { discardFiles } from '@/application/stored-files';
-import { createSerialQueue } from '@/shared/core/serial-queue';
+import { discardFiles } from '@/application/files/stored-files';
+import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import {
   MOST_DRAFT_QUESTIONS,
   type Draft,

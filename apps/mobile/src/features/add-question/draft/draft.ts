@@ -1,7 +1,7 @@
 /** Questions being entered. A draft is plain JSON, so that it can outlive the app behind a picker. */
 import { z } from 'zod';
-import { WHOLE_PHOTO } from '@/shared/core/geometry';
-import { rectListSchema, rectSchema } from '@/shared/core/geometry-schemas';
+import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
+import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
 
 /** More than the questions of a whole exam. */
 export const MOST_DRAFT_QUESTIONS = 200;

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import type { App } from '@/application/app';
 import { useApp } from '@/application/app-context';
-import { removeFiles } from '@/application/stored-files';
+import { removeFiles } from '@/application/files/stored-files';
 import { draftSchema, targetSchema } from './draft';
 
 const NOTE_PATH = 'drafts/pick.json';

@@ -1,5 +1,5 @@
 import type { App } from '@/application/app';
-import { isDiskFull } from '@/application/failure';
+import { isDiskFull } from '@/application/errors/failure';
 import { isWaiting, photosOf, type Draft, type DraftPhoto } from './draft';
 
 /**

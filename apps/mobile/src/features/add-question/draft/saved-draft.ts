@@ -5,13 +5,13 @@ import {
   editQuestion,
   type PhotoFile,
   type QuestionEntry,
-} from '@/application/questions';
+} from '@/application/questions/save-questions';
 import { findQuestion } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
 import type { Connection } from '@/infrastructure/ports/connection';
 import type { Files } from '@/infrastructure/ports/files';
+import { coversWithin } from '@/shared/core/canvas/regions';
 import { nameOf } from '@/shared/core/labels';
-import { coversWithin } from '@/shared/core/regions';
 import { newPhoto, NO_EDIT, type Draft, type DraftPhoto } from './draft';
 
 export async function readDraftOf(

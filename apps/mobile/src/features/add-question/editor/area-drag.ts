@@ -1,5 +1,5 @@
-import type { Point, Region, Size } from '@/shared/core/geometry';
-import { contains, isWholePhoto, movedRegion, regionBetween } from '@/shared/core/regions';
+import type { Point, Region, Size } from '@/shared/core/canvas/geometry';
+import { contains, isWholePhoto, movedRegion, regionBetween } from '@/shared/core/canvas/regions';
 
 const HANDLE_REACH = 22;
 

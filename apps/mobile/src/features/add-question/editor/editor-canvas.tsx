@@ -3,8 +3,8 @@ import type { Picture } from '@/infrastructure/ports/photos';
 import { ImageLayer } from '@/shared/components/canvas/layers';
 import { TouchSurface } from '@/shared/components/canvas/touch-surface';
 import { useZoom } from '@/shared/components/canvas/use-zoom';
-import { rectOf, regionOn, turnedSize, type Point, type Size } from '@/shared/core/geometry';
-import { sceneAround, toPage, toScreen } from '@/shared/core/viewport';
+import { rectOf, regionOn, turnedSize, type Point, type Size } from '@/shared/core/canvas/geometry';
+import { sceneAround, toPage, toScreen } from '@/shared/core/canvas/viewport';
 import type { Editor } from './editor-store';
 import { MarkupLayer } from './markup-layer';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Point, Region, Size } from '@/shared/core/geometry';
-import { contains } from '@/shared/core/regions';
+import type { Point, Region, Size } from '@/shared/core/canvas/geometry';
+import { contains } from '@/shared/core/canvas/regions';
 import { dragFrom, pointsBetween, type AreaDrag } from './area-drag';
 import { withArea, type Markup, type Tool } from './markup';
 

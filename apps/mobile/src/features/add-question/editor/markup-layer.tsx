@@ -2,8 +2,7 @@ import { fonts, palettes, paperColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
-import type { Rect, Region } from '@/shared/core/geometry';
-import { WHOLE_PHOTO } from '@/shared/core/geometry';
+import { WHOLE_PHOTO, type Rect, type Region } from '@/shared/core/canvas/geometry';
 import { selectedArea, type Editor } from './editor-store';
 
 // These lie on the photo, which is light in both themes.

@@ -1,5 +1,5 @@
-import type { Region } from '@/shared/core/geometry';
-import { turnedRegion } from '@/shared/core/regions';
+import type { Region } from '@/shared/core/canvas/geometry';
+import { turnedRegion } from '@/shared/core/canvas/regions';
 import type { PhotoEdit } from '../draft/draft';
 
 export const TOOLS = ['crop', 'split', 'cover'] as const;

@@ -1,7 +1,7 @@
 /** What a screen reader offers in place of dragging. */
 import type { ViewProps } from 'react-native';
-import { clamp, regionOn, type Point, type Region } from '@/shared/core/geometry';
-import { movedRegion } from '@/shared/core/regions';
+import { clamp, regionOn, type Point, type Region } from '@/shared/core/canvas/geometry';
+import { movedRegion } from '@/shared/core/canvas/regions';
 import type { Translate } from '@/shared/i18n/translate';
 import { selectedArea, type Editor } from './editor-store';
 import { withArea } from './markup';

@@ -1,10 +1,10 @@
 import { corners } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Banner } from '@/shared/components/banner';
-import { Icon } from '@/shared/components/icon';
-import { Photo } from '@/shared/components/photo';
-import { coversWithin } from '@/shared/core/regions';
+import { Icon } from '@/shared/components/display/icon';
+import { Photo } from '@/shared/components/photos/photo';
+import { Banner } from '@/shared/components/status/banner';
+import { coversWithin } from '@/shared/core/canvas/regions';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import type { DraftPhoto } from '../draft/draft';

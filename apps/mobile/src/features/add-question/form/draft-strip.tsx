@@ -1,11 +1,11 @@
 import { corners } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/shared/components/icon';
-import { Rail } from '@/shared/components/rail';
-import { SHRUNK, Target } from '@/shared/components/target';
-import { THUMBNAIL } from '@/shared/components/thumbnail-strip';
-import { useOverlay } from '@/shared/components/use-overlay';
+import { SHRUNK, Target } from '@/shared/components/controls/touchable';
+import { Icon } from '@/shared/components/display/icon';
+import { Rail } from '@/shared/components/layout/horizontal-list';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { THUMBNAIL } from '@/shared/components/photos/thumbnail-strip';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { NEW_QUESTIONS } from '../draft/draft';

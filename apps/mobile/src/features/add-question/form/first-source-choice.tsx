@@ -1,11 +1,11 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { cardSurface } from '@/shared/components/card';
-import { DoubleTapGuard } from '@/shared/components/double-tap-guard';
-import { IconDisc } from '@/shared/components/icon';
-import { Target } from '@/shared/components/target';
-import { Note, Text } from '@/shared/components/text';
+import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
+import { Target } from '@/shared/components/controls/touchable';
+import { cardSurface } from '@/shared/components/display/card';
+import { IconDisc } from '@/shared/components/display/icon';
+import { Note, Text } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { NEW_QUESTIONS } from '../draft/draft';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { ListRow, RowGroup } from '@/shared/components/list-row';
-import { Sheet } from '@/shared/components/sheet';
-import type { Overlay } from '@/shared/components/use-overlay';
+import { useAction } from '@/application/hooks/use-action';
+import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import type { Overlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { PhotoTarget } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';

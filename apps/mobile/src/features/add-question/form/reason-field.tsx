@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { withNoReason } from '@/application/labels';
-import { Button } from '@/shared/components/button';
-import { Chip, ChipWrap } from '@/shared/components/chip';
-import { ChoiceRow, RowGroup } from '@/shared/components/list-row';
-import { Sheet } from '@/shared/components/sheet';
-import { Field } from '@/shared/components/text-field';
-import { useOverlay } from '@/shared/components/use-overlay';
+import { withNoReason } from '@/application/labels/read-labels';
+import { Button } from '@/shared/components/controls/button';
+import { Chip, ChipWrap } from '@/shared/components/controls/chip';
+import { ChoiceRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Field } from '@/shared/components/controls/text-field';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { nameOf, type Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { DraftItem } from '../draft/draft';

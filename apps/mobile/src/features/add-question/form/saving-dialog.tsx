@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ProgressDialog } from '@/shared/components/progress-dialog';
-import type { Overlay } from '@/shared/components/use-overlay';
+import { ProgressDialog } from '@/shared/components/dialogs/progress-dialog';
+import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { isWaiting, photosOf, type Draft } from '../draft/draft';
 

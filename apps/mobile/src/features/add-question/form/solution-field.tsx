@@ -1,10 +1,10 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components/button';
-import { RoundButton } from '@/shared/components/round-button';
-import { Text } from '@/shared/components/text';
-import { useOverlay } from '@/shared/components/use-overlay';
+import { Button } from '@/shared/components/controls/button';
+import { RoundButton } from '@/shared/components/controls/round-button';
+import { Text } from '@/shared/components/display/text';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { DraftItem } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipWrap } from '@/shared/components/chip';
-import { Field, TextField } from '@/shared/components/text-field';
+import { Chip, ChipWrap } from '@/shared/components/controls/chip';
+import { Field, TextField } from '@/shared/components/controls/text-field';
 import type { Label } from '@/shared/core/labels';
 import { nameKey, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,11 +1,11 @@
 import { space } from '@ramak/tokens';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSnapshot } from '@/application/use-query';
+import { useSnapshot } from '@/application/hooks/use-query';
 import { listTopics } from '@/infrastructure/database/question-search';
-import { Chip } from '@/shared/components/chip';
-import { Rail } from '@/shared/components/rail';
-import { TextField } from '@/shared/components/text-field';
+import { Chip } from '@/shared/components/controls/chip';
+import { TextField } from '@/shared/components/controls/text-field';
+import { Rail } from '@/shared/components/layout/horizontal-list';
 import { searchKey, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraft, useDraftStore } from '../draft/draft-context';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { App } from '@/application/app';
 import { useApp } from '@/application/app-context';
-import { Failure } from '@/application/failure';
-import { useAction, type Action } from '@/application/use-action';
-import { useToast } from '@/shared/components/toast';
-import { useLeave } from '@/shared/components/use-leave';
-import type { Overlay } from '@/shared/components/use-overlay';
+import { Failure } from '@/application/errors/failure';
+import { useAction, type Action } from '@/application/hooks/use-action';
+import { useLeave } from '@/shared/components/navigation/use-leave';
+import { useToast } from '@/shared/components/overlays/toast';
+import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';

@@ -1,4 +1,4 @@
-import { readLabels } from '@/application/labels';
+import { readLabels } from '@/application/labels/read-labels';
 import { listAttempts } from '@/infrastructure/database/attempts';
 import { findQuestion } from '@/infrastructure/database/questions';
 import type { Connection } from '@/infrastructure/ports/connection';

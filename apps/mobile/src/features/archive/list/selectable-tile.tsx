@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { QuestionTile } from '@/application/components/question-tile';
-import { useSelection } from '@/application/selection';
+import { QuestionTile } from '@/application/questions/question-tile';
+import { useSelection } from '@/application/questions/selection';
 import type { Question } from '@/shared/core/question';
 import { usePick } from './use-pick';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Labels } from '@/application/labels';
+import type { Labels } from '@/application/labels/read-labels';
 import { EVERY_QUESTION, type QuestionFilter } from '@/infrastructure/database/question-search';
 import { nameOf, type Label } from '@/shared/core/labels';
 

@@ -1,5 +1,5 @@
-import { useSelection } from '@/application/selection';
-import { useToast } from '@/shared/components/toast';
+import { useSelection } from '@/application/questions/selection';
+import { useToast } from '@/shared/components/overlays/toast';
 import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';

@@ -2,10 +2,10 @@ import { corners, sizes, space } from '@ramak/tokens';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Target } from '@/shared/components/target';
-import { Text } from '@/shared/components/text';
+import type { AvatarChoice } from '@/application/profile/save-identity';
+import { Target } from '@/shared/components/controls/touchable';
+import { Text } from '@/shared/components/display/text';
 import { useColors } from '@/shared/theme/colors';
-import type { AvatarChoice } from './save-identity';
 
 const EMOJI = Array.from('🦉🦊🐼🐱🐢🐝🌱🌻🌙🚀🎯🎓📚🧠🎧🏀🎨🍀');
 

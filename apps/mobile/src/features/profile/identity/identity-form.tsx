@@ -2,15 +2,19 @@ import { space } from '@ramak/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
-import { discardFiles } from '@/application/stored-files';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { Field, TextField } from '@/shared/components/text-field';
+import { discardFiles } from '@/application/files/stored-files';
+import { useAction } from '@/application/hooks/use-action';
+import {
+  pickAvatarPhoto,
+  saveIdentity,
+  type AvatarChoice,
+} from '@/application/profile/save-identity';
+import { Button } from '@/shared/components/controls/button';
+import { Field, TextField } from '@/shared/components/controls/text-field';
+import { Banner } from '@/shared/components/status/banner';
 import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { Avatar, EmojiGrid } from './avatar';
-import { pickAvatarPhoto, saveIdentity, type AvatarChoice } from './save-identity';
 
 interface IdentityFormProps {
   savedName: string;

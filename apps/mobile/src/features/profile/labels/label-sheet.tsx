@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import type { CountedLabel } from '@/application/labels';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { Sheet } from '@/shared/components/sheet';
-import { TextField } from '@/shared/components/text-field';
-import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import { useAction } from '@/application/hooks/use-action';
+import type { CountedLabel } from '@/application/labels/read-labels';
+import { Button } from '@/shared/components/controls/button';
+import { TextField } from '@/shared/components/controls/text-field';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import type { Label } from '@/shared/core/labels';
 import { findNameProblem, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import type { CountedLabel } from '@/application/labels';
-import { useAction } from '@/application/use-action';
-import { useQuery } from '@/application/use-query';
+import { useAction } from '@/application/hooks/use-action';
+import { useQuery } from '@/application/hooks/use-query';
+import type { CountedLabel } from '@/application/labels/read-labels';
 import {
   addReason,
   countByReason,
@@ -11,14 +11,14 @@ import {
   renameReason,
 } from '@/infrastructure/database/error-reasons';
 import type { Connection } from '@/infrastructure/ports/connection';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/confirm-dialog';
-import { LinkRow, ListRow, RowGroup } from '@/shared/components/list-row';
-import { Loaded } from '@/shared/components/loaded';
-import { Column, Screen } from '@/shared/components/screen';
-import { Note } from '@/shared/components/text';
-import { TopBar } from '@/shared/components/top-bar';
+import { Button } from '@/shared/components/controls/button';
+import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { Note } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { Banner } from '@/shared/components/status/banner';
+import { Loaded } from '@/shared/components/status/loaded';
 import { reasonLabels, type ErrorReason, type LabelCounts } from '@/shared/core/labels';
 import { LANGUAGES } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,24 +1,24 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { readCountedSubjects, type CountedLabel } from '@/application/labels';
-import { useAction } from '@/application/use-action';
-import { useQuery } from '@/application/use-query';
+import { useAction } from '@/application/hooks/use-action';
+import { useQuery } from '@/application/hooks/use-query';
+import { readCountedSubjects, type CountedLabel } from '@/application/labels/read-labels';
 import {
   deleteSubject,
   findOrAddSubject,
   mergeSubject,
   renameSubject,
 } from '@/infrastructure/database/subjects';
-import { Banner } from '@/shared/components/banner';
-import { BlankSlate } from '@/shared/components/blank-slate';
-import { Button } from '@/shared/components/button';
-import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/list-row';
-import { Loaded } from '@/shared/components/loaded';
-import { Column, Screen } from '@/shared/components/screen';
-import { Sheet } from '@/shared/components/sheet';
-import { Text } from '@/shared/components/text';
-import { TopBar } from '@/shared/components/top-bar';
-import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+import { Button } from '@/shared/components/controls/button';
+import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Text } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
+import { BlankSlate } from '@/shared/components/status/empty-message';
+import { Loaded } from '@/shared/components/status/loaded';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { LabelSheet, useLabelEditing } from './label-sheet';

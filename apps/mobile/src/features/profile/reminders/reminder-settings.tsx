@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
 import { PermissionBanner } from '@/application/components/permission-banner';
-import { useProfile } from '@/application/profile';
-import { useAction } from '@/application/use-action';
-import { Banner } from '@/shared/components/banner';
-import { Button } from '@/shared/components/button';
-import { LinkRow, RowGroup, SwitchRow } from '@/shared/components/list-row';
-import { Sheet } from '@/shared/components/sheet';
-import { useOverlay } from '@/shared/components/use-overlay';
+import { useAction } from '@/application/hooks/use-action';
+import { useProfile } from '@/application/profile/profile';
+import { changeReminders, type ReminderChanges } from '@/application/reminders/reminders';
+import { Button } from '@/shared/components/controls/button';
+import { LinkRow, RowGroup, SwitchRow } from '@/shared/components/controls/list-row';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useReminderReport } from './reminder-watch';
-import { changeReminders, type ReminderChanges } from './reminders';
 
 export function ReminderSettings(): ReactNode {
   const app = useApp();

@@ -1,12 +1,12 @@
 import { router, usePathname } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { useProfile } from '@/application/profile';
-import { useForeground } from '@/application/use-foreground';
+import { useForeground } from '@/application/hooks/use-foreground';
+import { useProfile } from '@/application/profile/profile';
+import { syncReminders } from '@/application/reminders/reminders';
 import type { ReminderKind } from '@/infrastructure/ports/notifications';
-import { useToast } from '@/shared/components/toast';
+import { useToast } from '@/shared/components/overlays/toast';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { syncReminders } from './reminders';
 
 const SCREENS = { daily: '/review', weekly: '/report' };
 

@@ -1,8 +1,8 @@
 import { paperColors } from '@ramak/tokens';
+import { headlineFigures } from '@/application/calendar/week-figures';
 import { escapeHtml, HAIRLINE, type PrintDocument } from '@/application/printing/print-document';
-import { headlineFigures } from '@/application/week-figures';
 import type { Tally } from '@/infrastructure/database/weekly-report';
-import type { Figure } from '@/shared/components/figures';
+import type { Figure } from '@/shared/components/display/figures';
 import type { Language } from '@/shared/core/profile';
 import { translators } from '@/shared/i18n/translate';
 import { listsOf, type WeekReport } from '../week-report';

@@ -1,7 +1,7 @@
 import { paperColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import type { Scene } from '@/shared/core/viewport';
+import type { Scene } from '@/shared/core/canvas/viewport';
 
 const DOT_SPACING = 20;
 const DOT_SIZE = 2;

@@ -2,9 +2,9 @@ import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { PixelRatio } from 'react-native';
 import Svg from 'react-native-svg';
 import { useApp } from '@/application/app-context';
-import type { InkPicture } from '@/application/results';
-import { scaleToFit, type Rect } from '@/shared/core/geometry';
-import { withTimeLimit } from '@/shared/core/time-limit';
+import type { InkPicture } from '@/application/results/record-result';
+import { withTimeLimit } from '@/shared/core/async/time-limit';
+import { scaleToFit, type Rect } from '@/shared/core/canvas/geometry';
 import type { InkStore } from './ink-store';
 import { FinishedStrokes } from './strokes';
 

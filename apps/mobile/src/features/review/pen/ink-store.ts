@@ -1,6 +1,6 @@
 import { penColors, type PenColor } from '@ramak/tokens';
 import { createStore, type StoreApi } from 'zustand';
-import type { Point } from '@/shared/core/geometry';
+import type { Point } from '@/shared/core/canvas/geometry';
 import {
   extendStroke,
   finishStroke,
@@ -8,7 +8,7 @@ import {
   strokesSwept,
   type LiveStroke,
   type Stroke,
-} from '@/shared/core/ink';
+} from '@/shared/core/canvas/ink';
 
 const UNDO_STEPS = 50;
 

@@ -10,10 +10,10 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon } from '@/shared/components/icon';
-import { RoundButton } from '@/shared/components/round-button';
-import { Target } from '@/shared/components/target';
-import { ToolTray } from '@/shared/components/tool-tray';
+import { RoundButton } from '@/shared/components/controls/round-button';
+import { ToolTray } from '@/shared/components/controls/tool-tray';
+import { Target } from '@/shared/components/controls/touchable';
+import { Icon } from '@/shared/components/display/icon';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';

@@ -2,7 +2,7 @@ import { penColors } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import type { Stroke } from '@/shared/core/ink';
+import type { Stroke } from '@/shared/core/canvas/ink';
 import type { InkStore } from './ink-store';
 
 const ROUND_LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;

@@ -1,5 +1,5 @@
 import { space } from '@ramak/tokens';
-import { scaleToFit, type Rect, type Size } from '@/shared/core/geometry';
+import { scaleToFit, type Rect, type Size } from '@/shared/core/canvas/geometry';
 
 const PHOTO_INSET = space.gap;
 /** On a tablet, a wider photo would leave no room to write. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { withNoReason } from '@/application/labels';
+import { withNoReason } from '@/application/labels/read-labels';
 import { EVERYTHING_DUE, type DueFilter } from '@/infrastructure/database/due-questions';
-import { Chip, ChipWrap } from '@/shared/components/chip';
-import { Section } from '@/shared/components/section';
-import { SubjectFilter } from '@/shared/components/subject-filter';
+import { Chip, ChipWrap } from '@/shared/components/controls/chip';
+import { SubjectFilter } from '@/shared/components/controls/subject-filter';
+import { Section } from '@/shared/components/layout/section';
 import { countIn } from '@/shared/core/labels';
 import { toggled } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { readCountedSubjects } from '@/application/labels';
-import { useQuery } from '@/application/use-query';
-import { BlankSlate } from '@/shared/components/blank-slate';
-import { Button } from '@/shared/components/button';
-import { ChoiceRow, RowGroup } from '@/shared/components/list-row';
-import { Loaded } from '@/shared/components/loaded';
-import { Column, Screen } from '@/shared/components/screen';
-import { Text } from '@/shared/components/text';
-import { TopBar } from '@/shared/components/top-bar';
+import { useQuery } from '@/application/hooks/use-query';
+import { readCountedSubjects } from '@/application/labels/read-labels';
+import { Button } from '@/shared/components/controls/button';
+import { ChoiceRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Text } from '@/shared/components/display/text';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { BlankSlate } from '@/shared/components/status/empty-message';
+import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { freeSessionHref } from '../session/session-plan';
+import { freeSessionHref } from '../quiz/quiz-plan';
 
 export function FreeStudyScreen(): ReactNode {
   const { t, language } = useTranslation();

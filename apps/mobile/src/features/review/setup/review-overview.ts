@@ -1,4 +1,4 @@
-import { readLabels, type Labels } from '@/application/labels';
+import { readLabels, type Labels } from '@/application/labels/read-labels';
 import {
   countDueByGroup,
   countWeekAhead,

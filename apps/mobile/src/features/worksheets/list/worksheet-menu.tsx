@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
-import { Failure } from '@/application/failure';
-import { useProfile } from '@/application/profile';
-import { useAction } from '@/application/use-action';
-import { deleteWorksheet } from '@/application/worksheets';
+import { Failure } from '@/application/errors/failure';
+import { useAction } from '@/application/hooks/use-action';
+import { useProfile } from '@/application/profile/profile';
+import { deleteWorksheet } from '@/application/worksheets/worksheets';
+import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import {
   ConfirmDialog,
   useConfirmation,
   type Confirmation,
-} from '@/shared/components/confirm-dialog';
-import { ListRow, RowGroup } from '@/shared/components/list-row';
-import { Sheet } from '@/shared/components/sheet';
-import { useToast } from '@/shared/components/toast';
-import { useOverlay, type Overlay } from '@/shared/components/use-overlay';
+} from '@/shared/components/dialogs/confirm-dialog';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useToast } from '@/shared/components/overlays/toast';
+import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
 import { fileNameFor } from '@/shared/core/file-name';
 import type { Worksheet } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deleteQuestions } from '@/application/questions';
+import { deleteQuestions } from '@/application/questions/save-questions';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { controls, tap } from '@test/support/student';

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { turnedSize, type Rect } from '../../core/geometry';
-import { toScreen, type Viewport } from '../../core/viewport';
-import { MissingPhoto } from '../photo';
+import { turnedSize, type Rect } from '@/shared/core/canvas/geometry';
+import { toScreen, type Viewport } from '@/shared/core/canvas/viewport';
+import { MissingPhoto } from '../photos/photo';
 
 export function placedAt({ x, y, width, height }: Rect): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
-import type { Size } from '../../core/geometry';
+import type { Size } from '@/shared/core/canvas/geometry';
 
 interface MeasuredProps extends Omit<ViewProps, 'children'> {
   children: (size: Size) => ReactNode;

@@ -10,7 +10,7 @@ import {
   createTouchTracker,
   type TouchListener,
   type TouchTracker,
-} from '../../core/touch-tracker';
+} from '@/shared/core/canvas/touch-tracker';
 
 /** Lies over a canvas, untransformed, and reports drags and pinches in the window's coordinates. */
 export function TouchSurface(listener: TouchListener): ReactNode {

@@ -6,7 +6,7 @@ import {
   type FingerPair,
   type Scene,
   type Viewport,
-} from '../../core/viewport';
+} from '@/shared/core/canvas/viewport';
 
 export interface Zoom {
   viewport: Viewport;

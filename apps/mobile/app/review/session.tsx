@@ -1,1 +1,0 @@
-export { SessionScreen as default } from '@/features/review/session/session-screen';

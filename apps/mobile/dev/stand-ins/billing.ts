@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import type { Billing, Purchase, StoreAnswer } from '@/infrastructure/ports/billing';
+import type { Network } from '@/infrastructure/ports/network';
+import type { Memory } from './persisted-value';
+
+export const STORE_MODES = ['succeed', 'cancel', 'fail', 'pending', 'offline'] as const;
+type StoreMode = (typeof STORE_MODES)[number];
+
+export const storeRecords = z.object({
+  mode: z.enum(STORE_MODES),
+  purchase: z.enum(['none', 'pending', 'owned', 'revoked']),
+  isListedOnPhone: z.boolean(),
+});
+type StoreRecords = z.infer<typeof storeRecords>;
+
+export const NEW_CUSTOMER: StoreRecords = {
+  mode: 'succeed',
+  purchase: 'none',
+  isListedOnPhone: true,
+};
+
+const PRICE = '₺149,99';
+const PURCHASE: Purchase = { id: 'purchase-1', proof: { store: 'apple', jws: 'purchase-1' } };
+
+export interface FakeStore extends Billing {
+  mode: () => StoreMode;
+  /** Decides how Buy and Restore end. */
+  setMode: (mode: StoreMode) => Promise<void>;
+  /** Lets a pending payment go through. */
+  approve: () => Promise<void>;
+  refund: () => Promise<void>;
+  /** As can happen after a reinstall: the store keeps the purchase, but lists it only once asked to. */
+  forgetPhone: () => Promise<void>;
+}
+
+export function createFakeStore(records: Memory<StoreRecords>, network: Network): FakeStore {
+  const listeners = new Set<() => void>();
+
+  function change(changes: Partial<StoreRecords>): Promise<void> {
+    return records.set({ ...records.get(), ...changes });
+  }
+
+  function listing(): StoreAnswer {
+    const outcome = records.get().isListedOnPhone ? records.get().purchase : 'none';
+    if (outcome === 'none' || outcome === 'pending') return { outcome };
+    return { outcome, purchase: PURCHASE };
+  }
+
+  async function isReachable(): Promise<boolean> {
+    return records.get().mode !== 'offline' && (await network.isOnline());
+  }
+
+  async function openSheet(purchase: StoreRecords['purchase']): Promise<StoreAnswer> {
+    if (!(await isReachable())) return { outcome: 'offline' };
+    if (records.get().mode === 'cancel') return { outcome: 'cancelled' };
+    if (records.get().mode === 'fail') return { outcome: 'failed' };
+    await change({ purchase, isListedOnPhone: true });
+    return listing();
+  }
+
+  async function move(from: StoreRecords['purchase'], to: StoreRecords['purchase']): Promise<void> {
+    if (records.get().purchase !== from) return;
+    await change({ purchase: to, isListedOnPhone: true });
+    for (const listener of listeners) listener();
+  }
+
+  return {
+    mode: () => records.get().mode,
+    setMode: (mode) => change({ mode }),
+    approve: () => move('pending', 'owned'),
+    refund: () => move('owned', 'revoked'),
+    forgetPhone: () => change({ isListedOnPhone: false }),
+
+    async getPrice() {
+      return (await isReachable()) ? { outcome: 'priced', price: PRICE } : { outcome: 'offline' };
+    },
+    buy() {
+      const { mode, purchase } = records.get();
+      return openSheet(mode === 'pending' && purchase !== 'owned' ? 'pending' : 'owned');
+    },
+    restore: () => openSheet(records.get().purchase),
+    current: () => Promise.resolve(listing()),
+    finish: () => Promise.resolve(),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,90 @@
+/**
+ * A student is Pro while the store or the signed-in account says so. The phone keeps the last clear
+ * answer of each, so Pro works offline and no failure takes it away.
+ */
+import type { ProReply } from '@ramak/contract';
+import {
+  readStoreRecord,
+  writeAccountPro,
+  writeStoreRecord,
+  type StoreRecord,
+} from '@/infrastructure/database/entitlement';
+import type { ApiResult } from '@/infrastructure/ports/auth-api';
+import type { StoreAnswer } from '@/infrastructure/ports/billing';
+import type { App } from '../app';
+import { writeWithProfile } from '../profile/profile';
+import type { Notice } from './notice';
+import { heedRefusal, resumeSession } from './session';
+
+const NO_PURCHASE: StoreRecord = { state: 'none', purchaseId: null };
+
+/**
+ * Brings Pro up to date with the store, and then with the account. Buy and Restore pass the answer
+ * that they got. Resolves with the reason if the account could not be asked.
+ */
+export function refreshEntitlement(app: App, known?: StoreAnswer): Promise<Notice | null> {
+  return app.entitlementQueue(async () => {
+    const answer = known ?? (await app.billing.current());
+    await followStore(app, answer);
+    return followAccount(app, answer);
+  });
+}
+
+/** For a refresh that no tap asked for. It reports nothing, and the next one tries again. */
+export function refreshEntitlementQuietly(app: App): void {
+  void Promise.allSettled([refreshEntitlement(app)]);
+}
+
+async function followStore(app: App, answer: StoreAnswer): Promise<void> {
+  if ('purchase' in answer) {
+    const state = answer.outcome === 'owned' ? 'owned' : 'lost';
+    await saveStoreRecord(app, { state, purchaseId: answer.purchase.id });
+    // The store goes on listing a purchase that it did not finish, so the next refresh retries.
+    await Promise.allSettled([app.billing.finish(answer.purchase)]);
+  } else if (answer.outcome === 'none') {
+    const { state } = await app.database.read(readStoreRecord);
+    // Offline, Play answers from a cache that can lapse.
+    if (state === 'owned' && (await app.network.isOnline()))
+      await saveStoreRecord(app, NO_PURCHASE);
+  }
+}
+
+async function followAccount(app: App, answer: StoreAnswer): Promise<Notice | null> {
+  const token = await resumeSession(app);
+  if (token === null) return null;
+
+  const result = await askServer(app, token, answer);
+  if (result.outcome !== 'ok') return heedRefusal(app, result);
+
+  await writeWithProfile(app, (sql) => writeAccountPro(sql, result.reply.isPro));
+  return null;
+}
+
+/** Tells the server of a purchase or a refund, if there is one, and learns if the account is Pro. */
+async function askServer(
+  app: App,
+  token: string,
+  answer: StoreAnswer,
+): Promise<ApiResult<ProReply>> {
+  if (answer.outcome === 'owned') {
+    const result = await app.authApi.linkPurchase(token, answer.purchase.proof);
+    return isProofRefused(result) ? app.authApi.readAccount(token) : result;
+  }
+
+  const { state, purchaseId } = await app.database.read(readStoreRecord);
+  if (state !== 'lost') return app.authApi.readAccount(token);
+
+  // Only Apple tells a phone of a refund.
+  const result = await app.authApi.releasePurchase(token, { store: 'apple', purchaseId });
+  if (result.outcome === 'ok') await saveStoreRecord(app, NO_PURCHASE);
+  return result;
+}
+
+function isProofRefused(result: ApiResult<ProReply>): boolean {
+  if (result.outcome !== 'refused') return false;
+  return result.code === 'linked_elsewhere' || result.code === 'invalid_proof';
+}
+
+function saveStoreRecord(app: App, record: StoreRecord): Promise<void> {
+  return writeWithProfile(app, (sql) => writeStoreRecord(sql, record));
+}

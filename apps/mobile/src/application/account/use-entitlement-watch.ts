@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { useApp } from '../app-context';
+import { useForeground } from '../hooks/use-foreground';
+import { refreshEntitlementQuietly } from './entitlement';
+import { endSession } from './session';
+
+/** Keeps up with what happens outside the app: approvals, refunds and ended sessions. */
+export function useEntitlementWatch(): void {
+  const app = useApp();
+
+  useForeground(() => refreshEntitlementQuietly(app));
+
+  useEffect(() => {
+    refreshEntitlementQuietly(app);
+    return app.billing.onChange(() => refreshEntitlementQuietly(app));
+  }, [app]);
+
+  useEffect(() => {
+    return app.signInProviders.apple?.onRevoked(() => {
+      if (app.profile.getState().authProvider === 'apple') void endSession(app);
+    });
+  }, [app]);
+}

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
+import { LANGUAGES } from '@/shared/core/profile';
+import { MODES, RESULTS, STAGES } from '@/shared/core/question';
+import { lengthOf, nameKey, TEXT_LIMITS } from '@/shared/core/text';
+import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+
+const LAST_BUILT_IN_REASON_ID = 5;
+const LAST_INTERVAL_STEP = 3;
+
+const id = z.int32().positive();
+const pixels = z.int32().positive();
+const path = z.string().min(1);
+const instant = z.iso.datetime({ precision: z.TimePrecision.Millisecond });
+
+function textUpTo(limit: number): z.ZodString {
+  return z
+    .string()
+    .min(1)
+    .refine((text) => lengthOf(text) <= limit);
+}
+
+const profile = z.object({
+  avatarType: z.enum(['emoji', 'photo']),
+  avatarValue: z.string().min(1),
+  displayName: textUpTo(TEXT_LIMITS.displayName).nullable(),
+  language: z.enum(LANGUAGES),
+  reminderOn: z.boolean(),
+  reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+  weeklyReminderOn: z.boolean(),
+});
+
+const subject = z.object({ id, name: textUpTo(TEXT_LIMITS.subject), createdAt: instant });
+
+const reason = z
+  .object({
+    id,
+    labelTr: textUpTo(TEXT_LIMITS.reason),
+    labelEn: textUpTo(TEXT_LIMITS.reason),
+    isBuiltIn: z.boolean(),
+  })
+  .refine((row) => (row.id <= LAST_BUILT_IN_REASON_ID ? row.isBuiltIn : !row.isBuiltIn));
+
+const question = z
+  .object({
+    id,
+    subjectId: id,
+    topic: textUpTo(TEXT_LIMITS.topic).nullable(),
+    errorReasonId: id.nullable(),
+    photo: z.object({ path, width: pixels, height: pixels, covers: rectListSchema }),
+    correctAnswer: textUpTo(TEXT_LIMITS.answer).nullable(),
+    solutionPhotoPath: path.nullable(),
+    stage: z.enum(STAGES),
+    intervalStep: z.int().min(0).max(LAST_INTERVAL_STEP),
+    dueDate: z.iso.date().nullable(),
+    closedAt: instant.nullable(),
+    checkedAt: instant.nullable(),
+    createdAt: instant,
+    updatedAt: instant,
+  })
+  .refine(({ stage, dueDate }) => stage === 'check' || dueDate !== null);
+
+const attempt = z.object({
+  id,
+  questionId: id,
+  at: instant,
+  result: z.enum(RESULTS),
+  mode: z.enum(MODES),
+  ink: z.object({ path, page: rectSchema }).nullable(),
+});
+
+const worksheet = z.object({
+  id,
+  title: textUpTo(TEXT_LIMITS.worksheetTitle),
+  filePath: path,
+  createdAt: instant,
+});
+
+const worksheetEntry = z.object({
+  worksheetId: id,
+  number: z.int().min(1).max(MOST_WORKSHEET_QUESTIONS),
+  questionId: id.nullable(),
+  mark: z.enum(RESULTS).nullable(),
+});
+
+export const archiveSchema: z.ZodType<WholeArchive> = z
+  .object({
+    profile,
+    subjects: z.array(subject),
+    reasons: z.array(reason),
+    questions: z.array(question),
+    attempts: z.array(attempt),
+    worksheets: z.array(worksheet),
+    worksheetEntries: z.array(worksheetEntry),
+  })
+  .refine(hasUniqueKeys);
+
+function hasUniqueKeys(archive: WholeArchive): boolean {
+  const { subjects, reasons, questions, attempts, worksheets, worksheetEntries } = archive;
+  const keyLists: unknown[][] = [
+    ...[subjects, reasons, questions, attempts, worksheets].map(idsOf),
+    subjects.map(({ name }) => nameKey(name)),
+    worksheetEntries.map(({ worksheetId, number }) => `${worksheetId}.${number}`),
+  ];
+  return keyLists.every((keys) => new Set(keys).size === keys.length);
+}
+
+export function hasBrokenLinks(archive: WholeArchive): boolean {
+  const { subjects, reasons, questions, attempts, worksheets, worksheetEntries } = archive;
+  const relations = [
+    { links: questions.map((row) => row.subjectId), targets: subjects },
+    { links: questions.map((row) => row.errorReasonId), targets: reasons },
+    { links: attempts.map((row) => row.questionId), targets: questions },
+    { links: worksheetEntries.map((row) => row.worksheetId), targets: worksheets },
+    { links: worksheetEntries.map((row) => row.questionId), targets: questions },
+  ];
+  return relations.some(({ links, targets }) => {
+    const targetIds = new Set(idsOf(targets));
+    return links.some((link) => link !== null && !targetIds.has(link));
+  });
+}
+
+function idsOf(rows: { id: number }[]): number[] {
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,41 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { dayOf, daysAfter, startOf, type Day } from '@/shared/core/days';
+import type { App } from '../app';
+import { useApp } from '../app-context';
+
+export function refreshToday(app: App): void {
+  app.today.setState(dayOf(app.clock.now()));
+}
+
+/** The day that screens show. Rules read the clock themselves. */
+export function useToday(): Day {
+  const app = useApp();
+  useFocusEffect(useCallback(() => refreshToday(app), [app]));
+  return useStore(app.today);
+}
+
+/** Turns the day at midnight. Timers stop in the background, so each return sets a new one. */
+export function useMidnightWatch(): void {
+  const app = useApp();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function watch(): void {
+      refreshToday(app);
+      const midnight = startOf(daysAfter(app.today.getState(), 1));
+      clearTimeout(timer);
+      timer = setTimeout(watch, midnight.getTime() - app.clock.now().getTime());
+    }
+
+    watch();
+    const subscription = AppState.addEventListener('change', watch);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [app]);
+}

@@ -1,0 +1,57 @@
+/**
+ * Files and rows stay in step by order alone. A new file is written under a fresh name before a
+ * row points to it, and an old file is removed only after its row is gone. So a failure can leave
+ * a file too many, which the next launch sweeps, and never a row without its file.
+ */
+import { listReferencedPaths } from '@/infrastructure/database/file-references';
+import type { App } from '../app';
+
+/** `transit` holds a backup while it is written or read. No row ever points there. */
+export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf', transit: 'zip' };
+
+export type Folder = keyof typeof FILE_EXTENSIONS;
+export type NewPath = (folder: Folder) => string;
+
+let filesNamed = 0;
+
+/** Runs work that stores files under the names it asks for. If it fails, they are removed again. */
+export async function withNewFiles<Value>(
+  app: App,
+  work: (newPath: NewPath) => Promise<Value>,
+): Promise<Value> {
+  const paths: string[] = [];
+
+  function newPath(folder: Folder): string {
+    filesNamed += 1;
+    const path = `${folder}/${app.launchId}-${filesNamed}.${FILE_EXTENSIONS[folder]}`;
+    paths.push(path);
+    return path;
+  }
+
+  try {
+    return await work(newPath);
+  } catch (error) {
+    await removeFiles(app, paths);
+    throw error;
+  }
+}
+
+/** Removes files that no row points to. One that will not go is left for the next sweep. */
+export async function removeFiles(app: App, paths: string[]): Promise<void> {
+  await Promise.allSettled(paths.map(app.files.remove));
+}
+
+/** Removes temporary files. One that will not go is in the cache, which the system empties. */
+export async function discardFiles(app: App, uris: string[]): Promise<void> {
+  await Promise.allSettled(uris.map(app.files.discard));
+}
+
+/** Removes what earlier launches left behind. This launch's files may still be awaiting their rows. */
+export async function sweepFiles(app: App): Promise<void> {
+  const stored = await Promise.all(Object.keys(FILE_EXTENSIONS).map(app.files.list));
+  const referenced = new Set(await app.database.read(listReferencedPaths));
+  const strays = stored
+    .flat()
+    .filter((path) => !referenced.has(path) && !path.includes(app.launchId));
+  await removeFiles(app, strays);
+}

@@ -1,0 +1,44 @@
+import type { ProfileChanges } from '@/infrastructure/database/profile';
+import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
+import { tidyOrNull } from '@/shared/core/text';
+import type { App } from '../app';
+import { discardFiles, removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
+import { updateProfile } from './profile';
+
+export type AvatarChoice = { emoji: string } | { uri: string };
+
+/** Resolves with a stored-size copy in the cache, or `null` after a cancel. */
+export async function pickAvatarPhoto(app: App): Promise<AvatarChoice | null> {
+  const [original] = await app.photoPicker.pick(1);
+  if (original === undefined) return null;
+  const [picture] = await app.photoLab
+    .cut(original, 0, [WHOLE_PHOTO])
+    .finally(() => discardFiles(app, [original]));
+  return picture ?? null;
+}
+
+/** With no new avatar, the present one stays. */
+export async function saveIdentity(
+  app: App,
+  name: string,
+  avatar: AvatarChoice | null,
+): Promise<void> {
+  const before = app.profile.getState();
+
+  await withNewFiles(app, async (newPath) => {
+    const avatarChanges = avatar && (await storeAvatar(app, avatar, newPath));
+    await updateProfile(app, { displayName: tidyOrNull(name), ...avatarChanges });
+  });
+  if (avatar && before.avatarType === 'photo') await removeFiles(app, [before.avatarValue]);
+}
+
+async function storeAvatar(
+  app: App,
+  avatar: AvatarChoice,
+  newPath: NewPath,
+): Promise<ProfileChanges> {
+  if ('emoji' in avatar) return { avatarType: 'emoji', avatarValue: avatar.emoji };
+  const path = newPath('photos');
+  await app.files.copyIn(avatar.uri, path);
+  return { avatarType: 'photo', avatarValue: path };
+}

@@ -1,0 +1,88 @@
+import {
+  deleteQuestionRows,
+  findQuestion,
+  insertQuestion,
+  updateContent,
+} from '@/infrastructure/database/questions';
+import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { dayOf } from '@/shared/core/days';
+import { photoPathsOf, type QuestionContent, type QuestionPhoto } from '@/shared/core/question';
+import { firstSchedule } from '@/shared/core/schedule';
+import { tidyOrNull } from '@/shared/core/text';
+import type { App } from '../app';
+import { Failure, failWith } from '../errors/failure';
+import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
+
+/** A new photo waiting in the cache, or one that the archive has already. */
+export type PhotoFile = { uri: string } | { path: string };
+
+/** A question as the student entered it. */
+export interface QuestionEntry {
+  topic: string;
+  errorReasonId: number | null;
+  answer: string;
+  photo: Omit<QuestionPhoto, 'path'>;
+  photoFile: PhotoFile;
+  solutionFile: PhotoFile | null;
+}
+
+type StoredEntry = Omit<QuestionContent, 'subjectId'>;
+
+/** Stores all of the questions or none. The subject is created if it is new. */
+export function addQuestions(app: App, subject: string, entries: QuestionEntry[]): Promise<void> {
+  return withNewFiles(app, async (newPath) => {
+    const stored: StoredEntry[] = [];
+    for (const entry of entries) stored.push(await storeEntry(app, entry, newPath));
+
+    const now = app.clock.now().toISOString();
+    const start = { ...firstSchedule(dayOf(now)), createdAt: now, updatedAt: now };
+    await app.database.write(async (sql) => {
+      const subjectId = await findOrAddSubject(sql, subject, now);
+      for (const content of stored) await insertQuestion(sql, { ...content, subjectId, ...start });
+    });
+  });
+}
+
+/** Leaves the question's schedule and history as they are. */
+export async function editQuestion(
+  app: App,
+  id: number,
+  subject: string,
+  entry: QuestionEntry,
+): Promise<void> {
+  const replacedPaths = await withNewFiles(app, async (newPath) => {
+    const content = await storeEntry(app, entry, newPath);
+    const now = app.clock.now().toISOString();
+
+    return app.database.write(async (sql) => {
+      const before = await findQuestion(sql, id);
+      if (!before) throw new Failure('failure.questionGone');
+      const subjectId = await findOrAddSubject(sql, subject, now);
+      await updateContent(sql, id, { ...content, subjectId }, now);
+      return photoPathsOf(before).filter((path) => !photoPathsOf(content).includes(path));
+    });
+  });
+  await removeFiles(app, replacedPaths);
+}
+
+export async function deleteQuestions(app: App, ids: number[]): Promise<void> {
+  const paths = await app.database.write((sql) => deleteQuestionRows(sql, ids));
+  await removeFiles(app, paths);
+}
+
+async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Promise<StoredEntry> {
+  async function store(file: PhotoFile): Promise<string> {
+    if ('path' in file) return file.path;
+    const path = newPath('photos');
+    await app.files.copyIn(file.uri, path).catch(failWith('failure.photoNotStored'));
+    return path;
+  }
+
+  return {
+    topic: tidyOrNull(entry.topic),
+    errorReasonId: entry.errorReasonId,
+    correctAnswer: tidyOrNull(entry.answer),
+    photo: { ...entry.photo, path: await store(entry.photoFile) },
+    solutionPhotoPath: entry.solutionFile && (await store(entry.solutionFile)),
+  };
+}

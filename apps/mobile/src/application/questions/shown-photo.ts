@@ -1,0 +1,11 @@
+import type { Files } from '@/infrastructure/ports/files';
+import type { ShownPhoto } from '@/shared/components/photos/photo';
+import type { Question } from '@/shared/core/question';
+
+export function shownPhoto(files: Files, { photo }: Question): ShownPhoto {
+  return { ...photo, uri: files.uriOf(photo.path) };
+}
+
+export function solutionUri(files: Files, { solutionPhotoPath }: Question): string | null {
+  return solutionPhotoPath && files.uriOf(solutionPhotoPath);
+}

@@ -1,0 +1,89 @@
+import { deleteAttempt, insertAttempt } from '@/infrastructure/database/attempts';
+import { findQuestion, updateSchedule } from '@/infrastructure/database/questions';
+import type { Connection } from '@/infrastructure/ports/connection';
+import type { Rect } from '@/shared/core/canvas/geometry';
+import type { Attempt, Mode, Question, Result, SavedInk, Schedule } from '@/shared/core/question';
+import { afterAttempt, isSameSchedule } from '@/shared/core/schedule';
+import type { App } from '../app';
+import { Failure } from '../errors/failure';
+import { removeFiles, withNewFiles } from '../files/stored-files';
+
+export interface GivenResult {
+  /** The question as the student saw it. */
+  question: Question;
+  mode: Mode;
+  result: Result;
+}
+
+export interface InkPicture {
+  pngBase64: string;
+  page: Rect;
+}
+
+export interface RecordedResult {
+  attempt: Attempt;
+  before: Question;
+  after: Schedule;
+}
+
+/** Ink that cannot be stored does not hold the result back: the attempt then comes back without it. */
+export function recordResult(
+  app: App,
+  given: GivenResult,
+  picture: InkPicture | null = null,
+): Promise<RecordedResult> {
+  return withNewFiles(app, async (newPath) => {
+    const ink = picture && (await storeInk(app, newPath('ink'), picture));
+    return app.database.write((sql) => applyResult(sql, given, app.clock.now(), ink));
+  });
+}
+
+async function storeInk(
+  app: App,
+  path: string,
+  { pngBase64, page }: InkPicture,
+): Promise<SavedInk | null> {
+  try {
+    const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
+    await app.files.write(path, png);
+    return { path, page };
+  } catch {
+    await removeFiles(app, [path]);
+    return null;
+  }
+}
+
+/** Logs the attempt and moves the schedule, inside the caller's transaction. */
+export async function applyResult(
+  sql: Connection,
+  { question, mode, result }: GivenResult,
+  now: Date,
+  ink: SavedInk | null = null,
+): Promise<RecordedResult> {
+  const before = await findUnchanged(sql, question.id, question);
+  const after = afterAttempt(before, mode, result, now);
+  const attempt = { questionId: question.id, at: now.toISOString(), result, mode, ink };
+
+  const id = await insertAttempt(sql, attempt);
+  if (mode !== 'free') await updateSchedule(sql, question.id, after, attempt.at);
+  return { attempt: { id, ...attempt }, before, after };
+}
+
+export async function undoResult(
+  app: App,
+  { attempt, before, after }: RecordedResult,
+): Promise<void> {
+  await app.database.write(async (sql) => {
+    await findUnchanged(sql, before.id, after);
+    await updateSchedule(sql, before.id, before, before.updatedAt);
+    await deleteAttempt(sql, attempt.id);
+  });
+  if (attempt.ink) await removeFiles(app, [attempt.ink.path]);
+}
+
+async function findUnchanged(sql: Connection, id: number, expected: Schedule): Promise<Question> {
+  const question = await findQuestion(sql, id);
+  if (!question) throw new Failure('failure.questionGone');
+  if (!isSameSchedule(question, expected)) throw new Failure('failure.questionChanged');
+  return question;
+}

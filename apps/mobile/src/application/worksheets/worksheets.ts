@@ -1,0 +1,85 @@
+import {
+  deleteWorksheetRow,
+  insertWorksheet,
+  markEntry,
+  readQuotaUsed,
+  spendQuota,
+} from '@/infrastructure/database/worksheets';
+import type { Connection } from '@/infrastructure/ports/connection';
+import { dayOf, monthOf, type Day } from '@/shared/core/days';
+import type { Question } from '@/shared/core/question';
+import { freeWorksheetsLeft, type Worksheet } from '@/shared/core/worksheet';
+import type { App } from '../app';
+import { Failure, failWith } from '../errors/failure';
+import { discardFiles, removeFiles, withNewFiles } from '../files/stored-files';
+import { makePrintCopies } from '../printing/print-copies';
+import { printDocument } from '../printing/print-document';
+import { worksheetDocument } from '../printing/worksheet-document';
+import { applyResult, type GivenResult } from '../results/record-result';
+
+/** Android can report success for a blank PDF, which is smaller than this. */
+const SMALLEST_PDF_BYTES = 5000;
+
+export interface WorksheetOrder {
+  title: string;
+  questions: Question[];
+  onProgress: (photosDone: number) => void;
+}
+
+export interface WorksheetMark extends GivenResult {
+  number: number;
+}
+
+export async function readFreeWorksheetsLeft(sql: Connection, today: Day): Promise<number> {
+  return freeWorksheetsLeft(await readQuotaUsed(sql, monthOf(today)));
+}
+
+export async function createWorksheet(
+  app: App,
+  { title, questions, onProgress }: WorksheetOrder,
+): Promise<'created' | 'quotaUsedUp'> {
+  const { isPro, language } = app.profile.getState();
+  const now = app.clock.now();
+  const left = await app.database.read((sql) => readFreeWorksheetsLeft(sql, dayOf(now)));
+  if (!isPro && left === 0) return 'quotaUsedUp';
+
+  const printed = await makePrintCopies(app, questions, onProgress);
+  const pdfUri = await printDocument(app, worksheetDocument(title, printed, language)).catch(
+    failWith('worksheets.notPrinted'),
+  );
+
+  await withNewFiles(app, async (newPath) => {
+    const filePath = newPath('worksheets');
+    await app.files.copyIn(pdfUri, filePath).finally(() => discardFiles(app, [pdfUri]));
+    if (((await app.files.sizeOf(filePath)) ?? 0) < SMALLEST_PDF_BYTES)
+      throw new Failure('worksheets.notPrinted');
+
+    await app.database.write(async (sql) => {
+      const questionIds = questions.map(({ id }) => id);
+      await insertWorksheet(sql, { title, filePath, questionIds, createdAt: now.toISOString() });
+      if (!isPro) await spendQuota(sql, monthOf(dayOf(now)));
+    });
+  });
+  return 'created';
+}
+
+/** The quota that the worksheet took is not given back. */
+export async function deleteWorksheet(app: App, { id, filePath }: Worksheet): Promise<void> {
+  await app.database.write((sql) => deleteWorksheetRow(sql, id));
+  await removeFiles(app, [filePath]);
+}
+
+/** Records work done on paper: all of the marks, or none. */
+export function markWorksheet(
+  app: App,
+  worksheetId: number,
+  marks: WorksheetMark[],
+): Promise<void> {
+  return app.database.write(async (sql) => {
+    for (const mark of marks) {
+      const isFirstMark = await markEntry(sql, worksheetId, mark.number, mark.result);
+      if (!isFirstMark) throw new Failure('failure.questionChanged');
+      await applyResult(sql, mark, app.clock.now());
+    }
+  });
+}

@@ -1,0 +1,62 @@
+import { sizes, space, textScaleLimits } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '@/application/calendar/today';
+import { Button } from '@/shared/components/controls/button';
+import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
+import { Text, TextScaleLimit } from '@/shared/components/display/text';
+import { useAnnouncement } from '@/shared/components/status/use-announcement';
+import { describeDay } from '@/shared/i18n/dates';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { Session, SessionResult } from './quiz-store';
+
+/** What became of the question before this one, and the way to take that back. */
+export function LastResult({
+  session,
+  onUndo,
+}: {
+  session: Session;
+  onUndo: () => void;
+}): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const last = session.results.at(-1);
+  useAnnouncement(last && describe(last));
+  if (!last) return null;
+
+  function describe({ attempt, after, wasInkLost }: SessionResult): string {
+    if (wasInkLost) return t('review.inkNotSaved');
+    const result = `${session.questionIds.indexOf(attempt.questionId) + 1}. ${t(`common.${attempt.result}`)}`;
+    if (attempt.mode === 'free' || after.dueDate === null) return result;
+    const day = describeDay(after.dueDate, today, language);
+    return t(after.stage === 'closed' ? 'review.checkOn' : 'review.backOn', { result, day });
+  }
+
+  return (
+    <TextScaleLimit value={textScaleLimits.figure}>
+      <DoubleTapGuard step={session.position} style={styles.row}>
+        <Text kind="small" color={last.wasInkLost ? 'error' : 'textMuted'} style={styles.words}>
+          {describe(last)}
+        </Text>
+        <Button
+          kind="plain"
+          label={t('review.undoShort')}
+          spokenLabel={t('review.undoResult')}
+          onPress={onUndo}
+          style={styles.undo}
+        />
+      </DoubleTapGuard>
+    </TextScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: space.tight,
+  },
+  words: { flex: 1 },
+  undo: { minHeight: sizes.target },
+});

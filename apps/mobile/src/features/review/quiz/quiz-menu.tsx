@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ListRow, RowGroup, SwitchRow } from '@/shared/components/controls/list-row';
+import { RoundButton } from '@/shared/components/controls/round-button';
+import { Sheet } from '@/shared/components/overlays/sheet';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { InkStore } from '../pen/ink-store';
+
+interface SessionMenuProps {
+  ink: InkStore;
+  onFit: () => void;
+  onSkip: () => void;
+}
+
+export function SessionMenu({ ink, onFit, onSkip }: SessionMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useOverlay();
+  const savesInk = useStore(ink, (state) => state.savesInk);
+  const isStylusOnly = useStore(ink, (state) => state.isStylusOnly);
+
+  return (
+    <>
+      <RoundButton icon="more" label={t('common.more')} onPress={sheet.open} />
+      <Sheet overlay={sheet} title={t('common.more')}>
+        <RowGroup>
+          <SwitchRow
+            icon="pen"
+            label={t('review.saveInk')}
+            detail={t('review.saveInkDetail')}
+            isOn={savesInk}
+            onChange={(isOn) => ink.setState({ savesInk: isOn })}
+          />
+          {isStylusOnly !== null && (
+            <SwitchRow
+              icon="edit"
+              label={t('review.stylusOnly')}
+              detail={t('review.stylusOnlyDetail')}
+              isOn={isStylusOnly}
+              onChange={(isOn) => ink.setState({ isStylusOnly: isOn })}
+            />
+          )}
+          <ListRow icon="fit" label={t('review.fit')} onPress={() => sheet.closeThen(onFit)} />
+          <ListRow icon="skip" label={t('review.skip')} onPress={() => sheet.closeThen(onSkip)} />
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,137 @@
+import { paperColors, space } from '@ramak/tokens';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useApp } from '@/application/app-context';
+import { useSnapshot } from '@/application/hooks/use-query';
+import { shownPhoto } from '@/application/questions/shown-photo';
+import { Measured } from '@/shared/components/canvas/measured';
+import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
+import { ThinMeter } from '@/shared/components/display/linear-progress';
+import { ActionBar, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { Banner } from '@/shared/components/status/banner';
+import { NotLoaded } from '@/shared/components/status/loaded';
+import { dayOf } from '@/shared/core/days';
+import type { Result } from '@/shared/core/question';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useLayout } from '@/shared/theme/use-layout';
+import type { InkStore } from '../pen/ink-store';
+import { PenCanvas, type PenCanvasHandle } from '../pen/pen-canvas';
+import { PenTools } from '../pen/pen-tools';
+import { AnswerPanel, AnswerPill } from './answer-panel';
+import { LastResult } from './last-result';
+import { MarkButtons } from './mark-buttons';
+import { SessionMenu } from './quiz-menu';
+import { readStep } from './quiz-question';
+import type { Session } from './quiz-store';
+import { useMoves } from './use-quiz-actions';
+
+interface SolvingScreenProps {
+  session: Session;
+  questionId: number;
+  ink: InkStore;
+}
+
+export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps): ReactNode {
+  const { clock, files } = useApp();
+  const { t } = useTranslation();
+  const { hasTwoPanes } = useLayout();
+  const { position, questionIds, isFreeStudy } = session;
+  const canvas = useRef<PenCanvasHandle>(null);
+  const [showsAnswer, setShowsAnswer] = useState(false);
+  const moves = useMoves(session, ink, () => setShowsAnswer(false));
+
+  const query = useSnapshot(
+    useCallback(
+      (sql) => readStep(sql, questionId, isFreeStudy, dayOf(clock.now())),
+      [questionId, isFreeStudy, clock],
+    ),
+  );
+  const step = query.data?.question.id === questionId ? query.data : null;
+
+  function mark(result: Result): void {
+    if (step) moves.mark({ ...step, result }, canvas.current?.captureInk);
+  }
+
+  const answer = step && showsAnswer && (
+    <AnswerPanel question={step.question} onHide={() => setShowsAnswer(false)} />
+  );
+  const marks = (
+    <>
+      {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
+      <Banner
+        message={query.data === null ? t('failure.questionGone') : moves.failure}
+        action={{ label: t('review.skip'), onPress: moves.skip }}
+      />
+      <MarkButtons position={position} onMark={mark} />
+    </>
+  );
+
+  return (
+    <Screen
+      topBar={
+        <TopBar
+          exit="close"
+          title={`${position + 1} / ${questionIds.length}`}
+          subtitle={
+            query.data
+              ? [t(`common.${query.data.mode}Mode`), query.data.subject].join(' · ')
+              : undefined
+          }
+          action={<SessionMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={moves.skip} />}
+        />
+      }
+      actions={!hasTwoPanes && marks}
+    >
+      <ThinMeter done={position} total={questionIds.length} />
+      <LastResult session={session} onUndo={moves.undo} />
+      <View style={[styles.fill, hasTwoPanes && styles.row]}>
+        <View style={styles.paper}>
+          <Measured
+            key={questionId}
+            accessible
+            aria-label={t('review.canvas')}
+            style={styles.canvas}
+          >
+            {(window) =>
+              step && (
+                <PenCanvas
+                  ref={canvas}
+                  ink={ink}
+                  photo={shownPhoto(files, step.question)}
+                  liftsCovers={showsAnswer}
+                  window={window}
+                />
+              )
+            }
+          </Measured>
+          {/* Above an open answer, the tools would lie on the student's working. */}
+          {(hasTwoPanes || !showsAnswer) && (
+            <PenTools ink={ink}>
+              {!showsAnswer && <AnswerPill onPress={() => setShowsAnswer(true)} />}
+            </PenTools>
+          )}
+        </View>
+        {hasTwoPanes ? (
+          <View style={styles.side}>
+            <View style={styles.fill}>{answer}</View>
+            <ActionBar>{marks}</ActionBar>
+          </View>
+        ) : (
+          answer && <View style={styles.answerBelow}>{answer}</View>
+        )}
+      </View>
+      <ConfirmDialog confirmation={moves.confirmation} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  paper: { flex: 1, backgroundColor: paperColors.photoGround },
+  // On Android a stroke from the very edge would be the Back gesture.
+  canvas: { marginHorizontal: Platform.OS === 'android' ? space.gap : 0 },
+  side: { width: 320, paddingBottom: space.hair },
+  answerBelow: { maxHeight: '40%' },
+});

@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+import { useAction } from '@/application/hooks/use-action';
+import type { GivenResult } from '@/application/results/record-result';
+import type { Confirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { haptics } from '@/shared/theme/haptics';
+import type { CaptureInk } from '../pen/ink-copy';
+import type { InkStore } from '../pen/ink-store';
+import type { Session } from './quiz-store';
+
+type Move = () => Promise<void> | void;
+
+interface Moves {
+  mark: (given: GivenResult, captureInk?: CaptureInk) => void;
+  skip: () => void;
+  undo: () => void;
+  failure: string | null;
+  /** Asks before ink is dropped without a result. */
+  confirmation: Confirmation;
+}
+
+/** The ways to leave a question. They share one action, so that none can overtake another. */
+export function useMoves(session: Session, ink: InkStore, onMoved: () => void): Moves {
+  const { t } = useTranslation();
+  const hasInk = useStore(ink, (state) => state.strokes.length > 0);
+  const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
+
+  const action = useAction(async (move: Move) => {
+    await move();
+    ink.getState().turnPage();
+    onMoved();
+  });
+
+  function mark(given: GivenResult, captureInk?: CaptureInk): void {
+    const keepsInk = hasInk && ink.getState().savesInk;
+    action.run(async () => {
+      await session.record(given, keepsInk ? captureInk : undefined);
+      if (given.result === 'solved') haptics.succeeded();
+      else haptics.tapped();
+    });
+  }
+
+  async function moveUnmarked(move: Move): Promise<void> {
+    if (await guard.mayDiscard()) action.run(move);
+  }
+
+  return {
+    mark,
+    skip: () => void moveUnmarked(session.skip),
+    undo: () => void moveUnmarked(session.undo),
+    failure: action.failure,
+    confirmation: guard.confirmation,
+  };
+}

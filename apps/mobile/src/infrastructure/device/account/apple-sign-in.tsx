@@ -1,0 +1,67 @@
+import { corners } from '@ramak/tokens';
+import * as Apple from 'expo-apple-authentication';
+import type { ReactNode } from 'react';
+import {
+  SIGN_IN_BUTTON_SIZE,
+  type AppleSignIn,
+  type SignInButtonProps,
+} from '@/infrastructure/ports/sign-in';
+import { useScheme } from '@/shared/theme/colors';
+
+function Button({ onPress }: SignInButtonProps): ReactNode {
+  const { BLACK, WHITE } = Apple.AppleAuthenticationButtonStyle;
+  const scheme = useScheme();
+  return (
+    <Apple.AppleAuthenticationButton
+      buttonType={Apple.AppleAuthenticationButtonType.SIGN_IN}
+      buttonStyle={scheme === 'dark' ? WHITE : BLACK}
+      cornerRadius={corners.badge}
+      onPress={onPress}
+      style={SIGN_IN_BUTTON_SIZE}
+    />
+  );
+}
+
+export function createAppleSignIn(): AppleSignIn {
+  // Apple gives a name only the first time, so it is held in case the server then fails.
+  const namesByUser = new Map<string, string>();
+
+  return {
+    Button,
+
+    async identify(nonce) {
+      try {
+        const { identityToken, user, fullName } = await Apple.signInAsync({
+          nonce,
+          requestedScopes: [Apple.AppleAuthenticationScope.FULL_NAME],
+        });
+        if (identityToken === null) return { outcome: 'failed' };
+
+        const name = fullName && Apple.formatFullName(fullName);
+        if (name) namesByUser.set(user, name);
+        const credential = { idToken: identityToken, displayName: namesByUser.get(user) };
+        return { outcome: 'identified', credential };
+      } catch (error) {
+        return { outcome: isCancel(error) ? 'cancelled' : 'failed' };
+      }
+    },
+
+    async authorizeRevoking() {
+      try {
+        const { authorizationCode } = await Apple.signInAsync();
+        return { appleCode: authorizationCode ?? undefined };
+      } catch (error) {
+        return isCancel(error) ? 'cancelled' : {};
+      }
+    },
+
+    onRevoked(listener) {
+      const subscription = Apple.addRevokeListener(listener);
+      return () => subscription.remove();
+    },
+  };
+}
+
+function isCancel(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
+}

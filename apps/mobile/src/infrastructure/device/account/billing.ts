@@ -1,0 +1,79 @@
+import type { Billing, StoreAnswer, StoreRefusal } from '@/infrastructure/ports/billing';
+import type { NativePurchase, NativeReply, StoreBilling } from '../../../../modules/store-billing';
+
+/** StoreKit's names are in camel case and Play's in capitals. Any other name is a failure. */
+const OUTCOMES: Record<string, StoreRefusal['outcome']> = {
+  pending: 'pending',
+  userCancelled: 'cancelled',
+  USER_CANCELED: 'cancelled',
+  networkError: 'offline',
+  NETWORK_ERROR: 'offline',
+  SERVICE_UNAVAILABLE: 'offline',
+  noProduct: 'unavailable',
+  notAvailableInStorefront: 'unavailable',
+  productUnavailable: 'unavailable',
+  purchaseNotAllowed: 'unavailable',
+  BILLING_UNAVAILABLE: 'unavailable',
+  FEATURE_NOT_SUPPORTED: 'unavailable',
+  ITEM_UNAVAILABLE: 'unavailable',
+  SERVICE_DISCONNECTED: 'unavailable',
+};
+
+/** Without the native module or a product id, Pro is unavailable. */
+export function createBilling(store: StoreBilling | null, productId: string): Billing {
+  async function ask<Value>(
+    call: (store: StoreBilling) => Promise<NativeReply<Value>>,
+  ): Promise<NativeReply<Value>> {
+    if (!store || productId === '') return { error: 'noProduct' };
+    return call(store).catch((error: unknown) => ({ error: String(error) }));
+  }
+
+  async function current(): Promise<StoreAnswer> {
+    return answerOf(await ask((store) => store.list(productId)));
+  }
+
+  return {
+    current,
+
+    async getPrice() {
+      const reply = await ask((store) => store.price(productId));
+      return 'error' in reply ? refusalOf(reply.error) : { outcome: 'priced', price: reply.value };
+    },
+
+    async buy() {
+      // StoreKit has no "already owned", and would open its sheet again.
+      const before = await current();
+      if (before.outcome === 'owned') return before;
+
+      const reply = await ask((store) => store.buy(productId));
+      const isAlreadyOwned = 'error' in reply && reply.error === 'ITEM_ALREADY_OWNED';
+      const answer = isAlreadyOwned ? await current() : answerOf(reply);
+      return answer.outcome === 'none' ? { outcome: 'failed' } : answer;
+    },
+
+    async restore() {
+      return answerOf(await ask((store) => store.restore(productId)));
+    },
+
+    async finish({ id, isAcknowledged }) {
+      if (!isAcknowledged) await store?.finish(id);
+    },
+
+    onChange(listener) {
+      const subscription = store?.addListener('onChange', listener);
+      return () => subscription?.remove();
+    },
+  };
+}
+
+function answerOf(reply: NativeReply<NativePurchase[]>): StoreAnswer {
+  if ('error' in reply) return refusalOf(reply.error);
+  const [purchase] = reply.value;
+  if (purchase?.state === 'purchased') return { outcome: 'owned', purchase };
+  if (purchase?.state === 'revoked') return { outcome: 'revoked', purchase };
+  return { outcome: purchase?.state === 'pending' ? 'pending' : 'none' };
+}
+
+function refusalOf(errorName: string): StoreRefusal {
+  return { outcome: OUTCOMES[errorName] ?? 'failed' };
+}

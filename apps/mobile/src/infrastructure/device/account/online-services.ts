@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import type { OnlineServices } from '@/infrastructure/ports/services';
+import { storeBilling } from '../../../../modules/store-billing';
+import { createAppleSignIn } from './apple-sign-in';
+import { createBilling } from './billing';
+import { createGoogleSignIn } from './google-sign-in';
+import { createHttpAuthApi } from './http-auth-api';
+
+const setting = z.string().catch('');
+const settingsSchema = z.object({
+  serverUrl: setting,
+  proProductId: setting,
+  googleWebClientId: setting,
+  googleIosClientId: setting,
+});
+
+/** Takes `extra` from app.json. What an empty setting leaves out, the app calls unavailable. */
+export function createOnlineServices(extra: unknown): OnlineServices {
+  const settings = settingsSchema.parse(extra);
+  const { googleWebClientId: webClientId, googleIosClientId: iosClientId } = settings;
+  const isIos = Platform.OS === 'ios';
+  const hasServer = settings.serverUrl !== '';
+  const hasGoogleClient = webClientId !== '' && (!isIos || iosClientId !== '');
+
+  return {
+    billing: createBilling(storeBilling, settings.proProductId),
+    authApi: createHttpAuthApi(settings.serverUrl),
+    signInProviders: {
+      google:
+        hasServer && hasGoogleClient ? createGoogleSignIn({ webClientId, iosClientId }) : null,
+      apple: hasServer && isIos ? createAppleSignIn() : null,
+    },
+  };
+}

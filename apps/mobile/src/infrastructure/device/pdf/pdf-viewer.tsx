@@ -1,0 +1,25 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Pdf from 'react-native-pdf';
+import type { PdfViewerProps } from '@/infrastructure/ports/pdf';
+import { useColors } from '@/shared/theme/colors';
+
+const FIT_WIDTH = 0;
+
+export function PdfViewer({ uri, onLoad, onPageChange, onFailure }: PdfViewerProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Pdf
+      source={{ uri }}
+      fitPolicy={FIT_WIDTH}
+      spacing={space.gap}
+      trustAllCerts={false}
+      renderActivityIndicator={() => <View />}
+      onLoadComplete={onLoad}
+      onPageChanged={(page, pageCount) => onPageChange({ page, pageCount })}
+      onError={onFailure}
+      style={{ flex: 1, backgroundColor: colors.well }}
+    />
+  );
+}

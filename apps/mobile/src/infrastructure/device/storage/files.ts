@@ -1,0 +1,71 @@
+/* eslint-disable @typescript-eslint/require-await -- A synchronous failure must reach callers as a rejection. */
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import type { Files } from '@/infrastructure/ports/files';
+
+export function archiveFolder(): Directory {
+  return new Directory(Paths.document, 'archive');
+}
+
+function fileAt(path: string): File {
+  return new File(archiveFolder(), path);
+}
+
+function newFileAt(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function openEmpty(path: string): FileHandle {
+  const file = newFileAt(path);
+  // iOS opens only a file that exists.
+  file.create({ overwrite: true });
+  return file.open(FileMode.WriteOnly);
+}
+
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export const files: Files = {
+  uriOf: (path) => Paths.join(Paths.document, 'archive', path),
+  copyIn: async (uri, path) => new File(uri).copy(newFileAt(path)),
+  async discard(uri) {
+    // Android would pass the deletion on to the provider, which holds the student's original.
+    if (!uri.startsWith('content:')) deleteIfThere(new File(uri));
+  },
+  read: async (path) => fileAt(path).bytes(),
+  async readPart(path, offset, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  async write(path, bytes) {
+    // On Android `File.write` ignores a short write, so a disk that fills would cut the file unseen.
+    const handle = openEmpty(path);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  },
+  async openWriter(path) {
+    const handle = openEmpty(path);
+    return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  move: async (path, toPath) => fileAt(path).move(newFileAt(toPath), { overwrite: true }),
+  remove: async (path) => deleteIfThere(fileAt(path)),
+  async sizeOf(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  async list(folder) {
+    const directory = new Directory(archiveFolder(), folder);
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+  },
+  freeBytes: () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import type { Clock, System } from '@/infrastructure/ports/system';
+
+export const clock: Clock = { now: () => new Date() };
+
+export const system: System = {
+  language: getLocales()[0].languageCode === 'tr' ? 'tr' : 'en',
+  appVersion: Constants.expoConfig?.version ?? '',
+  openSettings,
+};

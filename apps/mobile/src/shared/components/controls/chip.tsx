@@ -1,0 +1,71 @@
+import { corners, sizes, space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/shared/theme/colors';
+import { Icon } from '../display/icon';
+import type { IconName } from '../display/icon-names';
+import { Text } from '../display/text';
+import { Target } from './touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Left out for a chip that acts rather than toggles. */
+  isOn?: boolean;
+  count?: number;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+export function Chip({ label, onPress, isOn, count, icon, disabled }: ChipProps): ReactNode {
+  const colors = useColors();
+  const shownIcon = isOn ? 'tick' : icon;
+
+  return (
+    <Target
+      role={isOn === undefined ? 'button' : 'checkbox'}
+      label={count === undefined ? label : `${label}, ${count}`}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        isOn
+          ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
+          : { backgroundColor: colors.card, borderColor: colors.rule },
+      ]}
+    >
+      {shownIcon && <Icon name={shownIcon} color="accent" size={sizes.smallIcon} />}
+      <Text kind="small" color={isOn ? 'accent' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text kind="count" color={isOn ? 'accent' : 'textHint'}>
+          {count}
+        </Text>
+      )}
+    </Target>
+  );
+}
+
+/** Chips that wrap, as in a form. */
+export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.wrap}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: 300,
+    paddingHorizontal: 14,
+    borderRadius: corners.round,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+});

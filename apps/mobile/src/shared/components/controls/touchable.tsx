@@ -1,0 +1,43 @@
+import { disabledOpacity, pressedScale } from '@ramak/tokens';
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useColors } from '@/shared/theme/colors';
+
+/** The pressed look of a target whose content would hide a fill. */
+export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
+
+interface TargetProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  /** The default fills the target with the `well` colour. */
+  pressedStyle?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: its spoken label and pressed, disabled and focused looks. */
+export function Target({ label, style, pressedStyle, disabled, ...rest }: TargetProps): ReactNode {
+  const colors = useColors();
+  const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
+  const wasTouched = useRef(false);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPressOut={() => {
+        wasTouched.current = true;
+        setHasKeyboardFocus(false);
+      }}
+      onFocus={() => setHasKeyboardFocus(!wasTouched.current)}
+      onBlur={() => setHasKeyboardFocus(false)}
+      style={({ pressed }) => [
+        style,
+        pressed && (pressedStyle ?? { backgroundColor: colors.well }),
+        disabled && { opacity: disabledOpacity },
+        hasKeyboardFocus && { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.accent },
+      ]}
+      {...rest}
+    />
+  );
+}

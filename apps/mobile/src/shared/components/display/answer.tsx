@@ -1,0 +1,54 @@
+import { space } from '@ramak/tokens';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { STORED_PHOTO_BOX } from '@/shared/core/canvas/photo-sizing';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { EnlargeablePhoto } from '../photos/enlargeable-photo';
+import { Text } from './text';
+
+const SHORT_ANSWER = 20;
+
+interface AnswerProps {
+  answer: string | null;
+  solutionUri: string | null;
+}
+
+export function Answer({ answer, solutionUri }: AnswerProps): ReactNode {
+  const { t } = useTranslation();
+  if (answer === null && solutionUri === null)
+    return <Text color="textMuted">{t('common.noAnswer')}</Text>;
+
+  return (
+    <View style={styles.answer}>
+      <Text kind="overline" color="textHint">
+        {t(answer === null ? 'common.solutionPhoto' : 'common.correctAnswer')}
+      </Text>
+      {answer !== null && <AnswerText answer={answer} />}
+      {solutionUri !== null && <SolutionPhoto uri={solutionUri} />}
+    </View>
+  );
+}
+
+export function AnswerText({ answer }: { answer: string }): ReactNode {
+  return <Text kind={answer.length > SHORT_ANSWER ? 'prose' : 'heading'}>{answer}</Text>;
+}
+
+function SolutionPhoto({ uri }: { uri: string }): ReactNode {
+  const { t } = useTranslation();
+  const [size, setSize] = useState(STORED_PHOTO_BOX);
+
+  useEffect(() => Image.getSize(uri, (width, height) => setSize({ width, height })), [uri]);
+
+  return (
+    <EnlargeablePhoto
+      label={t('common.solutionPhoto')}
+      photo={{ uri, ...size, covers: [] }}
+      style={styles.photo}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: space.hair },
+  photo: { height: 112, marginTop: space.hair },
+});

@@ -1,0 +1,43 @@
+import { corners, space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/shared/theme/colors';
+import { Text } from './text';
+
+export interface Steps {
+  done: number;
+  total: number;
+}
+
+/** A bare bar, for under a row or bar that already says the numbers. */
+export function ThinMeter({ done, total, height = 4 }: Steps & { height?: number }): ReactNode {
+  const colors = useColors();
+  const percent = total === 0 ? 0 : (100 * done) / total;
+  return (
+    <View style={[styles.round, { height, backgroundColor: colors.rule }]}>
+      <View
+        style={[styles.round, { height, width: `${percent}%`, backgroundColor: colors.accent }]}
+      />
+    </View>
+  );
+}
+
+export function Meter({ done, total }: Steps): ReactNode {
+  const count = `${done} / ${total}`;
+  return (
+    <View accessible role="progressbar" aria-label={count} style={styles.row}>
+      <View style={styles.bar}>
+        <ThinMeter done={done} total={total} height={8} />
+      </View>
+      <Text kind="count" color="textMuted">
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  round: { borderRadius: corners.round },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  bar: { flex: 1 },
+});

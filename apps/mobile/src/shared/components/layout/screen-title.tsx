@@ -1,0 +1,35 @@
+import { space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/shared/theme/use-layout';
+import { Text } from '../display/text';
+
+interface ScreenTitleProps {
+  overline: string;
+  title: string;
+  action?: ReactNode;
+}
+
+/** The head of a tab. */
+export function ScreenTitle({ overline, title, action }: ScreenTitleProps): ReactNode {
+  const { hasLargeText } = useLayout();
+  return (
+    <View style={[styles.head, !hasLargeText && styles.row]}>
+      <View style={!hasLargeText && styles.words}>
+        <Text kind="overline" color="accent">
+          {overline}
+        </Text>
+        <Text kind="headline" role="heading">
+          {title}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.tight, paddingTop: space.hair },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  words: { flex: 1 },
+});

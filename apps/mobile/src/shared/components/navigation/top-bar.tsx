@@ -1,0 +1,63 @@
+import { sizes, space, textScaleLimits } from '@ramak/tokens';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { RoundButton } from '../controls/round-button';
+import { Text, TextScaleLimit } from '../display/text';
+import { useLeave } from './use-leave';
+
+/** The measures of a top bar, also for one with controls of its own. */
+export const BAR_ROW: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  minHeight: sizes.bar,
+  paddingHorizontal: space.tight,
+};
+
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  /** A modal screen closes; a pushed one goes back. */
+  exit?: 'back' | 'close';
+  action?: ReactNode;
+}
+
+export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps): ReactNode {
+  const { t } = useTranslation();
+  const leave = useLeave();
+  // The exit is given the action's width to centre the title, and yields it to a long one.
+  const [actionWidth, setActionWidth] = useState(sizes.target);
+
+  return (
+    <TextScaleLimit value={textScaleLimits.bar}>
+      <View style={BAR_ROW}>
+        <View style={[styles.exit, { width: actionWidth }]}>
+          <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
+        </View>
+        <View style={styles.words}>
+          <Text kind="heading" role="heading" numberOfLines={2} isCentered>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text kind="tag" color="textHint" numberOfLines={1} isCentered>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View
+          onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+          style={styles.action}
+        >
+          {action}
+        </View>
+      </View>
+    </TextScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  exit: { flexShrink: 1000, minWidth: sizes.target },
+  words: { flexShrink: 1, padding: space.hair },
+  action: { minWidth: sizes.target },
+});

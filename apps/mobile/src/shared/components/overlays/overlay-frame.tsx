@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColors } from '@/shared/theme/colors';
+import { easeOut, useReducedMotion } from '@/shared/theme/motion';
+import type { Overlay } from './use-overlay';
+
+interface OverlayFrameProps {
+  overlay: Overlay;
+  durationMs: number;
+  /** How far the content rises as it fades in. */
+  rise: number;
+  /** The scrim was tapped, or Android's back button pressed. */
+  onRequestClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs share: the modal window, the scrim, the fade and the room for the keyboard. */
+export function OverlayFrame(props: OverlayFrameProps): ReactNode {
+  const { overlay, onRequestClose } = props;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={overlay.phase !== 'closed'}
+      onRequestClose={onRequestClose}
+      onDismiss={overlay.onDismissed}
+    >
+      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
+      <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>
+        <FadingContent {...props} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function FadingContent({
+  overlay,
+  durationMs,
+  rise,
+  onRequestClose,
+  style,
+  children,
+}: OverlayFrameProps): ReactNode {
+  const colors = useColors();
+  const isStill = useReducedMotion();
+  const [presence] = useState(() => new Animated.Value(0));
+  const { phase, onFadedOut } = overlay;
+
+  useEffect(() => {
+    if (phase === 'closed') return;
+    const toValue = phase === 'open' ? 1 : 0;
+    const fade = Animated.timing(presence, {
+      toValue,
+      duration: durationMs,
+      easing: easeOut,
+      useNativeDriver: true,
+    });
+    fade.start(({ finished }) => {
+      if (finished && phase === 'leaving') onFadedOut();
+    });
+  }, [phase, presence, durationMs, onFadedOut]);
+
+  // A tap that was meant to put the keyboard away must not also drop what was typed.
+  function tapScrim(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onRequestClose();
+  }
+
+  const translateY = presence.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isStill ? 0 : rise, 0],
+  });
+
+  return (
+    <Animated.View
+      style={[
+        styles.fill,
+        { opacity: presence, backgroundColor: colors.scrim },
+        phase !== 'open' && styles.untouchable,
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Animated.View style={[styles.fill, style, { transform: [{ translateY }] }]}>
+          <Pressable aria-hidden onPress={tapScrim} style={StyleSheet.absoluteFill} />
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { SHRUNK, Target } from '../controls/touchable';
+import { useOverlay } from '../overlays/use-overlay';
+import { Photo, type ShownPhoto } from './photo';
+import { PhotoViewer } from './photo-viewer';
+
+interface EnlargeablePhotoProps {
+  label: string;
+  photo: ShownPhoto;
+  style: StyleProp<ViewStyle>;
+}
+
+export function EnlargeablePhoto({ label, photo, style }: EnlargeablePhotoProps): ReactNode {
+  const viewer = useOverlay();
+  return (
+    <>
+      <Target label={label} onPress={viewer.open} pressedStyle={SHRUNK}>
+        <Photo photo={photo} style={style} />
+      </Target>
+      <PhotoViewer overlay={viewer} title={label} photo={photo} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { corners, space } from '@ramak/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/shared/theme/colors';
+import { Text } from '../display/text';
+import { Rail } from '../layout/horizontal-list';
+import { Photo, type ShownPhoto } from './photo';
+
+export const THUMBNAIL = { width: 72, height: 72 };
+
+interface ThumbnailStripProps {
+  photos: ShownPhoto[];
+  /** How many questions there are, if more than the photos shown. */
+  total?: number;
+  isNumbered?: boolean;
+}
+
+export function ThumbnailStrip({
+  photos,
+  total = photos.length,
+  isNumbered,
+}: ThumbnailStripProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Rail>
+      {photos.map((photo, index) => (
+        <View key={index} aria-hidden style={styles.item}>
+          <Photo photo={photo} style={THUMBNAIL} />
+          {isNumbered && (
+            <Text kind="count" color="textMuted" isCentered>
+              {index + 1}
+            </Text>
+          )}
+        </View>
+      ))}
+      {total > photos.length && (
+        <View style={[styles.rest, { backgroundColor: colors.well }]}>
+          <Text kind="count" color="textMuted">{`+${total - photos.length}`}</Text>
+        </View>
+      )}
+    </Rail>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: space.hair },
+  rest: {
+    ...THUMBNAIL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.control,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StringKey } from '@/shared/i18n/translate';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
+import { Column } from '../layout/screen';
+import { BlankSlate } from './empty-message';
+
+interface FailurePageProps {
+  sentence: StringKey;
+  onRetry: () => void;
+}
+
+/** Takes the place of the whole app when it cannot start, or a screen breaks. */
+export function FailurePage({ sentence, onRetry }: FailurePageProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={[styles.page, { backgroundColor: colors.page }]}>
+      <Column>
+        <BlankSlate
+          icon="warning"
+          title={t('failure.title')}
+          message={t(sentence)}
+          action={{ label: t('common.tryAgain'), onPress: onRetry }}
+        />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});
