@@ -26,7 +26,7 @@ export default function RootLayout(): ReactNode {
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="guide" options={fullScreen} />
       <Stack.Screen name="draft" options={fullScreen} />
-      <Stack.Screen name="review/session" options={fullScreen} />
+      <Stack.Screen name="review/quiz" options={fullScreen} />
       <Stack.Screen name="worksheet/new" options={fullScreen} />
       <Stack.Screen name="pro" options={fullScreen} />
       {/* These can follow the paywall, and after a modal iOS would make them page sheets. */}

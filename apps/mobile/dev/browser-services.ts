@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { network } from '@/infrastructure/device/account/network';
 import { camera } from '@/infrastructure/device/photos/camera';
-import { createPhotoLab } from '@/infrastructure/device/photos/photo-processor';
-import { snapshots } from '@/infrastructure/device/photos/screenshots';
+import { createPhotoProcessor } from '@/infrastructure/device/photos/photo-processor';
+import { screenshots } from '@/infrastructure/device/photos/screenshots';
 import { documentPicker } from '@/infrastructure/device/storage/document-picker';
 import { openConnection } from '@/infrastructure/device/storage/sqlite';
 import { system } from '@/infrastructure/device/system/system';
@@ -10,7 +10,7 @@ import type { HostServices } from './host-services';
 import { gallery, sharing } from './stand-ins/downloads';
 import { openBrowserFiles } from './stand-ins/files';
 import { notifications } from './stand-ins/notifications';
-import { openMemory } from './stand-ins/persisted-value';
+import { openPersistedValue } from './stand-ins/persisted-value';
 import { photoPicker } from './stand-ins/photo-picker';
 import { printer } from './stand-ins/printer';
 import { createSessionToken } from './stand-ins/session-token';
@@ -31,8 +31,8 @@ export async function createServices(): Promise<HostServices> {
     files,
     camera,
     photoPicker,
-    photoLab: createPhotoLab(files),
-    snapshots,
+    photoProcessor: createPhotoProcessor(files),
+    screenshots,
     printer,
     PdfViewer,
     sharing,
@@ -41,6 +41,8 @@ export async function createServices(): Promise<HostServices> {
     notifications,
     timePicker: { kind: 'wheel', Wheel: TimeWheel },
     network,
-    sessionToken: createSessionToken(await openMemory(files, 'token', z.string().nullable(), null)),
+    sessionToken: createSessionToken(
+      await openPersistedValue(files, 'token', z.string().nullable(), null),
+    ),
   };
 }

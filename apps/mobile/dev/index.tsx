@@ -8,13 +8,13 @@ import { system } from '@/infrastructure/device/system/system';
 import { Root } from '../root';
 import { createOnlineServices } from './online-services';
 import { DevPanel } from './panel/dev-panel';
-import type { FakeStore } from './stand-ins/billing';
+import type { FakeBilling } from './stand-ins/billing';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
 
 interface DevApp {
   app: App;
   clock: MovableClock;
-  store: FakeStore;
+  store: FakeBilling;
 }
 
 async function startDevApp(): Promise<DevApp> {

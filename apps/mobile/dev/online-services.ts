@@ -2,23 +2,34 @@ import { createHttpAuthApi } from '@/infrastructure/device/account/http-auth-api
 import type { OnlineServices } from '@/infrastructure/ports/services';
 import { createFakeAuthApi, EMPTY_SERVER, serverRecords } from '../test/fakes/auth-api';
 import type { HostServices } from './host-services';
-import { createFakeStore, NEW_CUSTOMER, storeRecords, type FakeStore } from './stand-ins/billing';
-import { openMemory } from './stand-ins/persisted-value';
+import {
+  billingRecords,
+  createFakeBilling,
+  NEW_CUSTOMER,
+  type FakeBilling,
+} from './stand-ins/billing';
+import { openPersistedValue } from './stand-ins/persisted-value';
 import { createTestLogins } from './stand-ins/test-logins';
 
 /** The fake store and the test logins, with the dev server if it is running and a fake one if not. */
 export async function createOnlineServices(
   { files, network }: HostServices,
   bundlerHost: string,
-): Promise<OnlineServices & { billing: FakeStore }> {
+): Promise<OnlineServices & { billing: FakeBilling }> {
   const port = process.env.EXPO_PUBLIC_DEV_SERVER_PORT;
   const serverUrl = port ? `http://${bundlerHost}:${port}` : null;
 
   return {
-    billing: createFakeStore(await openMemory(files, 'store', storeRecords, NEW_CUSTOMER), network),
+    billing: createFakeBilling(
+      await openPersistedValue(files, 'store', billingRecords, NEW_CUSTOMER),
+      network,
+    ),
     signInProviders: createTestLogins(serverUrl),
     authApi: serverUrl
       ? createHttpAuthApi(serverUrl)
-      : createFakeAuthApi(await openMemory(files, 'server', serverRecords, EMPTY_SERVER), network),
+      : createFakeAuthApi(
+          await openPersistedValue(files, 'server', serverRecords, EMPTY_SERVER),
+          network,
+        ),
   };
 }

@@ -99,7 +99,7 @@ export const textScaleLimits = { body: 2, bar: 1.5, figure: 1.3 };
 /** Above this text size, what stands side by side is stacked. */
 export const stackingTextScale = 1.3;
 
-export const space = { hair: 4, tight: 8, gap: 12, inset: 16, gutter: 20, section: 28, wide: 40 };
+export const space = { s4: 4, s8: 8, s12: 12, s16: 16, s20: 20, s28: 28, s40: 40 };
 
 export const corners = { badge: 4, control: 12, card: 14, sheet: 24, round: 999 };
 

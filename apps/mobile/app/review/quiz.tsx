@@ -1,1 +1,1 @@
-export { SessionScreen as default } from '@/features/review/quiz/quiz-screen';
+export { QuizScreen as default } from '@/features/review/quiz/quiz-screen';

@@ -5,29 +5,29 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { App } from '@/application/app';
 import { refreshToday } from '@/application/calendar/today';
 import { loadSampleArchive } from '../sample-archive/load';
-import { STORE_MODES, type FakeStore } from '../stand-ins/billing';
+import { BILLING_MODES, type FakeBilling } from '../stand-ins/billing';
 import type { MovableClock } from '../stand-ins/clock';
 import { eraseApp } from './erase-app';
 
 interface DevPanelProps {
   app: App;
   clock: MovableClock;
-  store: FakeStore;
+  store: FakeBilling;
 }
 
 /** A strip under the app, so that it covers none of the app's controls. */
 export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
-  const [storeMode, setStoreMode] = useState(store.mode);
+  const [billingMode, setBillingMode] = useState(store.mode);
 
   async function moveOn(days: number): Promise<void> {
     await clock.moveOn(days);
     refreshToday(app);
   }
 
-  async function changeStoreMode(): Promise<void> {
-    const next = STORE_MODES[STORE_MODES.indexOf(storeMode) + 1] ?? STORE_MODES[0];
+  async function changeBillingMode(): Promise<void> {
+    const next = BILLING_MODES[BILLING_MODES.indexOf(billingMode) + 1] ?? BILLING_MODES[0];
     await store.setMode(next);
-    setStoreMode(next);
+    setBillingMode(next);
   }
 
   async function reset(): Promise<void> {
@@ -44,7 +44,7 @@ export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
         <PanelButton label="+1 day" onPress={() => moveOn(1)} />
         <PanelButton label="+1 week" onPress={() => moveOn(7)} />
         <PanelButton label="Reset app" onPress={reset} />
-        <PanelButton label={`Store: ${storeMode}`} onPress={changeStoreMode} />
+        <PanelButton label={`Store: ${billingMode}`} onPress={changeBillingMode} />
         <PanelButton label="Approve payment" onPress={store.approve} />
         <PanelButton label="Refund" onPress={store.refund} />
       </ScrollView>

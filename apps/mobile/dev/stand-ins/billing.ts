@@ -1,19 +1,19 @@
 import { z } from 'zod';
-import type { Billing, Purchase, StoreAnswer } from '@/infrastructure/ports/billing';
+import type { Billing, BillingAnswer, Purchase } from '@/infrastructure/ports/billing';
 import type { Network } from '@/infrastructure/ports/network';
-import type { Memory } from './persisted-value';
+import type { PersistedValue } from './persisted-value';
 
-export const STORE_MODES = ['succeed', 'cancel', 'fail', 'pending', 'offline'] as const;
-type StoreMode = (typeof STORE_MODES)[number];
+export const BILLING_MODES = ['succeed', 'cancel', 'fail', 'pending', 'offline'] as const;
+type BillingMode = (typeof BILLING_MODES)[number];
 
-export const storeRecords = z.object({
-  mode: z.enum(STORE_MODES),
+export const billingRecords = z.object({
+  mode: z.enum(BILLING_MODES),
   purchase: z.enum(['none', 'pending', 'owned', 'revoked']),
   isListedOnPhone: z.boolean(),
 });
-type StoreRecords = z.infer<typeof storeRecords>;
+type BillingRecords = z.infer<typeof billingRecords>;
 
-export const NEW_CUSTOMER: StoreRecords = {
+export const NEW_CUSTOMER: BillingRecords = {
   mode: 'succeed',
   purchase: 'none',
   isListedOnPhone: true,
@@ -22,10 +22,10 @@ export const NEW_CUSTOMER: StoreRecords = {
 const PRICE = '₺149,99';
 const PURCHASE: Purchase = { id: 'purchase-1', proof: { store: 'apple', jws: 'purchase-1' } };
 
-export interface FakeStore extends Billing {
-  mode: () => StoreMode;
+export interface FakeBilling extends Billing {
+  mode: () => BillingMode;
   /** Decides how Buy and Restore end. */
-  setMode: (mode: StoreMode) => Promise<void>;
+  setMode: (mode: BillingMode) => Promise<void>;
   /** Lets a pending payment go through. */
   approve: () => Promise<void>;
   refund: () => Promise<void>;
@@ -33,14 +33,17 @@ export interface FakeStore extends Billing {
   forgetPhone: () => Promise<void>;
 }
 
-export function createFakeStore(records: Memory<StoreRecords>, network: Network): FakeStore {
+export function createFakeBilling(
+  records: PersistedValue<BillingRecords>,
+  network: Network,
+): FakeBilling {
   const listeners = new Set<() => void>();
 
-  function change(changes: Partial<StoreRecords>): Promise<void> {
+  function change(changes: Partial<BillingRecords>): Promise<void> {
     return records.set({ ...records.get(), ...changes });
   }
 
-  function listing(): StoreAnswer {
+  function listing(): BillingAnswer {
     const outcome = records.get().isListedOnPhone ? records.get().purchase : 'none';
     if (outcome === 'none' || outcome === 'pending') return { outcome };
     return { outcome, purchase: PURCHASE };
@@ -50,7 +53,7 @@ export function createFakeStore(records: Memory<StoreRecords>, network: Network)
     return records.get().mode !== 'offline' && (await network.isOnline());
   }
 
-  async function openSheet(purchase: StoreRecords['purchase']): Promise<StoreAnswer> {
+  async function openSheet(purchase: BillingRecords['purchase']): Promise<BillingAnswer> {
     if (!(await isReachable())) return { outcome: 'offline' };
     if (records.get().mode === 'cancel') return { outcome: 'cancelled' };
     if (records.get().mode === 'fail') return { outcome: 'failed' };
@@ -58,7 +61,10 @@ export function createFakeStore(records: Memory<StoreRecords>, network: Network)
     return listing();
   }
 
-  async function move(from: StoreRecords['purchase'], to: StoreRecords['purchase']): Promise<void> {
+  async function move(
+    from: BillingRecords['purchase'],
+    to: BillingRecords['purchase'],
+  ): Promise<void> {
     if (records.get().purchase !== from) return;
     await change({ purchase: to, isListedOnPhone: true });
     for (const listener of listeners) listener();

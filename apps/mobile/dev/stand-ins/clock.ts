@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import type { Files } from '@/infrastructure/ports/files';
 import type { Clock } from '@/infrastructure/ports/system';
-import { openMemory } from './persisted-value';
+import { openPersistedValue } from './persisted-value';
 
 export interface MovableClock extends Clock {
   moveOn: (days: number) => Promise<void>;
@@ -10,7 +10,7 @@ export interface MovableClock extends Clock {
 }
 
 export async function createMovableClock(files: Files): Promise<MovableClock> {
-  const daysAhead = await openMemory(files, 'clock', z.number(), 0);
+  const daysAhead = await openPersistedValue(files, 'clock', z.number(), 0);
   return {
     now: () => addDays(new Date(), daysAhead.get()),
     moveOn: (days) => daysAhead.set(daysAhead.get() + days),

@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import type { PdfViewerProps } from '@/infrastructure/ports/pdf';
 import { Column } from '@/shared/components/layout/screen';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 
 export function PdfViewer({ onLoad }: PdfViewerProps): ReactNode {
   useEffect(onLoad, [onLoad]);
   return (
     <Column>
-      <BlankSlate
+      <EmptyMessage
         icon="document"
         title="Expo Go has no PDF viewer"
         message="Share the worksheet to open it, or use a development build."

@@ -1,18 +1,18 @@
 import type { ZodType } from 'zod';
 import type { Files } from '@/infrastructure/ports/files';
 
-export interface Memory<Value> {
+export interface PersistedValue<Value> {
   get: () => Value;
   set: (value: Value) => Promise<void>;
 }
 
 /** A value that a stand-in keeps across launches. Resetting the app leaves it alone. */
-export async function openMemory<Value>(
+export async function openPersistedValue<Value>(
   files: Files,
   name: string,
   schema: ZodType<Value>,
   initial: Value,
-): Promise<Memory<Value>> {
+): Promise<PersistedValue<Value>> {
   const path = `dev/${name}.json`;
   let value = initial;
   if (await files.sizeOf(path)) {

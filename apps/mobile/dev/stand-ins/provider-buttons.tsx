@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { SIGN_IN_BUTTON_SIZE, type SignInButtonProps } from '@/infrastructure/ports/sign-in';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useScheme } from '@/shared/theme/colors';
 
@@ -59,7 +59,7 @@ function ProviderButton({ name, look, onPress, children }: ProviderButtonProps):
   const { language } = useTranslation();
   const label = language === 'tr' ? `${name} ile giriş yap` : `Sign in with ${name}`;
   return (
-    <Target
+    <Touchable
       label={label}
       onPress={onPress}
       style={[styles.button, { backgroundColor: look.fill, borderColor: look.border }]}
@@ -71,7 +71,7 @@ function ProviderButton({ name, look, onPress, children }: ProviderButtonProps):
       <Text allowFontScaling={false} style={[styles.label, { color: look.text }]}>
         {label}
       </Text>
-    </Target>
+    </Touchable>
   );
 }
 
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.gap,
+    gap: space.s12,
     borderWidth: 1,
     borderRadius: corners.badge,
   },

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ApiProblem } from '@/application/account/notice';
 import type { ApiResult, AuthApi } from '@/infrastructure/ports/auth-api';
 import type { Network } from '@/infrastructure/ports/network';
-import type { Memory } from '../../dev/stand-ins/persisted-value';
+import type { PersistedValue } from '../../dev/stand-ins/persisted-value';
 
 export const serverRecords = z.object({
   sessions: z.array(z.object({ token: z.string(), uid: z.string() })),
@@ -21,7 +21,10 @@ export interface FakeAuthApi extends AuthApi {
 type Answer<Reply> = Promise<ApiResult<Reply>>;
 
 /** A server with one student to each provider. It believes any identity token and any proof. */
-export function createFakeAuthApi(records: Memory<ServerRecords>, network: Network): FakeAuthApi {
+export function createFakeAuthApi(
+  records: PersistedValue<ServerRecords>,
+  network: Network,
+): FakeAuthApi {
   let problem: ApiProblem | null = null;
 
   async function serve<Reply>(handle: () => Answer<Reply>): Answer<Reply> {

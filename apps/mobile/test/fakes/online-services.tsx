@@ -1,5 +1,5 @@
 import { Platform, Pressable } from 'react-native';
-import { createFakeStore, NEW_CUSTOMER } from '../../dev/stand-ins/billing';
+import { createFakeBilling, NEW_CUSTOMER } from '../../dev/stand-ins/billing';
 import { createSessionToken } from '../../dev/stand-ins/session-token';
 import { createFakeAuthApi, EMPTY_SERVER } from './auth-api';
 
@@ -44,7 +44,7 @@ export function createFakeOnlineServices() {
 
   return {
     network,
-    billing: createFakeStore(inMemory(NEW_CUSTOMER), network),
+    billing: createFakeBilling(inMemory(NEW_CUSTOMER), network),
     authApi: createFakeAuthApi(inMemory(EMPTY_SERVER), network),
     signInProviders: {
       google: createFakeGoogle(),

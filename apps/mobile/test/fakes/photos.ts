@@ -25,38 +25,39 @@ export function createFakePhotoPicker(files) {
   };
 }
 
-export function createFakePhotoLab(files) {
+export function createFakePhotoProcessor(files) {
   let decoding = 0;
 
   async function decode(uri) {
     decoding += 1;
-    lab.mostDecodedAtOnce = Math.max(lab.mostDecodedAtOnce, decoding);
-    if (lab.decodeMs > 0) await new Promise((resolve) => setTimeout(resolve, lab.decodeMs));
+    processor.maxDecodedAtOnce = Math.max(processor.maxDecodedAtOnce, decoding);
+    if (processor.decodeMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, processor.decodeMs));
     decoding -= 1;
     const picture = readPicture(files, uri);
     if (picture.isUnreadable) throw new Error('Could not decode the image.');
     return picture;
   }
 
-  const lab = {
+  const processor = {
     decodeMs: 0,
-    mostDecodedAtOnce: 0,
+    maxDecodedAtOnce: 0,
 
-    async cut(uri, quarterTurns, frames) {
+    async crop(uri, quarterTurns, frames) {
       const { name, width, height } = await decode(uri);
       const turned = quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
       return frames.map((frame) => {
-        const cutFrom = pixelsOf(frame, turned);
-        const scale = Math.min(1, scaleToFit(cutFrom, STORED_PHOTO_BOX));
+        const croppedFrom = pixelsOf(frame, turned);
+        const scale = Math.min(1, scaleToFit(croppedFrom, STORED_PHOTO_BOX));
         const size = {
-          width: Math.round(cutFrom.width * scale),
-          height: Math.round(cutFrom.height * scale),
+          width: Math.round(croppedFrom.width * scale),
+          height: Math.round(croppedFrom.height * scale),
         };
-        return { ...size, uri: files.addToCache(pictureBytes({ name, ...size, cutFrom })) };
+        return { ...size, uri: files.addToCache(pictureBytes({ name, ...size, croppedFrom })) };
       });
     },
 
     shrink: jest.fn(async ({ uri }) => btoa((await decode(uri)).name)),
   };
-  return lab;
+  return processor;
 }

@@ -5,7 +5,7 @@ import { createFaults } from './faults';
 import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
 import { createFakeOnlineServices } from './online-services';
-import { createFakePhotoLab, createFakePhotoPicker, pictureBytes } from './photos';
+import { createFakePhotoPicker, createFakePhotoProcessor, pictureBytes } from './photos';
 import { openSqlite } from './sqlite';
 
 const PDF_BYTES = 200_000;
@@ -38,8 +38,8 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     files,
     camera: createFakeCamera(files),
     photoPicker: createFakePhotoPicker(files),
-    photoLab: createFakePhotoLab(files),
-    snapshots: {
+    photoProcessor: createFakePhotoProcessor(files),
+    screenshots: {
       ofDrawing: jest.fn(async () => btoa('ink')),
       ofView: jest.fn(async () => files.addToCache(pictureBytes())),
     },

@@ -8,8 +8,8 @@ import {
 } from '@/application/questions/save-questions';
 import { readHomeSummary } from '@/features/home/home-summary';
 import { readWeekReport } from '@/features/report/week-report';
-import { readStep } from '@/features/review/quiz/quiz-question';
-import { createSessionStore } from '@/features/review/quiz/quiz-store';
+import { readQuizQuestion } from '@/features/review/quiz/quiz-question';
+import { createQuizStore } from '@/features/review/quiz/quiz-store';
 import {
   countDueByGroup,
   EVERYTHING_DUE,
@@ -60,31 +60,31 @@ async function review(play) {
     listDueIds(sql, dayOf(app.clock.now()), EVERYTHING_DUE),
   );
   expect(queue).toEqual(notebook.queueOn(day));
-  await playSession(play, queue, false);
+  await playQuiz(play, queue, false);
 }
 
 function studyFreely(play) {
-  return playSession(play, play.notebook.ids().slice(-3), true);
+  return playQuiz(play, play.notebook.ids().slice(-3), true);
 }
 
-async function playSession({ app, notebook, random, day }, ids, isFree) {
-  const store = createSessionStore(app, ids, isFree);
+async function playQuiz({ app, notebook, random, day }, ids, isFree) {
+  const store = createQuizStore(app, ids, isFree);
   const earlierPages = [];
 
-  for (let session = store.getState(); session.position < ids.length; session = store.getState()) {
-    const id = ids[session.position];
+  for (let quiz = store.getState(); quiz.position < ids.length; quiz = store.getState()) {
+    const id = ids[quiz.position];
     const move = random.pick(['solved', 'solved', 'unsolved', 'unsolved', 'skip', 'undo']);
     if (move === 'skip') {
-      session.skip();
+      quiz.skip();
     } else if (move === 'undo') {
-      await session.undo();
+      await quiz.undo();
       if (earlierPages.length > 0) notebook.put(earlierPages.pop());
     } else {
       const hasInk = random.below(4) === 0;
       const step = await app.database.read((sql) =>
-        readStep(sql, id, isFree, dayOf(app.clock.now())),
+        readQuizQuestion(sql, id, isFree, dayOf(app.clock.now())),
       );
-      await session.record({ ...step, result: move }, hasInk ? async () => INK : undefined);
+      await quiz.record({ ...step, result: move }, hasInk ? async () => INK : undefined);
       earlierPages.push(notebook.get(id));
       notebook.attempt(id, day, { isFree, isSolved: move === 'solved', hasInk });
     }

@@ -1,4 +1,4 @@
-/** Fingers and a stylus on whichever canvas is in front. Points are `[x, y]` in its window. */
+/** Fingers and a stylus on whichever canvas is in front. Points are `[x, y]` in its canvas. */
 import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';

@@ -18,35 +18,35 @@ export const stylesheet = `
 @media (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
 
 body {
-  max-width: ${sizes.column}px; margin: 0 auto; padding: ${space.gap}px ${space.gutter}px ${space.wide}px;
+  max-width: ${sizes.column}px; margin: 0 auto; padding: ${space.s12}px ${space.s20}px ${space.s40}px;
   background: var(--page); color: var(--text); font: ${font(typeScale.prose, SANS)};
   overflow-wrap: break-word;
 }
-header { display: flex; align-items: center; gap: ${space.gap}px; font: ${font(typeScale.heading, SERIF)}; }
+header { display: flex; align-items: center; gap: ${space.s12}px; font: ${font(typeScale.heading, SERIF)}; }
 header a { margin-left: auto; font: 600 ${font(typeScale.small, SANS)}; line-height: ${sizes.target}px; }
-footer { margin-top: ${space.wide}px; padding-top: ${space.inset}px; border-top: 1px solid var(--rule); }
+footer { margin-top: ${space.s40}px; padding-top: ${space.s16}px; border-top: 1px solid var(--rule); }
 
-h1 { margin: ${space.section}px 0 0; font: ${font(typeScale.headline, SERIF)}; }
+h1 { margin: ${space.s28}px 0 0; font: ${font(typeScale.headline, SERIF)}; }
 h2 { margin: 0; font: ${font(typeScale.heading, SERIF)}; }
-p, ul, ol { margin: ${space.tight}px 0 0; color: var(--textMuted); }
-ul, ol { padding-left: ${space.gutter}px; }
-li + li { margin-top: ${space.hair}px; }
+p, ul, ol { margin: ${space.s8}px 0 0; color: var(--textMuted); }
+ul, ol { padding-left: ${space.s20}px; }
+li + li { margin-top: ${space.s4}px; }
 a, ::marker { color: var(--accent); }
 
-section { margin-top: ${space.section}px; }
+section { margin-top: ${space.s28}px; }
 .card {
-  margin-top: ${space.gutter}px; padding: ${space.gutter}px;
+  margin-top: ${space.s20}px; padding: ${space.s20}px;
   border: 1px solid var(--rule); border-radius: ${corners.card}px; background: var(--card);
 }
 .notice {
-  margin-top: ${space.inset}px; padding: ${space.inset}px; border-radius: ${corners.control}px;
+  margin-top: ${space.s16}px; padding: ${space.s16}px; border-radius: ${corners.control}px;
   background: var(--accentTint); color: var(--text);
 }
 .notice.danger { background: var(--errorTint); }
 
-.actions { display: flex; flex-wrap: wrap; gap: ${space.gap}px; min-height: ${sizes.target}px; margin-top: ${space.inset}px; }
+.actions { display: flex; flex-wrap: wrap; gap: ${space.s12}px; min-height: ${sizes.target}px; margin-top: ${space.s16}px; }
 .button {
-  display: grid; flex: auto; place-items: center; min-height: ${sizes.control}px; padding: 0 ${space.gutter}px;
+  display: grid; flex: auto; place-items: center; min-height: ${sizes.control}px; padding: 0 ${space.s20}px;
   border: 0; border-radius: ${corners.control}px; background: var(--well); color: var(--text);
   font: 600 ${font(typeScale.strong, SANS)}; text-decoration: none; cursor: pointer;
 }

@@ -4,28 +4,28 @@
  */
 import type { ProReply } from '@ramak/contract';
 import {
-  readStoreRecord,
+  readPurchaseRecord,
   writeAccountPro,
-  writeStoreRecord,
-  type StoreRecord,
+  writePurchaseRecord,
+  type PurchaseRecord,
 } from '@/infrastructure/database/entitlement';
 import type { ApiResult } from '@/infrastructure/ports/auth-api';
-import type { StoreAnswer } from '@/infrastructure/ports/billing';
+import type { BillingAnswer } from '@/infrastructure/ports/billing';
 import type { App } from '../app';
 import { writeWithProfile } from '../profile/profile';
 import type { Notice } from './notice';
-import { heedRefusal, resumeSession } from './session';
+import { handleApiError, resumeSession } from './session';
 
-const NO_PURCHASE: StoreRecord = { state: 'none', purchaseId: null };
+const NO_PURCHASE: PurchaseRecord = { state: 'none', purchaseId: null };
 
 /**
  * Brings Pro up to date with the store, and then with the account. Buy and Restore pass the answer
  * that they got. Resolves with the reason if the account could not be asked.
  */
-export function refreshEntitlement(app: App, known?: StoreAnswer): Promise<Notice | null> {
+export function refreshEntitlement(app: App, known?: BillingAnswer): Promise<Notice | null> {
   return app.entitlementQueue(async () => {
     const answer = known ?? (await app.billing.current());
-    await followStore(app, answer);
+    await followBilling(app, answer);
     return followAccount(app, answer);
   });
 }
@@ -35,26 +35,26 @@ export function refreshEntitlementQuietly(app: App): void {
   void Promise.allSettled([refreshEntitlement(app)]);
 }
 
-async function followStore(app: App, answer: StoreAnswer): Promise<void> {
+async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
   if ('purchase' in answer) {
     const state = answer.outcome === 'owned' ? 'owned' : 'lost';
-    await saveStoreRecord(app, { state, purchaseId: answer.purchase.id });
+    await savePurchaseRecord(app, { state, purchaseId: answer.purchase.id });
     // The store goes on listing a purchase that it did not finish, so the next refresh retries.
     await Promise.allSettled([app.billing.finish(answer.purchase)]);
   } else if (answer.outcome === 'none') {
-    const { state } = await app.database.read(readStoreRecord);
+    const { state } = await app.database.read(readPurchaseRecord);
     // Offline, Play answers from a cache that can lapse.
     if (state === 'owned' && (await app.network.isOnline()))
-      await saveStoreRecord(app, NO_PURCHASE);
+      await savePurchaseRecord(app, NO_PURCHASE);
   }
 }
 
-async function followAccount(app: App, answer: StoreAnswer): Promise<Notice | null> {
+async function followAccount(app: App, answer: BillingAnswer): Promise<Notice | null> {
   const token = await resumeSession(app);
   if (token === null) return null;
 
   const result = await askServer(app, token, answer);
-  if (result.outcome !== 'ok') return heedRefusal(app, result);
+  if (result.outcome !== 'ok') return handleApiError(app, result);
 
   await writeWithProfile(app, (sql) => writeAccountPro(sql, result.reply.isPro));
   return null;
@@ -64,19 +64,19 @@ async function followAccount(app: App, answer: StoreAnswer): Promise<Notice | nu
 async function askServer(
   app: App,
   token: string,
-  answer: StoreAnswer,
+  answer: BillingAnswer,
 ): Promise<ApiResult<ProReply>> {
   if (answer.outcome === 'owned') {
     const result = await app.authApi.linkPurchase(token, answer.purchase.proof);
     return isProofRefused(result) ? app.authApi.readAccount(token) : result;
   }
 
-  const { state, purchaseId } = await app.database.read(readStoreRecord);
+  const { state, purchaseId } = await app.database.read(readPurchaseRecord);
   if (state !== 'lost') return app.authApi.readAccount(token);
 
   // Only Apple tells a phone of a refund.
   const result = await app.authApi.releasePurchase(token, { store: 'apple', purchaseId });
-  if (result.outcome === 'ok') await saveStoreRecord(app, NO_PURCHASE);
+  if (result.outcome === 'ok') await savePurchaseRecord(app, NO_PURCHASE);
   return result;
 }
 
@@ -85,6 +85,6 @@ function isProofRefused(result: ApiResult<ProReply>): boolean {
   return result.code === 'linked_elsewhere' || result.code === 'invalid_proof';
 }
 
-function saveStoreRecord(app: App, record: StoreRecord): Promise<void> {
-  return writeWithProfile(app, (sql) => writeStoreRecord(sql, record));
+function savePurchaseRecord(app: App, record: PurchaseRecord): Promise<void> {
+  return writeWithProfile(app, (sql) => writePurchaseRecord(sql, record));
 }

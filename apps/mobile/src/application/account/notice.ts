@@ -5,12 +5,12 @@ import type { StringKey } from '@/shared/i18n/translate';
 /** What the student is told of a request to the store or the server. */
 export interface Notice {
   kind: 'notice' | 'failure';
-  sentence: StringKey;
+  messageKey: StringKey;
 }
 
 export type ApiProblem = Exclude<ApiResult<unknown>, { outcome: 'ok' }>;
 
-export const NEEDS_INTERNET: Notice = { kind: 'notice', sentence: 'failure.needsInternet' };
+export const NEEDS_INTERNET: Notice = { kind: 'notice', messageKey: 'failure.needsInternet' };
 
 const REFUSALS: Partial<Record<RefusalCode, StringKey>> = {
   invalid_token: 'account.notVerified',
@@ -20,5 +20,5 @@ const REFUSALS: Partial<Record<RefusalCode, StringKey>> = {
 
 export function noticeOf(result: ApiProblem): Notice {
   if (result.outcome === 'offline') return NEEDS_INTERNET;
-  return { kind: 'failure', sentence: REFUSALS[result.code] ?? 'account.refused' };
+  return { kind: 'failure', messageKey: REFUSALS[result.code] ?? 'account.refused' };
 }

@@ -31,7 +31,7 @@ export async function resumeSession(app: App): Promise<string | null> {
 }
 
 /** Says why a signed-in request failed, and signs out if the server no longer knows the session. */
-export async function heedRefusal(app: App, result: ApiProblem): Promise<Notice> {
+export async function handleApiError(app: App, result: ApiProblem): Promise<Notice> {
   if (result.outcome === 'refused' && result.code === 'invalid_session') await endSession(app);
   return noticeOf(result);
 }

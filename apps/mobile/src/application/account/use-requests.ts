@@ -31,7 +31,7 @@ export function useRequests<Name extends string>(fallback?: StringKey): Requests
     run,
     running: isBusy ? lastName : null,
     banner: notice
-      ? { kind: notice.kind, message: t(notice.sentence) }
+      ? { kind: notice.kind, message: t(notice.messageKey) }
       : { kind: 'failure', message: failure },
     dismissNotice: () => setNotice(null),
   };

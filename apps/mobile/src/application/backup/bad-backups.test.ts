@@ -30,8 +30,8 @@ async function expectOnly(archive) {
   expect([...app.files.paths(), ...app.files.cachedUris()]).toEqual(await referencedPaths(app));
 }
 
-async function expectRefusal(file, sentence) {
-  await expect(importZip(app, file)).rejects.toMatchObject({ sentence });
+async function expectRefusal(file, messageKey) {
+  await expect(importZip(app, file)).rejects.toMatchObject({ messageKey });
   await expectOnly(before);
 }
 
@@ -61,8 +61,8 @@ test.each([
   ['an entry over 64 MB', 'tooLarge', () => claimingSize(zip, 64_000_001)],
   ['a total over 4 GB', 'tooLarge', () => claimingSize(withExtraEntries(60), 60_000_000)],
   ['a zip of over 65,000 entries', 'tooLarge', () => withExtraEntries(65_000)],
-])('%s is refused as %s', async (_, sentence, makeFile) => {
-  await expectRefusal(makeFile(), `backup.${sentence}`);
+])('%s is refused as %s', async (_, messageKey, makeFile) => {
+  await expectRefusal(makeFile(), `backup.${messageKey}`);
 });
 
 test('a zip of two backups is refused', async () => {

@@ -126,7 +126,7 @@ test('too little free space is refused before anything is written', async () => 
   app.files.setFreeBytes(30_000_000);
 
   await expect(exportZip(app)).rejects.toMatchObject({
-    sentence: 'backup.noSpace',
+    messageKey: 'backup.noSpace',
     values: { megabytes: 21 },
   });
 

@@ -9,8 +9,8 @@ import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 
-const SHORTEST_BAR = 4;
-const TALLEST_BAR = 44;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 44;
 
 export function WeekAhead({ days }: { days: DayCount[] }): ReactNode {
   const { t, language } = useTranslation();
@@ -35,7 +35,7 @@ export function WeekAhead({ days }: { days: DayCount[] }): ReactNode {
                 style={[
                   styles.bar,
                   {
-                    height: Math.max(SHORTEST_BAR, (TALLEST_BAR * count) / most),
+                    height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / most),
                     backgroundColor: count > 0 ? colors.accent : colors.rule,
                   },
                 ]}
@@ -53,6 +53,6 @@ export function WeekAhead({ days }: { days: DayCount[] }): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 0 },
-  day: { flex: 1, alignItems: 'center', gap: space.hair },
+  day: { flex: 1, alignItems: 'center', gap: space.s4 },
   bar: { width: 20, borderRadius: corners.badge },
 });

@@ -5,21 +5,21 @@ const FULL_DISK_BYTES = 20 * 1024 * 1024;
 
 /** An error that has a sentence for the student. */
 export class Failure extends Error {
-  readonly sentence: StringKey;
+  readonly messageKey: StringKey;
   readonly values: StringValues | undefined;
 
-  constructor(sentence: StringKey, details: { values?: StringValues; cause?: unknown } = {}) {
-    super(sentence);
-    this.sentence = sentence;
+  constructor(messageKey: StringKey, details: { values?: StringValues; cause?: unknown } = {}) {
+    super(messageKey);
+    this.messageKey = messageKey;
     this.values = details.values;
     this.cause = details.cause;
   }
 }
 
 /** For a promise's `catch`: gives whatever went wrong a sentence. */
-export function failWith(sentence: StringKey, values?: StringValues): (cause: unknown) => never {
+export function failWith(messageKey: StringKey, values?: StringValues): (cause: unknown) => never {
   return (cause) => {
-    throw new Failure(sentence, { values, cause });
+    throw new Failure(messageKey, { values, cause });
   };
 }
 

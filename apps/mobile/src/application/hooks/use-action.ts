@@ -41,6 +41,6 @@ export function useAction<Inputs extends unknown[]>(
   return {
     run: (...inputs) => void runOnce(inputs),
     isBusy,
-    failure: failure && t(failure.sentence, failure.values),
+    failure: failure && t(failure.messageKey, failure.values),
   };
 }

@@ -23,31 +23,33 @@ export function LaunchGate({
   children,
 }: Launch & { children: ReactNode }): ReactNode {
   const [app, setApp] = useState<App | null>(null);
-  const [sentence, setSentence] = useState<StringKey | null>(null);
+  const [messageKey, setMessageKey] = useState<StringKey | null>(null);
 
   const launch = useCallback(() => {
     Promise.all([start(), loadFonts()]).then(
       ([started]) => setApp(started),
       (error: unknown) =>
-        setSentence(error instanceof Failure ? error.sentence : 'failure.notStarted'),
+        setMessageKey(error instanceof Failure ? error.messageKey : 'failure.notStarted'),
     );
   }, [start]);
 
   useEffect(launch, [launch]);
 
   useEffect(() => {
-    if (app ?? sentence) SplashScreen.hide();
-  }, [app, sentence]);
+    if (app ?? messageKey) SplashScreen.hide();
+  }, [app, messageKey]);
 
   function retry(): void {
-    setSentence(null);
+    setMessageKey(null);
     launch();
   }
 
   if (app) return <AppProvider app={app}>{children}</AppProvider>;
   return (
     <LanguageContext value={language}>
-      <SystemScheme>{sentence && <FailurePage sentence={sentence} onRetry={retry} />}</SystemScheme>
+      <SystemScheme>
+        {messageKey && <FailurePage messageKey={messageKey} onRetry={retry} />}
+      </SystemScheme>
     </LanguageContext>
   );
 }

@@ -16,11 +16,11 @@ export async function makePrintCopies(
   questions: Question[],
   onProgress: (done: number) => void,
 ): Promise<PrintedQuestion[]> {
-  const mostBytes = PHOTO_BUDGET_BYTES / questions.length;
+  const maxBytes = PHOTO_BUDGET_BYTES / questions.length;
   const printed: PrintedQuestion[] = [];
 
   for (const question of questions) {
-    const jpegBase64 = await sharpestCopyWithin(app, question, mostBytes).catch(
+    const jpegBase64 = await sharpestCopyWithin(app, question, maxBytes).catch(
       failWith('worksheets.photoUnreadable', { number: printed.length + 1 }),
     );
     printed.push({ ...question, jpegBase64 });
@@ -29,16 +29,16 @@ export async function makePrintCopies(
   return printed;
 }
 
-async function sharpestCopyWithin(
-  app: App,
-  question: Question,
-  mostBytes: number,
-): Promise<string> {
+async function sharpestCopyWithin(app: App, question: Question, maxBytes: number): Promise<string> {
   for (const dpi of RESOLUTIONS_DPI) {
     const toPixels = (mm: number): number => Math.round((mm * dpi) / MM_PER_INCH);
     const box = { width: toPixels(PHOTO_BOX_MM.width), height: toPixels(PHOTO_BOX_MM.height) };
-    const copy = await app.photoLab.shrink(shownPhoto(app.files, question), box, JPEG_QUALITY);
-    if (copy.length <= mostBytes) return copy;
+    const copy = await app.photoProcessor.shrink(
+      shownPhoto(app.files, question),
+      box,
+      JPEG_QUALITY,
+    );
+    if (copy.length <= maxBytes) return copy;
   }
   throw new Error('No copy of the photo is small enough to print.');
 }

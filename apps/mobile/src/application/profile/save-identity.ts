@@ -11,8 +11,8 @@ export type AvatarChoice = { emoji: string } | { uri: string };
 export async function pickAvatarPhoto(app: App): Promise<AvatarChoice | null> {
   const [original] = await app.photoPicker.pick(1);
   if (original === undefined) return null;
-  const [picture] = await app.photoLab
-    .cut(original, 0, [WHOLE_PHOTO])
+  const [picture] = await app.photoProcessor
+    .crop(original, 0, [WHOLE_PHOTO])
     .finally(() => discardFiles(app, [original]));
   return picture ?? null;
 }

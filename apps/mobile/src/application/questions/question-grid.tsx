@@ -85,11 +85,11 @@ export function QuestionGrid({
   );
 }
 
-const HALF_GAP = space.gap / 2;
+const HALF_GAP = space.s12 / 2;
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: space.gap },
-  header: { gap: space.gap, marginBottom: space.hair },
+  content: { flexGrow: 1, paddingVertical: space.s12 },
+  header: { gap: space.s12, marginBottom: space.s4 },
   pinned: { paddingVertical: HALF_GAP },
   row: { flexDirection: 'row', marginHorizontal: -HALF_GAP },
   cell: { padding: HALF_GAP },

@@ -2,7 +2,7 @@ import { corners, paperColors, space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { Badge } from '@/shared/components/display/badge';
 import { cardSurface } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
@@ -34,7 +34,7 @@ export function QuestionTile({
   const caption = [subject, question.topic].filter(Boolean).join(' · ');
 
   return (
-    <Target
+    <Touchable
       role={picking ? 'checkbox' : 'button'}
       label={`${caption}, ${t(`common.${question.stage}`)}`}
       aria-checked={isPicked}
@@ -67,19 +67,19 @@ export function QuestionTile({
           )}
         </View>
       )}
-    </Target>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 6, padding: space.tight },
-  picked: { padding: space.tight - 1 },
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: space.tight },
+  tile: { flexGrow: 1, gap: 6, padding: space.s8 },
+  picked: { padding: space.s8 - 1 },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: space.s8 },
   caption: { flexGrow: 1 },
   disc: {
     position: 'absolute',
-    top: space.hair,
-    right: space.hair,
+    top: space.s4,
+    right: space.s4,
     minWidth: 26,
     minHeight: 26,
     alignItems: 'center',

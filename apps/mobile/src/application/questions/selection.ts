@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 
 /** The questions picked in the archive. The order of picking is the order on the worksheet. */
 export interface Selection {
@@ -21,8 +21,8 @@ export function createSelectionStore(): StoreApi<Selection> {
     stop: () => set({ isSelecting: false, ids: [] }),
     pick(ids) {
       const wanted = [...new Set([...get().ids, ...ids])];
-      set({ isSelecting: true, ids: wanted.slice(0, MOST_WORKSHEET_QUESTIONS) });
-      return wanted.length <= MOST_WORKSHEET_QUESTIONS;
+      set({ isSelecting: true, ids: wanted.slice(0, MAX_WORKSHEET_QUESTIONS) });
+      return wanted.length <= MAX_WORKSHEET_QUESTIONS;
     },
     unpick: (id) => set({ ids: get().ids.filter((other) => other !== id) }),
   }));

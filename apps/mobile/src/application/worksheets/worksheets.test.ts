@@ -80,7 +80,7 @@ describe('printing', () => {
 
   test('shrinks 60 grainy photos until the page is under 12 MiB', async () => {
     const app = await anApp();
-    app.photoLab.shrink.mockImplementation(async (_, box) =>
+    app.photoProcessor.shrink.mockImplementation(async (_, box) =>
       'A'.repeat((box.width * box.height) / 2),
     );
 

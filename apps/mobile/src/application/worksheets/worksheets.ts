@@ -18,7 +18,7 @@ import { worksheetDocument } from '../printing/worksheet-document';
 import { applyResult, type GivenResult } from '../results/record-result';
 
 /** Android can report success for a blank PDF, which is smaller than this. */
-const SMALLEST_PDF_BYTES = 5000;
+const MIN_PDF_BYTES = 5000;
 
 export interface WorksheetOrder {
   title: string;
@@ -51,7 +51,7 @@ export async function createWorksheet(
   await withNewFiles(app, async (newPath) => {
     const filePath = newPath('worksheets');
     await app.files.copyIn(pdfUri, filePath).finally(() => discardFiles(app, [pdfUri]));
-    if (((await app.files.sizeOf(filePath)) ?? 0) < SMALLEST_PDF_BYTES)
+    if (((await app.files.sizeOf(filePath)) ?? 0) < MIN_PDF_BYTES)
       throw new Failure('worksheets.notPrinted');
 
     await app.database.write(async (sql) => {

@@ -99,13 +99,13 @@ describe('signing in', () => {
     ['invalid_token', /could not be verified/],
     ['rate_limited', /Too many tries/],
     ['invalid_request', /did not accept/],
-  ])('the refusal %s shows its text', async (code, sentence) => {
+  ])('the refusal %s shows its text', async (code, message) => {
     const app = await openAccount();
     app.authApi.signInWithGoogle = async () => ({ outcome: 'refused', code });
 
     await tap(GOOGLE);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(sentence);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
   test('a refusal changes nothing on the phone', async () => {
@@ -122,10 +122,10 @@ describe('signing in', () => {
   test.each([
     [/^Sign-in is unavailable/, { google: null, apple: null }],
     [/^Google sign-in is unavailable/, { google: null, apple: createFakeApple() }],
-  ])('a build without its settings says %s', async (sentence, signInProviders) => {
+  ])('a build without its settings says %s', async (message, signInProviders) => {
     await renderApp({ ...(await anApp()), signInProviders }, '/account');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(sentence);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 });
 

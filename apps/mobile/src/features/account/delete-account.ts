@@ -1,5 +1,5 @@
 import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/account/notice';
-import { endSession, heedRefusal, resumeSession } from '@/application/account/session';
+import { endSession, handleApiError, resumeSession } from '@/application/account/session';
 import type { App } from '@/application/app';
 
 /** Deletes the account on the server and signs out. Resolves with what came of it, unless cancelled. */
@@ -15,12 +15,15 @@ export async function deleteAccount(app: App): Promise<Notice | null> {
   if (request === 'cancelled') return null;
 
   const result = await app.authApi.deleteAccount(token, request);
-  if (result.outcome !== 'ok') return heedRefusal(app, result);
+  if (result.outcome !== 'ok') return handleApiError(app, result);
 
   // The account is gone whether or not Google hears of it.
   if (!isApple) await Promise.allSettled([google?.revokeAccess()]);
   await endSession(app);
 
   const isLeftAtApple = isApple && !result.reply.appleRevoked;
-  return { kind: 'notice', sentence: isLeftAtApple ? 'account.removeAtApple' : 'account.deleted' };
+  return {
+    kind: 'notice',
+    messageKey: isLeftAtApple ? 'account.removeAtApple' : 'account.deleted',
+  };
 }

@@ -31,6 +31,6 @@ export function SignInButtons({ isBusy, onPress }: SignInButtonsProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  buttons: { alignItems: 'center', gap: space.tight },
+  buttons: { alignItems: 'center', gap: space.s8 },
   busy: { opacity: disabledOpacity },
 });

@@ -13,7 +13,8 @@ export async function signIn(app: App, provider: AuthProvider): Promise<Notice |
 
   const answer = await app.signInProviders[provider]?.identify(nonce.reply.nonce);
   if (answer?.outcome === 'cancelled') return null;
-  if (answer?.outcome !== 'identified') return { kind: 'failure', sentence: 'account.notSignedIn' };
+  if (answer?.outcome !== 'identified')
+    return { kind: 'failure', messageKey: 'account.notSignedIn' };
 
   const result =
     provider === 'google'

@@ -15,7 +15,7 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { useToast } from '@/shared/components/overlays/toast';
 import { Banner } from '@/shared/components/status/banner';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
 import { JobDialog, useJobRunner } from './job-dialog';
@@ -104,7 +104,7 @@ function ImportResult({ backup }: { backup: Backup }): ReactNode {
       {missingCount > 0 && (
         <Banner kind="notice" message={t('backup.missingInBackup', { count: missingCount })} />
       )}
-      <BlankSlate
+      <EmptyMessage
         icon="tick"
         title={t('backup.imported')}
         message={t('backup.importedCount', { count: archive.questions.length })}

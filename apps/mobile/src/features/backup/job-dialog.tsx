@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ProgressDialog } from '@/shared/components/dialogs/progress-dialog';
-import type { Steps } from '@/shared/components/display/linear-progress';
+import type { StepCount } from '@/shared/components/display/linear-progress';
 import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
 import { Cancellation, createJob, type Job } from '@/shared/core/async/job';
 import type { StringKey } from '@/shared/i18n/translate';
@@ -14,14 +14,14 @@ interface JobRunner {
   ) => Promise<Value | 'cancelled'>;
   /** `cancel` is gone once it has been used. */
   status: { title: StringKey; cancel?: () => void } | null;
-  steps: Steps | null;
+  steps: StepCount | null;
   overlay: Overlay;
 }
 
 export function useJobRunner(): JobRunner {
   const overlay = useOverlay();
   const [status, setStatus] = useState<JobRunner['status']>(null);
-  const [steps, setSteps] = useState<Steps | null>(null);
+  const [steps, setSteps] = useState<StepCount | null>(null);
 
   const run: JobRunner['run'] = async (title, work) => {
     const job = createJob(setSteps);

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingVertical: space.hair,
+    paddingVertical: space.s4,
   },
   label: { flex: 1 },
   cell: { width: '30%', textAlign: 'right' },

@@ -8,13 +8,13 @@ import { formatDay } from '@/shared/i18n/dates';
 /** What the screens count, in the order that they show it. Each has a string of its name. */
 export const COUNTED: (keyof ArchiveCounts)[] = ['questions', 'attempts', 'worksheets'];
 
-const SMALLEST_SHOWN_MEGABYTES = 0.1;
+const MIN_SHOWN_MEGABYTES = 0.1;
 
 export function formatMoment(moment: Instant, language: Language): string {
   return `${formatDay(dayOf(moment), 'withYear', language)}, ${clockTimeOf(new Date(moment))}`;
 }
 
 export function formatSize(bytes: number, language: Language): string {
-  const megabytes = Math.max(bytes / MEGABYTE, SMALLEST_SHOWN_MEGABYTES);
+  const megabytes = Math.max(bytes / MEGABYTE, MIN_SHOWN_MEGABYTES);
   return `${new Intl.NumberFormat(language, { maximumFractionDigits: 1 }).format(megabytes)} MB`;
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { headlineFigures } from '@/application/calendar/week-figures';
 import type { WeekFigures } from '@/infrastructure/database/weekly-report';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { Figures } from '@/shared/components/display/figures';
 import { Icon } from '@/shared/components/display/icon';
@@ -18,7 +18,7 @@ export function WeekCard({ week }: { week: WeekFigures }): ReactNode {
   const figures = headlineFigures(week, t);
 
   return (
-    <Target
+    <Touchable
       label={t('home.weeklyReport')}
       aria-valuetext={figures.map(({ label, value }) => `${label}: ${value}`).join(', ')}
       onPress={() => router.navigate('/report')}
@@ -31,11 +31,11 @@ export function WeekCard({ week }: { week: WeekFigures }): ReactNode {
         <Icon name="forward" color="textHint" size={18} />
       </View>
       <Figures figures={figures} />
-    </Target>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.hair, padding: space.inset },
+  card: { gap: space.s4, padding: space.s16 },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -39,13 +39,13 @@ export function GuideCard({ topic }: { topic: (typeof GUIDE_TOPICS)[number] }): 
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: 'auto', gap: space.inset },
+  card: { marginVertical: 'auto', gap: space.s16 },
   stage: {
     height: 248,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.gap,
+    gap: space.s12,
     borderRadius: corners.control,
   },
-  words: { minHeight: 116, gap: space.hair },
+  words: { minHeight: 116, gap: space.s4 },
 });

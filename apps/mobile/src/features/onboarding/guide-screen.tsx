@@ -20,7 +20,7 @@ export function GuideScreen(): ReactNode {
   const app = useApp();
   const { t, language } = useTranslation();
   const { width } = useWindowDimensions();
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   const pager = useRef<ScrollView>(null);
   const pageInView = useRef(0);
   const [page, setPage] = useState(0);
@@ -34,7 +34,7 @@ export function GuideScreen(): ReactNode {
 
   function showNext(): void {
     setPage(page + 1);
-    pager.current?.scrollTo({ x: (page + 1) * width, animated: !isStill });
+    pager.current?.scrollTo({ x: (page + 1) * width, animated: !reduceMotion });
   }
 
   // Only a change counts, since the slide after Next starts on the card that is being left.
@@ -119,8 +119,8 @@ function PageDots({ page }: { page: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...BAR_ROW, paddingTop: space.tight, paddingLeft: space.gutter },
+  bar: { ...BAR_ROW, paddingTop: space.s8, paddingLeft: space.s20 },
   pages: { height: '100%' },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: space.tight },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: space.s8 },
   dot: { width: 6, height: 6, borderRadius: corners.round },
 });

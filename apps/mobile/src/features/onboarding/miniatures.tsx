@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: 6,
     width: 200,
     height: 36,
-    borderRadius: space.tight,
+    borderRadius: space.s8,
   },
   review: { flexDirection: 'row', alignItems: 'center', width: 248 },
   due: { flex: 1 },

@@ -71,12 +71,12 @@ test('a cancel is silent', async () => {
 test.each([
   ['fail', /could not complete/],
   ['pending', /waiting for approval/],
-])('a store set to %s says so', async (store, sentence) => {
+])('a store set to %s says so', async (store, message) => {
   await openPaywall({ store });
 
   await tap(BUY);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(sentence);
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
 
 test('an approval closes the paywall that waited for it', async () => {

@@ -1,17 +1,17 @@
 import { refreshEntitlement } from '@/application/account/entitlement';
 import { NEEDS_INTERNET, type Notice } from '@/application/account/notice';
 import type { App } from '@/application/app';
-import type { PriceAnswer, StoreAnswer } from '@/infrastructure/ports/billing';
+import type { BillingAnswer, PriceAnswer } from '@/infrastructure/ports/billing';
 
-const STORE_NOTICES: Record<StoreAnswer['outcome'], Notice | null> = {
+const BILLING_NOTICES: Record<BillingAnswer['outcome'], Notice | null> = {
   owned: null,
   cancelled: null,
   offline: NEEDS_INTERNET,
-  none: { kind: 'notice', sentence: 'pro.nothingToRestore' },
-  revoked: { kind: 'notice', sentence: 'pro.refunded' },
-  pending: { kind: 'notice', sentence: 'pro.pending' },
-  unavailable: { kind: 'notice', sentence: 'pro.unavailable' },
-  failed: { kind: 'failure', sentence: 'pro.failed' },
+  none: { kind: 'notice', messageKey: 'pro.nothingToRestore' },
+  revoked: { kind: 'notice', messageKey: 'pro.refunded' },
+  pending: { kind: 'notice', messageKey: 'pro.pending' },
+  unavailable: { kind: 'notice', messageKey: 'pro.unavailable' },
+  failed: { kind: 'failure', messageKey: 'pro.failed' },
 };
 
 export async function askPrice(app: App): Promise<PriceAnswer> {
@@ -28,5 +28,5 @@ export async function obtainPro(app: App, way: 'buy' | 'restore'): Promise<Notic
   if (app.profile.getState().isPro) return null;
   // There may well be something to restore in an account that could not be asked.
   if (answer.outcome === 'none' && accountNotice) return accountNotice;
-  return STORE_NOTICES[answer.outcome];
+  return BILLING_NOTICES[answer.outcome];
 }

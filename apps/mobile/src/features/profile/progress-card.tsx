@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     maxWidth: 320,
     paddingVertical: 2,
-    paddingRight: space.tight,
+    paddingRight: space.s8,
   },
 });

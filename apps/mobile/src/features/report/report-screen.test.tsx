@@ -64,7 +64,7 @@ test('the PDF of one subject mentions no other', async () => {
 });
 
 test('a failed capture points to the PDF', async () => {
-  app.snapshots.ofView.mockRejectedValue(new Error('No module'));
+  app.screenshots.ofView.mockRejectedValue(new Error('No module'));
 
   await share('Share image');
 

@@ -140,9 +140,9 @@ const styles = StyleSheet.create({
   dates: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: -space.tight,
-    marginRight: -space.gap,
+    marginVertical: -space.s8,
+    marginRight: -space.s12,
   },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.column / 2 - space.gutter },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s12 },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.column / 2 - space.s20 },
 });

@@ -2,7 +2,7 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tally } from '@/infrastructure/database/weekly-report';
-import { ThinMeter } from '@/shared/components/display/linear-progress';
+import { ProgressTrack } from '@/shared/components/display/linear-progress';
 import { Text } from '@/shared/components/display/text';
 
 export function TallyRows({
@@ -24,13 +24,13 @@ export function TallyRows({
           {count}
         </Text>
       </View>
-      <ThinMeter done={count} total={largest} />
+      <ProgressTrack done={count} total={largest} />
     </View>
   ));
 }
 
 const styles = StyleSheet.create({
-  tally: { gap: space.hair },
-  words: { flexDirection: 'row', gap: space.gap },
+  tally: { gap: space.s4 },
+  words: { flexDirection: 'row', gap: space.s12 },
   name: { flex: 1 },
 });

@@ -7,7 +7,7 @@ export interface Database {
   read: <Value>(work: Work<Value>) => Promise<Value>;
   /** Runs in one transaction: all of it is stored, or none. */
   write: <Value>(work: Work<Value>) => Promise<Value>;
-  /** Calls the listener after every write. Returns the way to stop. */
+  /** Calls the listener after every write. Returns an unsubscribe function. */
   onChange: (listener: () => void) => () => void;
 }
 

@@ -2,14 +2,14 @@ import type { Connection } from '../ports/connection';
 import { getRow } from './database';
 
 /** What the store last said of Pro. `lost` is a refund that the account has yet to hear of. */
-export type StoreRecord =
+export type PurchaseRecord =
   { state: 'none'; purchaseId: null } | { state: 'owned' | 'lost'; purchaseId: string };
 
-export function readStoreRecord(sql: Connection): Promise<StoreRecord> {
+export function readPurchaseRecord(sql: Connection): Promise<PurchaseRecord> {
   return getRow(sql, 'SELECT store_state AS state, purchase_id AS purchaseId FROM entitlement');
 }
 
-export async function writeStoreRecord(sql: Connection, record: StoreRecord): Promise<void> {
+export async function writePurchaseRecord(sql: Connection, record: PurchaseRecord): Promise<void> {
   await sql.runAsync('UPDATE entitlement SET store_state = ?, purchase_id = ?', [
     record.state,
     record.purchaseId,

@@ -42,7 +42,7 @@ function mentions(word: string, subjects: Subject[]): Condition {
   };
 }
 
-async function passing(sql: Connection, filter: QuestionFilter): Promise<Condition> {
+async function whereClauseOf(sql: Connection, filter: QuestionFilter): Promise<Condition> {
   const words = searchKey(filter.search).split(' ').filter(Boolean);
   const subjects = words.length > 0 ? await listSubjects(sql) : [];
   return allOf(
@@ -62,7 +62,7 @@ export async function searchQuestions(
   filter: QuestionFilter,
   limit: number,
 ): Promise<Question[]> {
-  const where = await passing(sql, filter);
+  const where = await whereClauseOf(sql, filter);
   return selectQuestions(sql, `WHERE ${where.text} ORDER BY id DESC LIMIT ?`, [
     ...where.values,
     limit,
@@ -75,7 +75,7 @@ export async function searchQuestionIds(
   filter: QuestionFilter,
   limit = NO_LIMIT,
 ): Promise<number[]> {
-  const where = await passing(sql, filter);
+  const where = await whereClauseOf(sql, filter);
   const rows = await sql.getAllAsync<{ id: number }>(
     `SELECT id FROM questions WHERE ${where.text} ORDER BY id DESC LIMIT ?`,
     [...where.values, limit],

@@ -1,4 +1,4 @@
-import { daysAfter, DAYS_IN_WEEK, startOf, type Day } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysAfter, startOf, type Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { Connection } from '../ports/connection';
 import { allOf, inSubject, type Condition } from './conditions';
@@ -23,7 +23,7 @@ export interface Tally {
   count: number;
 }
 
-const MOST_TOPICS = 5;
+const MAX_TOPICS = 5;
 
 function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
   const bounds = [monday, daysAfter(monday, DAYS_IN_WEEK)];
@@ -98,6 +98,6 @@ export function listMostMissedTopics(
        SELECT topic, topic_key FROM attempts INDEXED BY misses_by_time ${WITH_QUESTIONS}
        WHERE ${attempted.text} AND result = 'unsolved'
      ) WHERE topic IS NOT NULL GROUP BY topic_key ORDER BY count DESC, topic_key LIMIT ?`,
-    [...added.values, ...attempted.values, MOST_TOPICS],
+    [...added.values, ...attempted.values, MAX_TOPICS],
   );
 }

@@ -4,8 +4,8 @@ import { printer } from './pdf/printer';
 import { camera } from './photos/camera';
 import { gallery } from './photos/gallery';
 import { photoPicker } from './photos/photo-picker';
-import { createPhotoLab } from './photos/photo-processor';
-import { snapshots } from './photos/screenshots';
+import { createPhotoProcessor } from './photos/photo-processor';
+import { screenshots } from './photos/screenshots';
 import { documentPicker } from './storage/document-picker';
 import { files } from './storage/files';
 import { sharing } from './storage/sharing';
@@ -22,8 +22,8 @@ export const expoServices = {
   files,
   camera,
   photoPicker,
-  photoLab: createPhotoLab(files),
-  snapshots,
+  photoProcessor: createPhotoProcessor(files),
+  screenshots,
   printer,
   sharing,
   gallery,

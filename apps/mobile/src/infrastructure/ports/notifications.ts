@@ -19,6 +19,6 @@ export interface Notifications {
   /** Replaces the reminder of the same kind. */
   schedule: (reminder: Reminder) => Promise<void>;
   cancel: (kind: ReminderKind) => Promise<void>;
-  /** Reports each tap on a reminder, also the one that launched the app. Returns the way to stop. */
+  /** Reports each tap on a reminder, also the one that launched the app. Returns an unsubscribe function. */
   onTap: (listener: (kind: ReminderKind) => void) => () => void;
 }

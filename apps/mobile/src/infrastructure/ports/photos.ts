@@ -11,12 +11,12 @@ export interface PhotoPicker {
   recover: () => Promise<string[]>;
 }
 
-export interface PhotoLab {
+export interface PhotoProcessor {
   /**
    * Decodes a photo once, turns it clockwise, and saves each frame to the cache as the upright
    * JPEG that the archive stores.
    */
-  cut: (uri: string, quarterTurns: number, frames: Region[]) => Promise<Picture[]>;
+  crop: (uri: string, quarterTurns: number, frames: Region[]) => Promise<Picture[]>;
   /** A JPEG copy that fits in `box`, as base64. */
   shrink: (picture: Picture, box: Size, quality: number) => Promise<string>;
 }

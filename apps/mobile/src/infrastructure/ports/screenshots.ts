@@ -3,7 +3,7 @@ import type Svg from 'react-native-svg';
 import type { Size } from '@/shared/core/canvas/geometry';
 
 /** Pictures of mounted views, at a size in pixels. */
-export interface Snapshots {
+export interface Screenshots {
   /** A transparent PNG as base64. It may never resolve, so give it a time limit. */
   ofDrawing: (drawing: Svg, pixels: Size) => Promise<string>;
   /** The URI of a PNG in the cache. */

@@ -34,7 +34,7 @@ export interface GoogleSignIn extends SignInProvider {
 export interface AppleSignIn extends SignInProvider {
   /** Opens Apple's sheet for a code with which the server removes Ramak from the Apple account. */
   authorizeRevoking: () => Promise<{ appleCode?: string } | 'cancelled'>;
-  /** Reports that the student removed Ramak in Apple's settings. Returns the way to stop. */
+  /** Reports that the student removed Ramak in Apple's settings. Returns an unsubscribe function. */
   onRevoked: (listener: () => void) => () => void;
 }
 

@@ -64,8 +64,8 @@ export interface LabelFilter {
 }
 
 export function countIn(groups: LabelGroup[], { subjectId, reasonIds }: LabelFilter): number {
-  const passing = groups
+  const matching = groups
     .filter((group) => subjectId === null || group.subjectId === subjectId)
     .filter((group) => reasonIds.length === 0 || reasonIds.includes(group.reasonId));
-  return sumOf(passing.map(({ count }) => count));
+  return sumOf(matching.map(({ count }) => count));
 }

@@ -1,7 +1,7 @@
 import type { Instant } from './days';
 import type { Question, Result } from './question';
 
-export const MOST_WORKSHEET_QUESTIONS = 60;
+export const MAX_WORKSHEET_QUESTIONS = 60;
 export const FREE_WORKSHEETS_A_MONTH = 3;
 
 export interface Worksheet {

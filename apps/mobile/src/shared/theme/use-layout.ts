@@ -12,7 +12,7 @@ export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const hasLargeText = fontScale > stackingTextScale;
   return {
-    gutter: width >= breakpoints.tablet ? space.section : space.gutter,
+    gutter: width >= breakpoints.tablet ? space.s28 : space.s20,
     hasTwoPanes: width >= breakpoints.twoPane,
     hasLargeText,
     gridColumns: columnsAt(width) - (hasLargeText ? 1 : 0),

@@ -4,7 +4,7 @@ import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schema
 import { LANGUAGES } from '@/shared/core/profile';
 import { MODES, RESULTS, STAGES } from '@/shared/core/question';
 import { lengthOf, nameKey, TEXT_LIMITS } from '@/shared/core/text';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 
 const LAST_BUILT_IN_REASON_ID = 5;
 const LAST_INTERVAL_STEP = 3;
@@ -79,7 +79,7 @@ const worksheet = z.object({
 
 const worksheetEntry = z.object({
   worksheetId: id,
-  number: z.int().min(1).max(MOST_WORKSHEET_QUESTIONS),
+  number: z.int().min(1).max(MAX_WORKSHEET_QUESTIONS),
   questionId: id.nullable(),
   mark: z.enum(RESULTS).nullable(),
 });

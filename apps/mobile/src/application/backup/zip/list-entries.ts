@@ -14,8 +14,8 @@ import {
 } from './records';
 import type { ZipFile } from './zip-file';
 
-const LONGEST_COMMENT = 0xffff;
-const LONGEST_TAIL = ZIP64_LOCATOR.length + END_RECORD.length + LONGEST_COMMENT;
+const MAX_COMMENT_BYTES = 0xffff;
+const MAX_TAIL_BYTES = ZIP64_LOCATOR.length + END_RECORD.length + MAX_COMMENT_BYTES;
 
 /** In a directory record, this stands for the next value of the record's zip64 block. */
 const SEE_ZIP64 = 0xffffffff;
@@ -55,7 +55,7 @@ export async function listEntries(zip: ZipFile): Promise<ZipEntry[]> {
 }
 
 async function findDirectory(zip: ZipFile): Promise<DirectoryPlace> {
-  const tailLength = Math.min(zip.size, LONGEST_TAIL);
+  const tailLength = Math.min(zip.size, MAX_TAIL_BYTES);
   const tail = await zip.read(zip.size - tailLength, tailLength);
   const endOffset = findEndRecord(tail);
   if (endOffset === null) {

@@ -8,7 +8,7 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
 import { NEW_QUESTIONS, targetSchema } from '../draft/draft';
@@ -52,7 +52,7 @@ export function CameraScreen(): ReactNode {
       >
         <Column>
           {state === 'denied' && (
-            <BlankSlate
+            <EmptyMessage
               icon="camera"
               title={t('camera.deniedTitle')}
               message={t('camera.denied')}
@@ -63,7 +63,7 @@ export function CameraScreen(): ReactNode {
             />
           )}
           {state === 'broken' && (
-            <BlankSlate
+            <EmptyMessage
               icon="camera"
               title={t('camera.brokenTitle')}
               message={t('camera.broken')}

@@ -8,7 +8,7 @@ import { useAction, type Action } from '@/application/hooks/use-action';
 import type { Shutter } from '@/infrastructure/ports/camera';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
@@ -75,14 +75,14 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
                 onPress={pick.run}
               />
             </View>
-            <Target
+            <Touchable
               label={t('camera.shutter')}
               disabled={!isReady || shoot.isBusy}
               onPress={shoot.run}
               style={[styles.shutter, { borderColor: colors.text }]}
             >
               <View style={[styles.shutterFace, { backgroundColor: colors.text }]} />
-            </Target>
+            </Touchable>
             <View style={[styles.side, styles.end]}>
               {shotCount > 0 && (
                 <Button
@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   shutter: {
     width: 72,
     height: 72,
-    padding: space.hair,
+    padding: space.s4,
     borderWidth: 3,
     borderRadius: corners.round,
   },

@@ -1,6 +1,6 @@
 import { Failure } from '@/application/errors/failure';
 import {
-  MOST_DRAFT_QUESTIONS,
+  MAX_DRAFT_QUESTIONS,
   newPhoto,
   type DraftItem,
   type DraftPhoto,
@@ -57,15 +57,15 @@ export function withPhotosReplaced(
 }
 
 export function requireRoom(items: DraftItem[], count: number): void {
-  if (items.length + count > MOST_DRAFT_QUESTIONS) {
-    throw new Failure('draft.batchFull', { values: { limit: MOST_DRAFT_QUESTIONS } });
+  if (items.length + count > MAX_DRAFT_QUESTIONS) {
+    throw new Failure('draft.batchFull', { values: { limit: MAX_DRAFT_QUESTIONS } });
   }
 }
 
 function edited(photo: DraftPhoto, edit: PhotoEdit): DraftPhoto {
-  const isSameCut =
+  const isSameCrop =
     edit.quarterTurns === photo.edit.quarterTurns && edit.frame === photo.edit.frame;
-  return isSameCut || photo.savedPath ? { ...photo, edit } : { ...photo, edit, picture: null };
+  return isSameCrop || photo.savedPath ? { ...photo, edit } : { ...photo, edit, picture: null };
 }
 
 function newItem(key: number, photo: DraftPhoto): DraftItem {

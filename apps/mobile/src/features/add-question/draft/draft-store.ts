@@ -3,7 +3,7 @@ import type { App } from '@/application/app';
 import { discardFiles } from '@/application/files/stored-files';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import {
-  MOST_DRAFT_QUESTIONS,
+  MAX_DRAFT_QUESTIONS,
   type Draft,
   type DraftItem,
   type DraftPhoto,
@@ -74,7 +74,7 @@ export function createDraftStore(app: App, initial: Draft): DraftStore {
 
   async function pickPhotos(target: PhotoTarget): Promise<boolean> {
     if (target.slot === 'new') requireRoom(items(), 1);
-    const limit = target.slot === 'new' ? MOST_DRAFT_QUESTIONS - items().length : 1;
+    const limit = target.slot === 'new' ? MAX_DRAFT_QUESTIONS - items().length : 1;
     isPicking = true;
     try {
       const uris = await whileNoted(app, { draft: state.getState(), target }, () =>

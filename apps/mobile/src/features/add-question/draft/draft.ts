@@ -4,7 +4,7 @@ import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
 
 /** More than the questions of a whole exam. */
-export const MOST_DRAFT_QUESTIONS = 200;
+export const MAX_DRAFT_QUESTIONS = 200;
 
 const pictureSchema = z.object({ uri: z.string(), width: z.number(), height: z.number() });
 

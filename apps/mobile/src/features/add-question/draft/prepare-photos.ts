@@ -21,7 +21,7 @@ export async function prepareNextPhotos(
   const frames = photos.map(({ edit }) => edit.frame);
 
   try {
-    const pictures = await app.photoLab.cut(first.sourceUri, quarterTurns, frames);
+    const pictures = await app.photoProcessor.crop(first.sourceUri, quarterTurns, frames);
     return new Map(
       photos.map((photo, index) => {
         const picture = pictures[index] ?? null;

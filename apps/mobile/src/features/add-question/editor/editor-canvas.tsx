@@ -14,13 +14,13 @@ const PHOTO_INSET = 24;
 interface EditorCanvasProps {
   editor: Editor;
   page: Picture;
-  window: Size;
+  canvasSize: Size;
 }
 
-export function EditorCanvas({ editor, page, window }: EditorCanvasProps): ReactNode {
+export function EditorCanvas({ editor, page, canvasSize }: EditorCanvasProps): ReactNode {
   const { quarterTurns } = editor.markup;
   const photo = rectOf(turnedSize(page, quarterTurns));
-  const { viewport, pinch } = useZoom(sceneAround(photo, window, PHOTO_INSET));
+  const { viewport, pinch } = useZoom(sceneAround(photo, canvasSize, PHOTO_INSET));
 
   function asFraction(point: Point): Point {
     const { x, y } = toPage(point, viewport);

@@ -36,13 +36,15 @@ beforeEach(async () => {
 test('a crop is cut from the full-size original', async () => {
   dragOnPhoto([64, 32], [128, 96]);
 
-  expect(await save()).toMatchObject([{ cutFrom: { x: 1024, y: 512, width: 1024, height: 1024 } }]);
+  expect(await save()).toMatchObject([
+    { croppedFrom: { x: 1024, y: 512, width: 1024, height: 1024 } },
+  ]);
 });
 
 test('pulling a corner resizes the crop', async () => {
   dragOnPhoto([256, 128], [128, 64]);
 
-  expect(await save()).toMatchObject([{ cutFrom: { x: 0, y: 0, width: 2048, height: 1024 } }]);
+  expect(await save()).toMatchObject([{ croppedFrom: { x: 0, y: 0, width: 2048, height: 1024 } }]);
 });
 
 test('each frame of a split becomes a question', async () => {
@@ -51,15 +53,15 @@ test('each frame of a split becomes a question', async () => {
   dragOnPhoto([128, 0], [400, 400]);
 
   expect(await save('Use 2 questions')).toMatchObject([
-    { cutFrom: { x: 0, width: 2048, height: 2048 } },
-    { cutFrom: { x: 2048, width: 2048, height: 2048 } },
+    { croppedFrom: { x: 0, width: 2048, height: 2048 } },
+    { croppedFrom: { x: 2048, width: 2048, height: 2048 } },
   ]);
 });
 
 test('a tiny frame is ignored', async () => {
   dragOnPhoto([100, 60], [108, 66]);
 
-  expect(await save()).toMatchObject([{ cutFrom: { width: 4096 } }]);
+  expect(await save()).toMatchObject([{ croppedFrom: { width: 4096 } }]);
 });
 
 test('a pinch draws no frame', async () => {
@@ -78,7 +80,7 @@ test('a tapped frame can be removed', async () => {
   dragOnPhoto([60, 60]);
   await tap('Remove');
 
-  expect(await save()).toMatchObject([{ cutFrom: { x: 2048 } }]);
+  expect(await save()).toMatchObject([{ croppedFrom: { x: 2048 } }]);
 });
 
 test('a cover stays on its spot through a crop', async () => {

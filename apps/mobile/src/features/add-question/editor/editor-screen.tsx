@@ -51,9 +51,9 @@ function PhotoEditor({
   const { t } = useTranslation();
   const draft = useDraftStore();
   const leave = useLeave();
-  const canCut = photo.savedPath === null;
+  const canCrop = photo.savedPath === null;
   const [store] = useState(() =>
-    createEditorStore(markupOf(photo.edit), canCut ? 'crop' : 'cover'),
+    createEditorStore(markupOf(photo.edit), canCrop ? 'crop' : 'cover'),
   );
   const editor = useStore(store);
 
@@ -78,7 +78,7 @@ function PhotoEditor({
       topBar={<TopBar exit="close" title={t(`editor.${editor.tool}`)} action={reset} />}
       actions={
         <>
-          <EditorTools editor={editor} canCut={canCut} />
+          <EditorTools editor={editor} canCrop={canCrop} />
           <Banner message={apply.failure} />
           <Button
             label={t('editor.use', { count: framesOf(editor.markup).length })}
@@ -88,12 +88,12 @@ function PhotoEditor({
       }
     >
       <Measured {...spokenEditing(editor, t)}>
-        {(window) => (
+        {(canvasSize) => (
           <EditorCanvas
             key={editor.markup.quarterTurns}
             editor={editor}
             page={page}
-            window={window}
+            canvasSize={canvasSize}
           />
         )}
       </Measured>
@@ -102,10 +102,10 @@ function PhotoEditor({
   );
 }
 
-function EditorTools({ editor, canCut }: { editor: Editor; canCut: boolean }): ReactNode {
+function EditorTools({ editor, canCrop }: { editor: Editor; canCrop: boolean }): ReactNode {
   const { t } = useTranslation();
   const isAdding = useDraft(({ questionId }) => questionId === null);
-  const isOffered = { crop: canCut, split: isAdding, cover: true };
+  const isOffered = { crop: canCrop, split: isAdding, cover: true };
   const tools = TOOLS.filter((tool) => isOffered[tool]);
   const canRemove = editor.tool !== 'crop' && selectedArea(editor) !== undefined;
 
@@ -123,7 +123,7 @@ function EditorTools({ editor, canCut }: { editor: Editor; canCut: boolean }): R
               onPress={() => editor.pickTool(tool)}
             />
           ))}
-          {canCut && (
+          {canCrop && (
             <RoundButton
               icon="rotate"
               label={t('editor.rotate')}
@@ -150,9 +150,9 @@ function EditorTools({ editor, canCut }: { editor: Editor; canCut: boolean }): R
 const styles = StyleSheet.create({
   tools: {
     alignItems: 'center',
-    gap: space.tight,
-    marginTop: -space.gap,
-    marginBottom: space.hair,
+    gap: space.s8,
+    marginTop: -space.s12,
+    marginBottom: space.s4,
   },
-  trays: { flexDirection: 'row', gap: space.tight, minHeight: sizes.bar },
+  trays: { flexDirection: 'row', gap: space.s8, minHeight: sizes.bar },
 });

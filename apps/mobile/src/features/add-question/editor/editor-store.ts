@@ -6,7 +6,7 @@ import { withArea, type Markup, type Tool } from './markup';
 
 const TAP_SLOP = 5;
 /** In points on screen. Anything smaller was a slip of the finger. */
-const SMALLEST_SIDE: Record<Tool, number> = { crop: 16, split: 16, cover: 4 };
+const MIN_SIDE: Record<Tool, number> = { crop: 16, split: 16, cover: 4 };
 
 export interface Editor {
   tool: Tool;
@@ -102,7 +102,7 @@ export function createEditorStore(markup: Markup, firstTool: Tool): StoreApi<Edi
         area.width * photoOnScreen.width,
         area.height * photoOnScreen.height,
       );
-      set(shortSide < SMALLEST_SIDE[tool] ? { markup: before } : { past: [...past, before] });
+      set(shortSide < MIN_SIDE[tool] ? { markup: before } : { past: [...past, before] });
     },
 
     cancelDrag() {

@@ -17,7 +17,7 @@ interface MarkupLayerProps {
   onScreen: (region: Region) => Rect;
 }
 
-/** Drawn in the window's own points, so that lines and handles keep their size at any zoom. */
+/** Drawn in the canvas's own points, so that lines and handles keep their size at any zoom. */
 export function MarkupLayer({ editor, onScreen }: MarkupLayerProps): ReactNode {
   const { markup, tool } = editor;
   const selected = selectedArea(editor);

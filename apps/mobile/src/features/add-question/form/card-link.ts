@@ -5,5 +5,5 @@ import type { ViewStyle } from 'react-native';
 export const CARD_LINK: ViewStyle = {
   alignSelf: 'flex-start',
   minHeight: sizes.target,
-  marginLeft: -space.gap,
+  marginLeft: -space.s12,
 };

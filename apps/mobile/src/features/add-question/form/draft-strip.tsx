@@ -1,9 +1,9 @@
 import { corners } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SHRUNK, Target } from '@/shared/components/controls/touchable';
+import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
-import { Rail } from '@/shared/components/layout/horizontal-list';
+import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { THUMBNAIL } from '@/shared/components/photos/thumbnail-strip';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -22,27 +22,27 @@ export function DraftStrip({ canAdd }: { canAdd: boolean }): ReactNode {
 
   return (
     <>
-      <Rail>
+      <HorizontalList>
         {items.map(({ key, photo }, index) => (
-          <Target
+          <Touchable
             key={key}
             label={t('draft.question', { number: index + 1 })}
             onPress={() => openEditor({ key, photo })}
             pressedStyle={SHRUNK}
           >
             <DraftPicture photo={photo} style={THUMBNAIL} />
-          </Target>
+          </Touchable>
         ))}
         {canAdd && (
-          <Target
+          <Touchable
             label={t('draft.addPhotos')}
             onPress={sheet.open}
             style={[styles.add, { borderColor: colors.edge }]}
           >
             <Icon name="add" color="accent" />
-          </Target>
+          </Touchable>
         )}
-      </Rail>
+      </HorizontalList>
       <SourceSheet overlay={sheet} title={t('draft.addPhotos')} target={NEW_QUESTIONS} />
     </>
   );

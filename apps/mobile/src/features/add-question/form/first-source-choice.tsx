@@ -2,7 +2,7 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { IconDisc } from '@/shared/components/display/icon';
 import { Note, Text } from '@/shared/components/display/text';
@@ -37,7 +37,7 @@ function SourceCard({
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Target
+    <Touchable
       label={t(`draft.${source}`)}
       onPress={onPress}
       style={[cardSurface(colors), styles.card]}
@@ -47,13 +47,13 @@ function SourceCard({
         {t(`draft.${source}`)}
       </Text>
       <Note isCentered>{t(`draft.${source}Hint`)}</Note>
-    </Target>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: space.gap, marginVertical: 'auto' },
-  card: { alignItems: 'center', padding: space.section },
-  title: { marginTop: space.gap },
-  hint: { padding: space.gap },
+  choices: { gap: space.s12, marginVertical: 'auto' },
+  card: { alignItems: 'center', padding: space.s28 },
+  title: { marginTop: space.s12 },
+  hint: { padding: space.s12 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { TextField } from '@/shared/components/controls/text-field';
-import { SHRUNK, Target } from '@/shared/components/controls/touchable';
+import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
 import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
 import { Card } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
@@ -72,14 +72,14 @@ export const QuestionCard = memo(function QuestionCard({
       {photo.problem ? (
         <PhotoProblem photo={photo} />
       ) : (
-        <Target
+        <Touchable
           label={t('common.questionPhoto')}
           disabled={!photo.page}
           onPress={() => openEditor(item)}
           pressedStyle={SHRUNK}
         >
           <DraftPicture photo={photo} style={styles.picture} />
-        </Target>
+        </Touchable>
       )}
 
       <AnswerField item={item} />
@@ -147,8 +147,8 @@ function AnswerField({ item: { key, answer } }: { item: DraftItem }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.gap, paddingBottom: space.tight },
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
+  card: { paddingTop: space.s12, paddingBottom: space.s8 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s8 },
   title: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 3 / 2 },
 });

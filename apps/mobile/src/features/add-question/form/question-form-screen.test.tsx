@@ -50,7 +50,7 @@ describe('saving', () => {
   });
 
   test('shows its progress while photos are still being prepared', async () => {
-    app.photoLab.decodeMs = 5000;
+    app.photoProcessor.decodeMs = 5000;
     await openMathForm({}, {});
 
     await tap('Save 2 questions');
@@ -165,7 +165,7 @@ describe('photos', () => {
   });
 
   test('one that proves unreadable after Save stops the save', async () => {
-    app.photoLab.decodeMs = 5000;
+    app.photoProcessor.decodeMs = 5000;
     await openMathForm({}, UNREADABLE);
 
     await tap('Save 2 questions');
@@ -184,7 +184,7 @@ describe('photos', () => {
   });
 
   test('only one is decoded at a time', async () => {
-    app.photoLab.decodeMs = 1000;
+    app.photoProcessor.decodeMs = 1000;
     await openForm({}, {}, {}, {});
     app.photoPicker.willPick({}, {});
 
@@ -192,7 +192,7 @@ describe('photos', () => {
     await tap('Gallery');
     await wait(6000);
 
-    expect(app.photoLab.mostDecodedAtOnce).toBe(1);
+    expect(app.photoProcessor.maxDecodedAtOnce).toBe(1);
   });
 
   test('a pick past the batch limit is refused', async () => {

@@ -118,5 +118,5 @@ export function QuestionFormScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sharedFields: { gap: space.gutter, marginBottom: space.gap },
+  sharedFields: { gap: space.s20, marginBottom: space.s12 },
 });

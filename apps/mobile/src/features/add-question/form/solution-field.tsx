@@ -52,7 +52,7 @@ export function SolutionField({ item: { key, solution } }: { item: DraftItem }):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, marginBottom: space.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s12, marginBottom: space.s8 },
   picture: { width: 56, height: 56 },
   label: { flex: 1 },
 });

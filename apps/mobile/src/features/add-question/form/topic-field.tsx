@@ -5,12 +5,12 @@ import { useSnapshot } from '@/application/hooks/use-query';
 import { listTopics } from '@/infrastructure/database/question-search';
 import { Chip } from '@/shared/components/controls/chip';
 import { TextField } from '@/shared/components/controls/text-field';
-import { Rail } from '@/shared/components/layout/horizontal-list';
+import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { searchKey, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 
 export function TopicField(): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +24,10 @@ export function TopicField(): ReactNode {
   const typed = searchKey(topic);
   const suggestions = usedTopics
     .filter((used) => used !== topic && searchKey(used).includes(typed))
-    .slice(0, MOST_SUGGESTIONS);
+    .slice(0, MAX_SUGGESTIONS);
 
   return (
-    <View style={{ gap: space.tight }}>
+    <View style={{ gap: space.s8 }}>
       <TextField
         label={t('draft.topic')}
         limit={TEXT_LIMITS.topic}
@@ -35,7 +35,7 @@ export function TopicField(): ReactNode {
         onChangeText={(text) => change({ topic: text })}
       />
       {suggestions.length > 0 && (
-        <Rail>
+        <HorizontalList>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -44,7 +44,7 @@ export function TopicField(): ReactNode {
               onPress={() => change({ topic: suggestion })}
             />
           ))}
-        </Rail>
+        </HorizontalList>
       )}
     </View>
   );

@@ -69,8 +69,8 @@ function InkLink({ ink, photo }: { ink: SavedInk; photo: ShownPhoto }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  attempt: { flexDirection: 'row', gap: space.gap },
+  attempt: { flexDirection: 'row', gap: space.s12 },
   rail: { alignItems: 'center' },
-  line: { flexGrow: 1, width: 2, marginBottom: -space.gap },
-  body: { flex: 1, gap: space.tight },
+  line: { flexGrow: 1, width: 2, marginBottom: -space.s12 },
+  body: { flex: 1, gap: space.s8 },
 });

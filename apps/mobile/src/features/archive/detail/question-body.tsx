@@ -31,8 +31,8 @@ import type { QuestionDetail } from './question-detail';
 import { StagePath } from './stage-path';
 import { stageSteps } from './stage-steps';
 
-const TALLEST_FRAME = 1;
-const WIDEST_FRAME = 3;
+const MIN_ASPECT_RATIO = 1;
+const MAX_ASPECT_RATIO = 3;
 
 export function QuestionBody({ detail, today }: { detail: QuestionDetail; today: Day }): ReactNode {
   const { files } = useApp();
@@ -40,7 +40,7 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
   const [showsAnswer, setShowsAnswer] = useState(false);
   const { question, reason, attempts } = detail;
   const photo = shownPhoto(files, question);
-  const aspectRatio = clamp(photo.width / photo.height, TALLEST_FRAME, WIDEST_FRAME);
+  const aspectRatio = clamp(photo.width / photo.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
   return (
     <Panes
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.tight,
+    gap: space.s8,
   },
-  delete: { marginTop: space.inset },
+  delete: { marginTop: space.s16 },
 });

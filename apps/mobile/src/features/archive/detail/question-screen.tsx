@@ -6,7 +6,7 @@ import { Button } from '@/shared/components/controls/button';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { parseId } from '@/shared/core/route-params';
 import { modeOn } from '@/shared/core/schedule';
@@ -52,7 +52,7 @@ export function QuestionScreen(): ReactNode {
             <Button
               icon="pen"
               label={t('archive.solveNow')}
-              onPress={() => router.navigate(`/review/session?question=${question.id}`)}
+              onPress={() => router.navigate(`/review/quiz?question=${question.id}`)}
             />
           </>
         )
@@ -64,7 +64,7 @@ export function QuestionScreen(): ReactNode {
             detail ? (
               <QuestionBody detail={detail} today={today} />
             ) : (
-              <BlankSlate
+              <EmptyMessage
                 icon="archive"
                 title={t('archive.goneTitle')}
                 message={t('failure.questionGone')}

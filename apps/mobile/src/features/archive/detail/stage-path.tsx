@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   centered: { alignItems: 'center' },
-  step: { alignItems: 'center', gap: space.hair },
+  step: { alignItems: 'center', gap: space.s4 },
   lines: { position: 'absolute' },
   regular: { fontWeight: '400' },
   halo: {

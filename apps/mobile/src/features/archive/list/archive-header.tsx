@@ -8,13 +8,13 @@ import { Button } from '@/shared/components/controls/button';
 import { Chip } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { InputBox } from '@/shared/components/controls/text-field';
-import { Rail } from '@/shared/components/layout/horizontal-list';
+import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
 import type { Label } from '@/shared/core/labels';
 import { toggled } from '@/shared/core/lists';
 import { STAGES } from '@/shared/core/question';
 import { TEXT_LIMITS } from '@/shared/core/text';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 interface FilterProps {
@@ -48,7 +48,7 @@ export function ArchiveHeader({
     <>
       <ScreenTitle
         overline={isSelecting ? t('archive.selecting') : count}
-        title={isSelecting ? `${ids.length} / ${MOST_WORKSHEET_QUESTIONS}` : t('common.archive')}
+        title={isSelecting ? `${ids.length} / ${MAX_WORKSHEET_QUESTIONS}` : t('common.archive')}
         action={
           <View style={styles.actions}>
             <RoundButton
@@ -95,7 +95,7 @@ function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
 
   return (
     <>
-      <Rail>
+      <HorizontalList>
         {STAGES.map((stage) => (
           <Chip
             key={stage}
@@ -104,8 +104,8 @@ function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
             onPress={() => onChange({ ...filter, stages: toggled(stages, stage) })}
           />
         ))}
-      </Rail>
-      <Rail>
+      </HorizontalList>
+      <HorizontalList>
         <Chip
           label={t('archive.oftenMissed')}
           isOn={isOftenMissed}
@@ -119,11 +119,11 @@ function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
             onPress={() => onChange({ ...filter, reasonIds: toggled(reasonIds, id) })}
           />
         ))}
-      </Rail>
+      </HorizontalList>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.hair, marginRight: -space.gap },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.s4, marginRight: -space.s12 },
 });

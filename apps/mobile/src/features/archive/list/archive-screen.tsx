@@ -10,7 +10,7 @@ import { countQuestions } from '@/infrastructure/database/questions';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Screen } from '@/shared/components/layout/screen';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { NotLoaded } from '@/shared/components/status/loaded';
 import { nameOf } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
@@ -63,14 +63,14 @@ export function ArchiveScreen(): ReactNode {
         )}
         whenEmpty={
           total ? (
-            <BlankSlate
+            <EmptyMessage
               icon="search"
               title={t('archive.noMatchTitle')}
               message={t('archive.noMatch')}
               action={{ label: t('archive.showAll'), onPress: () => setFilter(EVERY_QUESTION) }}
             />
           ) : (
-            <BlankSlate
+            <EmptyMessage
               icon="archive"
               title={t('archive.emptyTitle')}
               message={t('archive.empty')}

@@ -17,7 +17,7 @@ import { useToast } from '@/shared/components/overlays/toast';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import type { Label } from '@/shared/core/labels';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { deleteWarning } from '../delete-warning';
 import { usePick } from './use-pick';
@@ -40,9 +40,9 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
 
   const selectAll = useAction(async () => {
     // One more than fits, to learn whether any were left out.
-    const limit = MOST_WORKSHEET_QUESTIONS + 1;
+    const limit = MAX_WORKSHEET_QUESTIONS + 1;
     const newestFirst = await app.database.read((sql) => searchQuestionIds(sql, filter, limit));
-    const leftOut = newestFirst.splice(MOST_WORKSHEET_QUESTIONS);
+    const leftOut = newestFirst.splice(MAX_WORKSHEET_QUESTIONS);
     // An exam prints in the order that it was photographed.
     pick([...newestFirst.toReversed(), ...leftOut]);
   }, 'failure.notLoaded');
@@ -113,6 +113,6 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s8 },
   button: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useSelection } from '@/application/questions/selection';
 import { useToast } from '@/shared/components/overlays/toast';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 
@@ -12,6 +12,6 @@ export function usePick(): (ids: number[]) => void {
 
   return (ids) => {
     if (pick(ids)) haptics.picked();
-    else toast(t('archive.full', { limit: MOST_WORKSHEET_QUESTIONS }));
+    else toast(t('archive.full', { limit: MAX_WORKSHEET_QUESTIONS }));
   };
 }

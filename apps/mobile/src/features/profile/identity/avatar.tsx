@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AvatarChoice } from '@/application/profile/save-identity';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { Text } from '@/shared/components/display/text';
 import { useColors } from '@/shared/theme/colors';
 
@@ -36,7 +36,7 @@ export function EmojiGrid({ avatar, onChange }: EmojiGridProps): ReactNode {
       {EMOJI.map((emoji) => {
         const isChosen = 'emoji' in avatar && avatar.emoji === emoji;
         return (
-          <Target
+          <Touchable
             key={emoji}
             role="radio"
             label={emoji}
@@ -51,7 +51,7 @@ export function EmojiGrid({ avatar, onChange }: EmojiGridProps): ReactNode {
             <Text allowFontScaling={false} style={styles.emoji}>
               {emoji}
             </Text>
-          </Target>
+          </Touchable>
         );
       })}
     </View>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   },
   avatar: { width: 72, height: 72 },
   largeEmoji: { fontSize: 36, lineHeight: 48 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.hair },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s4 },
   choice: {
     width: sizes.control,
     height: sizes.control,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app-context';
 import { useProfile } from '@/application/profile/profile';
-import { SHRUNK, Target } from '@/shared/components/controls/touchable';
+import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
 import { Badge } from '@/shared/components/display/badge';
 import { LeadCard } from '@/shared/components/display/card';
 import { Icon } from '@/shared/components/display/icon';
@@ -24,7 +24,7 @@ export function IdentityCard(): ReactNode {
 
   return (
     <>
-      <Target label={t('profile.edit')} onPress={sheet.open} pressedStyle={SHRUNK}>
+      <Touchable label={t('profile.edit')} onPress={sheet.open} pressedStyle={SHRUNK}>
         <LeadCard style={styles.row}>
           <Avatar avatar={avatar} />
           <View style={styles.words}>
@@ -39,7 +39,7 @@ export function IdentityCard(): ReactNode {
           </View>
           <Icon name="edit" color="textHint" size={18} />
         </LeadCard>
-      </Target>
+      </Touchable>
       <Sheet overlay={sheet} title={t('profile.edit')}>
         <IdentityForm savedName={displayName ?? ''} savedAvatar={avatar} onSaved={sheet.close} />
       </Sheet>
@@ -48,6 +48,6 @@ export function IdentityCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
-  words: { flex: 1, gap: space.hair },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s16 },
+  words: { flex: 1, gap: space.s4 },
 });

@@ -79,6 +79,6 @@ export function IdentityForm({ savedName, savedAvatar, onSaved }: IdentityFormPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s16 },
   fill: { flex: 1 },
 });

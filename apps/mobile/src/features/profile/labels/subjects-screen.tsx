@@ -17,7 +17,7 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -54,7 +54,7 @@ export function SubjectsScreen(): ReactNode {
         <Loaded query={query} skeleton={[168]}>
           {() =>
             subjects.length === 0 ? (
-              <BlankSlate
+              <EmptyMessage
                 icon="subject"
                 title={t('labels.noSubjectsTitle')}
                 message={t('labels.noSubjects')}
@@ -102,13 +102,15 @@ interface MoveQuestionsSheetProps {
 function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetProps): ReactNode {
   const { database, clock } = useApp();
   const { t } = useTranslation();
-  const [heirId, setHeirId] = useState<number | null>(null);
+  const [targetSubjectId, setTargetSubjectId] = useState<number | null>(null);
   const others = subjects.filter(({ id }) => id !== subject.id);
   const canMove = others.length > 0;
 
   const move = useAction(async () => {
-    if (heirId === null) return;
-    await database.write((sql) => mergeSubject(sql, subject.id, heirId, clock.now().toISOString()));
+    if (targetSubjectId === null) return;
+    await database.write((sql) =>
+      mergeSubject(sql, subject.id, targetSubjectId, clock.now().toISOString()),
+    );
     await overlay.close();
   });
 
@@ -118,7 +120,11 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
       title={t('labels.moveFirstTitle')}
       action={
         canMove && (
-          <Button label={t('labels.moveAndDelete')} disabled={heirId === null} onPress={move.run} />
+          <Button
+            label={t('labels.moveAndDelete')}
+            disabled={targetSubjectId === null}
+            onPress={move.run}
+          />
         )
       }
     >
@@ -132,8 +138,8 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
             <ChoiceRow
               key={id}
               label={name}
-              isChosen={id === heirId}
-              onPress={() => setHeirId(id)}
+              isChosen={id === targetSubjectId}
+              onPress={() => setTargetSubjectId(id)}
             />
           ))}
         </RowGroup>

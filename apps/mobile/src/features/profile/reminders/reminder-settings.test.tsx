@@ -1,6 +1,6 @@
-import { seedQuestion } from '@test/support/archive';
 import { act, screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
+import { seedQuestion } from '@test/support/archive';
 import { control, returnToApp, settle, tap, type } from '@test/support/student';
 
 const DAILY = 'Daily reminder';
@@ -127,10 +127,10 @@ test('the reason goes once permission is given in Settings', async () => {
 test('a tap on the daily reminder does not interrupt a review', async () => {
   const app = await anApp();
   await seedQuestion(app);
-  const view = await renderApp(app, '/review/session');
+  const view = await renderApp(app, '/review/quiz');
 
   act(() => app.notifications.tap('daily'));
   await settle();
 
-  expect(view.getPathname()).toBe('/review/session');
+  expect(view.getPathname()).toBe('/review/quiz');
 });

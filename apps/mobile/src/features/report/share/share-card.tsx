@@ -14,14 +14,14 @@ import type { WeekReport } from '../week-report';
 
 export const SHARE_CARD_SIZE = { width: 360, height: 450 };
 
-const MOST_ROWS = 4;
+const MAX_ROWS = 4;
 const colors = palettes.light;
 
 /** The rows that fit, with the last standing for all that do not. */
 function fittingRows(tallies: Tally[], restName: string): Tally[] {
-  if (tallies.length <= MOST_ROWS) return tallies;
-  const rest = tallies.slice(MOST_ROWS - 1).map(({ count }) => count);
-  return [...tallies.slice(0, MOST_ROWS - 1), { name: restName, count: sumOf(rest) }];
+  if (tallies.length <= MAX_ROWS) return tallies;
+  const rest = tallies.slice(MAX_ROWS - 1).map(({ count }) => count);
+  return [...tallies.slice(0, MAX_ROWS - 1), { name: restName, count: sumOf(rest) }];
 }
 
 /** The report as a picture. It looks the same whatever the phone's theme and text size. */
@@ -89,15 +89,15 @@ function AppMark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { ...SHARE_CARD_SIZE, padding: space.gutter, backgroundColor: colors.page },
+  page: { ...SHARE_CARD_SIZE, padding: space.s20, backgroundColor: colors.page },
   fill: { flex: 1 },
-  figures: { flexDirection: 'row', marginBottom: space.hair },
+  figures: { flexDirection: 'row', marginBottom: space.s4 },
   foot: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.tight,
+    gap: space.s8,
     marginTop: 'auto',
-    paddingTop: space.gap,
+    paddingTop: space.s12,
     borderTopWidth: 1,
     borderTopColor: colors.rule,
   },

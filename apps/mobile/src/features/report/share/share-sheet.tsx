@@ -38,7 +38,7 @@ export function ShareSheet({
 
   async function captureImage(): Promise<string> {
     if (!card.current) throw new Failure('report.imageFailed');
-    return app.snapshots.ofView(card.current, IMAGE_PIXELS).catch(failWith('report.imageFailed'));
+    return app.screenshots.ofView(card.current, IMAGE_PIXELS).catch(failWith('report.imageFailed'));
   }
 
   async function shareFile(uri: string, extension: string, mimeType: string): Promise<void> {
@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   },
   original: { position: 'absolute' },
   scaled: { ...SHARE_CARD_SIZE, transform: [{ scale: PREVIEW_SCALE }] },
-  buttons: { flexDirection: 'row', gap: space.gap },
+  buttons: { flexDirection: 'row', gap: space.s12 },
   half: { flex: 1 },
 });

@@ -22,14 +22,14 @@ interface InkCopyProps {
 
 /** The whole page's ink, unzoomed and alone, to take its picture from. It lies hidden under the paper. */
 export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
-  const { snapshots } = useApp();
+  const { screenshots } = useApp();
   const drawing = useRef<Svg>(null);
   const scale = scaleToFit(page, PICTURE_BOX);
   const pixels = { width: Math.round(page.width * scale), height: Math.round(page.height * scale) };
 
   useImperativeHandle(ref, () => async () => {
     if (!drawing.current) return null;
-    return withTimeLimit(CAPTURE_LIMIT_MS, snapshots.ofDrawing(drawing.current, pixels)).then(
+    return withTimeLimit(CAPTURE_LIMIT_MS, screenshots.ofDrawing(drawing.current, pixels)).then(
       (pngBase64) => ({ pngBase64, page }),
       () => null,
     );

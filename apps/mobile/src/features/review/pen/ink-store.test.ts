@@ -1,10 +1,10 @@
 import { createInkStore } from './ink-store';
 
-const nib = { penWidth: 2, eraserRadius: 5 };
+const toolSizes = { penWidth: 2, eraserRadius: 5 };
 
 function drawDots(ink, count) {
   for (let dot = 0; dot < count; dot += 1) {
-    ink.getState().startDrag({ x: 20 * dot, y: 0 }, nib);
+    ink.getState().startDrag({ x: 20 * dot, y: 0 }, toolSizes);
     ink.getState().endDrag();
   }
 }
@@ -23,7 +23,7 @@ test('one sweep of the eraser is one undo step', () => {
   const { startDrag, moveDrag, endDrag, undo } = ink.getState();
   drawDots(ink, 3);
   ink.setState({ tool: 'eraser' });
-  startDrag({ x: 0, y: 0 }, nib);
+  startDrag({ x: 0, y: 0 }, toolSizes);
   moveDrag({ x: 40, y: 0 });
   endDrag();
 

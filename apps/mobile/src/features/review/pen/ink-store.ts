@@ -5,7 +5,7 @@ import {
   extendStroke,
   finishStroke,
   startStroke,
-  strokesSwept,
+  strokesErased,
   type LiveStroke,
   type Stroke,
 } from '@/shared/core/canvas/ink';
@@ -13,7 +13,7 @@ import {
 const UNDO_STEPS = 50;
 
 /** The sizes of both tools at the present zoom, in photo pixels. */
-export interface Nib {
+export interface ToolSizes {
   penWidth: number;
   eraserRadius: number;
 }
@@ -31,7 +31,7 @@ export interface InkState {
   past: Stroke[][];
   future: Stroke[][];
 
-  startDrag: (point: Point, nib: Nib) => void;
+  startDrag: (point: Point, toolSizes: ToolSizes) => void;
   moveDrag: (point: Point) => void;
   endDrag: () => void;
   cancelDrag: () => void;
@@ -62,7 +62,7 @@ export function createInkStore(): InkStore {
 
     function erase(from: Point, to: Point, radius: number): void {
       const { strokes } = get();
-      const swept = strokesSwept(strokes, { from, to, radius });
+      const swept = strokesErased(strokes, { from, to, radius });
       if (swept.length > 0) set({ strokes: strokes.filter((stroke) => !swept.includes(stroke)) });
     }
 

@@ -22,7 +22,7 @@ const STYLUS = { isStylus: true };
 beforeEach(async () => {
   const app = await anApp();
   await seedQuestions(app, 2, { covers: [{ x: 0, y: 0.8, width: 0.2, height: 0.1 }] });
-  await renderApp(app, '/review/session');
+  await renderApp(app, '/review/quiz');
   await layOutCanvas();
 });
 

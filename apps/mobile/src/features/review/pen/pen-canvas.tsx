@@ -27,15 +27,15 @@ interface PenCanvasProps {
   ink: InkStore;
   photo: ShownPhoto;
   liftsCovers: boolean;
-  window: Size;
+  canvasSize: Size;
 }
 
-export function PenCanvas({ ref, ink, photo, liftsCovers, window }: PenCanvasProps): ReactNode {
-  // The page keeps its size when the window changes, so that ink stays where it was drawn.
-  const [page] = useState(() => workingPage(photo, window));
-  const scene = { window, page, fitScale: window.width / page.width };
+export function PenCanvas({ ref, ink, photo, liftsCovers, canvasSize }: PenCanvasProps): ReactNode {
+  // The page keeps its size when the canvas changes, so that ink stays where it was drawn.
+  const [page] = useState(() => workingPage(photo, canvasSize));
+  const scene = { canvasSize, page, fitScale: canvasSize.width / page.width };
   const { viewport, pinch, fit } = useZoom(scene);
-  const nib = {
+  const toolSizes = {
     penWidth: sizes.penWidth / scene.fitScale,
     eraserRadius: ERASER_RADIUS / viewport.scale,
   };
@@ -68,12 +68,12 @@ export function PenCanvas({ ref, ink, photo, liftsCovers, window }: PenCanvasPro
       </ShapeLayer>
       {/* A layer of its own, since a change to any shape repaints its whole layer. */}
       <ShapeLayer viewport={viewport}>
-        <StrokeInProgress ink={ink} width={nib.penWidth} />
+        <StrokeInProgress ink={ink} width={toolSizes.penWidth} />
       </ShapeLayer>
       <TouchSurface
         isStylusOnly={isStylusOnly ?? false}
         onStylusSeen={() => ink.setState({ isStylusOnly: isStylusOnly ?? true })}
-        onDragStart={(point) => startDrag(toPage(point, viewport), nib)}
+        onDragStart={(point) => startDrag(toPage(point, viewport), toolSizes)}
         onDragMove={(point) => moveDrag(toPage(point, viewport))}
         onDragEnd={endDrag}
         onDragCancel={cancelDrag}

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { ToolTray } from '@/shared/components/controls/tool-tray';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
@@ -100,7 +100,7 @@ interface ColorDotProps {
 function ColorDot({ color, isChosen, onPress }: ColorDotProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Target
+    <Touchable
       role="radio"
       label={t(`review.${color}`)}
       aria-checked={isChosen}
@@ -113,7 +113,7 @@ function ColorDot({ color, isChosen, onPress }: ColorDotProps): ReactNode {
           {isChosen && <Icon name="tick" color="onAccent" size={sizes.smallIcon} />}
         </SchemeContext>
       </View>
-    </Target>
+    </Touchable>
   );
 }
 
@@ -126,11 +126,11 @@ const centered = {
 const styles = StyleSheet.create({
   tools: {
     position: 'absolute',
-    left: space.gap,
-    right: space.gap,
-    bottom: space.gap,
+    left: space.s12,
+    right: space.s12,
+    bottom: space.s12,
     alignItems: 'flex-start',
-    gap: space.tight,
+    gap: space.s8,
     pointerEvents: 'box-none',
   },
   row: {
@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: space.tight,
+    gap: space.s8,
     pointerEvents: 'box-none',
   },
   aboveUndo: { marginLeft: 2 * sizes.target },

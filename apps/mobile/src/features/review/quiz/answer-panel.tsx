@@ -54,11 +54,11 @@ const styles = StyleSheet.create({
   pill: {
     flexShrink: 1,
     minHeight: sizes.bar,
-    paddingHorizontal: space.inset,
+    paddingHorizontal: space.s16,
     borderRadius: corners.round,
   },
   panel: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1 },
   answer: { flex: 1 },
-  hide: { marginTop: -space.tight, marginRight: -space.gap, marginBottom: -space.gap },
-  content: { flexDirection: 'row', paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  hide: { marginTop: -space.s8, marginRight: -space.s12, marginBottom: -space.s12 },
+  content: { flexDirection: 'row', paddingHorizontal: space.s20, paddingVertical: space.s12 },
 });

@@ -8,25 +8,19 @@ import { Text, TextScaleLimit } from '@/shared/components/display/text';
 import { useAnnouncement } from '@/shared/components/status/use-announcement';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { Session, SessionResult } from './quiz-store';
+import type { Quiz, QuizResult } from './quiz-store';
 
 /** What became of the question before this one, and the way to take that back. */
-export function LastResult({
-  session,
-  onUndo,
-}: {
-  session: Session;
-  onUndo: () => void;
-}): ReactNode {
+export function LastResult({ quiz, onUndo }: { quiz: Quiz; onUndo: () => void }): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
-  const last = session.results.at(-1);
+  const last = quiz.results.at(-1);
   useAnnouncement(last && describe(last));
   if (!last) return null;
 
-  function describe({ attempt, after, wasInkLost }: SessionResult): string {
+  function describe({ attempt, after, wasInkLost }: QuizResult): string {
     if (wasInkLost) return t('review.inkNotSaved');
-    const result = `${session.questionIds.indexOf(attempt.questionId) + 1}. ${t(`common.${attempt.result}`)}`;
+    const result = `${quiz.questionIds.indexOf(attempt.questionId) + 1}. ${t(`common.${attempt.result}`)}`;
     if (attempt.mode === 'free' || after.dueDate === null) return result;
     const day = describeDay(after.dueDate, today, language);
     return t(after.stage === 'closed' ? 'review.checkOn' : 'review.backOn', { result, day });
@@ -34,7 +28,7 @@ export function LastResult({
 
   return (
     <TextScaleLimit value={textScaleLimits.figure}>
-      <DoubleTapGuard step={session.position} style={styles.row}>
+      <DoubleTapGuard step={quiz.position} style={styles.row}>
         <Text kind="small" color={last.wasInkLost ? 'error' : 'textMuted'} style={styles.words}>
           {describe(last)}
         </Text>
@@ -54,8 +48,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.gutter,
-    paddingRight: space.tight,
+    paddingLeft: space.s20,
+    paddingRight: space.s8,
   },
   words: { flex: 1 },
   undo: { minHeight: sizes.target },

@@ -26,6 +26,6 @@ export function MarkButtons({ position, onMark }: MarkButtonsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.gap },
+  row: { flexDirection: 'row', gap: space.s12 },
   half: { flex: 1 },
 });

@@ -7,13 +7,13 @@ import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { InkStore } from '../pen/ink-store';
 
-interface SessionMenuProps {
+interface QuizMenuProps {
   ink: InkStore;
   onFit: () => void;
   onSkip: () => void;
 }
 
-export function SessionMenu({ ink, onFit, onSkip }: SessionMenuProps): ReactNode {
+export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useOverlay();
   const savesInk = useStore(ink, (state) => state.savesInk);

@@ -5,25 +5,25 @@ import type { Connection } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { parseId } from '@/shared/core/route-params';
 
-/** Which questions a session goes through. */
-export type SessionPlan =
+/** Which questions a quiz goes through. */
+export type QuizPlan =
   | { kind: 'due'; filter: DueFilter }
   | { kind: 'subject'; subjectId: number }
   | { kind: 'question'; questionId: number };
 
-export function dueSessionHref({ subjectId, reasonIds, limit }: DueFilter): Href {
+export function dueQuizHref({ subjectId, reasonIds, limit }: DueFilter): Href {
   const reasons = reasonIds.map((id) => id ?? 'none').join(',');
   return {
-    pathname: '/review/session',
+    pathname: '/review/quiz',
     params: { subject: subjectId ?? '', reasons, limit: limit ?? '' },
   };
 }
 
-export function freeSessionHref(subjectId: number): Href {
-  return { pathname: '/review/session', params: { study: subjectId } };
+export function freeQuizHref(subjectId: number): Href {
+  return { pathname: '/review/quiz', params: { study: subjectId } };
 }
 
-export function parsePlan(params: Record<string, unknown>): SessionPlan {
+export function parsePlan(params: Record<string, unknown>): QuizPlan {
   const questionId = parseId(params.question);
   if (questionId !== null) return { kind: 'question', questionId };
 
@@ -42,7 +42,7 @@ export function parsePlan(params: Record<string, unknown>): SessionPlan {
 
 export async function listPlannedIds(
   sql: Connection,
-  plan: SessionPlan,
+  plan: QuizPlan,
   today: Day,
 ): Promise<number[]> {
   if (plan.kind === 'question') return [plan.questionId];

@@ -7,18 +7,18 @@ import type { Mode, Question } from '@/shared/core/question';
 import { modeOn } from '@/shared/core/schedule';
 
 /** The question on screen, and what solving it counts as. */
-export interface Step {
+export interface QuizQuestion {
   question: Question;
   subject: string | null;
   mode: Mode;
 }
 
-export async function readStep(
+export async function readQuizQuestion(
   sql: Connection,
   id: number,
   isFreeStudy: boolean,
   today: Day,
-): Promise<Step | null> {
+): Promise<QuizQuestion | null> {
   const question = await findQuestion(sql, id);
   if (!question) return null;
   return {

@@ -7,7 +7,7 @@ import { control, settle, tap, wait } from '@test/support/student';
 async function reviewOf(...questions) {
   const app = await anApp();
   for (const fields of questions) await seedQuestion(app, fields);
-  await renderApp(app, '/review/session');
+  await renderApp(app, '/review/quiz');
   return app;
 }
 
@@ -122,7 +122,7 @@ describe('ink', () => {
 
   test('that cannot be captured does not hold the result back', async () => {
     const app = await reviewOf({}, {});
-    app.snapshots.ofDrawing.mockReturnValue(new Promise(() => undefined));
+    app.screenshots.ofDrawing.mockReturnValue(new Promise(() => undefined));
     await writeAndKeepInk();
 
     await tap('Solved');

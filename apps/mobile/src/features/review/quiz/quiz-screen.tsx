@@ -8,11 +8,11 @@ import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import { dayOf } from '@/shared/core/days';
 import { createInkStore } from '../pen/ink-store';
 import { listPlannedIds, parsePlan } from './quiz-plan';
-import { createSessionStore } from './quiz-store';
+import { createQuizStore } from './quiz-store';
 import { SolvingScreen } from './solving-screen';
 import { SummaryScreen } from './summary-screen';
 
-export function SessionScreen(): ReactNode {
+export function QuizScreen(): ReactNode {
   const { clock } = useApp();
   const params = useLocalSearchParams();
   const [plan] = useState(() => parsePlan(params));
@@ -22,10 +22,10 @@ export function SessionScreen(): ReactNode {
 
   if (!query.data) return <LoadingScreen query={query} />;
   if (query.data.length === 0) return <Redirect href="/review" />;
-  return <RunningSession questionIds={query.data} isFreeStudy={plan.kind === 'subject'} />;
+  return <RunningQuiz questionIds={query.data} isFreeStudy={plan.kind === 'subject'} />;
 }
 
-function RunningSession({
+function RunningQuiz({
   questionIds,
   isFreeStudy,
 }: {
@@ -33,15 +33,15 @@ function RunningSession({
   isFreeStudy: boolean;
 }): ReactNode {
   const app = useApp();
-  const [store] = useState(() => createSessionStore(app, questionIds, isFreeStudy));
+  const [store] = useState(() => createQuizStore(app, questionIds, isFreeStudy));
   const [ink] = useState(createInkStore);
-  const session = useStore(store);
-  const questionId = session.questionIds[session.position];
+  const quiz = useStore(store);
+  const questionId = quiz.questionIds[quiz.position];
 
-  if (questionId === undefined) return <SummaryScreen session={session} />;
+  if (questionId === undefined) return <SummaryScreen quiz={quiz} />;
   return (
     <GestureHandlerRootView>
-      <SolvingScreen session={session} questionId={questionId} ink={ink} />
+      <SolvingScreen quiz={quiz} questionId={questionId} ink={ink} />
     </GestureHandlerRootView>
   );
 }

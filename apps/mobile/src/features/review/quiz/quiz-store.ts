@@ -8,17 +8,17 @@ import {
 } from '@/application/results/record-result';
 import type { CaptureInk } from '../pen/ink-copy';
 
-export interface SessionResult extends RecordedResult {
+export interface QuizResult extends RecordedResult {
   wasInkLost: boolean;
 }
 
-export interface Session {
+export interface Quiz {
   questionIds: number[];
   /** Whatever is due, its results then leave the schedule alone. */
   isFreeStudy: boolean;
   /** An index into `questionIds`. Past the end, the summary shows. */
   position: number;
-  results: SessionResult[];
+  results: QuizResult[];
 
   record: (given: GivenResult, captureInk?: CaptureInk) => Promise<void>;
   skip: () => void;
@@ -27,12 +27,12 @@ export interface Session {
   retryMissed: () => void;
 }
 
-export function createSessionStore(
+export function createQuizStore(
   app: App,
   questionIds: number[],
   isFreeStudy: boolean,
-): StoreApi<Session> {
-  return createStore<Session>((set, get) => ({
+): StoreApi<Quiz> {
+  return createStore<Quiz>((set, get) => ({
     questionIds,
     isFreeStudy,
     position: 0,
@@ -41,9 +41,9 @@ export function createSessionStore(
     async record(given, captureInk) {
       const recorded = await recordResult(app, given, await captureInk?.());
       const wasInkLost = captureInk !== undefined && recorded.attempt.ink === null;
-      set((session) => ({
-        results: [...session.results, { ...recorded, wasInkLost }],
-        position: session.questionIds.indexOf(given.question.id) + 1,
+      set((quiz) => ({
+        results: [...quiz.results, { ...recorded, wasInkLost }],
+        position: quiz.questionIds.indexOf(given.question.id) + 1,
       }));
     },
 
@@ -53,9 +53,9 @@ export function createSessionStore(
       const last = get().results.at(-1);
       if (!last) return;
       await undoResult(app, last);
-      set((session) => ({
-        results: session.results.filter((result) => result !== last),
-        position: session.questionIds.indexOf(last.before.id),
+      set((quiz) => ({
+        results: quiz.results.filter((result) => result !== last),
+        position: quiz.questionIds.indexOf(last.before.id),
       }));
     },
 

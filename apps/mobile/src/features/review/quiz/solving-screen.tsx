@@ -6,7 +6,7 @@ import { useSnapshot } from '@/application/hooks/use-query';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { Measured } from '@/shared/components/canvas/measured';
 import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
-import { ThinMeter } from '@/shared/components/display/linear-progress';
+import { ProgressTrack } from '@/shared/components/display/linear-progress';
 import { ActionBar, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { Banner } from '@/shared/components/status/banner';
@@ -21,47 +21,47 @@ import { PenTools } from '../pen/pen-tools';
 import { AnswerPanel, AnswerPill } from './answer-panel';
 import { LastResult } from './last-result';
 import { MarkButtons } from './mark-buttons';
-import { SessionMenu } from './quiz-menu';
-import { readStep } from './quiz-question';
-import type { Session } from './quiz-store';
-import { useMoves } from './use-quiz-actions';
+import { QuizMenu } from './quiz-menu';
+import { readQuizQuestion } from './quiz-question';
+import type { Quiz } from './quiz-store';
+import { useQuizActions } from './use-quiz-actions';
 
 interface SolvingScreenProps {
-  session: Session;
+  quiz: Quiz;
   questionId: number;
   ink: InkStore;
 }
 
-export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps): ReactNode {
+export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): ReactNode {
   const { clock, files } = useApp();
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
-  const { position, questionIds, isFreeStudy } = session;
+  const { position, questionIds, isFreeStudy } = quiz;
   const canvas = useRef<PenCanvasHandle>(null);
   const [showsAnswer, setShowsAnswer] = useState(false);
-  const moves = useMoves(session, ink, () => setShowsAnswer(false));
+  const actions = useQuizActions(quiz, ink, () => setShowsAnswer(false));
 
   const query = useSnapshot(
     useCallback(
-      (sql) => readStep(sql, questionId, isFreeStudy, dayOf(clock.now())),
+      (sql) => readQuizQuestion(sql, questionId, isFreeStudy, dayOf(clock.now())),
       [questionId, isFreeStudy, clock],
     ),
   );
-  const step = query.data?.question.id === questionId ? query.data : null;
+  const current = query.data?.question.id === questionId ? query.data : null;
 
   function mark(result: Result): void {
-    if (step) moves.mark({ ...step, result }, canvas.current?.captureInk);
+    if (current) actions.mark({ ...current, result }, canvas.current?.captureInk);
   }
 
-  const answer = step && showsAnswer && (
-    <AnswerPanel question={step.question} onHide={() => setShowsAnswer(false)} />
+  const answer = current && showsAnswer && (
+    <AnswerPanel question={current.question} onHide={() => setShowsAnswer(false)} />
   );
   const marks = (
     <>
       {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
       <Banner
-        message={query.data === null ? t('failure.questionGone') : moves.failure}
-        action={{ label: t('review.skip'), onPress: moves.skip }}
+        message={query.data === null ? t('failure.questionGone') : actions.failure}
+        action={{ label: t('review.skip'), onPress: actions.skip }}
       />
       <MarkButtons position={position} onMark={mark} />
     </>
@@ -78,13 +78,13 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
               ? [t(`common.${query.data.mode}Mode`), query.data.subject].join(' · ')
               : undefined
           }
-          action={<SessionMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={moves.skip} />}
+          action={<QuizMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={actions.skip} />}
         />
       }
       actions={!hasTwoPanes && marks}
     >
-      <ThinMeter done={position} total={questionIds.length} />
-      <LastResult session={session} onUndo={moves.undo} />
+      <ProgressTrack done={position} total={questionIds.length} />
+      <LastResult quiz={quiz} onUndo={actions.undo} />
       <View style={[styles.fill, hasTwoPanes && styles.row]}>
         <View style={styles.paper}>
           <Measured
@@ -93,14 +93,14 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
             aria-label={t('review.canvas')}
             style={styles.canvas}
           >
-            {(window) =>
-              step && (
+            {(canvasSize) =>
+              current && (
                 <PenCanvas
                   ref={canvas}
                   ink={ink}
-                  photo={shownPhoto(files, step.question)}
+                  photo={shownPhoto(files, current.question)}
                   liftsCovers={showsAnswer}
-                  window={window}
+                  canvasSize={canvasSize}
                 />
               )
             }
@@ -121,7 +121,7 @@ export function SolvingScreen({ session, questionId, ink }: SolvingScreenProps):
           answer && <View style={styles.answerBelow}>{answer}</View>
         )}
       </View>
-      <ConfirmDialog confirmation={moves.confirmation} />
+      <ConfirmDialog confirmation={actions.confirmation} />
     </Screen>
   );
 }
@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   paper: { flex: 1, backgroundColor: paperColors.photoGround },
   // On Android a stroke from the very edge would be the Back gesture.
-  canvas: { marginHorizontal: Platform.OS === 'android' ? space.gap : 0 },
-  side: { width: 320, paddingBottom: space.hair },
+  canvas: { marginHorizontal: Platform.OS === 'android' ? space.s12 : 0 },
+  side: { width: 320, paddingBottom: space.s4 },
   answerBelow: { maxHeight: '40%' },
 });

@@ -21,21 +21,21 @@ import { Banner } from '@/shared/components/status/banner';
 import { isCompleted, progressOf, type Result } from '@/shared/core/question';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { Session, SessionResult } from './quiz-store';
+import type { Quiz, QuizResult } from './quiz-store';
 
-function withResult(results: SessionResult[], result: Result): SessionResult[] {
+function withResult(results: QuizResult[], result: Result): QuizResult[] {
   return results.filter(({ attempt }) => attempt.result === result);
 }
 
-export function SummaryScreen({ session }: { session: Session }): ReactNode {
+export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
-  const undo = useAction(session.undo);
-  const { results } = session;
+  const undo = useAction(quiz.undo);
+  const { results } = quiz;
 
   const missedCount = withResult(results, 'unsolved').length;
-  const skippedCount = session.questionIds.length - results.length;
-  const wasReview = !session.isFreeStudy && results.every(({ attempt }) => attempt.mode !== 'free');
+  const skippedCount = quiz.questionIds.length - results.length;
+  const wasReview = !quiz.isFreeStudy && results.every(({ attempt }) => attempt.mode !== 'free');
   const figures = [
     { label: t('common.solved'), value: withResult(results, 'solved').length },
     { label: t('common.unsolved'), value: missedCount },
@@ -57,8 +57,8 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
           <Figures figures={figures} />
         </LeadCard>
         <View style={styles.notes}>
-          <ReturnDay results={withResult(results, 'unsolved')} sentence="review.missedReturn" />
-          <ReturnDay results={withResult(results, 'solved')} sentence="review.solvedReturn" />
+          <ReturnDay results={withResult(results, 'unsolved')} messageKey="review.missedReturn" />
+          <ReturnDay results={withResult(results, 'solved')} messageKey="review.solvedReturn" />
           {!wasReview && <Note>{t('review.datesStay')}</Note>}
         </View>
         {wasReview && <StillDue />}
@@ -67,7 +67,7 @@ export function SummaryScreen({ session }: { session: Session }): ReactNode {
             kind="soft"
             icon="repeat"
             label={t('review.retryMissed')}
-            onPress={session.retryMissed}
+            onPress={quiz.retryMissed}
           />
         )}
         {results.length > 0 && (
@@ -97,7 +97,7 @@ function StillDue(): ReactNode {
   );
 }
 
-function MovingRing({ results }: { results: SessionResult[] }): ReactNode {
+function MovingRing({ results }: { results: QuizResult[] }): ReactNode {
   const { data: counts } = useSnapshot(countByStage);
   if (!counts) return null;
 
@@ -110,19 +110,19 @@ function MovingRing({ results }: { results: SessionResult[] }): ReactNode {
 }
 
 interface ReturnDayProps {
-  results: SessionResult[];
-  sentence: 'review.missedReturn' | 'review.solvedReturn';
+  results: QuizResult[];
+  messageKey: 'review.missedReturn' | 'review.solvedReturn';
 }
 
-function ReturnDay({ results, sentence }: ReturnDayProps): ReactNode {
+function ReturnDay({ results, messageKey }: ReturnDayProps): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
   const scheduled = results.filter(({ attempt }) => attempt.mode !== 'free');
   const [firstDay] = scheduled.flatMap(({ after }) => after.dueDate ?? []).sort();
   if (firstDay === undefined) return null;
-  return <Note>{t(sentence, { day: describeDay(firstDay, today, language) })}</Note>;
+  return <Note>{t(messageKey, { day: describeDay(firstDay, today, language) })}</Note>;
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: space.hair, marginBottom: space.tight },
+  notes: { gap: space.s4, marginBottom: space.s8 },
 });

@@ -7,11 +7,11 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 import type { CaptureInk } from '../pen/ink-copy';
 import type { InkStore } from '../pen/ink-store';
-import type { Session } from './quiz-store';
+import type { Quiz } from './quiz-store';
 
 type Move = () => Promise<void> | void;
 
-interface Moves {
+interface QuizActions {
   mark: (given: GivenResult, captureInk?: CaptureInk) => void;
   skip: () => void;
   undo: () => void;
@@ -21,7 +21,7 @@ interface Moves {
 }
 
 /** The ways to leave a question. They share one action, so that none can overtake another. */
-export function useMoves(session: Session, ink: InkStore, onMoved: () => void): Moves {
+export function useQuizActions(quiz: Quiz, ink: InkStore, onMoved: () => void): QuizActions {
   const { t } = useTranslation();
   const hasInk = useStore(ink, (state) => state.strokes.length > 0);
   const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
@@ -35,7 +35,7 @@ export function useMoves(session: Session, ink: InkStore, onMoved: () => void): 
   function mark(given: GivenResult, captureInk?: CaptureInk): void {
     const keepsInk = hasInk && ink.getState().savesInk;
     action.run(async () => {
-      await session.record(given, keepsInk ? captureInk : undefined);
+      await quiz.record(given, keepsInk ? captureInk : undefined);
       if (given.result === 'solved') haptics.succeeded();
       else haptics.tapped();
     });
@@ -47,8 +47,8 @@ export function useMoves(session: Session, ink: InkStore, onMoved: () => void): 
 
   return {
     mark,
-    skip: () => void moveUnmarked(session.skip),
-    undo: () => void moveUnmarked(session.undo),
+    skip: () => void moveUnmarked(quiz.skip),
+    undo: () => void moveUnmarked(quiz.undo),
     failure: action.failure,
     confirmation: guard.confirmation,
   };

@@ -7,10 +7,10 @@ import { ChoiceRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Text } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { freeSessionHref } from '../quiz/quiz-plan';
+import { freeQuizHref } from '../quiz/quiz-plan';
 
 export function FreeStudyScreen(): ReactNode {
   const { t, language } = useTranslation();
@@ -25,7 +25,7 @@ export function FreeStudyScreen(): ReactNode {
         chosenId !== undefined && (
           <Button
             label={t('common.start')}
-            onPress={() => router.replace(freeSessionHref(chosenId))}
+            onPress={() => router.replace(freeQuizHref(chosenId))}
           />
         )
       }
@@ -34,7 +34,7 @@ export function FreeStudyScreen(): ReactNode {
         <Loaded query={query} skeleton={[24, 168]}>
           {(subjects) =>
             chosenId === undefined ? (
-              <BlankSlate
+              <EmptyMessage
                 icon="pen"
                 title={t('review.noQuestions')}
                 message={t('review.addToStudy')}

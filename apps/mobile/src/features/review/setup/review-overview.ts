@@ -13,7 +13,7 @@ import type { Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
 import type { Question } from '@/shared/core/question';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 
 const THUMBNAILS = 8;
 
@@ -35,7 +35,7 @@ export async function readReviewOverview(
 ): Promise<ReviewOverview> {
   const printableIds = await listDueIds(sql, today, {
     ...filter,
-    limit: filter.limit ?? MOST_WORKSHEET_QUESTIONS,
+    limit: filter.limit ?? MAX_WORKSHEET_QUESTIONS,
   });
   return {
     ...(await readLabels(sql, language)),

@@ -14,14 +14,14 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { ThumbnailStrip } from '@/shared/components/photos/thumbnail-strip';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import type { Day } from '@/shared/core/days';
 import { countIn } from '@/shared/core/labels';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { dueSessionHref } from '../quiz/quiz-plan';
+import { dueQuizHref } from '../quiz/quiz-plan';
 import { DueFilters } from './due-filters';
 import { readReviewOverview, type ReviewOverview } from './review-overview';
 
@@ -39,7 +39,7 @@ export function ReviewSetupScreen(): ReactNode {
   const groups = query.data?.dueGroups ?? [];
   const dueCount = countIn(groups, EVERYTHING_DUE);
   const chosenCount = Math.min(countIn(groups, filter), filter.limit ?? Infinity);
-  const start = (): void => router.replace(dueSessionHref(filter));
+  const start = (): void => router.replace(dueQuizHref(filter));
 
   return (
     <Screen
@@ -113,8 +113,8 @@ function UpNext({
         kind="outline"
         icon="print"
         label={
-          chosenCount > MOST_WORKSHEET_QUESTIONS
-            ? t('review.printFirst', { count: MOST_WORKSHEET_QUESTIONS })
+          chosenCount > MAX_WORKSHEET_QUESTIONS
+            ? t('review.printFirst', { count: MAX_WORKSHEET_QUESTIONS })
             : t('review.printThese')
         }
         onPress={() => router.navigate(`/worksheet/new?questions=${printableIds.join(',')}`)}
@@ -126,7 +126,7 @@ function UpNext({
 function NothingDue({ nextDueDay, today }: { nextDueDay: Day | null; today: Day }): ReactNode {
   const { t, language } = useTranslation();
   return (
-    <BlankSlate
+    <EmptyMessage
       icon="tick"
       title={t('review.nothingDue')}
       message={

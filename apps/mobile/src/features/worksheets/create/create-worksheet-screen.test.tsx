@@ -47,7 +47,7 @@ test('two quick taps make one worksheet', async () => {
 });
 
 test('progress shows photo by photo', async () => {
-  app.photoLab.decodeMs = 5000;
+  app.photoProcessor.decodeMs = 5000;
   await openForm();
 
   await tap('Create PDF');

@@ -7,11 +7,11 @@ import { listSubjects } from '@/infrastructure/database/subjects';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import type { Question } from '@/shared/core/question';
 import { parseIds } from '@/shared/core/route-params';
-import { MOST_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { WorksheetForm } from './worksheet-form';
@@ -23,7 +23,7 @@ interface Chosen {
 }
 
 async function readChosen(sql: Connection, ids: number[]): Promise<Chosen> {
-  const questions = ids.length > MOST_WORKSHEET_QUESTIONS ? [] : await findQuestions(sql, ids);
+  const questions = ids.length > MAX_WORKSHEET_QUESTIONS ? [] : await findQuestions(sql, ids);
   const subjects = await listSubjects(sql);
   const shared = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
   return { questions, subject: shared?.name };
@@ -48,10 +48,10 @@ export function CreateWorksheetScreen(): ReactNode {
   return (
     <Screen topBar={<TopBar exit="close" title={t('worksheets.create')} />}>
       <Column>
-        <BlankSlate
+        <EmptyMessage
           icon="document"
           title={t('worksheets.nothingSelectedTitle')}
-          message={t('worksheets.nothingSelected', { limit: MOST_WORKSHEET_QUESTIONS })}
+          message={t('worksheets.nothingSelected', { limit: MAX_WORKSHEET_QUESTIONS })}
         />
       </Column>
     </Screen>

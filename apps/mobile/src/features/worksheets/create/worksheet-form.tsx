@@ -132,5 +132,5 @@ function QuotaLine({ quota }: { quota: Quota }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  quota: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.tight },
+  quota: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s8 },
 });

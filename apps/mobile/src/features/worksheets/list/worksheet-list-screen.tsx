@@ -8,7 +8,7 @@ import { listWorksheets } from '@/infrastructure/database/worksheets';
 import { Button } from '@/shared/components/controls/button';
 import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useQuota } from '../use-quota';
@@ -37,7 +37,7 @@ export function WorksheetListScreen(): ReactNode {
         ListEmptyComponent={
           <Loaded query={query} skeleton={[82, 82, 82]}>
             {() => (
-              <BlankSlate
+              <EmptyMessage
                 icon="document"
                 title={t('worksheets.emptyTitle')}
                 message={t('worksheets.empty')}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/application/calendar/today';
 import { RoundButton } from '@/shared/components/controls/round-button';
-import { Target } from '@/shared/components/controls/touchable';
+import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { PageDrawing } from '@/shared/components/display/page-drawing';
 import { Note, Text } from '@/shared/components/display/text';
@@ -32,7 +32,7 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode
   return (
     <View style={styles.item}>
       <View style={[cardSurface(colors), styles.card]}>
-        <Target
+        <Touchable
           label={[title, ...facts].join(', ')}
           onPress={() => router.navigate(`/worksheet/${id}`)}
           style={styles.link}
@@ -44,7 +44,7 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode
             </Text>
             <Note>{facts.join(' · ')}</Note>
           </View>
-        </Target>
+        </Touchable>
         <RoundButton
           icon="more"
           label={t('worksheets.optionsFor', { title })}
@@ -58,20 +58,20 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  item: { gap: space.tight },
+  item: { gap: space.s8 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',
-    paddingRight: space.hair,
+    paddingRight: space.s4,
   },
   link: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.gap,
+    gap: space.s12,
     minHeight: 80,
-    padding: space.gap,
+    padding: space.s12,
     paddingRight: 0,
   },
   words: { flex: 1 },

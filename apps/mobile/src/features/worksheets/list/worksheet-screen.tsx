@@ -15,7 +15,7 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
-import { BlankSlate } from '@/shared/components/status/empty-message';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { parseId } from '@/shared/core/route-params';
 import type { Worksheet } from '@/shared/core/worksheet';
@@ -78,7 +78,7 @@ export function WorksheetScreen(): ReactNode {
         <Column>
           <Loaded query={query} skeleton={[440]}>
             {() => (
-              <BlankSlate
+              <EmptyMessage
                 icon="document"
                 title={t('worksheets.brokenTitle')}
                 message={t('worksheets.broken')}
@@ -133,10 +133,10 @@ const styles = StyleSheet.create({
   },
   position: {
     position: 'absolute',
-    bottom: space.gap,
+    bottom: space.s12,
     alignSelf: 'center',
-    paddingHorizontal: space.gap,
-    paddingVertical: space.hair,
+    paddingHorizontal: space.s12,
+    paddingVertical: space.s4,
     borderRadius: corners.round,
   },
 });

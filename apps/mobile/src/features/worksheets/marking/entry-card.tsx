@@ -88,9 +88,9 @@ export const EntryCard = memo(function EntryCard({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: space.gap },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  card: { padding: space.s12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s12 },
   fill: { flex: 1 },
   number: { minWidth: 24, textAlign: 'center' },
-  photo: { width: 76, height: 57, borderRadius: space.tight },
+  photo: { width: 76, height: 57, borderRadius: space.s8 },
 });

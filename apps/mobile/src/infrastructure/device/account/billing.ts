@@ -1,8 +1,8 @@
-import type { Billing, StoreAnswer, StoreRefusal } from '@/infrastructure/ports/billing';
+import type { Billing, BillingAnswer, BillingRefusal } from '@/infrastructure/ports/billing';
 import type { NativePurchase, NativeReply, StoreBilling } from '../../../../modules/store-billing';
 
 /** StoreKit's names are in camel case and Play's in capitals. Any other name is a failure. */
-const OUTCOMES: Record<string, StoreRefusal['outcome']> = {
+const OUTCOMES: Record<string, BillingRefusal['outcome']> = {
   pending: 'pending',
   userCancelled: 'cancelled',
   USER_CANCELED: 'cancelled',
@@ -28,7 +28,7 @@ export function createBilling(store: StoreBilling | null, productId: string): Bi
     return call(store).catch((error: unknown) => ({ error: String(error) }));
   }
 
-  async function current(): Promise<StoreAnswer> {
+  async function current(): Promise<BillingAnswer> {
     return answerOf(await ask((store) => store.list(productId)));
   }
 
@@ -66,7 +66,7 @@ export function createBilling(store: StoreBilling | null, productId: string): Bi
   };
 }
 
-function answerOf(reply: NativeReply<NativePurchase[]>): StoreAnswer {
+function answerOf(reply: NativeReply<NativePurchase[]>): BillingAnswer {
   if ('error' in reply) return refusalOf(reply.error);
   const [purchase] = reply.value;
   if (purchase?.state === 'purchased') return { outcome: 'owned', purchase };
@@ -74,6 +74,6 @@ function answerOf(reply: NativeReply<NativePurchase[]>): StoreAnswer {
   return { outcome: purchase?.state === 'pending' ? 'pending' : 'none' };
 }
 
-function refusalOf(errorName: string): StoreRefusal {
+function refusalOf(errorName: string): BillingRefusal {
   return { outcome: OUTCOMES[errorName] ?? 'failed' };
 }

@@ -13,7 +13,7 @@ export function PdfViewer({ uri, onLoad, onPageChange, onFailure }: PdfViewerPro
     <Pdf
       source={{ uri }}
       fitPolicy={FIT_WIDTH}
-      spacing={space.gap}
+      spacing={space.s12}
       trustAllCerts={false}
       renderActivityIndicator={() => <View />}
       onLoadComplete={onLoad}

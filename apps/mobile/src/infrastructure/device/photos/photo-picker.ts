@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker } from '@/infrastructure/ports/photos';
 
 /** Android's picker refuses to open if it is asked for more. */
-const MOST_IN_ONE_PICK = 100;
+const MAX_PHOTOS_PER_PICK = 100;
 
 function urisOf(result: ImagePicker.ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map(({ uri }) => uri);
@@ -15,7 +15,7 @@ export const photoPicker: PhotoPicker = {
       mediaTypes: 'images',
       allowsMultipleSelection: limit > 1,
       orderedSelection: true,
-      selectionLimit: Math.min(limit, MOST_IN_ONE_PICK),
+      selectionLimit: Math.min(limit, MAX_PHOTOS_PER_PICK),
     });
     return urisOf(result);
   },

@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
-import { createPhotoLab } from './photo-processor';
+import { createPhotoProcessor } from './photo-processor';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -8,7 +8,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const files = { discard: jest.fn() };
-const lab = createPhotoLab(files);
+const processor = createPhotoProcessor(files);
 
 function aPhoto(width, height) {
   const saved = { uri: 'file:///cache/out.jpg', width: 8, height: 6, base64: 'anBlZw==' };
@@ -30,7 +30,7 @@ test.each([
 ])('a %i × %i photo is resized by its longer side alone', async (width, height, side) => {
   const { context } = aPhoto(width, height);
 
-  await lab.cut('file:///in', 0, [WHOLE_PHOTO]);
+  await processor.crop('file:///in', 0, [WHOLE_PHOTO]);
 
   expect(context.resize.mock.calls).toEqual([[side]]);
 });
@@ -38,7 +38,7 @@ test.each([
 test('a small photo is not enlarged', async () => {
   const { context } = aPhoto(420, 300);
 
-  await lab.cut('file:///in', 0, [WHOLE_PHOTO]);
+  await processor.crop('file:///in', 0, [WHOLE_PHOTO]);
 
   expect(context.resize).not.toHaveBeenCalled();
 });
@@ -46,7 +46,7 @@ test('a small photo is not enlarged', async () => {
 test('a photo is saved as JPEG at quality 0.8', async () => {
   const { image } = aPhoto(420, 300);
 
-  await lab.cut('file:///in', 0, [WHOLE_PHOTO]);
+  await processor.crop('file:///in', 0, [WHOLE_PHOTO]);
 
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
 });
@@ -54,7 +54,7 @@ test('a photo is saved as JPEG at quality 0.8', async () => {
 test('a crop is rounded to stay inside the photo', async () => {
   const { context } = aPhoto(101, 101);
 
-  await lab.cut('file:///in', 0, [{ x: 0.5, y: 0.5, width: 0.5, height: 0.5 }]);
+  await processor.crop('file:///in', 0, [{ x: 0.5, y: 0.5, width: 0.5, height: 0.5 }]);
 
   expect(context.crop).toHaveBeenCalledWith({ originX: 51, originY: 51, width: 50, height: 50 });
 });
@@ -62,7 +62,7 @@ test('a crop is rounded to stay inside the photo', async () => {
 test('quarter turns are passed as degrees', async () => {
   const { context } = aPhoto(420, 300);
 
-  await lab.cut('file:///in', 3, [WHOLE_PHOTO]);
+  await processor.crop('file:///in', 3, [WHOLE_PHOTO]);
 
   expect(context.rotate.mock.calls).toEqual([[270]]);
 });
@@ -71,7 +71,7 @@ test('the original and the cut are released even when saving fails', async () =>
   const { image } = aPhoto(420, 300);
   image.saveAsync.mockRejectedValue(new Error('No space'));
 
-  await expect(lab.cut('file:///in', 0, [WHOLE_PHOTO])).rejects.toThrow('No space');
+  await expect(processor.crop('file:///in', 0, [WHOLE_PHOTO])).rejects.toThrow('No space');
 
   expect(image.release).toHaveBeenCalledTimes(2);
 });
@@ -79,7 +79,7 @@ test('the original and the cut are released even when saving fails', async () =>
 test('a print copy leaves no file in the cache', async () => {
   aPhoto(1600, 1200);
 
-  await lab.shrink(
+  await processor.shrink(
     { uri: 'file:///in', width: 1600, height: 1200 },
     { width: 800, height: 800 },
     0.7,

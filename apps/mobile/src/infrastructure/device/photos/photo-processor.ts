@@ -7,7 +7,7 @@ import {
   type SaveOptions,
 } from 'expo-image-manipulator';
 import type { Files } from '@/infrastructure/ports/files';
-import type { PhotoLab, Picture } from '@/infrastructure/ports/photos';
+import type { PhotoProcessor, Picture } from '@/infrastructure/ports/photos';
 import type { Region, Size } from '@/shared/core/canvas/geometry';
 import {
   pixelsOf,
@@ -18,9 +18,9 @@ import {
 import { isWholePhoto } from '@/shared/core/canvas/regions';
 
 /** Loading applies a photo's EXIF orientation, and saving drops all metadata, its location too. */
-export function createPhotoLab(files: Pick<Files, 'discard'>): PhotoLab {
+export function createPhotoProcessor(files: Pick<Files, 'discard'>): PhotoProcessor {
   return {
-    async cut(uri, quarterTurns, frames) {
+    async crop(uri, quarterTurns, frames) {
       const original = ImageManipulator.manipulate(uri);
       if (quarterTurns > 0) original.rotate(90 * quarterTurns);
 

@@ -1,6 +1,6 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { Snapshots } from '@/infrastructure/ports/screenshots';
+import type { Screenshots } from '@/infrastructure/ports/screenshots';
 import type { Size } from '@/shared/core/canvas/geometry';
 
 /** Both libraries take points on iOS and pixels on Android. */
@@ -9,7 +9,7 @@ function inNativeUnits(pixels: Size): Size {
   return { width: pixels.width / pixelsPerUnit, height: pixels.height / pixelsPerUnit };
 }
 
-export const snapshots: Snapshots = {
+export const screenshots: Screenshots = {
   ofDrawing: (drawing, pixels) =>
     new Promise((resolve) => drawing.toDataURL(resolve, inNativeUnits(pixels))),
 

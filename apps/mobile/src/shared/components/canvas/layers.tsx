@@ -61,7 +61,7 @@ interface ShapeLayerProps {
   children: ReactNode;
 }
 
-/** Android paints an `Svg` into a bitmap of its own size, so it stays as large as the window and zooms inside. */
+/** Android paints an `Svg` into a bitmap of its own size, so it stays as large as the canvas and zooms inside. */
 export function ShapeLayer({ viewport: { scale, x, y }, children }: ShapeLayerProps): ReactNode {
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>

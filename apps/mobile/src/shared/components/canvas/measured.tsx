@@ -16,12 +16,12 @@ export function Measured({ style, children, ...rest }: MeasuredProps): ReactNode
   }
 
   return (
-    <View testID="canvas" onLayout={measure} style={[styles.window, style]} {...rest}>
+    <View testID="canvas" onLayout={measure} style={[styles.canvas, style]} {...rest}>
       {size && children(size)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, overflow: 'hidden' },
+  canvas: { flex: 1, overflow: 'hidden' },
 });

@@ -16,7 +16,7 @@ export interface Zoom {
 
 export function useZoom(scene: Scene): Zoom {
   const [moved, setMoved] = useState<Viewport | null>(null);
-  // The window can change size under a zoomed page.
+  // The canvas can change size under a zoomed page.
   const shown = (viewport: Viewport | null): Viewport =>
     viewport ? keptOnPage(viewport, scene) : fitted(scene);
 

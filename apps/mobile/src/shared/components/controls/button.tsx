@@ -5,7 +5,7 @@ import { useColors } from '@/shared/theme/colors';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Text } from '../display/text';
-import { SHRUNK, Target } from './touchable';
+import { SHRUNK, Touchable } from './touchable';
 
 export type ButtonKind = 'solid' | 'soft' | 'outline' | 'plain' | 'destructive';
 
@@ -53,7 +53,7 @@ export function Button({
   const look = looks[kind];
 
   return (
-    <Target
+    <Touchable
       label={spokenLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
@@ -78,7 +78,7 @@ export function Button({
       <Text kind="strong" color={look.text} isCentered style={styles.label}>
         {label}
       </Text>
-    </Target>
+    </Touchable>
   );
 }
 
@@ -87,10 +87,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.tight,
+    gap: space.s8,
     minWidth: sizes.target,
-    paddingHorizontal: space.gap,
-    paddingVertical: space.hair,
+    paddingHorizontal: space.s12,
+    paddingVertical: space.s4,
     borderRadius: corners.control,
   },
   label: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import { useColors } from '@/shared/theme/colors';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Text } from '../display/text';
-import { Target } from './touchable';
+import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
@@ -22,7 +22,7 @@ export function Chip({ label, onPress, isOn, count, icon, disabled }: ChipProps)
   const shownIcon = isOn ? 'tick' : icon;
 
   return (
-    <Target
+    <Touchable
       role={isOn === undefined ? 'button' : 'checkbox'}
       label={count === undefined ? label : `${label}, ${count}`}
       aria-checked={isOn}
@@ -44,7 +44,7 @@ export function Chip({ label, onPress, isOn, count, icon, disabled }: ChipProps)
           {count}
         </Text>
       )}
-    </Target>
+    </Touchable>
   );
 }
 
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s8 },
 });

@@ -7,7 +7,7 @@ import { cardSurface } from '../display/card';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Note, Text } from '../display/text';
-import { Target } from './touchable';
+import { Touchable } from './touchable';
 
 interface RowWords {
   label: string;
@@ -34,9 +34,9 @@ export function ListRow({ onPress, endIcon, disabled, ...words }: ListRowProps):
   );
   if (!onPress) return <View accessible>{content}</View>;
   return (
-    <Target label={spoken(words)} disabled={disabled} onPress={onPress}>
+    <Touchable label={spoken(words)} disabled={disabled} onPress={onPress}>
       {content}
-    </Target>
+    </Touchable>
   );
 }
 
@@ -54,7 +54,7 @@ interface ChoiceRowProps extends RowWords {
 export function ChoiceRow({ isChosen, onPress, disabled, ...words }: ChoiceRowProps): ReactNode {
   const colors = useColors();
   return (
-    <Target
+    <Touchable
       role="radio"
       label={spoken(words)}
       aria-checked={isChosen}
@@ -65,7 +65,7 @@ export function ChoiceRow({ isChosen, onPress, disabled, ...words }: ChoiceRowPr
       <RowContent {...words}>
         <View style={styles.tick}>{isChosen && <Icon name="tick" color="accent" />}</View>
       </RowContent>
-    </Target>
+    </Touchable>
   );
 }
 
@@ -77,7 +77,12 @@ interface SwitchRowProps extends RowWords {
 export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
-    <Target role="switch" label={spoken(words)} aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <Touchable
+      role="switch"
+      label={spoken(words)}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
       <RowContent {...words}>
         <View aria-hidden style={styles.untouchable}>
           <Switch
@@ -87,7 +92,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNo
           />
         </View>
       </RowContent>
-    </Target>
+    </Touchable>
   );
 }
 
@@ -150,10 +155,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.gap,
+    gap: space.s12,
     minHeight: sizes.bar,
-    paddingHorizontal: space.inset,
-    paddingVertical: space.tight,
+    paddingHorizontal: space.s16,
+    paddingVertical: space.s8,
   },
   tallRow: { minHeight: 72 },
   icon: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
-import { Target } from './touchable';
+import { Touchable } from './touchable';
 
 interface RoundButtonProps {
   icon: IconName;
@@ -26,7 +26,7 @@ export function RoundButton({
 }: RoundButtonProps): ReactNode {
   const colors = useColors();
   return (
-    <Target
+    <Touchable
       label={label}
       aria-selected={isActive}
       disabled={disabled}
@@ -38,7 +38,7 @@ export function RoundButton({
     >
       <Icon name={icon} color={isActive ? 'accent' : 'text'} />
       {children}
-    </Target>
+    </Touchable>
   );
 }
 

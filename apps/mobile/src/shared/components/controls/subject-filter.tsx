@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { Rail } from '../layout/horizontal-list';
+import { HorizontalList } from '../layout/horizontal-list';
 import { Chip } from './chip';
 
 interface SubjectFilterProps {
@@ -14,7 +14,7 @@ interface SubjectFilterProps {
 export function SubjectFilter({ subjects, subjectId, onChange }: SubjectFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Rail>
+    <HorizontalList>
       <Chip
         label={t('common.allSubjects')}
         isOn={subjectId === null}
@@ -28,6 +28,6 @@ export function SubjectFilter({ subjects, subjectId, onChange }: SubjectFilterPr
           onPress={() => onChange(id === subjectId ? null : id)}
         />
       ))}
-    </Rail>
+    </HorizontalList>
   );
 }

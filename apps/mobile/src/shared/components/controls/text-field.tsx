@@ -98,12 +98,12 @@ export function Field({ label, aside, error, children }: FieldProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.tight },
-  head: { flexDirection: 'row', justifyContent: 'space-between', gap: space.tight },
+  field: { gap: space.s8 },
+  head: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s8 },
   box: {
     minHeight: sizes.control,
-    paddingHorizontal: space.gap,
-    paddingVertical: space.tight,
+    paddingHorizontal: space.s12,
+    paddingVertical: space.s8,
     borderRadius: corners.control,
     borderWidth: 1,
     outlineStyle: 'solid',

@@ -6,7 +6,7 @@ import { useColors } from '@/shared/theme/colors';
 /** The pressed look of a target whose content would hide a fill. */
 export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
 
-interface TargetProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -15,7 +15,13 @@ interface TargetProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything that can be tapped: its spoken label and pressed, disabled and focused looks. */
-export function Target({ label, style, pressedStyle, disabled, ...rest }: TargetProps): ReactNode {
+export function Touchable({
+  label,
+  style,
+  pressedStyle,
+  disabled,
+  ...rest
+}: TouchableProps): ReactNode {
   const colors = useColors();
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
   const wasTouched = useRef(false);

@@ -67,14 +67,14 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', padding: space.gutter },
+  frame: { alignItems: 'center', justifyContent: 'center', padding: space.s20 },
   dialog: {
     width: '100%',
     maxWidth: sizes.dialog,
     maxHeight: '90%',
-    gap: space.gap,
-    padding: space.gutter,
+    gap: space.s12,
+    padding: space.s20,
     borderRadius: corners.sheet,
   },
-  content: { gap: space.gap, paddingBottom: space.hair },
+  content: { gap: space.s12, paddingBottom: space.s4 },
 });

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import type { IconName } from '../display/icon-names';
-import { Meter, type Steps } from '../display/linear-progress';
+import { LinearProgress, type StepCount } from '../display/linear-progress';
 import { Text } from '../display/text';
 import type { Overlay } from '../overlays/use-overlay';
 import { Dialog } from './dialog';
@@ -12,7 +12,7 @@ import { Dialog } from './dialog';
 interface Status {
   message: string;
   /** `null` for as long as the work cannot be counted. */
-  steps: Steps | null;
+  steps: StepCount | null;
 }
 
 interface ProgressDialogProps extends Status {
@@ -39,7 +39,7 @@ function RunningStatus({ message, steps }: Status): ReactNode {
   return (
     <>
       {steps ? (
-        <Meter {...steps} />
+        <LinearProgress {...steps} />
       ) : (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
       )}

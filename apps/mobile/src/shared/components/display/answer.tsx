@@ -49,6 +49,6 @@ function SolutionPhoto({ uri }: { uri: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: space.hair },
-  photo: { height: 112, marginTop: space.hair },
+  answer: { gap: space.s4 },
+  photo: { height: 112, marginTop: space.s4 },
 });

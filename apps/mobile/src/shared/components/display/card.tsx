@@ -43,11 +43,11 @@ export function LeadCard({ hasWorkWaiting, style, children, ...rest }: LeadCardP
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.inset, gap: space.gap },
+  card: { padding: space.s16, gap: space.s12 },
   lead: {
-    gap: space.gap,
+    gap: space.s12,
     borderWidth: 1,
-    padding: space.gutter,
+    padding: space.s20,
     borderTopLeftRadius: corners.badge,
     borderTopRightRadius: corners.sheet,
     borderBottomRightRadius: corners.badge,

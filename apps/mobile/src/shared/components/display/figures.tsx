@@ -29,7 +29,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: space.tight },
+  figures: { gap: space.s8 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from './text';
 
-export interface Steps {
+export interface StepCount {
   done: number;
   total: number;
 }
 
 /** A bare bar, for under a row or bar that already says the numbers. */
-export function ThinMeter({ done, total, height = 4 }: Steps & { height?: number }): ReactNode {
+export function ProgressTrack({
+  done,
+  total,
+  height = 4,
+}: StepCount & { height?: number }): ReactNode {
   const colors = useColors();
   const percent = total === 0 ? 0 : (100 * done) / total;
   return (
@@ -22,12 +26,12 @@ export function ThinMeter({ done, total, height = 4 }: Steps & { height?: number
   );
 }
 
-export function Meter({ done, total }: Steps): ReactNode {
+export function LinearProgress({ done, total }: StepCount): ReactNode {
   const count = `${done} / ${total}`;
   return (
     <View accessible role="progressbar" aria-label={count} style={styles.row}>
       <View style={styles.bar}>
-        <ThinMeter done={done} total={total} height={8} />
+        <ProgressTrack done={done} total={total} height={8} />
       </View>
       <Text kind="count" color="textMuted">
         {count}
@@ -38,6 +42,6 @@ export function Meter({ done, total }: Steps): ReactNode {
 
 const styles = StyleSheet.create({
   round: { borderRadius: corners.round },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s12 },
   bar: { flex: 1 },
 });

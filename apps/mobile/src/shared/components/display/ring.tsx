@@ -63,7 +63,7 @@ export function Ring({ completed, total, completedBefore = completed }: RingProp
 }
 
 function useEased(target: number, start: number): number {
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   const [shown, setShown] = useState(start);
   const [animated] = useState(() => new Animated.Value(start));
   const hasArrived = shown === target;
@@ -84,10 +84,10 @@ function useEased(target: number, start: number): number {
     };
   }, [animated, target, hasArrived]);
 
-  return isStill ? target : shown;
+  return reduceMotion ? target : shown;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s12 },
   inside: { position: 'absolute', width: SIZE, alignItems: 'center' },
 });

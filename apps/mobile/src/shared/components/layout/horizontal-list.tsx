@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useLayout } from '@/shared/theme/use-layout';
 
 /** A row that scrolls sideways from edge to edge of the screen, through its parent's gutters. */
-export function Rail({ children }: { children: ReactNode }): ReactNode {
+export function HorizontalList({ children }: { children: ReactNode }): ReactNode {
   const { gutter } = useLayout();
   return (
     <ScrollView
@@ -12,7 +12,7 @@ export function Rail({ children }: { children: ReactNode }): ReactNode {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap: space.tight, paddingHorizontal: gutter }}
+      contentContainerStyle={{ gap: space.s8, paddingHorizontal: gutter }}
     >
       {children}
     </ScrollView>

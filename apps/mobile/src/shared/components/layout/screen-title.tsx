@@ -29,7 +29,7 @@ export function ScreenTitle({ overline, title, action }: ScreenTitleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.tight, paddingTop: space.hair },
+  head: { gap: space.s8, paddingTop: space.s4 },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   words: { flex: 1 },
 });

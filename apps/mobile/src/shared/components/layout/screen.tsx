@@ -87,15 +87,15 @@ export function useColumnStyle(): ViewStyle {
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.column,
-    gap: space.gap,
+    gap: space.s12,
     paddingHorizontal: gutter,
-    paddingVertical: space.gap,
+    paddingVertical: space.s12,
   };
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  actions: { gap: space.tight },
+  actions: { gap: space.s8 },
   content: { flexGrow: 1 },
   wide: { maxWidth: '100%' },
 });

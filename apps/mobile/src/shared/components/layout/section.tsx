@@ -22,5 +22,5 @@ export function Section({ title, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The column that holds a section already leaves one gap above it.
-  section: { marginTop: space.section - space.gap, gap: space.tight },
+  section: { marginTop: space.s28 - space.s12, gap: space.s8 },
 });

@@ -32,8 +32,8 @@ export function Panes({ left, children }: { left: ReactNode; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: space.gap },
+  pair: { gap: space.s12 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  panes: { flexDirection: 'row', gap: space.gutter },
+  panes: { flexDirection: 'row', gap: space.s20 },
   rest: { flex: 1 },
 });

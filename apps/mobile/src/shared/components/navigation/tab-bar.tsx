@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { Target } from '../controls/touchable';
+import { Touchable } from '../controls/touchable';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Text, TextScaleLimit } from '../display/text';
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           const isActive = state.routes[state.index]?.name === route;
           const color = isActive ? 'accent' : 'textHint';
           return (
-            <Target
+            <Touchable
               key={route}
               role="tab"
               label={t(label)}
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text kind="tag" color={color}>
                 {t(label)}
               </Text>
-            </Target>
+            </Touchable>
           );
         })}
       </View>

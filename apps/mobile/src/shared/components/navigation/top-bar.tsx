@@ -12,7 +12,7 @@ export const BAR_ROW: ViewStyle = {
   alignItems: 'center',
   justifyContent: 'space-between',
   minHeight: sizes.bar,
-  paddingHorizontal: space.tight,
+  paddingHorizontal: space.s8,
 };
 
 interface TopBarProps {
@@ -58,6 +58,6 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
 
 const styles = StyleSheet.create({
   exit: { flexShrink: 1000, minWidth: sizes.target },
-  words: { flexShrink: 1, padding: space.hair },
+  words: { flexShrink: 1, padding: space.s4 },
   action: { minWidth: sizes.target },
 });

@@ -54,7 +54,7 @@ function FadingContent({
   children,
 }: OverlayFrameProps): ReactNode {
   const colors = useColors();
-  const isStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   const [presence] = useState(() => new Animated.Value(0));
   const { phase, onFadedOut } = overlay;
 
@@ -80,7 +80,7 @@ function FadingContent({
 
   const translateY = presence.interpolate({
     inputRange: [0, 1],
-    outputRange: [isStill ? 0 : rise, 0],
+    outputRange: [reduceMotion ? 0 : rise, 0],
   });
 
   return (

@@ -62,7 +62,7 @@ function Panel({
       style={[
         raisedSurface(colors),
         styles.panel,
-        { paddingBottom: insets.bottom + space.gap, transform: [{ translateY: dragged }] },
+        { paddingBottom: insets.bottom + space.s12, transform: [{ translateY: dragged }] },
       ]}
     >
       <GestureDetector gesture={drag}>
@@ -95,9 +95,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
   },
-  handle: { gap: space.gap, paddingHorizontal: space.gutter, paddingVertical: space.tight },
+  handle: { gap: space.s12, paddingHorizontal: space.s20, paddingVertical: space.s8 },
   grip: { alignSelf: 'center', width: 38, height: 4, borderRadius: 2, opacity: 0.5 },
   title: { marginRight: sizes.target },
-  close: { position: 'absolute', top: space.inset, right: space.tight },
-  content: { gap: space.gap, paddingHorizontal: space.gutter, paddingVertical: space.tight },
+  close: { position: 'absolute', top: space.s16, right: space.s8 },
+  content: { gap: space.s12, paddingHorizontal: space.s20, paddingVertical: space.s8 },
 });

@@ -58,17 +58,17 @@ export function ToastOutlet(): ReactNode {
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    bottom: space.gap,
+    left: space.s20,
+    right: space.s20,
+    bottom: space.s12,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
     justifyContent: 'center',
     minHeight: sizes.target,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.tight,
+    paddingHorizontal: space.s20,
+    paddingVertical: space.s8,
     borderRadius: sizes.target / 2,
     borderWidth: 0,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { SHRUNK, Target } from '../controls/touchable';
+import { SHRUNK, Touchable } from '../controls/touchable';
 import { useOverlay } from '../overlays/use-overlay';
 import { Photo, type ShownPhoto } from './photo';
 import { PhotoViewer } from './photo-viewer';
@@ -15,9 +15,9 @@ export function EnlargeablePhoto({ label, photo, style }: EnlargeablePhotoProps)
   const viewer = useOverlay();
   return (
     <>
-      <Target label={label} onPress={viewer.open} pressedStyle={SHRUNK}>
+      <Touchable label={label} onPress={viewer.open} pressedStyle={SHRUNK}>
         <Photo photo={photo} style={style} />
-      </Target>
+      </Touchable>
       <PhotoViewer overlay={viewer} title={label} photo={photo} />
     </>
   );

@@ -53,14 +53,16 @@ export function PhotoViewer({
           {title}
         </Text>
       </View>
-      <Measured>{(window) => <ZoomablePicture window={window} {...picture} />}</Measured>
+      <Measured>
+        {(canvasSize) => <ZoomablePicture canvasSize={canvasSize} {...picture} />}
+      </Measured>
     </OverlayFrame>
   );
 }
 
-function ZoomablePicture({ photo, ink, window }: Picture & { window: Size }): ReactNode {
+function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Size }): ReactNode {
   const page = ink?.page ?? rectOf(photo);
-  const { viewport, pinch } = useZoom(sceneAround(page, window, space.tight));
+  const { viewport, pinch } = useZoom(sceneAround(page, canvasSize, space.s8));
   const finger = useRef<Point>({ x: 0, y: 0 });
 
   function hold(point: Point): void {

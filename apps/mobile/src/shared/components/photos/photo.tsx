@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.hair / 2,
+    padding: space.s4 / 2,
   },
 });

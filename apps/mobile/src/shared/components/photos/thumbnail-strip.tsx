@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from '../display/text';
-import { Rail } from '../layout/horizontal-list';
+import { HorizontalList } from '../layout/horizontal-list';
 import { Photo, type ShownPhoto } from './photo';
 
 export const THUMBNAIL = { width: 72, height: 72 };
@@ -22,7 +22,7 @@ export function ThumbnailStrip({
 }: ThumbnailStripProps): ReactNode {
   const colors = useColors();
   return (
-    <Rail>
+    <HorizontalList>
       {photos.map((photo, index) => (
         <View key={index} aria-hidden style={styles.item}>
           <Photo photo={photo} style={THUMBNAIL} />
@@ -38,12 +38,12 @@ export function ThumbnailStrip({
           <Text kind="count" color="textMuted">{`+${total - photos.length}`}</Text>
         </View>
       )}
-    </Rail>
+    </HorizontalList>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { gap: space.hair },
+  item: { gap: space.s4 },
   rest: {
     ...THUMBNAIL,
     alignItems: 'center',

@@ -42,8 +42,8 @@ export function Banner({ message, kind = 'failure', action }: BannerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: space.gap, borderRadius: corners.control },
-  words: { flexDirection: 'row', gap: space.tight },
+  banner: { padding: space.s12, borderRadius: corners.control },
+  words: { flexDirection: 'row', gap: space.s8 },
   message: { flex: 1 },
-  action: { alignSelf: 'flex-end', marginBottom: -space.tight },
+  action: { alignSelf: 'flex-end', marginBottom: -space.s8 },
 });

@@ -8,14 +8,14 @@ import type { IconName } from '../display/icon-names';
 import { Note, Text } from '../display/text';
 import type { NamedAction } from './banner';
 
-interface BlankSlateProps {
+interface EmptyMessageProps {
   icon: IconName;
   title: string;
   message: string;
   action?: NamedAction & { kind?: ButtonKind };
 }
 
-export function BlankSlate({ icon, title, message, action }: BlankSlateProps): ReactNode {
+export function EmptyMessage({ icon, title, message, action }: EmptyMessageProps): ReactNode {
   return (
     <Card style={styles.card}>
       <IconDisc name={icon} size={56} />
@@ -29,6 +29,6 @@ export function BlankSlate({ icon, title, message, action }: BlankSlateProps): R
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', marginVertical: 'auto', padding: space.section },
-  action: { marginTop: space.hair, paddingHorizontal: space.gutter },
+  card: { alignItems: 'center', marginVertical: 'auto', padding: space.s28 },
+  action: { marginTop: space.s4, paddingHorizontal: space.s20 },
 });

@@ -4,24 +4,24 @@ import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { Column } from '../layout/screen';
-import { BlankSlate } from './empty-message';
+import { EmptyMessage } from './empty-message';
 
 interface FailurePageProps {
-  sentence: StringKey;
+  messageKey: StringKey;
   onRetry: () => void;
 }
 
 /** Takes the place of the whole app when it cannot start, or a screen breaks. */
-export function FailurePage({ sentence, onRetry }: FailurePageProps): ReactNode {
+export function FailurePage({ messageKey, onRetry }: FailurePageProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.page, { backgroundColor: colors.page }]}>
       <Column>
-        <BlankSlate
+        <EmptyMessage
           icon="warning"
           title={t('failure.title')}
-          message={t(sentence)}
+          message={t(messageKey)}
           action={{ label: t('common.tryAgain'), onPress: onRetry }}
         />
       </Column>

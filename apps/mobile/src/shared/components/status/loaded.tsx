@@ -55,6 +55,6 @@ export function NotLoaded({ query, skeleton }: Omit<LoadedProps<unknown>, 'child
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: space.gap },
+  skeleton: { gap: space.s12 },
   block: { borderRadius: corners.card },
 });

@@ -3,5 +3,5 @@ import type { ReactNode } from 'react';
 import { FailurePage } from './failure-page';
 
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
-  return <FailurePage sentence="failure.screenBroke" onRetry={() => void retry()} />;
+  return <FailurePage messageKey="failure.screenBroke" onRetry={() => void retry()} />;
 }

@@ -1,4 +1,4 @@
-import { extendStroke, finishStroke, startStroke, strokesSwept } from './ink';
+import { extendStroke, finishStroke, startStroke, strokesErased } from './ink';
 
 const point = ([x, y]) => ({ x, y });
 const sweep = (from, to) => ({ from: point(from), to: point(to), radius: 5 });
@@ -18,17 +18,17 @@ test('a stroke curves through its corners to its last point', () => {
 test('a quick eraser takes a stroke that it jumps across', () => {
   const stroke = strokeThrough([0, 50], [100, 50]);
 
-  expect(strokesSwept([stroke], sweep([50, 0], [50, 100]))).toEqual([stroke]);
+  expect(strokesErased([stroke], sweep([50, 0], [50, 100]))).toEqual([stroke]);
 });
 
 test('the eraser takes a dot', () => {
   const dot = strokeThrough([20, 20]);
 
-  expect(strokesSwept([dot], sweep([23, 20], [23, 20]))).toEqual([dot]);
+  expect(strokesErased([dot], sweep([23, 20], [23, 20]))).toEqual([dot]);
 });
 
 test('the eraser spares a stroke that it is only inside the bounds of', () => {
   const diagonal = strokeThrough([0, 0], [100, 100]);
 
-  expect(strokesSwept([diagonal], sweep([90, 10], [80, 10]))).toEqual([]);
+  expect(strokesErased([diagonal], sweep([90, 10], [80, 10]))).toEqual([]);
 });

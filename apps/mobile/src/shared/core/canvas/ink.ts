@@ -27,7 +27,7 @@ export interface Stroke extends Pen, Bounds {
 }
 
 /** The way that an eraser took between two touch points. */
-export interface Sweep {
+export interface EraserMove {
   from: Point;
   to: Point;
   radius: number;
@@ -76,19 +76,19 @@ function boundsOf(points: Point[], margin: number): Bounds {
 }
 
 /** The strokes that an eraser touched. Only those whose bounds it entered are looked at closely. */
-export function strokesSwept(strokes: Stroke[], sweep: Sweep): Stroke[] {
-  const { left, top, right, bottom } = boundsOf([sweep.from, sweep.to], sweep.radius);
+export function strokesErased(strokes: Stroke[], move: EraserMove): Stroke[] {
+  const { left, top, right, bottom } = boundsOf([move.from, move.to], move.radius);
   return strokes.filter(
     (stroke) =>
       stroke.top <= bottom &&
       stroke.bottom >= top &&
       stroke.left <= right &&
       stroke.right >= left &&
-      isSwept(stroke, sweep),
+      isErased(stroke, move),
   );
 }
 
-export function isSwept({ points }: Stroke, { from, to, radius }: Sweep): boolean {
+export function isErased({ points }: Stroke, { from, to, radius }: EraserMove): boolean {
   return points.some((start, index) => {
     const end = points[index + 1] ?? start;
     return (

@@ -5,7 +5,7 @@ export interface Touch extends Point {
   id: number;
 }
 
-/** Points are in the window's coordinates. */
+/** Points are in the canvas's coordinates. */
 export interface TouchListener {
   /** Fingers can then only pinch. */
   isStylusOnly?: boolean;

@@ -1,7 +1,7 @@
 import { fitted, pinched, sceneAround } from './viewport';
 
 const scene = {
-  window: { width: 100, height: 100 },
+  canvasSize: { width: 100, height: 100 },
   page: { x: 0, y: 0, width: 100, height: 300 },
   fitScale: 1,
 };
@@ -10,7 +10,7 @@ const fingers = (spread, y = 50) => [
   { x: 50 + spread, y },
 ];
 
-test('a page that is smaller than the window is centred', () => {
+test('a page that is smaller than the canvas is centred', () => {
   const wide = sceneAround({ x: 0, y: 0, width: 160, height: 80 }, { width: 100, height: 100 }, 10);
 
   expect(fitted(wide)).toEqual({ scale: 0.5, x: 10, y: 30 });

@@ -8,28 +8,28 @@ import {
   type Size,
 } from './geometry';
 
-const MOST_ZOOM = 5;
+const MAX_ZOOM = 5;
 
-/** A page seen through a window. The page counts in photo pixels, and the window in points. */
+/** A page seen through a canvas. The page counts in photo pixels, and the canvas in points. */
 export interface Scene {
-  window: Size;
+  canvasSize: Size;
   page: Rect;
   /** Points per photo pixel before any zoom. */
   fitScale: number;
 }
 
-/** Where the page lies in the window: `screen = page × scale + offset`. */
+/** Where the page lies in the canvas: `screen = page × scale + offset`. */
 export interface Viewport extends Point {
   scale: number;
 }
 
 export type FingerPair = [Point, Point];
 
-/** A scene that shows all of `content`, at least `inset` points from the window's edges. */
-export function sceneAround(content: Rect, window: Size, inset: number): Scene {
+/** A scene that shows all of `content`, at least `inset` points from the canvas's edges. */
+export function sceneAround(content: Rect, canvasSize: Size, inset: number): Scene {
   const fitScale = scaleToFit(content, {
-    width: window.width - 2 * inset,
-    height: window.height - 2 * inset,
+    width: canvasSize.width - 2 * inset,
+    height: canvasSize.height - 2 * inset,
   });
   const margin = inset / fitScale;
   const page = {
@@ -38,7 +38,7 @@ export function sceneAround(content: Rect, window: Size, inset: number): Scene {
     width: content.width + 2 * margin,
     height: content.height + 2 * margin,
   };
-  return { window, page, fitScale };
+  return { canvasSize, page, fitScale };
 }
 
 /** Unzoomed, at the top of the page. */
@@ -62,7 +62,7 @@ export function pinched(
 }
 
 export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
-  const { page, window } = scene;
+  const { page, canvasSize } = scene;
   const scale = allowedScale(viewport.scale, scene);
 
   function offsetAlong(
@@ -78,13 +78,13 @@ export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
 
   return {
     scale,
-    x: offsetAlong(viewport.x, page.x, page.width, window.width),
-    y: offsetAlong(viewport.y, page.y, page.height, window.height),
+    x: offsetAlong(viewport.x, page.x, page.width, canvasSize.width),
+    y: offsetAlong(viewport.y, page.y, page.height, canvasSize.height),
   };
 }
 
 function allowedScale(scale: number, { fitScale }: Scene): number {
-  return clamp(scale, fitScale, fitScale * MOST_ZOOM);
+  return clamp(scale, fitScale, fitScale * MAX_ZOOM);
 }
 
 export function toPage(point: Point, { scale, x, y }: Viewport): Point {
