@@ -46,6 +46,7 @@ const importZones = [
   },
 ];
 
+const dropsTheError = 'This drops the error. Send it to the error log, as `logAs` does.';
 const notInHermes = 'Hermes, the JavaScript engine on the phone, lacks this.';
 const missingProperties = [
   ...['toSorted', 'toBase64', 'fromBase64', 'groupBy', 'fromAsync'].map((property) => ({
@@ -95,10 +96,17 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...missingProperties,
+        { object: 'Promise', property: 'allSettled', message: dropsTheError },
         { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: 'CatchClause[param=null]', message: dropsTheError },
+        {
+          selector:
+            'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]',
+          message: dropsTheError,
+        },
         {
           selector: 'Property[key.name="textTransform"]',
           message: 'It ignores the language of the app, so Turkish loses İ. Use toLocaleUpperCase.',

@@ -6,7 +6,7 @@ import { useMidnightWatch } from '@/application/calendar/today';
 import { useHousekeeping } from '@/application/launch/use-housekeeping';
 import { useColors } from '@/shared/theme/colors';
 
-export { ScreenErrorBoundary as ErrorBoundary } from '@/shared/components/status/screen-error-boundary';
+export { ScreenErrorBoundary as ErrorBoundary } from '@/application/errors/screen-error-boundary';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -5,6 +5,7 @@ import { createPhotoProcessor } from '@/infrastructure/device/photos/photo-proce
 import { screenshots } from '@/infrastructure/device/photos/screenshots';
 import { documentPicker } from '@/infrastructure/device/storage/document-picker';
 import { openConnection } from '@/infrastructure/device/storage/sqlite';
+import { createErrorLog } from '@/infrastructure/device/system/error-log';
 import { system } from '@/infrastructure/device/system/system';
 import type { HostServices } from './host-services';
 import { gallery, sharing } from './stand-ins/downloads';
@@ -13,7 +14,7 @@ import { notifications } from './stand-ins/notifications';
 import { openPersistedValue } from './stand-ins/persisted-value';
 import { photoPicker } from './stand-ins/photo-picker';
 import { printer } from './stand-ins/printer';
-import { createSessionToken } from './stand-ins/session-token';
+import { createFakeSessionToken } from './stand-ins/session-token';
 import { PdfViewer, TimeWheel } from './stand-ins/views';
 
 export const bundlerHost = window.location.hostname;
@@ -27,6 +28,7 @@ export async function createServices(): Promise<HostServices> {
   const files = await openBrowserFiles();
   return {
     system: { ...system, openSettings },
+    errorLog: createErrorLog(files),
     openConnection,
     files,
     camera,
@@ -41,7 +43,7 @@ export async function createServices(): Promise<HostServices> {
     notifications,
     timePicker: { kind: 'wheel', Wheel: TimeWheel },
     network,
-    sessionToken: createSessionToken(
+    sessionToken: createFakeSessionToken(
       await openPersistedValue(files, 'token', z.string().nullable(), null),
     ),
   };

@@ -10,6 +10,7 @@ import { createOnlineServices } from './online-services';
 import { DevPanel } from './panel/dev-panel';
 import type { FakeBilling } from './stand-ins/billing';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
+import { consoleLog, withPrinting } from './stand-ins/error-log';
 
 interface DevApp {
   app: App;
@@ -24,7 +25,12 @@ async function startDevApp(): Promise<DevApp> {
   const services = await host.createServices();
   const clock = await createMovableClock(services.files);
   const online = await createOnlineServices(services, host.bundlerHost);
-  const app = await startApp({ ...services, ...online, clock });
+  const app = await startApp({
+    ...services,
+    ...online,
+    clock,
+    errorLog: withPrinting(services.errorLog),
+  });
   return { app, clock, store: online.billing };
 }
 
@@ -39,7 +45,7 @@ function DevRoot(): ReactNode {
 
   return (
     <SafeAreaProvider>
-      <Root start={start} language={system.language} />
+      <Root start={start} language={system.language} errorLog={consoleLog} />
       {devApp && <DevPanel {...devApp} />}
     </SafeAreaProvider>
   );

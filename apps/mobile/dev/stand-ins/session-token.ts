@@ -2,7 +2,7 @@ import type { SessionToken } from '@/infrastructure/ports/sign-in';
 import type { PersistedValue } from './persisted-value';
 
 /** Like the iOS keychain, it outlives a reset of the app. */
-export function createSessionToken(token: PersistedValue<string | null>): SessionToken {
+export function createFakeSessionToken(token: PersistedValue<string | null>): SessionToken {
   return {
     read: () => Promise.resolve(token.get()),
     save: token.set,

@@ -21,7 +21,8 @@ export interface App extends Services {
 
 export async function startApp(services: Services): Promise<App> {
   const connection = await services.openConnection();
-  if ((await migrate(connection)) === 'tooNew') throw new Failure('failure.newerDatabase');
+  if ((await migrate(connection, services.errorLog)) === 'tooNew')
+    throw new Failure('failure.newerDatabase');
 
   await addProfileIfMissing(connection, services.system.language);
   const profile = await readProfile(connection);
@@ -29,7 +30,7 @@ export async function startApp(services: Services): Promise<App> {
 
   return {
     ...services,
-    database: createDatabase(connection),
+    database: createDatabase(connection, services.errorLog),
     profile: createStore(() => profile),
     today: createStore(() => dayOf(now)),
     entitlementQueue: createSerialQueue(),

@@ -1,3 +1,6 @@
+/** An error that a test causes on purpose. Any other error in the log fails the test. */
+export class InjectedFault extends Error {}
+
 /** Counts the writes to the files and the database together, so that a test can fail any one. */
 export function createFaults() {
   let writesLeft = Infinity;
@@ -15,7 +18,8 @@ export function createFaults() {
     },
     countWrite() {
       writesLeft -= 1;
-      if (writesLeft === 0 || (writesLeft < 0 && staysBroken)) throw new Error('The write failed.');
+      if (writesLeft === 0 || (writesLeft < 0 && staysBroken))
+        throw new InjectedFault('The write failed.');
     },
   };
 }

@@ -1,3 +1,5 @@
+import { InjectedFault } from './faults';
+
 const DOCUMENTS = 'file:///documents/';
 
 export function createFakeFiles(faults) {
@@ -17,7 +19,7 @@ export function createFakeFiles(faults) {
 
   function countWrite(bytes) {
     faults.countWrite();
-    if (bytes.length > freeBytes) throw new Error('No space left on device');
+    if (bytes.length > freeBytes) throw new InjectedFault('No space left on device');
   }
 
   async function write(path, bytes) {

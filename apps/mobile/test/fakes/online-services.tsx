@@ -1,6 +1,6 @@
 import { Platform, Pressable } from 'react-native';
 import { createFakeBilling, NEW_CUSTOMER } from '../../dev/stand-ins/billing';
-import { createSessionToken } from '../../dev/stand-ins/session-token';
+import { createFakeSessionToken } from '../../dev/stand-ins/session-token';
 import { createFakeAuthApi, EMPTY_SERVER } from './auth-api';
 
 function inMemory(value) {
@@ -50,6 +50,6 @@ export function createFakeOnlineServices() {
       google: createFakeGoogle(),
       apple: Platform.OS === 'ios' ? createFakeApple() : null,
     },
-    sessionToken: createSessionToken(inMemory(null)),
+    sessionToken: createFakeSessionToken(inMemory(null)),
   };
 }

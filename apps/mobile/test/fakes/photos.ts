@@ -1,5 +1,6 @@
 import { scaleToFit } from '@/shared/core/canvas/geometry';
 import { pixelsOf, STORED_PHOTO_BOX } from '@/shared/core/canvas/photo-sizing';
+import { InjectedFault } from './faults';
 
 /** A fake picture's file describes it in JSON. */
 export function pictureBytes({ name = 'photo', width = 4000, height = 3000, ...rest } = {}) {
@@ -35,7 +36,7 @@ export function createFakePhotoProcessor(files) {
       await new Promise((resolve) => setTimeout(resolve, processor.decodeMs));
     decoding -= 1;
     const picture = readPicture(files, uri);
-    if (picture.isUnreadable) throw new Error('Could not decode the image.');
+    if (picture.isUnreadable) throw new InjectedFault('Could not decode the image.');
     return picture;
   }
 

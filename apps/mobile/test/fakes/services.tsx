@@ -1,6 +1,7 @@
 import { Platform, TextInput, View } from 'react-native';
 import { at, NOW } from '../support/builders';
 import { createFakeCamera } from './camera';
+import { createFakeErrorLog } from './error-log';
 import { createFaults } from './faults';
 import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
@@ -33,6 +34,7 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     connection,
 
     clock: createFakeClock(now),
+    errorLog: createFakeErrorLog(),
     system: { language, appVersion: '1.0.0', openSettings: jest.fn(async () => undefined) },
     openConnection: async () => connection,
     files,

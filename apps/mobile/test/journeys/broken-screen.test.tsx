@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '../fakes/faults';
 import { anApp, renderApp } from '../support/app';
 import { seedQuestion } from '../support/archive';
 import { tap } from '../support/student';
@@ -9,7 +10,7 @@ async function openBrokenScreen() {
   const app = await anApp();
   await makeWorksheet(app, [await seedQuestion(app)]);
   app.PdfViewer = () => {
-    throw new Error('The view broke.');
+    throw new InjectedFault('The view broke.');
   };
   await renderApp(app, '/pdfs');
   await tap(/^Practice/);

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { failOnUnexpectedErrors } from '../fakes/error-log';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal'));
@@ -11,3 +12,5 @@ AppState.addEventListener = (_, listener) => {
   AppState.listeners.add(listener);
   return { remove: () => AppState.listeners.delete(listener) };
 };
+
+afterEach(failOnUnexpectedErrors);

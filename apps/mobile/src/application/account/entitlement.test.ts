@@ -1,4 +1,5 @@
 import { obtainPro } from '@/features/pro/purchase';
+import { InjectedFault } from '@test/fakes/faults';
 import { aProApp, isPro, onAnotherPhone, reinstall, signedIn } from '@test/support/accounts';
 import { anApp, relaunch } from '@test/support/launch';
 import { refreshEntitlement } from './entitlement';
@@ -25,11 +26,11 @@ describe('the store', () => {
 
   test('a purchase is finished only once Pro is saved', async () => {
     const app = await anApp();
-    const finish = jest.spyOn(app.billing, 'finish').mockImplementation(() => isPro(app));
+    const finish = jest.spyOn(app.billing, 'finish').mockImplementation(async () => isPro(app));
 
     await obtainPro(app, 'buy');
 
-    expect(finish).toHaveReturnedWith(true);
+    expect(await finish.mock.results[0].value).toBe(true);
   });
 
   test('a purchase that could not be saved is left unfinished', async () => {
@@ -44,7 +45,7 @@ describe('the store', () => {
 
   test('a failed acknowledgement leaves Pro in place', async () => {
     const app = await anApp();
-    jest.spyOn(app.billing, 'finish').mockRejectedValue(new Error('NETWORK_ERROR'));
+    jest.spyOn(app.billing, 'finish').mockRejectedValue(new InjectedFault('NETWORK_ERROR'));
 
     await obtainPro(app, 'buy');
 
@@ -53,7 +54,9 @@ describe('the store', () => {
 
   test('the next refresh retries a failed acknowledgement', async () => {
     const app = await anApp();
-    const finish = jest.spyOn(app.billing, 'finish').mockRejectedValueOnce(new Error('ERROR'));
+    const finish = jest
+      .spyOn(app.billing, 'finish')
+      .mockRejectedValueOnce(new InjectedFault('ERROR'));
     await obtainPro(app, 'buy');
 
     await refreshEntitlement(app);

@@ -11,9 +11,10 @@ import {
 } from '@/infrastructure/database/entitlement';
 import type { ApiResult } from '@/infrastructure/ports/auth-api';
 import type { BillingAnswer } from '@/infrastructure/ports/billing';
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
+import type { Notice } from '../errors/notice';
 import { writeWithProfile } from '../profile/profile';
-import type { Notice } from './notice';
 import { handleApiError, resumeSession } from './session';
 
 const NO_PURCHASE: PurchaseRecord = { state: 'none', purchaseId: null };
@@ -30,9 +31,9 @@ export function refreshEntitlement(app: App, known?: BillingAnswer): Promise<Not
   });
 }
 
-/** For a refresh that no tap asked for. It reports nothing, and the next one tries again. */
+/** For a refresh that no tap asked for. It shows nothing, and the next one tries again. */
 export function refreshEntitlementQuietly(app: App): void {
-  void Promise.allSettled([refreshEntitlement(app)]);
+  refreshEntitlement(app).catch(logAs(app.errorLog, 'refresh Pro'));
 }
 
 async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
@@ -40,7 +41,7 @@ async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
     const state = answer.outcome === 'owned' ? 'owned' : 'lost';
     await savePurchaseRecord(app, { state, purchaseId: answer.purchase.id });
     // The store goes on listing a purchase that it did not finish, so the next refresh retries.
-    await Promise.allSettled([app.billing.finish(answer.purchase)]);
+    await app.billing.finish(answer.purchase).catch(logAs(app.errorLog, 'finish purchase'));
   } else if (answer.outcome === 'none') {
     const { state } = await app.database.read(readPurchaseRecord);
     // Offline, Play answers from a cache that can lapse.

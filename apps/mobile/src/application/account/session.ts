@@ -1,12 +1,14 @@
 import type { SignInReply } from '@ramak/contract';
 import { writeAccountPro } from '@/infrastructure/database/entitlement';
 import { writeProfile } from '@/infrastructure/database/profile';
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { AuthProvider } from '@/shared/core/profile';
 import type { App } from '../app';
+import type { Notice } from '../errors/notice';
 import { writeWithProfile } from '../profile/profile';
-import { noticeOf, type ApiProblem, type Notice } from './notice';
+import { noticeOf, type ApiProblem } from './api-notices';
 
-/** Takes its turn among the refreshes, so that none of them meets half a session or an older one. */
+/** Runs in the Pro refresh queue, so that no refresh reads the token before the profile is saved. */
 export function beginSession(app: App, provider: AuthProvider, reply: SignInReply): Promise<void> {
   return app.entitlementQueue(async () => {
     const displayName = app.profile.getState().displayName ?? reply.displayName;
@@ -18,7 +20,10 @@ export function beginSession(app: App, provider: AuthProvider, reply: SignInRepl
   });
 }
 
-/** The session's token, or `null` when signed out. Half a session is cleared away. */
+/**
+ * The session's token, or `null` when signed out. A token without a signed-in profile is erased, and
+ * a signed-in profile without a token is signed out.
+ */
 export async function resumeSession(app: App): Promise<string | null> {
   const token = await app.sessionToken.read();
   if (app.profile.getState().authUid === null) {
@@ -48,6 +53,7 @@ export async function endSession(app: App): Promise<void> {
   // The student is signed out whatever becomes of these. The server lets an unused session expire,
   // and the next refresh erases a token that is left.
   if (token !== null) void app.authApi.signOut(token);
-  if (authProvider === 'google') void Promise.allSettled([app.signInProviders.google?.signOut()]);
-  await Promise.allSettled([app.sessionToken.erase()]);
+  if (authProvider === 'google')
+    app.signInProviders.google?.signOut().catch(logAs(app.errorLog, 'sign out of Google'));
+  await app.sessionToken.erase().catch(logAs(app.errorLog, 'erase session token'));
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app-context';
 import { useForeground } from '../hooks/use-foreground';
 import { refreshEntitlementQuietly } from './entitlement';
@@ -17,7 +18,8 @@ export function useEntitlementWatch(): void {
 
   useEffect(() => {
     return app.signInProviders.apple?.onRevoked(() => {
-      if (app.profile.getState().authProvider === 'apple') void endSession(app);
+      if (app.profile.getState().authProvider === 'apple')
+        endSession(app).catch(logAs(app.errorLog, 'sign out'));
     });
   }, [app]);
 }

@@ -1,3 +1,4 @@
+import { InjectedFault } from '@test/fakes/faults';
 import { referencedPaths, seedQuestion } from '@test/support/archive';
 import { edited, everythingIn, exportZip, importZip, MANIFEST } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';
@@ -152,7 +153,7 @@ test('a small zip that there is no room to unpack is refused', async () => {
 });
 
 test('a file that its provider fails to deliver is refused', async () => {
-  app.files.copyIn = () => Promise.reject(new Error('Unable to open input stream'));
+  app.files.copyIn = () => Promise.reject(new InjectedFault('Unable to open input stream'));
 
   await expectRefusal(zip, 'backup.notFetched');
 });

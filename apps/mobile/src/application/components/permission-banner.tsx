@@ -9,7 +9,7 @@ export function PermissionBanner({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Banner
-      kind="notice"
+      kind="info"
       message={message}
       action={{ label: t('common.openSettings'), onPress: () => void system.openSettings() }}
     />

@@ -1,9 +1,11 @@
 import type { Files } from '@/infrastructure/ports/files';
+import type { Services } from '@/infrastructure/ports/services';
 import type { StringKey, StringValues } from '@/shared/i18n/translate';
+import type { Notice } from './notice';
 
 const FULL_DISK_BYTES = 20 * 1024 * 1024;
 
-/** An error that has a sentence for the student. */
+/** An error with a message for the student. One without a cause is a refusal, and is not logged. */
 export class Failure extends Error {
   readonly messageKey: StringKey;
   readonly values: StringValues | undefined;
@@ -16,7 +18,7 @@ export class Failure extends Error {
   }
 }
 
-/** For a promise's `catch`: gives whatever went wrong a sentence. */
+/** For a promise's `catch`: wraps the error in a `Failure` with this message. */
 export function failWith(messageKey: StringKey, values?: StringValues): (cause: unknown) => never {
   return (cause) => {
     throw new Failure(messageKey, { values, cause });
@@ -24,17 +26,28 @@ export function failWith(messageKey: StringKey, values?: StringValues): (cause: 
 }
 
 /**
- * Each library words a full disk differently, and iOS words it in the phone's language. So after a
- * failure the disk is asked, and the message is not read.
+ * Each library words a full disk differently, and iOS words it in the phone's language. So this
+ * checks the free space instead of the error message.
  */
 export function isDiskFull(files: Files): boolean {
   return (files.freeBytes() ?? Infinity) < FULL_DISK_BYTES;
 }
 
-/** Finds the sentence for any error. */
-export function explain(error: unknown, fallback: StringKey, files: Files): Failure {
+/** Logs an error's cause, and returns what to tell the student. */
+export function logAndExplain(
+  { errorLog, files }: Pick<Services, 'errorLog' | 'files'>,
+  operation: string,
+  error: unknown,
+  fallback: StringKey,
+): Notice {
   const failure = error instanceof Failure ? error : new Failure(fallback, { cause: error });
-  const isOwnRefusal = failure.cause === undefined;
-  if (!isOwnRefusal && isDiskFull(files)) return new Failure('failure.diskFull', { cause: error });
-  return failure;
+  const notice: Notice = {
+    kind: 'failure',
+    messageKey: failure.messageKey,
+    values: failure.values,
+  };
+  if (failure.cause === undefined) return notice;
+
+  errorLog.record(operation, failure.cause);
+  return isDiskFull(files) ? { kind: 'failure', messageKey: 'failure.diskFull' } : notice;
 }

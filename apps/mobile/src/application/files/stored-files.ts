@@ -4,6 +4,7 @@
  * a file too many, which the next launch sweeps, and never a row without its file.
  */
 import { listReferencedPaths } from '@/infrastructure/database/file-references';
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
 
 /** `transit` holds a backup while it is written or read. No row ever points there. */
@@ -38,12 +39,12 @@ export async function withNewFiles<Value>(
 
 /** Removes files that no row points to. One that will not go is left for the next sweep. */
 export async function removeFiles(app: App, paths: string[]): Promise<void> {
-  await Promise.allSettled(paths.map(app.files.remove));
+  for (const path of paths) await app.files.remove(path).catch(logAs(app.errorLog, 'remove file'));
 }
 
 /** Removes temporary files. One that will not go is in the cache, which the system empties. */
 export async function discardFiles(app: App, uris: string[]): Promise<void> {
-  await Promise.allSettled(uris.map(app.files.discard));
+  for (const uri of uris) await app.files.discard(uri).catch(logAs(app.errorLog, 'discard file'));
 }
 
 /** Removes what earlier launches left behind. This launch's files may still be awaiting their rows. */

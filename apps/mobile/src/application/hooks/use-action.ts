@@ -2,36 +2,46 @@ import { useRef, useState } from 'react';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useApp } from '../app-context';
-import { explain, type Failure } from '../errors/failure';
+import { logAndExplain } from '../errors/failure';
+import type { Notice } from '../errors/notice';
 
 export interface Action<Inputs extends unknown[]> {
   /** Does nothing while an earlier run is under way, so a double tap does the thing once. */
   run: (...inputs: Inputs) => void;
   isBusy: boolean;
-  /** Why the last run failed, in a sentence. */
-  failure: string | null;
+  /** For a `Banner`: why the last run failed, or the notice that it resolved with. */
+  message: string | null;
+  messageKind: Notice['kind'];
+  clearMessage: () => void;
 }
 
-/** Work that a tap starts. `fallback` is the sentence for an error that has none of its own. */
+type Work<Inputs extends unknown[]> =
+  ((...inputs: Inputs) => Promise<Notice | null>) | ((...inputs: Inputs) => Promise<void> | void);
+
+/**
+ * Work that a tap starts. `operation` names it in the error log, and `fallback` is the message for
+ * an error that has none of its own.
+ */
 export function useAction<Inputs extends unknown[]>(
-  work: (...inputs: Inputs) => unknown,
+  operation: string,
+  work: Work<Inputs>,
   fallback: StringKey = 'failure.notSaved',
 ): Action<Inputs> {
-  const { files } = useApp();
+  const app = useApp();
   const { t } = useTranslation();
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [notice, setNotice] = useState<Notice | null>(null);
 
   async function runOnce(inputs: Inputs): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
-    setFailure(null);
+    setNotice(null);
     try {
-      await work(...inputs);
+      setNotice((await work(...inputs)) ?? null);
     } catch (error) {
-      setFailure(explain(error, fallback, files));
+      setNotice(logAndExplain(app, operation, error, fallback));
     } finally {
       isRunning.current = false;
       setIsBusy(false);
@@ -41,6 +51,8 @@ export function useAction<Inputs extends unknown[]>(
   return {
     run: (...inputs) => void runOnce(inputs),
     isBusy,
-    failure: failure && t(failure.messageKey, failure.values),
+    message: notice && t(notice.messageKey, notice.values),
+    messageKind: notice?.kind ?? 'failure',
+    clearMessage: () => setNotice(null),
   };
 }

@@ -32,7 +32,7 @@ export function useSnapshot<Data>(read: Work<Data>): Query<Data> {
 }
 
 function useRead<Data>(read: Work<Data>): Query<Data> {
-  const { database } = useApp();
+  const { database, errorLog } = useApp();
   const [data, setData] = useState<Data>();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -43,9 +43,12 @@ function useRead<Data>(read: Work<Data>): Query<Data> {
         setData(answer);
         setHasFailed(false);
       },
-      () => setHasFailed(true),
+      (error: unknown) => {
+        errorLog.record('read', error);
+        setHasFailed(true);
+      },
     );
-  }, [database, read]);
+  }, [database, errorLog, read]);
 
   return { data, hasFailed, reload };
 }

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { createFakeServices } from '@test/fakes/services';
 import { settle, tap } from '@test/support/student';
 import { startApp } from '../app';
@@ -8,7 +9,7 @@ import { LaunchGate } from './launch-gate';
 async function launch(services) {
   jest.useFakeTimers();
   render(
-    <LaunchGate start={() => startApp(services)} language="en">
+    <LaunchGate start={() => startApp(services)} language="en" errorLog={services.errorLog}>
       <Text>Started</Text>
     </LaunchGate>,
   );
@@ -37,6 +38,7 @@ test('Try again starts the app after a passing failure', async () => {
 test('a database from a newer release asks for an update', async () => {
   const services = await createFakeServices();
   await services.connection.execAsync('PRAGMA user_version = 99');
+  allowLoggedErrors('start the app');
 
   await launch(services);
 

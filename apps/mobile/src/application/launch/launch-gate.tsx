@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import { FailurePage } from '@/shared/components/status/failure-page';
 import type { Language } from '@/shared/core/profile';
 import type { StringKey } from '@/shared/i18n/translate';
@@ -14,12 +15,14 @@ export interface Launch {
   start: () => Promise<App>;
   /** For saying why the app did not start, when the profile's language cannot be read. */
   language: Language;
+  errorLog: Pick<ErrorLog, 'record'>;
 }
 
 /** Holds the splash screen until the app has started, or can say why it has not. */
 export function LaunchGate({
   start,
   language,
+  errorLog,
   children,
 }: Launch & { children: ReactNode }): ReactNode {
   const [app, setApp] = useState<App | null>(null);
@@ -28,10 +31,12 @@ export function LaunchGate({
   const launch = useCallback(() => {
     Promise.all([start(), loadFonts()]).then(
       ([started]) => setApp(started),
-      (error: unknown) =>
-        setMessageKey(error instanceof Failure ? error.messageKey : 'failure.notStarted'),
+      (error: unknown) => {
+        errorLog.record('start the app', error);
+        setMessageKey(error instanceof Failure ? error.messageKey : 'failure.notStarted');
+      },
     );
-  }, [start]);
+  }, [start, errorLog]);
 
   useEffect(launch, [launch]);
 

@@ -1,3 +1,4 @@
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedFile } from '@test/support/archive';
 import { wait } from '@test/support/student';
@@ -22,7 +23,7 @@ test('the first screen is drawn before the sweep', async () => {
 
 test('strays are swept even if the shared copies will not go', async () => {
   const app = await anApp();
-  app.sharing.clearCopies.mockRejectedValue(new Error('Unable to delete'));
+  app.sharing.clearCopies.mockRejectedValue(new InjectedFault('Unable to delete'));
   await seedFile(app, 'photos', 'jpg');
   await renderApp(app);
 

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app-context';
 import { sweepBackups } from '../backup/kept-backup';
 import { sweepFiles } from '../files/stored-files';
@@ -12,10 +13,11 @@ export function useHousekeeping(): void {
 
   useEffect(() => {
     function sweep(): void {
-      void Promise.allSettled([sweepFiles(app), sweepBackups(app)]);
+      sweepFiles(app).catch(logAs(app.errorLog, 'clean up files'));
+      sweepBackups(app).catch(logAs(app.errorLog, 'clean up backups'));
     }
 
-    void Promise.allSettled([app.sharing.clearCopies()]);
+    app.sharing.clearCopies().catch(logAs(app.errorLog, 'clean up shared copies'));
     const timer = setTimeout(sweep, SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [app]);

@@ -47,7 +47,8 @@ async function storeInk(
     const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
     await app.files.write(path, png);
     return { path, page };
-  } catch {
+  } catch (error) {
+    app.errorLog.record('save ink', error);
     await removeFiles(app, [path]);
     return null;
   }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { createFakeApple } from '@test/fakes/online-services';
 import { aProApp, isPro, onAnotherPhone, signedIn } from '@test/support/accounts';
 import { anApp, renderApp } from '@test/support/app';
@@ -189,7 +190,9 @@ describe('deleting the account', () => {
 
   test('a failure at Google does not keep the student signed in', async () => {
     const app = await openAccount({ signedInWith: 'google' });
-    app.signInProviders.google.revokeAccess.mockRejectedValue(new Error('Failed to revoke'));
+    app.signInProviders.google.revokeAccess.mockRejectedValue(
+      new InjectedFault('Failed to revoke'),
+    );
 
     await deleteAccount();
 

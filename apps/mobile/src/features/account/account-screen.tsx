@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import type { Notice } from '@/application/account/notice';
+import { useState, type ReactNode } from 'react';
 import { endSession } from '@/application/account/session';
-import { useRequests } from '@/application/account/use-requests';
 import { useApp } from '@/application/app-context';
+import type { Notice } from '@/application/errors/notice';
+import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
@@ -21,23 +21,29 @@ export function AccountScreen(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const { authProvider } = useProfile();
-  const { run, running, banner } = useRequests<'signIn' | 'signOut' | 'delete'>();
+
   const confirmation = useConfirmation();
   const showToast = useToast();
 
-  async function signOut(): Promise<Notice | null> {
+  const [isDeleting, setIsDeleting] = useState(false);
+  // One action for all three requests, so that none starts while another is under way.
+  const request = useAction('account request', (send: () => Promise<Notice | null>) => send());
+
+  async function signOut(): Promise<null> {
     await endSession(app);
     showToast(t('account.signedOut'));
     return null;
   }
 
-  async function askToDelete(): Promise<void> {
+  async function askToDelete(): Promise<Notice | null> {
     const isConfirmed = await confirmation.ask({
       title: t('account.deleteTitle'),
       message: t('account.deleteWarning'),
       confirmLabel: t('account.delete'),
     });
-    if (isConfirmed) run('delete', () => deleteAccount(app));
+    if (!isConfirmed) return null;
+    setIsDeleting(true);
+    return deleteAccount(app).finally(() => setIsDeleting(false));
   }
 
   return (
@@ -45,11 +51,11 @@ export function AccountScreen(): ReactNode {
       topBar={<TopBar exit="close" title={t('account.title')} />}
       actions={
         <>
-          <Banner {...banner} />
+          <Banner kind={request.messageKind} message={request.message} />
           {authProvider === null && (
             <SignInButtons
-              isBusy={running === 'signIn'}
-              onPress={(provider) => run('signIn', () => signIn(app, provider))}
+              isBusy={request.isBusy}
+              onPress={(provider) => request.run(() => signIn(app, provider))}
             />
           )}
         </>
@@ -70,15 +76,15 @@ export function AccountScreen(): ReactNode {
             <ListRow
               icon="signOut"
               label={t('account.signOut')}
-              disabled={running !== null}
-              onPress={() => run('signOut', signOut)}
+              disabled={request.isBusy}
+              onPress={() => request.run(signOut)}
             />
             <ListRow
               icon="delete"
-              label={t(running === 'delete' ? 'account.deleting' : 'account.delete')}
+              label={t(isDeleting ? 'account.deleting' : 'account.delete')}
               isDestructive
-              disabled={running !== null}
-              onPress={() => void askToDelete()}
+              disabled={request.isBusy}
+              onPress={() => request.run(askToDelete)}
             />
           </RowGroup>
         )}

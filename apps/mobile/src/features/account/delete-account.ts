@@ -1,6 +1,8 @@
-import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/account/notice';
+import { NEEDS_INTERNET, noticeOf } from '@/application/account/api-notices';
 import { endSession, handleApiError, resumeSession } from '@/application/account/session';
 import type { App } from '@/application/app';
+import type { Notice } from '@/application/errors/notice';
+import { logAs } from '@/infrastructure/ports/error-log';
 
 /** Deletes the account on the server and signs out. Resolves with what came of it, unless cancelled. */
 export async function deleteAccount(app: App): Promise<Notice | null> {
@@ -18,12 +20,12 @@ export async function deleteAccount(app: App): Promise<Notice | null> {
   if (result.outcome !== 'ok') return handleApiError(app, result);
 
   // The account is gone whether or not Google hears of it.
-  if (!isApple) await Promise.allSettled([google?.revokeAccess()]);
+  if (!isApple) await google?.revokeAccess().catch(logAs(app.errorLog, 'revoke Google access'));
   await endSession(app);
 
   const isLeftAtApple = isApple && !result.reply.appleRevoked;
   return {
-    kind: 'notice',
+    kind: 'info',
     messageKey: isLeftAtApple ? 'account.removeAtApple' : 'account.deleted',
   };
 }

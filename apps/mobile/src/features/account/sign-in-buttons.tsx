@@ -17,10 +17,10 @@ export function SignInButtons({ isBusy, onPress }: SignInButtonsProps): ReactNod
   const colors = useColors();
   const { google, apple } = useApp().signInProviders;
 
-  if (!google && !apple) return <Banner kind="notice" message={t('account.unavailable')} />;
+  if (!google && !apple) return <Banner kind="info" message={t('account.unavailable')} />;
   return (
     <>
-      {!google && <Banner kind="notice" message={t('account.googleUnavailable')} />}
+      {!google && <Banner kind="info" message={t('account.googleUnavailable')} />}
       {isBusy && <ActivityIndicator aria-label={t('account.signingIn')} color={colors.accent} />}
       <View style={[styles.buttons, isBusy && styles.busy]}>
         {apple && <apple.Button onPress={() => onPress('apple')} />}

@@ -1,7 +1,8 @@
+import { NEEDS_INTERNET, noticeOf } from '@/application/account/api-notices';
 import { refreshEntitlementQuietly } from '@/application/account/entitlement';
-import { NEEDS_INTERNET, noticeOf, type Notice } from '@/application/account/notice';
 import { beginSession } from '@/application/account/session';
 import type { App } from '@/application/app';
+import type { Notice } from '@/application/errors/notice';
 import type { AuthProvider } from '@/shared/core/profile';
 
 /** Resolves with the reason if the student is still signed out. A cancel needs none. */

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, seedQuestions } from '@test/support/archive';
 import { doubleTap, tap, wait } from '@test/support/student';
@@ -93,7 +94,7 @@ test('a failed export says so', async () => {
 
 test('a share sheet that fails leaves the new zip on show', async () => {
   const app = await openWithKeptZip();
-  app.sharing.share.mockRejectedValue(new Error('Failed to share the file'));
+  app.sharing.share.mockRejectedValue(new InjectedFault('Failed to share the file'));
 
   await tap('Export backup');
 

@@ -24,21 +24,26 @@ export function ExportScreen(): ReactNode {
   const [missingCount, setMissingCount] = useState(0);
 
   const share = useAction(
+    'share backup',
     (path: string) =>
       app.sharing.share({ uri: app.files.uriOf(path), mimeType: 'application/zip' }),
     'failure.notShared',
   );
 
-  const exporting = useAction(async () => {
-    const outcome = await runner.run('backup.exporting', (job) => exportBackup(app, job));
-    if (outcome === 'cancelled') {
-      showToast(t('backup.exportCancelled'));
-      return;
-    }
-    setMissingCount(outcome.missingCount);
-    kept.reload();
-    share.run(outcome.path);
-  }, 'backup.notExported');
+  const exporting = useAction(
+    'export backup',
+    async () => {
+      const outcome = await runner.run('backup.exporting', (job) => exportBackup(app, job));
+      if (outcome === 'cancelled') {
+        showToast(t('backup.exportCancelled'));
+        return;
+      }
+      setMissingCount(outcome.missingCount);
+      kept.reload();
+      share.run(outcome.path);
+    },
+    'backup.notExported',
+  );
 
   function forgetBackup(): void {
     setMissingCount(0);
@@ -51,9 +56,9 @@ export function ExportScreen(): ReactNode {
       actions={<Button icon="upload" label={t('backup.export')} onPress={exporting.run} />}
     >
       <Column>
-        <Banner message={exporting.failure ?? share.failure} />
+        <Banner message={exporting.message ?? share.message} />
         {missingCount > 0 && (
-          <Banner kind="notice" message={t('backup.missingOnPhone', { count: missingCount })} />
+          <Banner kind="info" message={t('backup.missingOnPhone', { count: missingCount })} />
         )}
         <ArchiveCard note={t('backup.exportNote')} />
         <Loaded query={kept} skeleton={[64, 72]}>

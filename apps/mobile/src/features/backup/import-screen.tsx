@@ -45,18 +45,22 @@ export function ImportScreen(): ReactNode {
     }
   }
 
-  const choose = useAction(async () => {
-    const picked = await app.documentPicker.pickZip();
-    if (!picked) return;
-    const outcome = await importFile(picked);
-    if (outcome === 'cancelled') {
-      showToast(t('backup.importCancelled'));
-      return;
-    }
-    // The ids picked in the old archive would now mean other questions.
-    stopSelecting();
-    setImported(outcome);
-  }, 'backup.notImported');
+  const choose = useAction(
+    'import backup',
+    async () => {
+      const picked = await app.documentPicker.pickZip();
+      if (!picked) return;
+      const outcome = await importFile(picked);
+      if (outcome === 'cancelled') {
+        showToast(t('backup.importCancelled'));
+        return;
+      }
+      // The ids picked in the old archive would now mean other questions.
+      stopSelecting();
+      setImported(outcome);
+    },
+    'backup.notImported',
+  );
 
   return (
     <Screen
@@ -75,7 +79,7 @@ export function ImportScreen(): ReactNode {
       }
     >
       <Column>
-        <Banner message={choose.failure && t('backup.refused', { reason: choose.failure })} />
+        <Banner message={choose.message && t('backup.refused', { reason: choose.message })} />
         {imported ? <ImportResult backup={imported} /> : <ImportGuide />}
       </Column>
       <JobDialog runner={runner} />
@@ -102,7 +106,7 @@ function ImportResult({ backup }: { backup: Backup }): ReactNode {
   return (
     <>
       {missingCount > 0 && (
-        <Banner kind="notice" message={t('backup.missingInBackup', { count: missingCount })} />
+        <Banner kind="info" message={t('backup.missingInBackup', { count: missingCount })} />
       )}
       <EmptyMessage
         icon="tick"

@@ -19,21 +19,25 @@ export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsPro
   const { t, language } = useTranslation();
   const confirmation = useConfirmation();
 
-  const deleting = useAction(async () => {
-    const isConfirmed = await confirmation.ask({
-      title: t('backup.deleteTitle'),
-      message: t('backup.deleteMessage'),
-      confirmLabel: t('backup.delete'),
-    });
-    if (!isConfirmed) return;
-    await deleteKeptBackup(app);
-    onDeleted();
-  }, 'backup.notDeleted');
+  const deleting = useAction(
+    'delete backup',
+    async () => {
+      const isConfirmed = await confirmation.ask({
+        title: t('backup.deleteTitle'),
+        message: t('backup.deleteMessage'),
+        confirmLabel: t('backup.delete'),
+      });
+      if (!isConfirmed) return;
+      await deleteKeptBackup(app);
+      onDeleted();
+    },
+    'backup.notDeleted',
+  );
 
   return (
     <>
-      <Banner kind="notice" message={t('backup.keepElsewhere')} />
-      <Banner message={deleting.failure} />
+      <Banner kind="info" message={t('backup.keepElsewhere')} />
+      <Banner message={deleting.message} />
       <RowGroup>
         <ListRow
           icon="archive"
@@ -53,7 +57,7 @@ export function NoKeptBackup(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Banner kind="notice" message={t('backup.onlyHere')} />
+      <Banner kind="info" message={t('backup.onlyHere')} />
       <RowGroup>
         <ListRow icon="archive" label={t('backup.latest')} detail={t('backup.noneKept')} />
       </RowGroup>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
 import { returnToApp, tap, wait } from '@test/support/student';
@@ -64,7 +65,9 @@ test('Turkish capitals keep the dot on İ', async () => {
 
 test('Try again recovers from a failed read', async () => {
   const app = await anApp();
-  const reads = jest.spyOn(app.connection, 'getAllAsync').mockRejectedValue(new Error('I/O error'));
+  const reads = jest
+    .spyOn(app.connection, 'getAllAsync')
+    .mockRejectedValue(new InjectedFault('I/O error'));
   await renderApp(app);
   reads.mockRestore();
 

@@ -26,8 +26,10 @@ export function GuideScreen(): ReactNode {
   const [page, setPage] = useState(0);
   const isLast = page === GUIDE_TOPICS.length - 1;
 
-  const setLanguage = useAction((next: Language) => updateProfile(app, { language: next }));
-  const finish = useAction(async () => {
+  const setLanguage = useAction('change language', (next: Language) =>
+    updateProfile(app, { language: next }),
+  );
+  const finish = useAction('finish guide', async () => {
     await updateProfile(app, { onboardingSeen: true });
     router.dismissTo('/');
   });
@@ -64,7 +66,7 @@ export function GuideScreen(): ReactNode {
       actions={
         <>
           <PageDots page={page} />
-          <Banner message={finish.failure ?? setLanguage.failure} />
+          <Banner message={finish.message ?? setLanguage.message} />
           <Button
             label={t(isLast ? 'common.done' : 'guide.next')}
             onPress={isLast ? finish.run : showNext}

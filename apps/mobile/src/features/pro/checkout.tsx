@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useRequests } from '@/application/account/use-requests';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
+import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { useProfile } from '@/application/profile/profile';
 import { Button } from '@/shared/components/controls/button';
@@ -17,11 +17,20 @@ export function Checkout(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const { amount, problem, retry } = usePrice();
-  const { run, running, banner, dismissNotice } = useRequests<'buy' | 'restore'>('pro.notSaved');
+  const [lastChoice, setLastChoice] = useState<'buy' | 'restore'>('buy');
+  const purchase = useAction(
+    'buy or restore Pro',
+    (choice: 'buy' | 'restore') => {
+      setLastChoice(choice);
+      return obtainPro(app, choice);
+    },
+    'pro.notSaved',
+  );
+  const running = purchase.isBusy ? lastChoice : null;
   useLeaveOncePro();
 
   function tryAgain(): void {
-    dismissNotice();
+    purchase.clearMessage();
     retry();
   }
 
@@ -32,22 +41,22 @@ export function Checkout(): ReactNode {
 
   return (
     <>
-      <Banner {...banner} />
-      {problem && banner.message === null && <Banner kind="notice" message={t(problem)} />}
+      <Banner kind={purchase.messageKind} message={purchase.message} />
+      {problem && purchase.message === null && <Banner kind="info" message={t(problem)} />}
       {problem ? (
         <Button label={t('common.tryAgain')} onPress={tryAgain} />
       ) : (
         <Button
           label={amount === null ? t('pro.buy') : t('pro.buyFor', { price: amount })}
           isBusy={amount === null || running === 'buy'}
-          onPress={() => run('buy', () => obtainPro(app, 'buy'))}
+          onPress={() => purchase.run('buy')}
         />
       )}
       <Button
         kind="plain"
         label={t('pro.restore')}
         isBusy={running === 'restore'}
-        onPress={() => run('restore', () => obtainPro(app, 'restore'))}
+        onPress={() => purchase.run('restore')}
       />
     </>
   );

@@ -1,16 +1,17 @@
+import { NEEDS_INTERNET } from '@/application/account/api-notices';
 import { refreshEntitlement } from '@/application/account/entitlement';
-import { NEEDS_INTERNET, type Notice } from '@/application/account/notice';
 import type { App } from '@/application/app';
+import type { Notice } from '@/application/errors/notice';
 import type { BillingAnswer, PriceAnswer } from '@/infrastructure/ports/billing';
 
 const BILLING_NOTICES: Record<BillingAnswer['outcome'], Notice | null> = {
   owned: null,
   cancelled: null,
   offline: NEEDS_INTERNET,
-  none: { kind: 'notice', messageKey: 'pro.nothingToRestore' },
-  revoked: { kind: 'notice', messageKey: 'pro.refunded' },
-  pending: { kind: 'notice', messageKey: 'pro.pending' },
-  unavailable: { kind: 'notice', messageKey: 'pro.unavailable' },
+  none: { kind: 'info', messageKey: 'pro.nothingToRestore' },
+  revoked: { kind: 'info', messageKey: 'pro.refunded' },
+  pending: { kind: 'info', messageKey: 'pro.pending' },
+  unavailable: { kind: 'info', messageKey: 'pro.unavailable' },
   failed: { kind: 'failure', messageKey: 'pro.failed' },
 };
 

@@ -16,7 +16,7 @@ export function LanguageRow(): ReactNode {
   const { t, language } = useTranslation();
   const sheet = useOverlay();
 
-  const choose = useAction(async (next: Language) => {
+  const choose = useAction('change language', async (next: Language) => {
     await updateProfile(app, { language: next });
     await sheet.close();
   });
@@ -40,7 +40,7 @@ export function LanguageRow(): ReactNode {
             />
           ))}
         </RowGroup>
-        <Banner message={choose.failure} />
+        <Banner message={choose.message} />
       </Sheet>
     </>
   );

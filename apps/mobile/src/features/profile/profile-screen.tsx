@@ -72,6 +72,7 @@ export function ProfileScreen(): ReactNode {
           <RowGroup>
             <LanguageRow />
             <LinkRow icon="guide" label={t('profile.showGuide')} onPress={opens('/guide')} />
+            <LinkRow icon="warning" label={t('errorLog.title')} onPress={opens('/error-log')} />
             <ListRow icon="info" label={t('profile.version')} value={system.appVersion} />
           </RowGroup>
         </Section>

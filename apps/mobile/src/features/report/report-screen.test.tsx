@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, seedQuestions } from '@test/support/archive';
 import { instant, NOW } from '@test/support/builders';
@@ -64,7 +65,7 @@ test('the PDF of one subject mentions no other', async () => {
 });
 
 test('a failed capture points to the PDF', async () => {
-  app.screenshots.ofView.mockRejectedValue(new Error('No module'));
+  app.screenshots.ofView.mockRejectedValue(new InjectedFault('No module'));
 
   await share('Share image');
 

@@ -1,10 +1,12 @@
+import { createFakeErrorLog } from '@test/fakes/error-log';
+import { InjectedFault } from '@test/fakes/faults';
 import { openSqlite } from '@test/fakes/sqlite';
 import { createDatabase } from './database';
 
 async function aDatabase() {
   const connection = await openSqlite();
   await connection.execAsync('CREATE TABLE notes (body TEXT)');
-  return createDatabase(connection);
+  return createDatabase(connection, createFakeErrorLog());
 }
 
 const addNote = (sql) => sql.runAsync('INSERT INTO notes VALUES (?)', ['a note']);
@@ -12,7 +14,7 @@ const readNotes = (sql) => sql.getAllAsync('SELECT body FROM notes', []);
 
 async function addNoteThenFail(sql) {
   await addNote(sql);
-  throw new Error('failed');
+  throw new InjectedFault('failed');
 }
 
 test('a read never sees a write that goes on to fail', async () => {

@@ -1,5 +1,6 @@
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import type { Connection, SqlValue } from '../ports/connection';
+import { logAs, type ErrorLog } from '../ports/error-log';
 
 export type Work<Value> = (sql: Connection) => Promise<Value>;
 
@@ -12,14 +13,14 @@ export interface Database {
 }
 
 /** Reads and writes take turns, because a query on a connection joins any transaction open on it. */
-export function createDatabase(connection: Connection): Database {
+export function createDatabase(connection: Connection, errorLog: ErrorLog): Database {
   const enqueue = createSerialQueue();
   const listeners = new Set<() => void>();
 
   return {
     read: (work) => enqueue(() => work(connection)),
     async write(work) {
-      const value = await enqueue(() => inTransaction(connection, work));
+      const value = await enqueue(() => inTransaction(connection, errorLog, work));
       for (const listener of listeners) listener();
       return value;
     },
@@ -30,7 +31,11 @@ export function createDatabase(connection: Connection): Database {
   };
 }
 
-export async function inTransaction<Value>(sql: Connection, work: Work<Value>): Promise<Value> {
+export async function inTransaction<Value>(
+  sql: Connection,
+  errorLog: ErrorLog,
+  work: Work<Value>,
+): Promise<Value> {
   await sql.execAsync('BEGIN IMMEDIATE');
   try {
     const value = await work(sql);
@@ -38,7 +43,7 @@ export async function inTransaction<Value>(sql: Connection, work: Work<Value>): 
     return value;
   } catch (error) {
     // On a full disk SQLite has rolled back by itself, and ROLLBACK's own error would hide why.
-    await Promise.allSettled([sql.execAsync('ROLLBACK')]);
+    await sql.execAsync('ROLLBACK').catch(logAs(errorLog, 'roll back'));
     throw error;
   }
 }

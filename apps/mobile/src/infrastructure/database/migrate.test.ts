@@ -1,13 +1,15 @@
+import { createFakeErrorLog } from '@test/fakes/error-log';
 import { openSqlite } from '@test/fakes/sqlite';
 import { migrate } from './migrate';
 
+const errorLog = createFakeErrorLog();
 const first = "CREATE TABLE notes (body TEXT); INSERT INTO notes VALUES ('kept')";
 
 test('a later migration runs on the data of an earlier one', async () => {
   const sql = await openSqlite();
-  await migrate(sql, [first]);
+  await migrate(sql, errorLog, [first]);
 
-  await migrate(sql, [first, 'ALTER TABLE notes ADD COLUMN title TEXT']);
+  await migrate(sql, errorLog, [first, 'ALTER TABLE notes ADD COLUMN title TEXT']);
 
   expect(await sql.getAllAsync('SELECT * FROM notes', [])).toEqual([{ body: 'kept', title: null }]);
 });
@@ -15,7 +17,7 @@ test('a later migration runs on the data of an earlier one', async () => {
 test('a migration that fails halfway changes nothing', async () => {
   const sql = await openSqlite();
 
-  await expect(migrate(sql, [first, 'DELETE FROM notes; NOT SQL'])).rejects.toThrow();
+  await expect(migrate(sql, errorLog, [first, 'DELETE FROM notes; NOT SQL'])).rejects.toThrow();
 
   expect(await sql.getAllAsync('SELECT * FROM notes', [])).toEqual([{ body: 'kept' }]);
 });
@@ -24,6 +26,6 @@ test('a database from a newer release is left untouched', async () => {
   const sql = await openSqlite();
   await sql.execAsync('PRAGMA user_version = 99');
 
-  expect(await migrate(sql)).toBe('tooNew');
+  expect(await migrate(sql, errorLog)).toBe('tooNew');
   expect(await sql.getAllAsync('SELECT name FROM sqlite_schema', [])).toEqual([]);
 });

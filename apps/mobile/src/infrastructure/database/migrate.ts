@@ -1,4 +1,5 @@
 import type { Connection } from '../ports/connection';
+import type { ErrorLog } from '../ports/error-log';
 import { getRow, inTransaction } from './database';
 import { MIGRATIONS } from './schema';
 
@@ -11,6 +12,7 @@ const CONNECTION_SETTINGS = `
 /** Brings the database up to date. One from a newer release is left untouched. */
 export async function migrate(
   sql: Connection,
+  errorLog: ErrorLog,
   migrations = MIGRATIONS,
 ): Promise<'ready' | 'tooNew'> {
   const { user_version: version } = await getRow<{ user_version: number }>(
@@ -22,7 +24,7 @@ export async function migrate(
   await sql.execAsync(CONNECTION_SETTINGS);
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;
-    await inTransaction(sql, () =>
+    await inTransaction(sql, errorLog, () =>
       sql.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`),
     );
   }

@@ -1,5 +1,5 @@
 import { network } from './account/network';
-import { sessionToken } from './account/session-token';
+import { createSessionToken } from './account/session-token';
 import { printer } from './pdf/printer';
 import { camera } from './photos/camera';
 import { gallery } from './photos/gallery';
@@ -10,13 +10,17 @@ import { documentPicker } from './storage/document-picker';
 import { files } from './storage/files';
 import { sharing } from './storage/sharing';
 import { openConnection } from './storage/sqlite';
+import { createErrorLog } from './system/error-log';
 import { notifications } from './system/notifications';
 import { clock, system } from './system/system';
 import { timePicker } from './system/time-picker';
 
+const errorLog = createErrorLog(files);
+
 /** The adapters whose native code is part of Expo, and so also of Expo Go. */
 export const expoServices = {
   clock,
+  errorLog,
   system,
   openConnection,
   files,
@@ -31,5 +35,5 @@ export const expoServices = {
   notifications,
   timePicker,
   network,
-  sessionToken,
+  sessionToken: createSessionToken(errorLog),
 };

@@ -3,6 +3,7 @@ import type { AuthApi } from './auth-api';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Connection } from './connection';
+import type { ErrorLog } from './error-log';
 import type { Files } from './files';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -23,6 +24,7 @@ export interface OnlineServices {
 /** Everything that an entry point hands to the app. */
 export interface Services extends OnlineServices {
   clock: Clock;
+  errorLog: ErrorLog;
   system: System;
   openConnection: () => Promise<Connection>;
   files: Files;

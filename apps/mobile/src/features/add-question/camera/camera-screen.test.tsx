@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { returnToApp, tap } from '@test/support/student';
 
@@ -29,7 +30,7 @@ test('the torch can be turned on', async () => {
 
 test('a failed shot says so', async () => {
   const app = await openCamera();
-  app.camera.shoot.mockRejectedValue(new Error('Capture failed'));
+  app.camera.shoot.mockRejectedValue(new InjectedFault('Capture failed'));
 
   await tap('Take photo');
 

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app-context';
 import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import { Button } from '@/shared/components/controls/button';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -18,20 +19,27 @@ import { ShootingScreen } from './shooting-screen';
 type CameraState = 'asking' | 'allowed' | 'denied' | 'broken';
 
 export function CameraScreen(): ReactNode {
-  const { camera, system } = useApp();
+  const { camera, system, errorLog } = useApp();
   const { t } = useTranslation();
   const store = useDraftStore();
   const leave = useLeave();
   const target = targetSchema.catch(NEW_QUESTIONS).parse(useLocalSearchParams());
   const [state, setState] = useState<CameraState>('asking');
 
-  useEffect(() => void stateAfter(camera.askPermission()).then(setState), [camera]);
+  useEffect(
+    () => void stateAfter(camera.askPermission(), errorLog).then(setState),
+    [camera, errorLog],
+  );
   // The student may be back from Settings.
-  useForeground(() => void stateAfter(camera.isAllowed()).then(setState));
+  useForeground(() => void stateAfter(camera.isAllowed(), errorLog).then(setState));
 
-  const pick = useAction(async () => {
-    if (await store.pickPhotos(target)) leave();
-  }, 'draft.notPicked');
+  const pick = useAction(
+    'pick photos',
+    async () => {
+      if (await store.pickPhotos(target)) leave();
+    },
+    'draft.notPicked',
+  );
 
   if (state === 'allowed') {
     return (
@@ -70,16 +78,18 @@ export function CameraScreen(): ReactNode {
               action={{ label: t('common.tryAgain'), onPress: () => setState('allowed') }}
             />
           )}
-          <Banner message={pick.failure} />
+          <Banner message={pick.message} />
         </Column>
       </Screen>
     </SchemeContext>
   );
 }
 
-function stateAfter(permission: Promise<boolean>): Promise<CameraState> {
-  return permission.then(
-    (isAllowed) => (isAllowed ? 'allowed' : 'denied'),
-    () => 'broken',
-  );
+async function stateAfter(permission: Promise<boolean>, errorLog: ErrorLog): Promise<CameraState> {
+  try {
+    return (await permission) ? 'allowed' : 'denied';
+  } catch (error) {
+    errorLog.record('ask for the camera', error);
+    return 'broken';
+  }
 }

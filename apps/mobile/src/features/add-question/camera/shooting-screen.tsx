@@ -40,14 +40,18 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [shotCount, setShotCount] = useState(0);
 
-  const shoot = useAction(async () => {
-    if (!shutter.current) return;
-    haptics.tapped();
-    store.addPhotos(target, [await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot())]);
-    // New questions come one after another; a slot takes a single photo.
-    if (target.slot === 'new') setShotCount((count) => count + 1);
-    else leave();
-  }, 'camera.notTaken');
+  const shoot = useAction(
+    'take photo',
+    async () => {
+      if (!shutter.current) return;
+      haptics.tapped();
+      store.addPhotos(target, [await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot())]);
+      // New questions come one after another; a slot takes a single photo.
+      if (target.slot === 'new') setShotCount((count) => count + 1);
+      else leave();
+    },
+    'camera.notTaken',
+  );
 
   // Closing the camera in the middle of a shot would lose it.
   usePreventRemove(shoot.isBusy && target.slot === 'new', () => undefined);
@@ -66,7 +70,7 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
       topBar={<TopBar exit="close" title={t('draft.camera')} action={torch} />}
       actions={
         <>
-          <Banner message={shoot.failure ?? pick.failure} />
+          <Banner message={shoot.message ?? pick.message} />
           <View style={styles.controls}>
             <View style={styles.side}>
               <RoundButton

@@ -54,7 +54,10 @@ function OpenDraft({ draft, target, children }: Opening & { children: ReactNode 
     app.photoPicker
       .recover()
       .then((uris) => store.addPhotos(target, uris))
-      .catch(() => toast(t('draft.notPicked')));
+      .catch((error: unknown) => {
+        app.errorLog.record('recover picked photos', error);
+        toast(t('draft.notPicked'));
+      });
   }
 
   // Android hands the interrupted pick over before or just after the app is back in front.

@@ -29,7 +29,8 @@ export async function prepareNextPhotos(
         return [photo, { ...photo, picture, page: photo.page ?? picture }];
       }),
     );
-  } catch {
+  } catch (error) {
+    app.errorLog.record('prepare photo', error);
     const problem = isDiskFull(app.files) ? 'failure.diskFull' : 'draft.unreadable';
     return new Map(photos.map((photo) => [photo, { ...photo, problem }]));
   }

@@ -59,7 +59,7 @@ function PhotoEditor({
 
   const guard = useLeaveGuard(editor.past.length > 0, t('editor.leaveMessage'));
 
-  const apply = useAction(() => {
+  const apply = useAction('edit photo', () => {
     draft.editPhoto(key, editsOf(editor.markup));
     guard.allowLeaving();
     leave();
@@ -79,7 +79,7 @@ function PhotoEditor({
       actions={
         <>
           <EditorTools editor={editor} canCrop={canCrop} />
-          <Banner message={apply.failure} />
+          <Banner message={apply.message} />
           <Button
             label={t('editor.use', { count: framesOf(editor.markup).length })}
             onPress={apply.run}

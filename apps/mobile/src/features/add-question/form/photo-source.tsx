@@ -19,14 +19,20 @@ interface PhotoSources {
 export function usePhotoSources(target: PhotoTarget): PhotoSources {
   const { t } = useTranslation();
   const store = useDraftStore();
-  const pick = useAction(() => store.pickPhotos(target), 'draft.notPicked');
+  const pick = useAction(
+    'pick photos',
+    async () => {
+      await store.pickPhotos(target);
+    },
+    'draft.notPicked',
+  );
   return {
     openCamera: () => router.navigate({ pathname: '/draft/camera', params: target }),
     openGallery: pick.run,
     status: pick.isBusy ? (
-      <Banner kind="notice" message={t('draft.fetching')} />
+      <Banner kind="info" message={t('draft.fetching')} />
     ) : (
-      <Banner message={pick.failure} />
+      <Banner message={pick.message} />
     ),
   };
 }

@@ -63,7 +63,7 @@ export function QuestionFormScreen(): ReactNode {
       actions={
         hasPhotos && (
           <>
-            <Banner message={save.failure} />
+            <Banner message={save.message} />
             <Button
               label={
                 isNew

@@ -41,7 +41,7 @@ export function useSaveDraft(progress: Overlay, onSaved: () => void): Action<[]>
   const toast = useToast();
   const leave = useLeave();
 
-  return useAction(async () => {
+  return useAction('save questions', async () => {
     progress.open();
     const count = await saveWhenReady(app, store).finally(progress.close);
     haptics.succeeded();

@@ -106,7 +106,7 @@ function DeleteButton({ id }: { id: number }): ReactNode {
   const confirmation = useConfirmation();
   const unpick = useSelection((selection) => selection.unpick);
 
-  const remove = useAction(async () => {
+  const remove = useAction('delete question', async () => {
     if (!(await confirmation.ask(deleteWarning(1, t)))) return;
     await deleteQuestions(app, [id]);
     unpick(id);
@@ -116,7 +116,7 @@ function DeleteButton({ id }: { id: number }): ReactNode {
 
   return (
     <>
-      <Banner message={remove.failure} />
+      <Banner message={remove.message} />
       <Button
         kind="destructive"
         icon="delete"

@@ -38,16 +38,20 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
   const confirmation = useConfirmation();
   const count = ids.length;
 
-  const selectAll = useAction(async () => {
-    // One more than fits, to learn whether any were left out.
-    const limit = MAX_WORKSHEET_QUESTIONS + 1;
-    const newestFirst = await app.database.read((sql) => searchQuestionIds(sql, filter, limit));
-    const leftOut = newestFirst.splice(MAX_WORKSHEET_QUESTIONS);
-    // An exam prints in the order that it was photographed.
-    pick([...newestFirst.toReversed(), ...leftOut]);
-  }, 'failure.notLoaded');
+  const selectAll = useAction(
+    'select all',
+    async () => {
+      // One more than fits, to learn whether any were left out.
+      const limit = MAX_WORKSHEET_QUESTIONS + 1;
+      const newestFirst = await app.database.read((sql) => searchQuestionIds(sql, filter, limit));
+      const leftOut = newestFirst.splice(MAX_WORKSHEET_QUESTIONS);
+      // An exam prints in the order that it was photographed.
+      pick([...newestFirst.toReversed(), ...leftOut]);
+    },
+    'failure.notLoaded',
+  );
 
-  const move = useAction(async (subjectId: number) => {
+  const move = useAction('move questions', async (subjectId: number) => {
     await subjectSheet.close();
     await app.database.write((sql) =>
       moveQuestions(sql, ids, subjectId, app.clock.now().toISOString()),
@@ -56,7 +60,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
     stop();
   });
 
-  const remove = useAction(async () => {
+  const remove = useAction('delete questions', async () => {
     await menu.close();
     if (!(await confirmation.ask(deleteWarning(count, t)))) return;
     await deleteQuestions(app, ids);
@@ -66,7 +70,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
 
   return (
     <>
-      <Banner message={selectAll.failure ?? move.failure ?? remove.failure} />
+      <Banner message={selectAll.message ?? move.message ?? remove.message} />
       <View style={styles.row}>
         <RoundButton
           icon="more"

@@ -32,12 +32,16 @@ export function IdentityForm({ savedName, savedAvatar, onSaved }: IdentityFormPr
     if (newAvatar && 'uri' in newAvatar) return () => void discardFiles(app, [newAvatar.uri]);
   }, [app, newAvatar]);
 
-  const pickPhoto = useAction(async () => {
-    const photo = await pickAvatarPhoto(app);
-    if (photo) setNewAvatar(photo);
-  }, 'profile.photoUnreadable');
+  const pickPhoto = useAction(
+    'pick avatar',
+    async () => {
+      const photo = await pickAvatarPhoto(app);
+      if (photo) setNewAvatar(photo);
+    },
+    'profile.photoUnreadable',
+  );
 
-  const save = useAction(async () => {
+  const save = useAction('save name and avatar', async () => {
     if (isTooLong(name, TEXT_LIMITS.displayName)) return;
     await saveIdentity(app, name, newAvatar);
     await onSaved();
@@ -64,10 +68,10 @@ export function IdentityForm({ savedName, savedAvatar, onSaved }: IdentityFormPr
             style={styles.fill}
           />
         </View>
-        <Banner message={pickPhoto.failure} />
+        <Banner message={pickPhoto.message} />
         <EmojiGrid avatar={newAvatar ?? savedAvatar} onChange={setNewAvatar} />
       </Field>
-      <Banner message={save.failure} />
+      <Banner message={save.message} />
       <Button
         label={t('common.save')}
         isBusy={save.isBusy}

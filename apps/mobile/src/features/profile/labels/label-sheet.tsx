@@ -61,7 +61,7 @@ function LabelForm({
   const [error, setError] = useState<string | null>(null);
   const limit = TEXT_LIMITS[kind];
 
-  const save = useAction(async () => {
+  const save = useAction('save label', async () => {
     const takenNames = existing.filter(({ id }) => id !== label?.id).map((other) => other.name);
     const problem = findNameProblem(name, limit, takenNames);
     if (problem) {
@@ -88,7 +88,7 @@ function LabelForm({
         onChangeText={retype}
         onSubmitEditing={save.run}
       />
-      <Banner message={save.failure} />
+      <Banner message={save.message} />
       <Button label={t('common.save')} onPress={save.run} />
       {label && (
         <Button

@@ -47,7 +47,7 @@ export function ReasonsScreen(): ReactNode {
     return database.write((sql) => addReason(sql, name));
   }
 
-  const remove = useAction(async ({ id, count }: CountedLabel) => {
+  const remove = useAction('delete reason', async ({ id, count }: CountedLabel) => {
     const warning = {
       title: t('labels.deleteReasonTitle'),
       message: t('labels.deleteReasonMessage'),
@@ -65,7 +65,7 @@ export function ReasonsScreen(): ReactNode {
       }
     >
       <Column>
-        <Banner message={remove.failure} />
+        <Banner message={remove.message} />
         <Loaded query={query} skeleton={[284]}>
           {({ reasons, counts }) => (
             <RowGroup>

@@ -37,7 +37,7 @@ export function SubjectsScreen(): ReactNode {
     return database.write((sql) => findOrAddSubject(sql, name, clock.now().toISOString()));
   }
 
-  const remove = useAction(async ({ id, count }: CountedLabel) => {
+  const remove = useAction('delete subject', async ({ id, count }: CountedLabel) => {
     if (count > 0) moveSheet.open();
     else await database.write((sql) => deleteSubject(sql, id));
   });
@@ -50,7 +50,7 @@ export function SubjectsScreen(): ReactNode {
       }
     >
       <Column>
-        <Banner message={remove.failure} />
+        <Banner message={remove.message} />
         <Loaded query={query} skeleton={[168]}>
           {() =>
             subjects.length === 0 ? (
@@ -106,7 +106,7 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
   const others = subjects.filter(({ id }) => id !== subject.id);
   const canMove = others.length > 0;
 
-  const move = useAction(async () => {
+  const move = useAction('merge subjects', async () => {
     if (targetSubjectId === null) return;
     await database.write((sql) =>
       mergeSubject(sql, subject.id, targetSubjectId, clock.now().toISOString()),
@@ -131,7 +131,7 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
       <Text color="textMuted">
         {t(canMove ? 'labels.moveFirst' : 'labels.nowhereToMove', { name: subject.name })}
       </Text>
-      <Banner message={move.failure} />
+      <Banner message={move.message} />
       {canMove && (
         <RowGroup>
           {others.map(({ id, name }) => (

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
 import { control, returnToApp, settle, tap, type } from '@test/support/student';
@@ -86,7 +87,7 @@ test('a withdrawn permission turns the switch off, with the reason', async () =>
 
 test('a failed schedule keeps the switch off, with the reason', async () => {
   const app = await profileWith();
-  app.notifications.schedule.mockRejectedValue(new Error('No alarm'));
+  app.notifications.schedule.mockRejectedValue(new InjectedFault('No alarm'));
 
   await tap(DAILY);
 

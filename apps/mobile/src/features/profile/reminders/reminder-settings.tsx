@@ -21,19 +21,27 @@ export function ReminderSettings(): ReactNode {
   const [wheelTime, setWheelTime] = useState(reminderTime);
   const { timePicker } = app;
 
-  const change = useAction(async (changes: ReminderChanges) => {
-    setStatus(await changeReminders(app, changes));
-  }, 'profile.remindersFailed');
+  const change = useAction(
+    'change reminders',
+    async (changes: ReminderChanges) => {
+      setStatus(await changeReminders(app, changes));
+    },
+    'profile.remindersFailed',
+  );
 
-  const pickTime = useAction(async () => {
-    if (timePicker.kind === 'wheel') {
-      setWheelTime(reminderTime);
-      wheelSheet.open();
-      return;
-    }
-    const time = await timePicker.ask(reminderTime);
-    if (time !== null) change.run({ reminderTime: time });
-  }, 'profile.remindersFailed');
+  const pickTime = useAction(
+    'pick reminder time',
+    async () => {
+      if (timePicker.kind === 'wheel') {
+        setWheelTime(reminderTime);
+        wheelSheet.open();
+        return;
+      }
+      const time = await timePicker.ask(reminderTime);
+      if (time !== null) change.run({ reminderTime: time });
+    },
+    'profile.remindersFailed',
+  );
 
   const saveWheelTime = (): void =>
     wheelSheet.closeThen(() => change.run({ reminderTime: wheelTime }));
@@ -64,7 +72,7 @@ export function ReminderSettings(): ReactNode {
       {status === 'denied' && <PermissionBanner message={t('profile.remindersDenied')} />}
       <Banner
         message={
-          status === 'failed' ? t('profile.remindersFailed') : (change.failure ?? pickTime.failure)
+          status === 'failed' ? t('profile.remindersFailed') : (change.message ?? pickTime.message)
         }
       />
 

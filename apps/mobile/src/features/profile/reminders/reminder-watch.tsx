@@ -44,7 +44,10 @@ export function ReminderWatch({ children }: { children: ReactNode }): ReactNode 
           wereTurnedOff || (before === 'denied' && !isAllowed) ? 'denied' : 'done',
         );
       },
-      () => setStatus('failed'),
+      (error: unknown) => {
+        app.errorLog.record('schedule reminders', error);
+        setStatus('failed');
+      },
     );
   }
 

@@ -71,7 +71,7 @@ export function ShareSheet({
   }
 
   // One action for all three, because Android throws if a second share starts during the first.
-  const send = useAction((way: () => Promise<void>) => way(), 'failure.notShared');
+  const send = useAction('share report', (way: () => Promise<void>) => way(), 'failure.notShared');
 
   return (
     <Sheet
@@ -79,7 +79,7 @@ export function ShareSheet({
       title={t('report.shareTitle')}
       action={
         <>
-          <Banner message={send.failure} />
+          <Banner message={send.message} />
           {isGalleryDenied && <PermissionBanner message={t('report.galleryDenied')} />}
           <View style={styles.buttons}>
             <Button

@@ -22,17 +22,20 @@ interface InkCopyProps {
 
 /** The whole page's ink, unzoomed and alone, to take its picture from. It lies hidden under the paper. */
 export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
-  const { screenshots } = useApp();
+  const { screenshots, errorLog } = useApp();
   const drawing = useRef<Svg>(null);
   const scale = scaleToFit(page, PICTURE_BOX);
   const pixels = { width: Math.round(page.width * scale), height: Math.round(page.height * scale) };
 
   useImperativeHandle(ref, () => async () => {
     if (!drawing.current) return null;
-    return withTimeLimit(CAPTURE_LIMIT_MS, screenshots.ofDrawing(drawing.current, pixels)).then(
-      (pngBase64) => ({ pngBase64, page }),
-      () => null,
-    );
+    try {
+      const capture = screenshots.ofDrawing(drawing.current, pixels);
+      return { pngBase64: await withTimeLimit(CAPTURE_LIMIT_MS, capture), page };
+    } catch (error) {
+      errorLog.record('capture ink', error);
+      return null;
+    }
   });
 
   return (

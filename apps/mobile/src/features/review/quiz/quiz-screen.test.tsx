@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedAttempts, storedQuestions } from '@test/support/archive';
 import { drag, layOutCanvas } from '@test/support/canvas';
@@ -121,6 +122,7 @@ describe('ink', () => {
   });
 
   test('that cannot be captured does not hold the result back', async () => {
+    allowLoggedErrors('capture ink');
     const app = await reviewOf({}, {});
     app.screenshots.ofDrawing.mockReturnValue(new Promise(() => undefined));
     await writeAndKeepInk();

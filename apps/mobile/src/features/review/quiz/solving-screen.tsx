@@ -60,7 +60,7 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
     <>
       {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
       <Banner
-        message={query.data === null ? t('failure.questionGone') : actions.failure}
+        message={query.data === null ? t('failure.questionGone') : actions.message}
         action={{ label: t('review.skip'), onPress: actions.skip }}
       />
       <MarkButtons position={position} onMark={mark} />

@@ -30,7 +30,7 @@ function withResult(results: QuizResult[], result: Result): QuizResult[] {
 export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
-  const undo = useAction(quiz.undo);
+  const undo = useAction('undo result', quiz.undo);
   const { results } = quiz;
 
   const missedCount = withResult(results, 'unsolved').length;
@@ -73,7 +73,7 @@ export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
         {results.length > 0 && (
           <Button kind="plain" icon="undo" label={t('review.undoResult')} onPress={undo.run} />
         )}
-        <Banner message={undo.failure} />
+        <Banner message={undo.message} />
       </Column>
     </Screen>
   );

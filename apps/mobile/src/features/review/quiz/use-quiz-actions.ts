@@ -15,7 +15,7 @@ interface QuizActions {
   mark: (given: GivenResult, captureInk?: CaptureInk) => void;
   skip: () => void;
   undo: () => void;
-  failure: string | null;
+  message: string | null;
   /** Asks before ink is dropped without a result. */
   confirmation: Confirmation;
 }
@@ -26,7 +26,7 @@ export function useQuizActions(quiz: Quiz, ink: InkStore, onMoved: () => void): 
   const hasInk = useStore(ink, (state) => state.strokes.length > 0);
   const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
 
-  const action = useAction(async (move: Move) => {
+  const action = useAction('record, skip or undo', async (move: Move) => {
     await move();
     ink.getState().turnPage();
     onMoved();
@@ -49,7 +49,7 @@ export function useQuizActions(quiz: Quiz, ink: InkStore, onMoved: () => void): 
     mark,
     skip: () => void moveUnmarked(quiz.skip),
     undo: () => void moveUnmarked(quiz.undo),
-    failure: action.failure,
+    message: action.message,
     confirmation: guard.confirmation,
   };
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestions } from '@test/support/archive';
 import { doubleTap, tap, type, wait } from '@test/support/student';
@@ -57,6 +58,7 @@ test('progress shows photo by photo', async () => {
 });
 
 test('a missing photo is named by its number', async () => {
+  allowLoggedErrors('create worksheet');
   await app.files.remove(questions[1].photo.path);
   await openForm();
 
@@ -66,6 +68,7 @@ test('a missing photo is named by its number', async () => {
 });
 
 test('a printer that never answers is given up on', async () => {
+  allowLoggedErrors('create worksheet');
   app.printer.printToFile.mockReturnValue(new Promise(() => undefined));
   await openForm();
 

@@ -55,7 +55,7 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
     }).finally(progress.close);
   }
 
-  const create = useAction(async () => {
+  const create = useAction('create worksheet', async () => {
     if (titleProblem) return;
     if (quota.isUsedUp || (await createWithProgress()) === 'quotaUsedUp') {
       router.navigate('/pro');
@@ -75,7 +75,7 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
       topBar={<TopBar exit="close" title={t('worksheets.create')} />}
       actions={
         <>
-          <Banner message={create.failure && create.failure + reassurance} />
+          <Banner message={create.message && create.message + reassurance} />
           <QuotaLine quota={quota} />
           <Button
             icon="document"
@@ -121,7 +121,7 @@ function QuotaLine({ quota }: { quota: Quota }): ReactNode {
   const { t, language } = useTranslation();
   if (quota.isUsedUp) {
     const day = formatDay(quota.renewsOn, 'long', language);
-    return <Banner kind="notice" message={t('worksheets.quotaUsedUp', { day })} />;
+    return <Banner kind="info" message={t('worksheets.quotaUsedUp', { day })} />;
   }
   return (
     <View style={styles.quota}>

@@ -23,7 +23,7 @@ export interface WorksheetActions {
   confirmation: Confirmation;
   share: (worksheet: Worksheet) => void;
   remove: (worksheet: Worksheet) => void;
-  failure: string | null;
+  message: string | null;
 }
 
 export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
@@ -34,16 +34,20 @@ export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
   const menu = useOverlay();
   const confirmation = useConfirmation();
 
-  const share = useAction(async ({ title, filePath }: Worksheet) => {
-    if ((await app.files.sizeOf(filePath)) === null) throw new Failure('worksheets.broken');
-    await app.sharing.share({
-      uri: app.files.uriOf(filePath),
-      name: fileNameFor(title, 'pdf'),
-      mimeType: 'application/pdf',
-    });
-  }, 'failure.notShared');
+  const share = useAction(
+    'share worksheet',
+    async ({ title, filePath }: Worksheet) => {
+      if ((await app.files.sizeOf(filePath)) === null) throw new Failure('worksheets.broken');
+      await app.sharing.share({
+        uri: app.files.uriOf(filePath),
+        name: fileNameFor(title, 'pdf'),
+        mimeType: 'application/pdf',
+      });
+    },
+    'failure.notShared',
+  );
 
-  const remove = useAction(async (worksheet: Worksheet) => {
+  const remove = useAction('delete worksheet', async (worksheet: Worksheet) => {
     const quotaNote = isPro ? '' : ` ${t('worksheets.deleteKeepsQuota')}`;
     const isConfirmed = await confirmation.ask({
       title: t('worksheets.deleteTitle'),
@@ -61,7 +65,7 @@ export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
     confirmation,
     share: share.run,
     remove: remove.run,
-    failure: remove.failure ?? share.failure,
+    message: remove.message ?? share.message,
   };
 }
 

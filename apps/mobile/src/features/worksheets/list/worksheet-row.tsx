@@ -51,7 +51,7 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode
           onPress={actions.menu.open}
         />
       </View>
-      <Banner message={actions.failure} />
+      <Banner message={actions.message} />
       <WorksheetMenu worksheet={worksheet} actions={actions} offersOpen />
     </View>
   );

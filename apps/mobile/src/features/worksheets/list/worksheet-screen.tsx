@@ -61,7 +61,7 @@ export function WorksheetScreen(): ReactNode {
       }
       actions={
         <>
-          <Banner message={actions.failure} />
+          <Banner message={actions.message} />
           {isReadable && (
             <Button
               icon="share"

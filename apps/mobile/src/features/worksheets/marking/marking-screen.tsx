@@ -64,7 +64,7 @@ function MarkingForm({ worksheet, entries }: Marking): ReactNode {
 
   const guard = useLeaveGuard(marks.length > 0, t('worksheets.leaveMessage'));
 
-  const save = useAction(async () => {
+  const save = useAction('mark worksheet', async () => {
     await markWorksheet(app, worksheet.id, marks);
     haptics.succeeded();
     toast(t('worksheets.marksSaved'));
@@ -77,7 +77,7 @@ function MarkingForm({ worksheet, entries }: Marking): ReactNode {
       topBar={<TopBar title={t('worksheets.mark')} subtitle={worksheet.title} />}
       actions={
         <>
-          <Banner message={save.failure} />
+          <Banner message={save.message} />
           <Button
             label={
               marks.length > 0

@@ -4,6 +4,8 @@ import {
   AppleAuthenticationScope,
   signInAsync,
 } from 'expo-apple-authentication';
+import { createFakeErrorLog } from '@test/fakes/error-log';
+import { InjectedFault } from '@test/fakes/faults';
 import { createAppleSignIn } from './apple-sign-in';
 
 jest.mock('expo-apple-authentication', () => ({
@@ -14,8 +16,8 @@ jest.mock('expo-apple-authentication', () => ({
   formatFullName: ({ givenName, familyName }) => [givenName, familyName].join(' ').trim(),
 }));
 
-const CANCEL = Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' });
-const FAILURE = Object.assign(new Error('Failed'), { code: 'ERR_REQUEST_UNKNOWN' });
+const CANCEL = Object.assign(new InjectedFault('Cancelled'), { code: 'ERR_REQUEST_CANCELED' });
+const FAILURE = Object.assign(new InjectedFault('Failed'), { code: 'ERR_REQUEST_UNKNOWN' });
 const FULL_NAME = { givenName: 'Ece', familyName: 'Işık' };
 
 function answerNextSheet(fields = {}) {
@@ -31,7 +33,7 @@ function answerNextSheet(fields = {}) {
 test('the sheet asks for the name alone, under the server’s nonce', async () => {
   answerNextSheet();
 
-  await createAppleSignIn().identify('nonce');
+  await createAppleSignIn(createFakeErrorLog()).identify('nonce');
 
   expect(signInAsync).toHaveBeenCalledWith({
     nonce: 'nonce',
@@ -42,14 +44,14 @@ test('the sheet asks for the name alone, under the server’s nonce', async () =
 test('a first sign-in gives the name with the token', async () => {
   answerNextSheet({ fullName: FULL_NAME });
 
-  expect(await createAppleSignIn().identify('nonce')).toEqual({
+  expect(await createAppleSignIn(createFakeErrorLog()).identify('nonce')).toEqual({
     outcome: 'identified',
     credential: { idToken: 'signed', displayName: 'Ece Işık' },
   });
 });
 
 test('a second try still has the name that Apple gave only once', async () => {
-  const apple = createAppleSignIn();
+  const apple = createAppleSignIn(createFakeErrorLog());
   answerNextSheet({ fullName: FULL_NAME });
   answerNextSheet();
   await apple.identify('first');
@@ -60,7 +62,7 @@ test('a second try still has the name that Apple gave only once', async () => {
 });
 
 test('a held name is not given to another user', async () => {
-  const apple = createAppleSignIn();
+  const apple = createAppleSignIn(createFakeErrorLog());
   answerNextSheet({ fullName: FULL_NAME });
   answerNextSheet({ user: 'can' });
   await apple.identify('first');
@@ -76,37 +78,39 @@ test.each([
 ])('a sign-in can end as %s', async (outcome, error) => {
   signInAsync.mockRejectedValueOnce(error);
 
-  expect(await createAppleSignIn().identify('nonce')).toEqual({ outcome });
+  expect(await createAppleSignIn(createFakeErrorLog()).identify('nonce')).toEqual({ outcome });
 });
 
 test('revoking is authorized by a fresh code', async () => {
   answerNextSheet();
 
-  expect(await createAppleSignIn().authorizeRevoking()).toEqual({ appleCode: 'code' });
+  expect(await createAppleSignIn(createFakeErrorLog()).authorizeRevoking()).toEqual({
+    appleCode: 'code',
+  });
 });
 
 test('authorizing can be cancelled', async () => {
   signInAsync.mockRejectedValueOnce(CANCEL);
 
-  expect(await createAppleSignIn().authorizeRevoking()).toBe('cancelled');
+  expect(await createAppleSignIn(createFakeErrorLog()).authorizeRevoking()).toBe('cancelled');
 });
 
 test('a sheet that fails authorizes without a code', async () => {
   signInAsync.mockRejectedValueOnce(FAILURE);
 
-  expect(await createAppleSignIn().authorizeRevoking()).toEqual({});
+  expect(await createAppleSignIn(createFakeErrorLog()).authorizeRevoking()).toEqual({});
 });
 
 test('a listener hears of a revocation from Apple', () => {
   const listener = jest.fn();
 
-  createAppleSignIn().onRevoked(listener);
+  createAppleSignIn(createFakeErrorLog()).onRevoked(listener);
 
   expect(addRevokeListener).toHaveBeenCalledWith(listener);
 });
 
 test('the button is as large as Google’s', () => {
-  const { Button } = createAppleSignIn();
+  const { Button } = createAppleSignIn(createFakeErrorLog());
 
   render(<Button onPress={jest.fn()} />);
 

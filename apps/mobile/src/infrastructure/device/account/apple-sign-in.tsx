@@ -1,6 +1,7 @@
 import { corners } from '@ramak/tokens';
 import * as Apple from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import {
   SIGN_IN_BUTTON_SIZE,
   type AppleSignIn,
@@ -22,7 +23,7 @@ function Button({ onPress }: SignInButtonProps): ReactNode {
   );
 }
 
-export function createAppleSignIn(): AppleSignIn {
+export function createAppleSignIn(errorLog: ErrorLog): AppleSignIn {
   // Apple gives a name only the first time, so it is held in case the server then fails.
   const namesByUser = new Map<string, string>();
 
@@ -42,7 +43,9 @@ export function createAppleSignIn(): AppleSignIn {
         const credential = { idToken: identityToken, displayName: namesByUser.get(user) };
         return { outcome: 'identified', credential };
       } catch (error) {
-        return { outcome: isCancel(error) ? 'cancelled' : 'failed' };
+        if (isCancel(error)) return { outcome: 'cancelled' };
+        errorLog.record('sign in with Apple', error);
+        return { outcome: 'failed' };
       }
     },
 
@@ -51,7 +54,9 @@ export function createAppleSignIn(): AppleSignIn {
         const { authorizationCode } = await Apple.signInAsync();
         return { appleCode: authorizationCode ?? undefined };
       } catch (error) {
-        return isCancel(error) ? 'cancelled' : {};
+        if (isCancel(error)) return 'cancelled';
+        errorLog.record('ask Apple for a revocation code', error);
+        return {};
       }
     },
 

@@ -1,6 +1,9 @@
+import { createFakeErrorLog } from '@test/fakes/error-log';
+import { InjectedFault } from '@test/fakes/faults';
 import { createBilling } from './billing';
 
 const PRODUCT = 'ramak_pro';
+const errorLog = createFakeErrorLog();
 
 function aPurchase(fields = {}) {
   return { id: '42', state: 'purchased', proof: { store: 'apple', jws: 'signed' }, ...fields };
@@ -26,19 +29,19 @@ test.each([
 ])('%s asks the store about the Pro product', async (method, nativeMethod) => {
   const store = aStore();
 
-  await createBilling(store, PRODUCT)[method]();
+  await createBilling(store, PRODUCT, errorLog)[method]();
 
   expect(store[nativeMethod]).toHaveBeenCalledWith('ramak_pro');
 });
 
 test('the price is in the store’s own words', async () => {
-  const billing = createBilling(aStore({ price: { value: '4,99 €' } }), PRODUCT);
+  const billing = createBilling(aStore({ price: { value: '4,99 €' } }), PRODUCT, errorLog);
 
   expect(await billing.getPrice()).toEqual({ outcome: 'priced', price: '4,99 €' });
 });
 
 test('a paid purchase comes back with its proof', async () => {
-  const billing = createBilling(aStore({ buy: { value: [aPurchase()] } }), PRODUCT);
+  const billing = createBilling(aStore({ buy: { value: [aPurchase()] } }), PRODUCT, errorLog);
 
   expect(await billing.buy()).toMatchObject({
     outcome: 'owned',
@@ -49,7 +52,7 @@ test('a paid purchase comes back with its proof', async () => {
 test('a purchase that Play has not been paid for is pending', async () => {
   const store = aStore({ buy: { value: [aPurchase({ state: 'pending' })] } });
 
-  expect(await createBilling(store, PRODUCT).buy()).toEqual({ outcome: 'pending' });
+  expect(await createBilling(store, PRODUCT, errorLog).buy()).toEqual({ outcome: 'pending' });
 });
 
 test.each([
@@ -73,7 +76,7 @@ test.each([
   ['ITEM_NOT_OWNED', 'failed'],
   ['RESPONSE_CODE_99', 'failed'],
 ])('the store’s %s means %s', async (error, outcome) => {
-  const billing = createBilling(aStore({ buy: { error } }), PRODUCT);
+  const billing = createBilling(aStore({ buy: { error } }), PRODUCT, errorLog);
 
   expect(await billing.buy()).toEqual({ outcome });
 });
@@ -84,7 +87,11 @@ test.each([
   ['pending', 'pending'],
   ['unspecified', 'none'],
 ])('a purchase listed as %s counts as %s', async (state, outcome) => {
-  const billing = createBilling(aStore({ list: { value: [aPurchase({ state })] } }), PRODUCT);
+  const billing = createBilling(
+    aStore({ list: { value: [aPurchase({ state })] } }),
+    PRODUCT,
+    errorLog,
+  );
 
   expect(await billing.current()).toMatchObject({ outcome });
 });
@@ -92,7 +99,7 @@ test.each([
 test('buying what the store already lists opens no sheet', async () => {
   const store = aStore({ list: { value: [aPurchase()] } });
 
-  const answer = await createBilling(store, PRODUCT).buy();
+  const answer = await createBilling(store, PRODUCT, errorLog).buy();
 
   expect(answer.outcome).toBe('owned');
   expect(store.buy).not.toHaveBeenCalled();
@@ -104,7 +111,7 @@ test('a refunded product can be bought again', async () => {
     buy: { value: [aPurchase()] },
   });
 
-  expect(await createBilling(store, PRODUCT).buy()).toMatchObject({ outcome: 'owned' });
+  expect(await createBilling(store, PRODUCT, errorLog).buy()).toMatchObject({ outcome: 'owned' });
 });
 
 test.each([
@@ -115,28 +122,32 @@ test.each([
   const store = aStore({ buy: { error: 'ITEM_ALREADY_OWNED' }, list: { value: listing } });
   store.list.mockResolvedValueOnce({ value: [] });
 
-  expect(await createBilling(store, PRODUCT).buy()).toMatchObject({ outcome });
+  expect(await createBilling(store, PRODUCT, errorLog).buy()).toMatchObject({ outcome });
 });
 
 test('a native call that throws is a failure', async () => {
   const store = aStore();
-  store.buy.mockRejectedValue(new Error('The current activity is no longer available'));
+  store.buy.mockRejectedValue(new InjectedFault('The current activity is no longer available'));
 
-  expect(await createBilling(store, PRODUCT).buy()).toEqual({ outcome: 'failed' });
+  expect(await createBilling(store, PRODUCT, errorLog).buy()).toEqual({ outcome: 'failed' });
 });
 
 test('without the native module, Pro is unavailable', async () => {
-  expect(await createBilling(null, PRODUCT).getPrice()).toEqual({ outcome: 'unavailable' });
+  expect(await createBilling(null, PRODUCT, errorLog).getPrice()).toEqual({
+    outcome: 'unavailable',
+  });
 });
 
 test('without a product id, Pro is unavailable', async () => {
-  expect(await createBilling(aStore(), '').getPrice()).toEqual({ outcome: 'unavailable' });
+  expect(await createBilling(aStore(), '', errorLog).getPrice()).toEqual({
+    outcome: 'unavailable',
+  });
 });
 
 test('a purchase is finished by its id', async () => {
   const store = aStore();
 
-  await createBilling(store, PRODUCT).finish(aPurchase());
+  await createBilling(store, PRODUCT, errorLog).finish(aPurchase());
 
   expect(store.finish).toHaveBeenCalledWith('42');
 });
@@ -144,7 +155,7 @@ test('a purchase is finished by its id', async () => {
 test('an acknowledged purchase is not acknowledged again', async () => {
   const store = aStore();
 
-  await createBilling(store, PRODUCT).finish(aPurchase({ isAcknowledged: true }));
+  await createBilling(store, PRODUCT, errorLog).finish(aPurchase({ isAcknowledged: true }));
 
   expect(store.finish).not.toHaveBeenCalled();
 });
@@ -153,14 +164,14 @@ test('the store’s event reaches the listener', () => {
   const store = aStore();
   const listener = jest.fn();
 
-  createBilling(store, PRODUCT).onChange(listener);
+  createBilling(store, PRODUCT, errorLog).onChange(listener);
 
   expect(store.addListener).toHaveBeenCalledWith('onChange', listener);
 });
 
 test('a listener can stop listening', () => {
   const store = aStore();
-  const stop = createBilling(store, PRODUCT).onChange(jest.fn());
+  const stop = createBilling(store, PRODUCT, errorLog).onChange(jest.fn());
 
   stop();
 

@@ -1,4 +1,5 @@
 import type { Billing, BillingAnswer, BillingRefusal } from '@/infrastructure/ports/billing';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { NativePurchase, NativeReply, StoreBilling } from '../../../../modules/store-billing';
 
 /** StoreKit's names are in camel case and Play's in capitals. Any other name is a failure. */
@@ -20,12 +21,19 @@ const OUTCOMES: Record<string, BillingRefusal['outcome']> = {
 };
 
 /** Without the native module or a product id, Pro is unavailable. */
-export function createBilling(store: StoreBilling | null, productId: string): Billing {
+export function createBilling(
+  store: StoreBilling | null,
+  productId: string,
+  errorLog: ErrorLog,
+): Billing {
   async function ask<Value>(
     call: (store: StoreBilling) => Promise<NativeReply<Value>>,
   ): Promise<NativeReply<Value>> {
     if (!store || productId === '') return { error: 'noProduct' };
-    return call(store).catch((error: unknown) => ({ error: String(error) }));
+    return call(store).catch((error: unknown) => {
+      errorLog.record('call the app store', error);
+      return { error: String(error) };
+    });
   }
 
   async function current(): Promise<BillingAnswer> {

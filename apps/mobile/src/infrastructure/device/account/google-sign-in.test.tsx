@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn as library } from 'react-native-nitro-google-signin';
+import { createFakeErrorLog } from '@test/fakes/error-log';
+import { InjectedFault } from '@test/fakes/faults';
 import { createGoogleSignIn } from './google-sign-in';
 
 jest.mock('react-native-nitro-google-signin', () => ({
@@ -16,7 +18,7 @@ jest.mock('react-native-nitro-google-signin', () => ({
   },
 }));
 
-const google = createGoogleSignIn({ webClientId: 'web', iosClientId: 'ios' });
+const google = createGoogleSignIn({ webClientId: 'web', iosClientId: 'ios' }, createFakeErrorLog());
 
 test('each attempt is configured with its own nonce', async () => {
   await google.identify('first');
@@ -45,7 +47,7 @@ test.each([
 });
 
 test('a phone without Play services fails', async () => {
-  library.checkPlayServices.mockRejectedValueOnce(new Error('Not available'));
+  library.checkPlayServices.mockRejectedValueOnce(new InjectedFault('Not available'));
 
   expect(await google.identify('nonce')).toEqual({ outcome: 'failed' });
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn, GoogleSignInButton } from 'react-native-nitro-google-signin';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { GoogleSignIn, SignInButtonProps } from '@/infrastructure/ports/sign-in';
 import { useScheme } from '@/shared/theme/colors';
 
@@ -23,7 +24,7 @@ function Button({ onPress }: SignInButtonProps): ReactNode {
   );
 }
 
-export function createGoogleSignIn(clientIds: ClientIds): GoogleSignIn {
+export function createGoogleSignIn(clientIds: ClientIds, errorLog: ErrorLog): GoogleSignIn {
   return {
     Button,
 
@@ -34,7 +35,8 @@ export function createGoogleSignIn(clientIds: ClientIds): GoogleSignIn {
         const { type, data } = await GoogleOneTapSignIn.presentExplicitSignIn();
         if (data) return { outcome: 'identified', credential: { idToken: data.idToken } };
         return { outcome: type === 'cancelled' ? 'cancelled' : 'failed' };
-      } catch {
+      } catch (error) {
+        errorLog.record('sign in with Google', error);
         // The library's native errors arrive without a code that tells them apart.
         return { outcome: 'failed' };
       }

@@ -1,3 +1,4 @@
+import { InjectedFault } from '@test/fakes/faults';
 import { createHttpAuthApi } from './http-auth-api';
 
 const api = createHttpAuthApi('https://ramak.test/');
@@ -10,7 +11,7 @@ function serverAnswers(status, json) {
 /** Expo's fetch rejects an aborted call with a plain error, not an AbortError. */
 function untilAborted(signal) {
   return new Promise((_, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('fetch failed')));
+    signal.addEventListener('abort', () => reject(new InjectedFault('fetch failed')));
   });
 }
 
@@ -72,7 +73,7 @@ test.each([
 });
 
 test('an unreachable server counts as offline', async () => {
-  fetchMock.mockRejectedValue(new Error('fetch failed'));
+  fetchMock.mockRejectedValue(new InjectedFault('fetch failed'));
 
   expect(await api.requestNonce()).toEqual({ outcome: 'offline' });
 });

@@ -66,6 +66,7 @@ async function send(url: string, options: CallOptions): Promise<Answer | null> {
     });
     const json: unknown = response.status === NO_CONTENT ? null : await response.json();
     return { isSuccess: response.ok, json };
+    // eslint-disable-next-line no-restricted-syntax -- Being offline is an outcome, not an error.
   } catch {
     return null;
   } finally {

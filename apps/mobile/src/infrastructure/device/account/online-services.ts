@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { OnlineServices } from '@/infrastructure/ports/services';
 import { storeBilling } from '../../../../modules/store-billing';
 import { createAppleSignIn } from './apple-sign-in';
@@ -16,7 +17,7 @@ const settingsSchema = z.object({
 });
 
 /** Takes `extra` from app.json. What an empty setting leaves out, the app calls unavailable. */
-export function createOnlineServices(extra: unknown): OnlineServices {
+export function createOnlineServices(extra: unknown, errorLog: ErrorLog): OnlineServices {
   const settings = settingsSchema.parse(extra);
   const { googleWebClientId: webClientId, googleIosClientId: iosClientId } = settings;
   const isIos = Platform.OS === 'ios';
@@ -24,12 +25,14 @@ export function createOnlineServices(extra: unknown): OnlineServices {
   const hasGoogleClient = webClientId !== '' && (!isIos || iosClientId !== '');
 
   return {
-    billing: createBilling(storeBilling, settings.proProductId),
+    billing: createBilling(storeBilling, settings.proProductId, errorLog),
     authApi: createHttpAuthApi(settings.serverUrl),
     signInProviders: {
       google:
-        hasServer && hasGoogleClient ? createGoogleSignIn({ webClientId, iosClientId }) : null,
-      apple: hasServer && isIos ? createAppleSignIn() : null,
+        hasServer && hasGoogleClient
+          ? createGoogleSignIn({ webClientId, iosClientId }, errorLog)
+          : null,
+      apple: hasServer && isIos ? createAppleSignIn(errorLog) : null,
     },
   };
 }

@@ -1,6 +1,8 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
-import { sessionToken } from './session-token';
+import { createFakeErrorLog } from '@test/fakes/error-log';
+import { InjectedFault } from '@test/fakes/faults';
+import { createSessionToken } from './session-token';
 
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
@@ -8,6 +10,8 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
+
+const sessionToken = createSessionToken(createFakeErrorLog());
 
 test('the token is stored for this device only', async () => {
   await sessionToken.save('secret');
@@ -24,7 +28,7 @@ test('the token is read from where it was stored', async () => {
 });
 
 test('a token that cannot be read counts as none only on Android', async () => {
-  getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
+  getItemAsync.mockRejectedValue(new InjectedFault('Could not decrypt the value'));
 
   const outcome = await sessionToken.read().catch(() => 'failed');
 

@@ -1,20 +1,24 @@
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { SessionToken } from '@/infrastructure/ports/sign-in';
 
 const KEY = 'session-token';
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export const sessionToken: SessionToken = {
-  async read() {
-    try {
-      return await SecureStore.getItemAsync(KEY, OPTIONS);
-    } catch (error) {
-      // Android fails for good, on a token whose key is lost. iOS fails in passing, while locked.
-      if (Platform.OS === 'android') return null;
-      throw error;
-    }
-  },
-  save: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-  erase: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
-};
+export function createSessionToken(errorLog: ErrorLog): SessionToken {
+  return {
+    async read() {
+      try {
+        return await SecureStore.getItemAsync(KEY, OPTIONS);
+      } catch (error) {
+        // iOS fails only while the phone is locked. Android fails for good once the token's key is lost.
+        if (Platform.OS === 'ios') throw error;
+        errorLog.record('read session token', error);
+        return null;
+      }
+    },
+    save: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
+    erase: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+  };
+}

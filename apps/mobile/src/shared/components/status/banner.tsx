@@ -15,8 +15,8 @@ export interface NamedAction {
 interface BannerProps {
   /** Nothing is drawn without one. */
   message: string | null;
-  /** `notice` is for being offline, permissions and limits. */
-  kind?: 'failure' | 'notice';
+  /** `info` is for being offline, permissions and limits. */
+  kind?: 'failure' | 'info';
   action?: NamedAction;
 }
 

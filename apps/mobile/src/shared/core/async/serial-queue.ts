@@ -4,9 +4,9 @@ export type SerialQueue = <Value>(job: () => Promise<Value>) => Promise<Value>;
 export function createSerialQueue(): SerialQueue {
   let lastJob: Promise<unknown> = Promise.resolve();
   return (job) => {
-    const outcome = lastJob.then(job);
-    // The caller hears of a failure through `outcome`; the queue only waits its turn.
-    lastJob = Promise.allSettled([outcome]);
+    // A job runs whether the one before it succeeded or failed.
+    const outcome = lastJob.then(job, job);
+    lastJob = outcome;
     return outcome;
   };
 }

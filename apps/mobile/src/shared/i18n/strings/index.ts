@@ -5,6 +5,7 @@ export { camera } from './camera';
 export { common } from './common';
 export { draft } from './draft';
 export { editor } from './editor';
+export { errorLog } from './error-log';
 export { failure } from './failure';
 export { guide } from './guide';
 export { home } from './home';

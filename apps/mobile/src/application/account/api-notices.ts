@@ -1,16 +1,11 @@
 import type { RefusalCode } from '@ramak/contract';
 import type { ApiResult } from '@/infrastructure/ports/auth-api';
 import type { StringKey } from '@/shared/i18n/translate';
-
-/** What the student is told of a request to the store or the server. */
-export interface Notice {
-  kind: 'notice' | 'failure';
-  messageKey: StringKey;
-}
+import type { Notice } from '../errors/notice';
 
 export type ApiProblem = Exclude<ApiResult<unknown>, { outcome: 'ok' }>;
 
-export const NEEDS_INTERNET: Notice = { kind: 'notice', messageKey: 'failure.needsInternet' };
+export const NEEDS_INTERNET: Notice = { kind: 'info', messageKey: 'failure.needsInternet' };
 
 const REFUSALS: Partial<Record<RefusalCode, StringKey>> = {
   invalid_token: 'account.notVerified',

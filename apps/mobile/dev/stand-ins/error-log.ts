@@ -1,0 +1,17 @@
+import type { ErrorLog } from '@/infrastructure/ports/error-log';
+
+export const consoleLog: Pick<ErrorLog, 'record'> = {
+  // `console.error` would cover the app with Expo's error overlay.
+  record: (operation, error) => console.warn(`[error log] ${operation}:`, error),
+};
+
+/** Prints each whole error, message included, besides storing its entry. */
+export function withPrinting(errorLog: ErrorLog): ErrorLog {
+  return {
+    ...errorLog,
+    record(operation, error) {
+      consoleLog.record(operation, error);
+      errorLog.record(operation, error);
+    },
+  };
+}
