@@ -1,6 +1,7 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { createDialogQueue, DialogQueueContext } from '@/shared/components/dialogs/dialog-queue';
 import { ToastProvider } from '@/shared/components/overlays/toast';
 import { LanguageContext } from '@/shared/i18n/use-translation';
 import { SystemScheme } from '@/shared/theme/system-scheme';
@@ -12,16 +13,19 @@ const AppContext = createContext<App | null>(null);
 export function AppProvider({ app, children }: { app: App; children: ReactNode }): ReactNode {
   const language = useStore(app.profile, (profile) => profile.language);
   const [selection] = useState(createSelectionStore);
+  const [dialogQueue] = useState(createDialogQueue);
 
   return (
     <AppContext value={app}>
       <SelectionContext value={selection}>
         <LanguageContext value={language}>
-          <ToastProvider>
-            <GestureHandlerRootView>
-              <SystemScheme>{children}</SystemScheme>
-            </GestureHandlerRootView>
-          </ToastProvider>
+          <DialogQueueContext value={dialogQueue}>
+            <ToastProvider>
+              <GestureHandlerRootView>
+                <SystemScheme>{children}</SystemScheme>
+              </GestureHandlerRootView>
+            </ToastProvider>
+          </DialogQueueContext>
         </LanguageContext>
       </SelectionContext>
     </AppContext>

@@ -1,8 +1,9 @@
 import { createWorksheet } from '@/application/worksheets/worksheets';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
+import { createJob } from '@/shared/core/async/job';
 
 export function makeWorksheet(app, questions, title = 'Practice') {
-  return createWorksheet(app, { title, questions, onProgress: () => undefined });
+  return createWorksheet(app, { title, questions }, createJob());
 }
 
 export async function spendFreeWorksheets(app, question) {

@@ -1,3 +1,4 @@
+import type { Job } from '@/shared/core/async/job';
 import type { Question } from '@/shared/core/question';
 import type { App } from '../app';
 import { failWith } from '../errors/failure';
@@ -14,7 +15,7 @@ const MM_PER_INCH = 25.4;
 export async function makePrintCopies(
   app: App,
   questions: Question[],
-  onProgress: (done: number) => void,
+  job: Job,
 ): Promise<PrintedQuestion[]> {
   const maxBytes = PHOTO_BUDGET_BYTES / questions.length;
   const printed: PrintedQuestion[] = [];
@@ -24,7 +25,7 @@ export async function makePrintCopies(
       failWith('worksheets.photoUnreadable', { number: printed.length + 1 }),
     );
     printed.push({ ...question, jpegBase64 });
-    onProgress(printed.length);
+    job.report({ done: printed.length, total: questions.length });
   }
   return printed;
 }

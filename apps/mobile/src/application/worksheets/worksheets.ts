@@ -6,6 +6,7 @@ import {
   spendQuota,
 } from '@/infrastructure/database/worksheets';
 import type { Connection } from '@/infrastructure/ports/connection';
+import type { Job } from '@/shared/core/async/job';
 import { dayOf, monthOf, type Day } from '@/shared/core/days';
 import type { Question } from '@/shared/core/question';
 import { freeWorksheetsLeft, type Worksheet } from '@/shared/core/worksheet';
@@ -20,10 +21,9 @@ import { applyResult, type GivenResult } from '../results/record-result';
 /** Android can report success for a blank PDF, which is smaller than this. */
 const MIN_PDF_BYTES = 5000;
 
-export interface WorksheetOrder {
+export interface WorksheetRequest {
   title: string;
   questions: Question[];
-  onProgress: (photosDone: number) => void;
 }
 
 export interface WorksheetMark extends GivenResult {
@@ -36,14 +36,15 @@ export async function readFreeWorksheetsLeft(sql: Connection, today: Day): Promi
 
 export async function createWorksheet(
   app: App,
-  { title, questions, onProgress }: WorksheetOrder,
+  { title, questions }: WorksheetRequest,
+  job: Job,
 ): Promise<'created' | 'quotaUsedUp'> {
   const { isPro, language } = app.profile.getState();
   const now = app.clock.now();
   const left = await app.database.read((sql) => readFreeWorksheetsLeft(sql, dayOf(now)));
   if (!isPro && left === 0) return 'quotaUsedUp';
 
-  const printed = await makePrintCopies(app, questions, onProgress);
+  const printed = await makePrintCopies(app, questions, job);
   const pdfUri = await printDocument(app, worksheetDocument(title, printed, language)).catch(
     failWith('worksheets.notPrinted'),
   );

@@ -6,7 +6,7 @@ import type { Notice } from '@/application/errors/notice';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useToast } from '@/shared/components/overlays/toast';
@@ -22,7 +22,7 @@ export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { authProvider } = useProfile();
 
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
   const showToast = useToast();
 
   const [isDeleting, setIsDeleting] = useState(false);
@@ -36,7 +36,7 @@ export function AccountScreen(): ReactNode {
   }
 
   async function askToDelete(): Promise<Notice | null> {
-    const isConfirmed = await confirmation.ask({
+    const isConfirmed = await confirm({
       title: t('account.deleteTitle'),
       message: t('account.deleteWarning'),
       confirmLabel: t('account.delete'),
@@ -89,7 +89,6 @@ export function AccountScreen(): ReactNode {
           </RowGroup>
         )}
       </Column>
-      <ConfirmDialog confirmation={confirmation} />
     </Screen>
   );
 }

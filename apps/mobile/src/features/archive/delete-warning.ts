@@ -1,7 +1,7 @@
-import type { Warning } from '@/shared/components/dialogs/confirm-dialog';
+import type { ConfirmOptions } from '@/shared/components/dialogs/confirm-dialog';
 import type { Translate } from '@/shared/i18n/translate';
 
-export function deleteWarning(count: number, t: Translate): Warning {
+export function deleteWarning(count: number, t: Translate): ConfirmOptions {
   return {
     title: t('archive.deleteTitle', { count }),
     message: t('archive.deleteMessage'),

@@ -5,6 +5,7 @@ import { findKeptBackup } from '@/application/backup/kept-backup';
 import { useAction } from '@/application/hooks/use-action';
 import { useQuery } from '@/application/hooks/use-query';
 import { Button } from '@/shared/components/controls/button';
+import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useToast } from '@/shared/components/overlays/toast';
@@ -12,14 +13,14 @@ import { Banner } from '@/shared/components/status/banner';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
-import { JobDialog, useJobRunner } from './job-dialog';
 import { KeptBackupRows, NoKeptBackup } from './kept-backup-rows';
+import { backupProgress } from './wording';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const showToast = useToast();
-  const runner = useJobRunner();
+  const progress = useProgress();
   const kept = useQuery(useCallback(() => findKeptBackup(app), [app]));
   const [missingCount, setMissingCount] = useState(0);
 
@@ -33,7 +34,9 @@ export function ExportScreen(): ReactNode {
   const exporting = useAction(
     'export backup',
     async () => {
-      const outcome = await runner.run('backup.exporting', (job) => exportBackup(app, job));
+      const outcome = await progress.runCancellable(backupProgress('backup.exporting', t), (job) =>
+        exportBackup(app, job),
+      );
       if (outcome === 'cancelled') {
         showToast(t('backup.exportCancelled'));
         return;
@@ -75,7 +78,6 @@ export function ExportScreen(): ReactNode {
           }
         </Loaded>
       </Column>
-      <JobDialog runner={runner} />
     </Screen>
   );
 }

@@ -7,7 +7,8 @@ import { useSelection } from '@/application/questions/selection';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
 import type { PickedFile } from '@/infrastructure/ports/sharing';
 import { Button } from '@/shared/components/controls/button';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
+import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Text } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { Section } from '@/shared/components/layout/section';
@@ -18,8 +19,8 @@ import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
-import { JobDialog, useJobRunner } from './job-dialog';
 import { replaceWarning } from './replace-warning';
+import { backupProgress } from './wording';
 
 export function ImportScreen(): ReactNode {
   const app = useApp();
@@ -27,18 +28,22 @@ export function ImportScreen(): ReactNode {
   const showToast = useToast();
   const leave = useLeave();
   const stopSelecting = useSelection((selection) => selection.stop);
-  const runner = useJobRunner();
-  const confirmation = useConfirmation();
+  const progress = useProgress();
+  const confirm = useConfirm();
   const [imported, setImported] = useState<Backup | null>(null);
 
   async function importFile(picked: PickedFile): Promise<Backup | 'cancelled'> {
-    const backup = await runner.run('backup.checking', (job) => receiveBackup(app, picked, job));
+    const backup = await progress.runCancellable(backupProgress('backup.checking', t), (job) =>
+      receiveBackup(app, picked, job),
+    );
     if (backup === 'cancelled') return 'cancelled';
     try {
       const current = await app.database.read(countWholeArchive);
-      const isConfirmed = await confirmation.ask(replaceWarning({ backup, current }, language));
+      const isConfirmed = await confirm(replaceWarning({ backup, current }, language));
       if (!isConfirmed) return 'cancelled';
-      const outcome = await runner.run('backup.importing', (job) => importBackup(app, backup, job));
+      const outcome = await progress.runCancellable(backupProgress('backup.importing', t), (job) =>
+        importBackup(app, backup, job),
+      );
       return outcome === 'cancelled' ? 'cancelled' : backup;
     } finally {
       await releaseBackup(app, backup);
@@ -82,8 +87,6 @@ export function ImportScreen(): ReactNode {
         <Banner message={choose.message && t('backup.refused', { reason: choose.message })} />
         {imported ? <ImportResult backup={imported} /> : <ImportGuide />}
       </Column>
-      <JobDialog runner={runner} />
-      <ConfirmDialog confirmation={confirmation} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useApp } from '@/application/app-context';
 import { deleteKeptBackup, type KeptBackup } from '@/application/backup/kept-backup';
 import { useAction } from '@/application/hooks/use-action';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { formatMoment, formatSize } from './wording';
@@ -17,12 +17,12 @@ interface KeptBackupRowsProps {
 export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsProps): ReactNode {
   const app = useApp();
   const { t, language } = useTranslation();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
 
   const deleting = useAction(
     'delete backup',
     async () => {
-      const isConfirmed = await confirmation.ask({
+      const isConfirmed = await confirm({
         title: t('backup.deleteTitle'),
         message: t('backup.deleteMessage'),
         confirmLabel: t('backup.delete'),
@@ -48,7 +48,6 @@ export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsPro
         <ListRow icon="share" label={t('backup.shareAgain')} onPress={onShare} />
         <ListRow icon="delete" label={t('common.delete')} isDestructive onPress={deleting.run} />
       </RowGroup>
-      <ConfirmDialog confirmation={confirmation} />
     </>
   );
 }

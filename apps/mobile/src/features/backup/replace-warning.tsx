@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Backup } from '@/application/backup/format/read-backup';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
-import type { Warning } from '@/shared/components/dialogs/confirm-dialog';
+import type { ConfirmOptions } from '@/shared/components/dialogs/confirm-dialog';
 import { Text } from '@/shared/components/display/text';
 import type { Language } from '@/shared/core/profile';
 import { translators } from '@/shared/i18n/translate';
@@ -18,7 +18,10 @@ interface Comparison {
 }
 
 /** What the student is asked before a backup takes the place of the archive. */
-export function replaceWarning({ backup, current }: Comparison, language: Language): Warning {
+export function replaceWarning(
+  { backup, current }: Comparison,
+  language: Language,
+): ConfirmOptions {
   const t = translators[language];
   return {
     title: t('backup.replaceTitle'),

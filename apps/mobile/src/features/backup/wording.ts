@@ -1,9 +1,11 @@
 import { MEGABYTE } from '@/application/backup/format/limits';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
+import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
 import { clockTimeOf } from '@/shared/core/clock-time';
 import { dayOf, type Instant } from '@/shared/core/days';
 import type { Language } from '@/shared/core/profile';
 import { formatDay } from '@/shared/i18n/dates';
+import type { StringKey, Translate } from '@/shared/i18n/translate';
 
 /** What the screens count, in the order that they show it. Each has a string of its name. */
 export const COUNTED: (keyof ArchiveCounts)[] = ['questions', 'attempts', 'worksheets'];
@@ -17,4 +19,8 @@ export function formatMoment(moment: Instant, language: Language): string {
 export function formatSize(bytes: number, language: Language): string {
   const megabytes = Math.max(bytes / MEGABYTE, MIN_SHOWN_MEGABYTES);
   return `${new Intl.NumberFormat(language, { maximumFractionDigits: 1 }).format(megabytes)} MB`;
+}
+
+export function backupProgress(title: StringKey, t: Translate): ProgressOptions {
+  return { icon: 'archive', title: t(title), message: t('backup.keepOpen') };
 }

@@ -52,7 +52,8 @@ export async function unpackBackup(
 ): Promise<WholeArchive> {
   const { renamed, renames } = renameFiles(backup.archive, newPath);
   for (const [index, { from, to }] of renames.entries()) {
-    await job.checkpoint({ done: index + 1, total: renames.length });
+    job.report({ done: index + 1, total: renames.length });
+    await job.checkpoint();
     const entry = backup.entries.get(from);
     if (entry) await files.write(to, await readEntry(backup.zip, entry));
   }

@@ -32,7 +32,8 @@ export async function writeBackup(
   const sources = present.map<ZipSource>(({ from, to }, index) => ({
     name: to,
     async read() {
-      await job.checkpoint({ done: index + 1, total: present.length });
+      job.report({ done: index + 1, total: present.length });
+      await job.checkpoint();
       return files.read(from);
     },
   }));

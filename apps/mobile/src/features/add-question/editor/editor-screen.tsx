@@ -10,7 +10,6 @@ import { Measured } from '@/shared/components/canvas/measured';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { ToolTray } from '@/shared/components/controls/tool-tray';
-import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
 import { Note } from '@/shared/components/display/text';
 import { Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -97,7 +96,6 @@ function PhotoEditor({
           />
         )}
       </Measured>
-      <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { TextField } from '@/shared/components/controls/text-field';
 import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Card } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
@@ -96,7 +96,7 @@ export const QuestionCard = memo(function QuestionCard({
 function RemoveButton({ item: { key, photo } }: { item: DraftItem }): ReactNode {
   const { t } = useTranslation();
   const { removeItem } = useDraftStore();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
 
   async function remove(): Promise<void> {
     const warning = {
@@ -104,15 +104,10 @@ function RemoveButton({ item: { key, photo } }: { item: DraftItem }): ReactNode 
       message: t('draft.removeMessage'),
       confirmLabel: t('common.remove'),
     };
-    if (photo.problem !== null || (await confirmation.ask(warning))) removeItem(key);
+    if (photo.problem !== null || (await confirm(warning))) removeItem(key);
   }
 
-  return (
-    <>
-      <RoundButton icon="delete" label={t('draft.removePhoto')} onPress={() => void remove()} />
-      <ConfirmDialog confirmation={confirmation} />
-    </>
-  );
+  return <RoundButton icon="delete" label={t('draft.removePhoto')} onPress={() => void remove()} />;
 }
 
 function AnswerField({ item: { key, answer } }: { item: DraftItem }): ReactNode {

@@ -4,11 +4,9 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { useSnapshot } from '@/application/hooks/use-query';
 import { readLabels } from '@/application/labels/read-labels';
 import { Button } from '@/shared/components/controls/button';
-import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
 import { Column, Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
-import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import { NotLoaded } from '@/shared/components/status/loaded';
 import { findNameProblem, isTooLong, TEXT_LIMITS } from '@/shared/core/text';
@@ -19,7 +17,6 @@ import { DraftStrip } from './draft-strip';
 import { FirstSourceChoice } from './first-source-choice';
 import { QuestionCard } from './question-card';
 import { ReasonField } from './reason-field';
-import { SavingDialog } from './saving-dialog';
 import { SubjectField } from './subject-field';
 import { TopicField } from './topic-field';
 import { useSaveDraft } from './use-save-draft';
@@ -41,8 +38,7 @@ export function QuestionFormScreen(): ReactNode {
     hasUnsavedWork(draft),
     t(isNew ? 'draft.leaveNew' : 'draft.leaveEdit'),
   );
-  const progress = useOverlay();
-  const save = useSaveDraft(progress, guard.allowLeaving);
+  const save = useSaveDraft(guard.allowLeaving);
 
   function submit(): void {
     setWasSubmitted(true);
@@ -111,8 +107,6 @@ export function QuestionFormScreen(): ReactNode {
           {hasPhotos ? <NotLoaded query={query} skeleton={[72, 160, 72]} /> : <FirstSourceChoice />}
         </Column>
       )}
-      <SavingDialog overlay={progress} draft={draft} />
-      <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );
 }

@@ -3,13 +3,14 @@ import type { App } from '@/application/app';
 import { useApp } from '@/application/app-context';
 import { Failure } from '@/application/errors/failure';
 import { useAction, type Action } from '@/application/hooks/use-action';
+import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { useToast } from '@/shared/components/overlays/toast';
-import type { Overlay } from '@/shared/components/overlays/use-overlay';
+import type { Job, StepCount } from '@/shared/core/async/job';
 import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
-import { photosOf, type Draft } from '../draft/draft';
+import { isWaiting, photosOf, type Draft } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 import type { DraftStore } from '../draft/draft-store';
 import { saveDraft } from '../draft/saved-draft';
@@ -18,10 +19,17 @@ function countProblems(draft: Draft): number {
   return photosOf(draft).filter(({ problem }) => problem !== null).length;
 }
 
+function countPrepared(draft: Draft): StepCount {
+  const photos = photosOf(draft);
+  return { done: photos.filter((photo) => !isWaiting(photo)).length, total: photos.length };
+}
+
 /** Resolves with how many questions were saved. */
-async function saveWhenReady(app: App, store: DraftStore): Promise<number> {
+async function saveWhenReady(app: App, store: DraftStore, job: Job): Promise<number> {
   const problemsSeen = countProblems(store.state.getState());
-  await store.prepare();
+  job.report(countPrepared(store.state.getState()));
+  const unsubscribe = store.state.subscribe((draft) => job.report(countPrepared(draft)));
+  await store.prepare().finally(unsubscribe);
   const draft = store.state.getState();
   // No photo is left out without the student having had the chance to see why.
   if (countProblems(draft) > problemsSeen) throw new Failure('draft.checkPhotos');
@@ -34,16 +42,20 @@ async function saveWhenReady(app: App, store: DraftStore): Promise<number> {
 }
 
 /** Saves the draft behind a progress dialog, and leaves the form. */
-export function useSaveDraft(progress: Overlay, onSaved: () => void): Action<[]> {
+export function useSaveDraft(onSaved: () => void): Action<[]> {
   const app = useApp();
   const store = useDraftStore();
   const { t } = useTranslation();
   const toast = useToast();
   const leave = useLeave();
+  const progress = useProgress();
 
   return useAction('save questions', async () => {
-    progress.open();
-    const count = await saveWhenReady(app, store).finally(progress.close);
+    // The dialog blocks the form, so nothing typed during the save can be lost.
+    const count = await progress.run(
+      { icon: 'archive', title: t('draft.saving'), message: t('common.preparingPhotos') },
+      (job) => saveWhenReady(app, store, job),
+    );
     haptics.succeeded();
     onSaved();
     if (store.state.getState().questionId === null) {

@@ -8,7 +8,7 @@ import { useSelection } from '@/application/questions/selection';
 import { shownPhoto, solutionUri } from '@/application/questions/shown-photo';
 import { Button } from '@/shared/components/controls/button';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Answer } from '@/shared/components/display/answer';
 import { Badge } from '@/shared/components/display/badge';
 import { Card } from '@/shared/components/display/card';
@@ -103,11 +103,11 @@ function DeleteButton({ id }: { id: number }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const leave = useLeave();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
   const unpick = useSelection((selection) => selection.unpick);
 
   const remove = useAction('delete question', async () => {
-    if (!(await confirmation.ask(deleteWarning(1, t)))) return;
+    if (!(await confirm(deleteWarning(1, t)))) return;
     await deleteQuestions(app, [id]);
     unpick(id);
     toast(t('archive.deleted', { count: 1 }));
@@ -124,7 +124,6 @@ function DeleteButton({ id }: { id: number }): ReactNode {
         onPress={remove.run}
         style={styles.delete}
       />
-      <ConfirmDialog confirmation={confirmation} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { moveQuestions } from '@/infrastructure/database/questions';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { RoundButton } from '@/shared/components/controls/round-button';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
@@ -35,7 +35,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
   const { ids, stop } = useSelection((selection) => selection);
   const menu = useOverlay();
   const subjectSheet = useOverlay();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
   const count = ids.length;
 
   const selectAll = useAction(
@@ -62,7 +62,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
 
   const remove = useAction('delete questions', async () => {
     await menu.close();
-    if (!(await confirmation.ask(deleteWarning(count, t)))) return;
+    if (!(await confirm(deleteWarning(count, t)))) return;
     await deleteQuestions(app, ids);
     toast(t('archive.deleted', { count }));
     stop();
@@ -111,7 +111,6 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
           ))}
         </RowGroup>
       </Sheet>
-      <ConfirmDialog confirmation={confirmation} />
     </>
   );
 }

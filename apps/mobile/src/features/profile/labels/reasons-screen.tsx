@@ -13,7 +13,7 @@ import {
 import type { Connection } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { ConfirmDialog, useConfirmation } from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -35,7 +35,7 @@ export function ReasonsScreen(): ReactNode {
   const { t, language } = useTranslation();
   const query = useQuery(readReasons);
   const editing = useLabelEditing();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
   // A name must stay unique after a change of language too.
   const inEveryLanguage = LANGUAGES.flatMap((code) =>
     reasonLabels(query.data?.reasons ?? [], code),
@@ -53,7 +53,7 @@ export function ReasonsScreen(): ReactNode {
       message: t('labels.deleteReasonMessage'),
       confirmLabel: t('labels.deleteReason'),
     };
-    if (count > 0 && !(await confirmation.ask(warning))) return;
+    if (count > 0 && !(await confirm(warning))) return;
     await database.write((sql) => deleteReason(sql, id));
   });
 
@@ -89,7 +89,6 @@ export function ReasonsScreen(): ReactNode {
         onSave={save}
         onDelete={remove.run}
       />
-      <ConfirmDialog confirmation={confirmation} />
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { useApp } from '@/application/app-context';
 import { useSnapshot } from '@/application/hooks/use-query';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { Measured } from '@/shared/components/canvas/measured';
-import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
 import { ProgressTrack } from '@/shared/components/display/linear-progress';
 import { ActionBar, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -121,7 +120,6 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
           answer && <View style={styles.answerBelow}>{answer}</View>
         )}
       </View>
-      <ConfirmDialog confirmation={actions.confirmation} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import { useAction } from '@/application/hooks/use-action';
 import type { GivenResult } from '@/application/results/record-result';
-import type { Confirmation } from '@/shared/components/dialogs/confirm-dialog';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
@@ -16,8 +15,6 @@ interface QuizActions {
   skip: () => void;
   undo: () => void;
   message: string | null;
-  /** Asks before ink is dropped without a result. */
-  confirmation: Confirmation;
 }
 
 /** The ways to leave a question. They share one action, so that none can overtake another. */
@@ -50,6 +47,5 @@ export function useQuizActions(quiz: Quiz, ink: InkStore, onMoved: () => void): 
     skip: () => void moveUnmarked(quiz.skip),
     undo: () => void moveUnmarked(quiz.undo),
     message: action.message,
-    confirmation: guard.confirmation,
   };
 }

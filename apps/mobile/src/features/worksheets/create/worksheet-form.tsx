@@ -9,8 +9,8 @@ import { shownPhoto } from '@/application/questions/shown-photo';
 import { createWorksheet } from '@/application/worksheets/worksheets';
 import { Button } from '@/shared/components/controls/button';
 import { TextField } from '@/shared/components/controls/text-field';
-import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
-import { ProgressDialog } from '@/shared/components/dialogs/progress-dialog';
+import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
+import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Badge } from '@/shared/components/display/badge';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -18,7 +18,6 @@ import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
 import { useToast } from '@/shared/components/overlays/toast';
-import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { ThumbnailStrip } from '@/shared/components/photos/thumbnail-strip';
 import { Banner } from '@/shared/components/status/banner';
 import type { Question } from '@/shared/core/question';
@@ -38,21 +37,23 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
   const { t } = useTranslation();
   const toast = useToast();
   const quota = useQuota();
-  const progress = useOverlay();
+  const progress = useProgress();
   const selection = useSelection((state) => state);
   const [title, setTitle] = useState(suggestedTitle);
-  const [photosDone, setPhotosDone] = useState(0);
+
   const titleProblem = findNameProblem(title, TEXT_LIMITS.worksheetTitle);
   const guard = useLeaveGuard(title !== suggestedTitle, t('worksheets.leaveTitled'));
 
   function createWithProgress(): Promise<'created' | 'quotaUsedUp'> {
-    setPhotosDone(0);
-    progress.open();
-    return createWorksheet(app, {
-      title: tidy(title),
-      questions,
-      onProgress: setPhotosDone,
-    }).finally(progress.close);
+    const options: ProgressOptions = {
+      icon: 'document',
+      title: t('worksheets.creating'),
+      message: t('common.preparingPhotos'),
+      finalMessage: t('worksheets.printing'),
+    };
+    return progress.run(options, (job) =>
+      createWorksheet(app, { title: tidy(title), questions }, job),
+    );
   }
 
   const create = useAction('create worksheet', async () => {
@@ -102,17 +103,6 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
           <Note>{t('worksheets.layout')}</Note>
         </Section>
       </Column>
-
-      <ProgressDialog
-        overlay={progress}
-        icon="document"
-        title={t('worksheets.creating')}
-        message={t(
-          photosDone < questions.length ? 'common.preparingPhotos' : 'worksheets.printing',
-        )}
-        steps={{ done: photosDone, total: questions.length }}
-      />
-      <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useQuery } from '@/application/hooks/use-query';
 import { useSelection } from '@/application/questions/selection';
@@ -8,10 +8,13 @@ import { listWorksheets } from '@/infrastructure/database/worksheets';
 import { Button } from '@/shared/components/controls/button';
 import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
+import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
+import type { Worksheet } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useQuota } from '../use-quota';
+import { useWorksheetActions, WorksheetMenu } from './worksheet-menu';
 import { WorksheetRow } from './worksheet-row';
 
 export function WorksheetListScreen(): ReactNode {
@@ -21,6 +24,13 @@ export function WorksheetListScreen(): ReactNode {
   const query = useQuery(listWorksheets);
   const { data: questionCount } = useQuery(countQuestions);
   const startSelecting = useSelection((selection) => selection.start);
+  const actions = useWorksheetActions();
+  const [menuWorksheet, setMenuWorksheet] = useState<Worksheet | null>(null);
+
+  function openMenu(worksheet: Worksheet): void {
+    setMenuWorksheet(worksheet);
+    actions.menu.open();
+  }
 
   function pickQuestions(): void {
     if (questionCount !== 0) startSelecting();
@@ -28,12 +38,21 @@ export function WorksheetListScreen(): ReactNode {
   }
 
   return (
-    <Screen actions={<Button icon="add" label={t('worksheets.new')} onPress={pickQuestions} />}>
+    <Screen
+      actions={
+        <>
+          <Banner message={actions.message} />
+          <Button icon="add" label={t('worksheets.new')} onPress={pickQuestions} />
+        </>
+      }
+    >
       <FlatList
         data={query.hasFailed ? [] : query.data}
         contentContainerStyle={[column, { flexGrow: 1 }]}
         ListHeaderComponent={<ScreenTitle overline={quota.summary} title={t('common.pdfs')} />}
-        renderItem={({ item }) => <WorksheetRow worksheet={item} />}
+        renderItem={({ item }) => (
+          <WorksheetRow worksheet={item} onOpenMenu={() => openMenu(item)} />
+        )}
         ListEmptyComponent={
           <Loaded query={query} skeleton={[82, 82, 82]}>
             {() => (
@@ -46,6 +65,7 @@ export function WorksheetListScreen(): ReactNode {
           </Loaded>
         }
       />
+      {menuWorksheet && <WorksheetMenu worksheet={menuWorksheet} actions={actions} offersOpen />}
     </Screen>
   );
 }

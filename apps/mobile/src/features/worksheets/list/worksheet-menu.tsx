@@ -6,11 +6,7 @@ import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
 import { deleteWorksheet } from '@/application/worksheets/worksheets';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import {
-  ConfirmDialog,
-  useConfirmation,
-  type Confirmation,
-} from '@/shared/components/dialogs/confirm-dialog';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
@@ -20,7 +16,6 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 
 export interface WorksheetActions {
   menu: Overlay;
-  confirmation: Confirmation;
   share: (worksheet: Worksheet) => void;
   remove: (worksheet: Worksheet) => void;
   message: string | null;
@@ -32,7 +27,7 @@ export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
   const { isPro } = useProfile();
   const toast = useToast();
   const menu = useOverlay();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
 
   const share = useAction(
     'share worksheet',
@@ -49,7 +44,7 @@ export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
 
   const remove = useAction('delete worksheet', async (worksheet: Worksheet) => {
     const quotaNote = isPro ? '' : ` ${t('worksheets.deleteKeepsQuota')}`;
-    const isConfirmed = await confirmation.ask({
+    const isConfirmed = await confirm({
       title: t('worksheets.deleteTitle'),
       message: t('worksheets.deleteMessage') + quotaNote,
       confirmLabel: t('worksheets.delete'),
@@ -62,7 +57,6 @@ export function useWorksheetActions(onDeleted?: () => void): WorksheetActions {
 
   return {
     menu,
-    confirmation,
     share: share.run,
     remove: remove.run,
     message: remove.message ?? share.message,
@@ -77,34 +71,31 @@ interface WorksheetMenuProps {
 
 export function WorksheetMenu({ worksheet, actions, offersOpen }: WorksheetMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { menu, confirmation } = actions;
+  const { menu } = actions;
   const goTo = (href: string): void => menu.closeThen(() => router.navigate(href));
   const share = (): void => menu.closeThen(() => actions.share(worksheet));
   const remove = (): void => menu.closeThen(() => actions.remove(worksheet));
 
   return (
-    <>
-      <Sheet overlay={menu} title={worksheet.title}>
-        <RowGroup>
-          {offersOpen && (
-            <ListRow
-              icon="document"
-              label={t('worksheets.open')}
-              onPress={() => goTo(`/worksheet/${worksheet.id}`)}
-            />
-          )}
+    <Sheet overlay={menu} title={worksheet.title}>
+      <RowGroup>
+        {offersOpen && (
           <ListRow
-            icon="marks"
-            label={t('worksheets.mark')}
-            onPress={() => goTo(`/worksheet/${worksheet.id}/mark`)}
+            icon="document"
+            label={t('worksheets.open')}
+            onPress={() => goTo(`/worksheet/${worksheet.id}`)}
           />
-          <ListRow icon="share" label={t('common.share')} onPress={share} />
-          {/* Saving to Files is one of the share sheet's targets. */}
-          <ListRow icon="folder" label={t('worksheets.saveToFiles')} onPress={share} />
-          <ListRow icon="delete" isDestructive label={t('common.delete')} onPress={remove} />
-        </RowGroup>
-      </Sheet>
-      <ConfirmDialog confirmation={confirmation} />
-    </>
+        )}
+        <ListRow
+          icon="marks"
+          label={t('worksheets.mark')}
+          onPress={() => goTo(`/worksheet/${worksheet.id}/mark`)}
+        />
+        <ListRow icon="share" label={t('common.share')} onPress={share} />
+        {/* Saving to Files is one of the share sheet's targets. */}
+        <ListRow icon="folder" label={t('worksheets.saveToFiles')} onPress={share} />
+        <ListRow icon="delete" isDestructive label={t('common.delete')} onPress={remove} />
+      </RowGroup>
+    </Sheet>
   );
 }

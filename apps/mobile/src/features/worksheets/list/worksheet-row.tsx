@@ -8,19 +8,21 @@ import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { PageDrawing } from '@/shared/components/display/page-drawing';
 import { Note, Text } from '@/shared/components/display/text';
-import { Banner } from '@/shared/components/status/banner';
 import { dayOf } from '@/shared/core/days';
 import type { Worksheet } from '@/shared/core/worksheet';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { useWorksheetActions, WorksheetMenu } from './worksheet-menu';
 
-export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode {
+interface WorksheetRowProps {
+  worksheet: Worksheet;
+  onOpenMenu: () => void;
+}
+
+export function WorksheetRow({ worksheet, onOpenMenu }: WorksheetRowProps): ReactNode {
   const { t, language } = useTranslation();
   const colors = useColors();
   const today = useToday();
-  const actions = useWorksheetActions();
   const { id, title, createdAt, questionCount, markedCount } = worksheet;
 
   const facts = [
@@ -30,35 +32,26 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactNode
   if (markedCount > 0) facts.push(t('worksheets.markedCount', { count: markedCount }));
 
   return (
-    <View style={styles.item}>
-      <View style={[cardSurface(colors), styles.card]}>
-        <Touchable
-          label={[title, ...facts].join(', ')}
-          onPress={() => router.navigate(`/worksheet/${id}`)}
-          style={styles.link}
-        >
-          <PageDrawing width={40} />
-          <View style={styles.words}>
-            <Text kind="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Note>{facts.join(' · ')}</Note>
-          </View>
-        </Touchable>
-        <RoundButton
-          icon="more"
-          label={t('worksheets.optionsFor', { title })}
-          onPress={actions.menu.open}
-        />
-      </View>
-      <Banner message={actions.message} />
-      <WorksheetMenu worksheet={worksheet} actions={actions} offersOpen />
+    <View style={[cardSurface(colors), styles.card]}>
+      <Touchable
+        label={[title, ...facts].join(', ')}
+        onPress={() => router.navigate(`/worksheet/${id}`)}
+        style={styles.link}
+      >
+        <PageDrawing width={40} />
+        <View style={styles.words}>
+          <Text kind="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Note>{facts.join(' · ')}</Note>
+        </View>
+      </Touchable>
+      <RoundButton icon="more" label={t('worksheets.optionsFor', { title })} onPress={onOpenMenu} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { gap: space.s8 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

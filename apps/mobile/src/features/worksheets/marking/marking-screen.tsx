@@ -8,7 +8,6 @@ import { markWorksheet } from '@/application/worksheets/worksheets';
 import { findWorksheet, listEntries } from '@/infrastructure/database/worksheets';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
-import { ConfirmDialog } from '@/shared/components/dialogs/confirm-dialog';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -103,7 +102,6 @@ function MarkingForm({ worksheet, entries }: Marking): ReactNode {
           />
         ))}
       </Column>
-      <ConfirmDialog confirmation={guard.confirmation} />
     </Screen>
   );
 }

@@ -1,63 +1,56 @@
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from '@/shared/i18n/use-translation';
 import { Button } from '../controls/button';
 import { Text } from '../display/text';
-import { useOverlay, type Overlay } from '../overlays/use-overlay';
+import type { Overlay } from '../overlays/use-overlay';
 import { Dialog } from './dialog';
 
-export interface Warning {
+export interface ConfirmOptions {
   title: string;
   message: string;
-  /** Names the loss, such as "Delete question". */
+  /** Names the outcome, such as "Delete question". */
   confirmLabel: string;
+  cancelLabel?: string;
+  /** The dialog is red unless this says that nothing will be lost. */
+  isHarmless?: boolean;
   /** Shown under the message. */
   details?: ReactNode;
 }
 
-export interface Confirmation {
-  /** Resolves with the student's answer, once the dialog has left the screen. */
-  ask: (warning: Warning) => Promise<boolean>;
-  answer: (isConfirmed: boolean) => void;
-  warning: Warning | null;
+interface ConfirmDialogProps {
   overlay: Overlay;
+  options: ConfirmOptions;
+  onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function useConfirmation(): Confirmation {
-  const overlay = useOverlay();
-  const [warning, setWarning] = useState<Warning | null>(null);
-  const resolveAnswer = useRef<(isConfirmed: boolean) => void>(null);
-
-  function ask(next: Warning): Promise<boolean> {
-    setWarning(next);
-    overlay.open();
-    return new Promise((resolve) => {
-      resolveAnswer.current = resolve;
-    });
-  }
-
-  function answer(isConfirmed: boolean): void {
-    overlay.closeThen(() => resolveAnswer.current?.(isConfirmed));
-  }
-
-  return { ask, answer, warning, overlay };
-}
-
-export function ConfirmDialog({ confirmation }: { confirmation: Confirmation }): ReactNode {
-  const { overlay, warning, answer } = confirmation;
-  if (!warning) return null;
+export function ConfirmDialog({ overlay, options, onAnswer }: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { title, message, confirmLabel, cancelLabel, isHarmless, details } = options;
 
   return (
     <Dialog
       overlay={overlay}
-      icon="warning"
-      title={warning.title}
-      isDestructive
+      icon={isHarmless ? 'info' : 'warning'}
+      title={title}
+      isDestructive={!isHarmless}
+      onRequestClose={() => onAnswer(false)}
       actions={
-        <Button kind="destructive" label={warning.confirmLabel} onPress={() => answer(true)} />
+        <>
+          <Button
+            kind={isHarmless ? 'solid' : 'destructive'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            kind="outline"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        </>
       }
-      onCancel={() => answer(false)}
     >
-      <Text color="textMuted">{warning.message}</Text>
-      {warning.details}
+      <Text color="textMuted">{message}</Text>
+      {details}
     </Dialog>
   );
 }

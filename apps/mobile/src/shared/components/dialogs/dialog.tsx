@@ -1,9 +1,7 @@
 import { corners, durationsMs, sizes, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTranslation } from '@/shared/i18n/use-translation';
 import { raisedSurface, useColors } from '@/shared/theme/colors';
-import { Button } from '../controls/button';
 import { IconDisc } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Text } from '../display/text';
@@ -15,37 +13,30 @@ interface DialogProps {
   icon: IconName;
   title: string;
   isDestructive?: boolean;
-  /** Buttons above Cancel. */
-  actions?: ReactNode;
-  /** Without it the dialog has no Cancel, and stays until the app closes it. */
-  onCancel?: () => void;
+  actions: ReactNode;
+  /** Without it, a tap beside the dialog and Android's Back do nothing. */
+  onRequestClose?: () => void;
   children: ReactNode;
 }
 
-/** Stops the student: `ConfirmDialog` and `ProgressDialog` are its two kinds. */
+/** The frame that `ConfirmDialog` and `ProgressDialog` share. */
 export function Dialog({
   overlay,
   icon,
   title,
   isDestructive,
   actions,
-  onCancel,
+  onRequestClose = () => undefined,
   children,
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
-
-  // A stray tap beside the dialog answers a question with no, but never cancels a running job.
-  function dismiss(): void {
-    if (actions) onCancel?.();
-  }
 
   return (
     <OverlayFrame
       overlay={overlay}
       durationMs={durationsMs.fade}
       rise={0}
-      onRequestClose={dismiss}
+      onRequestClose={onRequestClose}
       style={styles.frame}
     >
       <View aria-modal style={[raisedSurface(colors), styles.dialog]}>
@@ -60,7 +51,6 @@ export function Dialog({
         </Text>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         {actions}
-        {onCancel && <Button kind="outline" label={t('common.cancel')} onPress={onCancel} />}
       </View>
     </OverlayFrame>
   );

@@ -1,13 +1,9 @@
 import { corners, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StepCount } from '@/shared/core/async/job';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from './text';
-
-export interface StepCount {
-  done: number;
-  total: number;
-}
 
 /** A bare bar, for under a row or bar that already says the numbers. */
 export function ProgressTrack({

@@ -8,6 +8,7 @@ import { useColors, useScheme } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
 import { ButtonHeight } from '../controls/button';
 import { DoubleTapGuard } from '../controls/double-tap-guard';
+import { DialogHost } from '../dialogs/dialog-host';
 import { TextScaleLimit } from '../display/text';
 import { ToastOutlet } from '../overlays/toast';
 
@@ -45,6 +46,7 @@ export function Screen({ topBar, actions, children }: ScreenProps): ReactNode {
         </View>
         {actions && <ActionBar>{actions}</ActionBar>}
       </KeyboardAvoidingView>
+      <DialogHost />
     </View>
   );
 }

@@ -2,11 +2,9 @@ import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { useConfirmation, type Confirmation } from '../dialogs/confirm-dialog';
+import { useConfirm } from '../dialogs/use-confirm';
 
 export interface LeaveGuard {
-  /** For the screen's `ConfirmDialog`. */
-  confirmation: Confirmation;
   /** The work has been saved, so the screen may be left without the question. */
   allowLeaving: () => void;
   /** Asks the same question for another step that would lose the work. */
@@ -15,19 +13,20 @@ export interface LeaveGuard {
 
 /** Asks before a screen with unsaved work is left, by its own button or the system's. */
 export function useLeaveGuard(hasUnsavedWork: boolean, whatIsLost: string): LeaveGuard {
-  // The root's, because a nested screen would sign the action with a key that the root stack lacks.
+  // A nested screen's `dispatch` adds its route key to the action, and the root stack ignores an
+  // action with a key that it does not know. So the action goes through the root navigator.
   const navigation = useNavigationContainerRef();
-  const confirmation = useConfirmation();
+  const confirm = useConfirm();
   const mayLeave = useRef(false);
   const { t } = useTranslation();
-  const warning = {
-    title: t('common.leaveTitle'),
-    message: whatIsLost,
-    confirmLabel: t('common.discard'),
-  };
 
   async function mayDiscard(): Promise<boolean> {
-    return !hasUnsavedWork || mayLeave.current || confirmation.ask(warning);
+    if (!hasUnsavedWork || mayLeave.current) return true;
+    return confirm({
+      title: t('common.leaveTitle'),
+      message: whatIsLost,
+      confirmLabel: t('common.discard'),
+    });
   }
 
   usePreventRemove(hasUnsavedWork, ({ data }) => {
@@ -40,5 +39,5 @@ export function useLeaveGuard(hasUnsavedWork: boolean, whatIsLost: string): Leav
     mayLeave.current = true;
   }
 
-  return { confirmation, allowLeaving, mayDiscard };
+  return { allowLeaving, mayDiscard };
 }

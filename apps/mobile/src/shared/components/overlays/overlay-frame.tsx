@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { useColors } from '@/shared/theme/colors';
 import { easeOut, useReducedMotion } from '@/shared/theme/motion';
 import type { Overlay } from './use-overlay';
@@ -28,14 +29,23 @@ interface OverlayFrameProps {
 /** What sheets and dialogs share: the modal window, the scrim, the fade and the room for the keyboard. */
 export function OverlayFrame(props: OverlayFrameProps): ReactNode {
   const { overlay, onRequestClose } = props;
+  const phase = useStore(overlay.phase);
+  // A modal that is unmounted reports no dismissal.
+  useEffect(() => overlay.onDismissed, [overlay]);
+
+  function onDismiss(): void {
+    // The overlay may have been opened again since the dismissal began.
+    if (overlay.phase.getState() === 'dismissing') overlay.onDismissed();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={overlay.phase !== 'closed'}
+      visible={phase === 'open' || phase === 'fading'}
       onRequestClose={onRequestClose}
-      onDismiss={overlay.onDismissed}
+      onDismiss={onDismiss}
     >
       {/* A modal is a window of its own on Android, outside the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>
@@ -56,10 +66,10 @@ function FadingContent({
   const colors = useColors();
   const reduceMotion = useReducedMotion();
   const [presence] = useState(() => new Animated.Value(0));
-  const { phase, onFadedOut } = overlay;
+  const phase = useStore(overlay.phase);
 
   useEffect(() => {
-    if (phase === 'closed') return;
+    if (phase === 'dismissing' || phase === 'closed') return;
     const toValue = phase === 'open' ? 1 : 0;
     const fade = Animated.timing(presence, {
       toValue,
@@ -68,9 +78,9 @@ function FadingContent({
       useNativeDriver: true,
     });
     fade.start(({ finished }) => {
-      if (finished && phase === 'leaving') onFadedOut();
+      if (finished && phase === 'fading') overlay.onFadedOut();
     });
-  }, [phase, presence, durationMs, onFadedOut]);
+  }, [phase, presence, durationMs, overlay]);
 
   // A tap that was meant to put the keyboard away must not also drop what was typed.
   function tapScrim(): void {

@@ -1,15 +1,17 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 
-type Phase = 'open' | 'leaving' | 'closed';
+/** After the fade, iOS still has to dismiss its modal. Android's goes at once. */
+type Phase = 'open' | 'fading' | 'dismissing' | 'closed';
 
 /** Opens and closes one sheet or dialog. */
 export interface Overlay {
-  phase: Phase;
+  phase: StoreApi<Phase>;
   open: () => void;
   /**
    * Resolves once the overlay has left the screen. Await it before opening a picker, the share
-   * sheet or another screen: iOS silently refuses those while a modal is still closing.
+   * sheet, a dialog or another screen: iOS silently refuses those while a modal is still closing.
    */
   close: () => Promise<void>;
   /** For the choices of a menu: closes, and then does the first thing that was chosen. */
@@ -19,43 +21,39 @@ export interface Overlay {
 }
 
 export function useOverlay(): Overlay {
-  const [phase, setPhase] = useState<Phase>('closed');
-  const isOnScreen = useRef(false);
-  const waiting = useRef<(() => void)[]>([]);
+  const [overlay] = useState(createOverlay);
+  return overlay;
+}
 
-  const controls = useMemo(() => {
-    function open(): void {
-      isOnScreen.current = true;
-      setPhase('open');
-    }
+export function createOverlay(): Overlay {
+  const phase = createStore<Phase>(() => 'closed');
 
-    async function close(): Promise<void> {
-      if (!isOnScreen.current) return;
-      setPhase((current) => (current === 'open' ? 'leaving' : current));
-      await new Promise<void>((resolve) => waiting.current.push(resolve));
-    }
+  function isClosing(): boolean {
+    return phase.getState() === 'fading' || phase.getState() === 'dismissing';
+  }
 
-    function closeThen(chosen: () => void): void {
-      const isFirstChoice = waiting.current.length === 0;
-      const closing = close();
-      if (isFirstChoice) void closing.then(chosen);
-    }
+  async function close(): Promise<void> {
+    if (phase.getState() === 'open') phase.setState('fading');
+    while (isClosing()) await nextChange(phase);
+  }
 
-    function onFadedOut(): void {
-      setPhase('closed');
-      // Android's modal goes at once and reports no dismissal.
-      if (Platform.OS === 'android') onDismissed();
-    }
+  return {
+    phase,
+    open: () => phase.setState('open'),
+    close,
+    closeThen(chosen) {
+      if (!isClosing()) void close().then(chosen);
+    },
+    onFadedOut: () => phase.setState(Platform.OS === 'android' ? 'closed' : 'dismissing'),
+    onDismissed: () => phase.setState('closed'),
+  };
+}
 
-    function onDismissed(): void {
-      isOnScreen.current = false;
-      for (const resolve of waiting.current.splice(0)) resolve();
-    }
-
-    return { open, close, closeThen, onFadedOut, onDismissed };
-  }, []);
-
-  useEffect(() => controls.onDismissed, [controls]);
-
-  return { phase, ...controls };
+function nextChange(phase: StoreApi<Phase>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = phase.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }

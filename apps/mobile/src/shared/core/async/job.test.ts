@@ -11,7 +11,7 @@ test('a job waits for a timer once it has run for over 30 ms', () => {
   expect(jest.getTimerCount()).toBe(1);
 });
 
-test('a job that has just stepped aside carries straight on', async () => {
+test('a job that has just yielded carries straight on', async () => {
   const job = createJob();
   jest.advanceTimersByTime(31);
   await Promise.all([job.checkpoint(), jest.runAllTimersAsync()]);

@@ -1,15 +1,19 @@
-import type { StepCount } from '@/shared/components/display/linear-progress';
-
-/** jszip never yields to timers or touches, so a job steps aside by itself this often. */
+/** jszip never yields to timers or touches, so a job yields by itself this often. */
 const MAX_BLOCKING_MS = 30;
 
-/** Unwinds a cancelled job, so that it clears up just as it does after a failure. */
+export interface StepCount {
+  done: number;
+  total: number;
+}
+
+/** Thrown inside a cancelled job, so that it cleans up just as it does after a failure. */
 export class Cancellation extends Error {}
 
 /** Long work that the student can watch and cancel. */
 export interface Job {
-  /** Reports any progress and lets the screen draw. After a cancel it throws `Cancellation`. */
-  checkpoint: (steps?: StepCount) => Promise<void>;
+  report: (steps: StepCount) => void;
+  /** Lets the screen draw. After a cancel it throws `Cancellation`. */
+  checkpoint: () => Promise<void>;
   cancel: () => void;
 }
 
@@ -18,8 +22,8 @@ export function createJob(onProgress?: (steps: StepCount) => void): Job {
   let lastYield = performance.now();
 
   return {
-    async checkpoint(steps) {
-      if (steps) onProgress?.(steps);
+    report: (steps) => onProgress?.(steps),
+    async checkpoint() {
       if (performance.now() - lastYield > MAX_BLOCKING_MS) {
         await new Promise((resolve) => setTimeout(resolve, 0));
         lastYield = performance.now();

@@ -8,7 +8,6 @@ export const backup = phrases(
     attempts: 'Attempts',
     worksheets: 'PDFs',
     keepOpen: 'Keep Ramak open until this is done.',
-    stopping: 'Stopping',
 
     export: 'Export backup',
     exportNote: 'All of it goes into one zip file, with your photos and settings.',
@@ -86,7 +85,6 @@ export const backup = phrases(
     attempts: 'Çözüm',
     worksheets: 'PDF',
     keepOpen: 'Bitene kadar Ramak’ı açık tut.',
-    stopping: 'Durduruluyor',
 
     export: 'Yedek al',
     exportNote: 'Hepsi, fotoğrafların ve ayarlarınla birlikte tek bir zip dosyasında toplanır.',
