@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import ts from 'typescript-eslint';
@@ -10,19 +11,7 @@ const shippedToPhones = [
 ];
 const tests = ['**/*.test.{ts,tsx,mts}', '**/{test,bench}/**/*.{ts,tsx,mts}'];
 
-const features = [
-  'account',
-  'add-question',
-  'archive',
-  'backup',
-  'home',
-  'onboarding',
-  'pro',
-  'profile',
-  'report',
-  'review',
-  'worksheets',
-];
+const features = readdirSync(`${mobile}/src/features`);
 
 // Imports run one way: app → features → application → infrastructure → shared.
 const layers = ['app', 'src/features', 'src/application', 'src/infrastructure', 'src/shared'];
@@ -56,6 +45,34 @@ const missingProperties = [
     (property) => ({ object: 'Intl', property }),
   ),
 ].map((rule) => ({ ...rule, message: notInHermes }));
+
+const transaction = `CallExpression:matches(${[
+  '[callee.object.name="database"][callee.property.name="write"]',
+  '[callee.object.property.name="database"][callee.property.name="write"]',
+  '[callee.name="writeWithProfile"]',
+].join(', ')})`;
+
+const restrictedSyntax = [
+  { selector: 'CatchClause[param=null]', message: dropsTheError },
+  {
+    selector:
+      'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]',
+    message: dropsTheError,
+  },
+  {
+    selector: 'Property[key.name="textTransform"]',
+    message: 'It ignores the language of the app, so Turkish loses İ. Use toLocaleUpperCase.',
+  },
+  {
+    selector:
+      'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+    message: `Iterator helpers: ${notInHermes}`,
+  },
+  {
+    selector: `${transaction} > :function Identifier[name="database"]`,
+    message: 'A transaction holds the lock, so this would wait for ever. Use its `sql`.',
+  },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/ios/', 'apps/mobile/android/']),
@@ -99,22 +116,24 @@ export default defineConfig(
         { object: 'Promise', property: 'allSettled', message: dropsTheError },
         { object: 'router', property: 'push', message: 'A double tap pushes twice. Use navigate.' },
       ],
+      'no-restricted-syntax': ['error', ...restrictedSyntax],
+    },
+  },
+  {
+    files: [
+      'apps/mobile/{app,src}/**/*.tsx',
+      'apps/mobile/src/features/**/*.ts',
+      'apps/mobile/src/**/use-*.ts',
+    ],
+    ignores: tests,
+    rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'CatchClause[param=null]', message: dropsTheError },
+        ...restrictedSyntax,
         {
-          selector:
-            'CallExpression[callee.property.name="catch"] > ArrowFunctionExpression[params.length=0]',
-          message: dropsTheError,
-        },
-        {
-          selector: 'Property[key.name="textTransform"]',
-          message: 'It ignores the language of the app, so Turkish loses İ. Use toLocaleUpperCase.',
-        },
-        {
-          selector:
-            'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
-          message: `Iterator helpers: ${notInHermes}`,
+          selector: transaction,
+          message:
+            'Make this write a named function in application/, and add it to failing-writes.test.ts.',
         },
       ],
     },

@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { startApp, type App } from '@/application/app';
+import type { App } from '@/application/app';
+import { startApp } from '@/application/launch/start-app';
 import { createOnlineServices } from '@/infrastructure/device/account/online-services';
 import { expoServices } from '@/infrastructure/device/expo-services';
 import { PdfViewer } from '@/infrastructure/device/pdf/pdf-viewer';

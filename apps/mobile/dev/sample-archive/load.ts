@@ -11,16 +11,21 @@ import { afterAttempt, firstSchedule, modeOn } from '@/shared/core/schedule';
 import { SAMPLE_PHOTO_SIZE, sampleQuestions, type SampleQuestion } from './questions';
 
 export function loadSampleArchive(app: App): Promise<void> {
-  return withNewFiles(app, (newPath) =>
-    app.database.write(async (sql) => {
-      for (const sample of sampleQuestions) {
-        const path = newPath('photos');
-        const asset = await Asset.fromModule(sample.image).downloadAsync();
-        await app.files.copyIn(asset.localUri ?? asset.uri, path);
+  return withNewFiles(app, async (newPath) => {
+    const paths = new Map<SampleQuestion, string>();
+    for (const sample of sampleQuestions) {
+      const path = newPath('photos');
+      const asset = await Asset.fromModule(sample.image).downloadAsync();
+      await app.files.copyIn(asset.localUri ?? asset.uri, path);
+      paths.set(sample, path);
+    }
+
+    await app.database.write(async (sql) => {
+      for (const [sample, path] of paths) {
         await insertWithHistory(sql, sample, path, addDays(app.clock.now(), -sample.addedDaysAgo));
       }
-    }),
-  );
+    });
+  });
 }
 
 async function insertWithHistory(

@@ -1,6 +1,6 @@
 import type { AccountReply, PurchaseProof, SignInReply } from '@ramak/contract';
 import { z } from 'zod';
-import type { ApiProblem } from '@/application/account/notice';
+import type { ApiProblem } from '@/application/account/api-notices';
 import type { ApiResult, AuthApi } from '@/infrastructure/ports/auth-api';
 import type { Network } from '@/infrastructure/ports/network';
 import type { PersistedValue } from '../../dev/stand-ins/persisted-value';

@@ -56,9 +56,7 @@ async function remove({ app, notebook, random }) {
 
 async function review(play) {
   const { app, notebook, day } = play;
-  const queue = await app.database.read((sql) =>
-    listDueIds(sql, dayOf(app.clock.now()), EVERYTHING_DUE),
-  );
+  const queue = await listDueIds(app.database, dayOf(app.clock.now()), EVERYTHING_DUE);
   expect(queue).toEqual(notebook.queueOn(day));
   await playQuiz(play, queue, false);
 }
@@ -81,9 +79,7 @@ async function playQuiz({ app, notebook, random, day }, ids, isFree) {
       if (earlierPages.length > 0) notebook.put(earlierPages.pop());
     } else {
       const hasInk = random.below(4) === 0;
-      const step = await app.database.read((sql) =>
-        readQuizQuestion(sql, id, isFree, dayOf(app.clock.now())),
-      );
+      const step = await readQuizQuestion(app.database, id, isFree, dayOf(app.clock.now()));
       await quiz.record({ ...step, result: move }, hasInk ? async () => INK : undefined);
       earlierPages.push(notebook.get(id));
       notebook.attempt(id, day, { isFree, isSolved: move === 'solved', hasInk });
@@ -93,7 +89,7 @@ async function playQuiz({ app, notebook, random, day }, ids, isFree) {
 
 function whatTheAppShows(app) {
   const today = dayOf(app.clock.now());
-  return app.database.read(async (sql) => {
+  return app.database.readTogether(async (sql) => {
     const home = await readHomeSummary(sql, today);
     const report = await readWeekReport(sql, { monday: mondayOf(today), subjectId: null }, 'en');
     return {

@@ -1,5 +1,5 @@
 import { refreshEntitlement } from '@/application/account/entitlement';
-import { startApp } from '@/application/app';
+import { startApp } from '@/application/launch/start-app';
 import { updateProfile } from '@/application/profile/profile';
 import { signIn } from '@/features/account/sign-in';
 import { obtainPro } from '@/features/pro/purchase';

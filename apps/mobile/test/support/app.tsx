@@ -1,6 +1,6 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { AppProvider } from '@/application/app-context';
+import { AppProvider } from '@/application/launch/app-provider';
 import { settle } from './student';
 
 export { anApp, relaunch } from './launch';

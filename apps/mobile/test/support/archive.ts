@@ -52,13 +52,13 @@ export async function seedAttempt(app, question, { hasInk, ...fields } = {}) {
 }
 
 export function storedQuestions(app) {
-  return app.database.read((sql) => selectQuestions(sql, 'ORDER BY id'));
+  return selectQuestions(app.database, 'ORDER BY id');
 }
 
 export function storedAttempts(app) {
-  return app.database.read((sql) => selectAttempts(sql, 'ORDER BY id'));
+  return selectAttempts(app.database, 'ORDER BY id');
 }
 
 export async function referencedPaths(app) {
-  return (await app.database.read(listReferencedPaths)).sort();
+  return (await listReferencedPaths(app.database)).sort();
 }

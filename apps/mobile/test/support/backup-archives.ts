@@ -1,5 +1,5 @@
 import { updateProfile } from '@/application/profile/profile';
-import { addReason } from '@/infrastructure/database/error-reasons';
+import { insertReason } from '@/infrastructure/database/error-reasons';
 import { deleteQuestionRows } from '@/infrastructure/database/questions';
 import { MODES, RESULTS, STAGES } from '@/shared/core/question';
 import { seedAttempt, seedFile, seedQuestion } from './archive';
@@ -15,7 +15,7 @@ const DATA_DESCRIPTOR = [0x50, 0x4b, 7, 8];
 /** A phone with two questions and one of everything else that a backup carries: six files in all. */
 export async function aFullPhone() {
   const app = await anApp();
-  const errorReasonId = await app.database.write((sql) => addReason(sql, 'İşlem hatası'));
+  const errorReasonId = await app.database.write((sql) => insertReason(sql, 'İşlem hatası'));
   const first = await seedQuestion(app, {
     subject: 'Coğrafya',
     topic: 'İklim',
@@ -47,7 +47,7 @@ export async function aRandomPhone(seed) {
   });
   if (pick([true, false])) await seedAvatar(app);
 
-  const ownReasonId = await app.database.write((sql) => addReason(sql, 'Şıkkı kaydırdım'));
+  const ownReasonId = await app.database.write((sql) => insertReason(sql, 'Şıkkı kaydırdım'));
   const ids = [];
   for (let left = below(12); left > 0; left -= 1) {
     ids.push(await seedRandomQuestion(app, random, pick([null, 1, 5, ownReasonId])));

@@ -38,7 +38,7 @@ export async function edited(zip, edit) {
 
 /** Every column of every table, with each file's bytes in place of its path. */
 export async function everythingIn(app) {
-  const select = (statement) => app.database.read((sql) => sql.getAllAsync(statement, []));
+  const select = (statement) => app.database.getAllAsync(statement, []);
   const tables = await select(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
   );

@@ -1,5 +1,5 @@
-import { startApp } from '@/application/app';
 import { sweepFiles } from '@/application/files/stored-files';
+import { startApp } from '@/application/launch/start-app';
 import { updateProfile } from '@/application/profile/profile';
 import { createFakeServices } from '../fakes/services';
 

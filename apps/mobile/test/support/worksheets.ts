@@ -11,7 +11,7 @@ export async function spendFreeWorksheets(app, question) {
 }
 
 export function storedWorksheets(app) {
-  return app.database.read(listWorksheets);
+  return listWorksheets(app.database);
 }
 
 export function printedHtml(app) {

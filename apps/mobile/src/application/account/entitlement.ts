@@ -43,7 +43,7 @@ async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
     // The store goes on listing a purchase that it did not finish, so the next refresh retries.
     await app.billing.finish(answer.purchase).catch(logAs(app.errorLog, 'finish purchase'));
   } else if (answer.outcome === 'none') {
-    const { state } = await app.database.read(readPurchaseRecord);
+    const { state } = await readPurchaseRecord(app.database);
     // Offline, Play answers from a cache that can lapse.
     if (state === 'owned' && (await app.network.isOnline()))
       await savePurchaseRecord(app, NO_PURCHASE);
@@ -72,7 +72,7 @@ async function askServer(
     return isProofRefused(result) ? app.authApi.readAccount(token) : result;
   }
 
-  const { state, purchaseId } = await app.database.read(readPurchaseRecord);
+  const { state, purchaseId } = await readPurchaseRecord(app.database);
   if (state !== 'lost') return app.authApi.readAccount(token);
 
   // Only Apple tells a phone of a refund.

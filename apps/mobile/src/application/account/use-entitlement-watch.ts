@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { logAs } from '@/infrastructure/ports/error-log';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 import { useForeground } from '../hooks/use-foreground';
 import { refreshEntitlementQuietly } from './entitlement';
 import { endSession } from './session';

@@ -11,7 +11,7 @@ import { keepBackup } from './kept-backup';
 export function exportBackup(app: App, job: Job): Promise<{ path: string; missingCount: number }> {
   return withNewFiles(app, async (newPath) => {
     const now = app.clock.now();
-    const archive = await app.database.read(readWholeArchive);
+    const archive = await app.database.readTogether(readWholeArchive);
     const draftPath = newPath('transit');
 
     await writeBackup(app.files, draftPath, { archive, exportedAt: now.toISOString() }, job);

@@ -57,7 +57,7 @@ test('a backup of format version 1 still imports', async () => {
     new Uint8Array(readFileSync(require.resolve('@test/fixtures/backup-v1.zip'))),
   );
 
-  expect(await app.database.read(readWholeArchive)).toMatchObject({
+  expect(await app.database.readTogether(readWholeArchive)).toMatchObject({
     profile: { avatarType: 'photo', displayName: 'Çağla', reminderTime: '20:30' },
     subjects: [{ name: 'Coğrafya' }, { name: 'Math' }],
     reasons: expect.arrayContaining([expect.objectContaining({ id: 6, labelTr: 'İşlem hatası' })]),

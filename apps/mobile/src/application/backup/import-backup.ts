@@ -33,7 +33,7 @@ async function takeCopy(files: Files, picked: PickedFile, path: string): Promise
 
 /** Wherever this stops, one archive is whole: the old one before the commit, the new one after. */
 export async function importBackup(app: App, backup: Backup, job: Job): Promise<void> {
-  const oldPaths = await app.database.read(listReferencedPaths);
+  const oldPaths = await listReferencedPaths(app.database);
   await withNewFiles(app, async (newPath) => {
     const archive = await unpackBackup(app.files, backup, newPath, job);
     await writeWithProfile(app, async (sql) => {

@@ -3,8 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { dayOf, daysAfter, startOf, type Day } from '@/shared/core/days';
-import type { App } from '../app';
-import { useApp } from '../app-context';
+import { useApp, type App } from '../app';
 
 export function refreshToday(app: App): void {
   app.today.setState(dayOf(app.clock.now()));

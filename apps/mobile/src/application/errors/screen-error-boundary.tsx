@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { FailurePage } from '@/shared/components/status/failure-page';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { errorLog } = useApp();

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 import { logAndExplain } from '../errors/failure';
 import type { Notice } from '../errors/notice';
 

@@ -1,6 +1,6 @@
 import { listReasons } from '@/infrastructure/database/error-reasons';
 import { countBySubject, listSubjects } from '@/infrastructure/database/subjects';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { reasonLabels, sortedByName, type Label, type ReasonLabel } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
 import type { Translate } from '@/shared/i18n/translate';
@@ -11,7 +11,7 @@ export interface Labels {
 }
 
 /** Every subject and error reason, named and ordered for a language. */
-export async function readLabels(sql: Connection, language: Language): Promise<Labels> {
+export async function readLabels(sql: SqlReader, language: Language): Promise<Labels> {
   return {
     subjects: sortedByName(await listSubjects(sql), language),
     reasons: reasonLabels(await listReasons(sql), language),
@@ -23,7 +23,7 @@ export interface CountedLabel extends Label {
 }
 
 export async function readCountedSubjects(
-  sql: Connection,
+  sql: SqlReader,
   language: Language,
 ): Promise<CountedLabel[]> {
   const counts = await countBySubject(sql);

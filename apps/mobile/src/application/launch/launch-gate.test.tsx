@@ -3,8 +3,8 @@ import { Text } from 'react-native';
 import { allowLoggedErrors } from '@test/fakes/error-log';
 import { createFakeServices } from '@test/fakes/services';
 import { settle, tap } from '@test/support/student';
-import { startApp } from '../app';
 import { LaunchGate } from './launch-gate';
+import { startApp } from './start-app';
 
 async function launch(services) {
   jest.useFakeTimers();

@@ -8,8 +8,8 @@ import { LanguageContext } from '@/shared/i18n/use-translation';
 import { loadFonts } from '@/shared/theme/load-fonts';
 import { SystemScheme } from '@/shared/theme/system-scheme';
 import type { App } from '../app';
-import { AppProvider } from '../app-context';
 import { Failure } from '../errors/failure';
+import { AppProvider } from './app-provider';
 
 export interface Launch {
   start: () => Promise<App>;

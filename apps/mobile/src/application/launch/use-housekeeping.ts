@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { logAs } from '@/infrastructure/ports/error-log';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 import { sweepBackups } from '../backup/kept-backup';
 import { sweepFiles } from '../files/stored-files';
 

@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
-import type { Work } from '@/infrastructure/database/database';
+import type { Transaction } from '@/infrastructure/database/database';
 import { readProfile, writeProfile, type ProfileChanges } from '@/infrastructure/database/profile';
 import type { Profile } from '@/shared/core/profile';
-import type { App } from '../app';
-import { useApp } from '../app-context';
+import { useApp, type App } from '../app';
 
 export function useProfile(): Profile {
   return useStore(useApp().profile);
@@ -14,7 +13,7 @@ export function updateProfile(app: App, changes: ProfileChanges): Promise<void> 
 }
 
 /** A write that may change the profile, after which every screen shows the new one. */
-export async function writeWithProfile(app: App, work: Work<void>): Promise<void> {
+export async function writeWithProfile(app: App, work: Transaction<void>): Promise<void> {
   const profile = await app.database.write(async (sql) => {
     await work(sql);
     return readProfile(sql);

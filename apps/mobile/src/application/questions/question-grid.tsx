@@ -1,5 +1,5 @@
 import { space } from '@ramak/tokens';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { searchQuestions, type QuestionFilter } from '@/infrastructure/database/question-search';
 import { Loaded } from '@/shared/components/status/loaded';
@@ -7,7 +7,7 @@ import { chunked } from '@/shared/core/lists';
 import type { Question } from '@/shared/core/question';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
-import { useQuery } from '../hooks/use-query';
+import { useDatabaseQuery } from '../queries/use-database-query';
 
 const FIRST_PAGE_SIZE = 48;
 
@@ -36,9 +36,9 @@ export function QuestionGrid({
   // at once, and scrolling to the end reads no more than twice the list.
   const [extent, setExtent] = useState({ filter, limit: FIRST_PAGE_SIZE });
   const limit = extent.filter === filter ? extent.limit : FIRST_PAGE_SIZE;
-  const query = useQuery(
-    useCallback((sql) => searchQuestions(sql, filter, limit), [filter, limit]),
-  );
+  const query = useDatabaseQuery('questions', searchQuestions, [filter, limit], {
+    keepsPreviousData: true,
+  });
   const questions = query.data ?? [];
 
   function readMore(): void {
@@ -47,7 +47,7 @@ export function QuestionGrid({
 
   return (
     <SectionList
-      sections={[{ data: query.hasFailed ? [] : chunked(questions, gridColumns) }]}
+      sections={[{ data: query.isError ? [] : chunked(questions, gridColumns) }]}
       initialNumToRender={6}
       windowSize={7}
       stickySectionHeadersEnabled

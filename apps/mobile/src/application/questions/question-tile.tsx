@@ -10,7 +10,7 @@ import { Photo } from '@/shared/components/photos/photo';
 import type { Question } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 import { shownPhoto } from './shown-photo';
 
 interface QuestionTileProps {

@@ -3,6 +3,7 @@ import {
   findQuestion,
   insertQuestion,
   updateContent,
+  updateSubjectOfQuestions,
 } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import { dayOf } from '@/shared/core/days';
@@ -63,6 +64,11 @@ export async function editQuestion(
     });
   });
   await removeFiles(app, replacedPaths);
+}
+
+export function moveQuestions(app: App, ids: number[], subjectId: number): Promise<void> {
+  const now = app.clock.now().toISOString();
+  return app.database.write((sql) => updateSubjectOfQuestions(sql, ids, subjectId, now));
 }
 
 export async function deleteQuestions(app: App, ids: number[]): Promise<void> {

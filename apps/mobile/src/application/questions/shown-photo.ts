@@ -1,6 +1,5 @@
 import type { Files } from '@/infrastructure/ports/files';
-import type { ShownPhoto } from '@/shared/components/photos/photo';
-import type { Question } from '@/shared/core/question';
+import type { Question, ShownPhoto } from '@/shared/core/question';
 
 export function shownPhoto(files: Files, { photo }: Question): ShownPhoto {
   return { ...photo, uri: files.uriOf(photo.path) };

@@ -1,6 +1,6 @@
 import { deleteAttempt, insertAttempt } from '@/infrastructure/database/attempts';
 import { findQuestion, updateSchedule } from '@/infrastructure/database/questions';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { Connection, SqlReader } from '@/infrastructure/ports/connection';
 import type { Rect } from '@/shared/core/canvas/geometry';
 import type { Attempt, Mode, Question, Result, SavedInk, Schedule } from '@/shared/core/question';
 import { afterAttempt, isSameSchedule } from '@/shared/core/schedule';
@@ -82,7 +82,7 @@ export async function undoResult(
   if (attempt.ink) await removeFiles(app, [attempt.ink.path]);
 }
 
-async function findUnchanged(sql: Connection, id: number, expected: Schedule): Promise<Question> {
+async function findUnchanged(sql: SqlReader, id: number, expected: Schedule): Promise<Question> {
   const question = await findQuestion(sql, id);
   if (!question) throw new Failure('failure.questionGone');
   if (!isSameSchedule(question, expected)) throw new Failure('failure.questionChanged');

@@ -10,7 +10,7 @@ import {
 } from '@test/support/worksheets';
 import { deleteWorksheet, markWorksheet, readFreeWorksheetsLeft } from './worksheets';
 
-const freeLeft = (app) => app.database.read((sql) => readFreeWorksheetsLeft(sql, '2027-03-01'));
+const freeLeft = (app) => readFreeWorksheetsLeft(app.database, '2027-03-01');
 
 describe('the quota', () => {
   test('comes back at local midnight on the first of the month', async () => {

@@ -5,7 +5,7 @@ import {
   readQuotaUsed,
   spendQuota,
 } from '@/infrastructure/database/worksheets';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Job } from '@/shared/core/async/job';
 import { dayOf, monthOf, type Day } from '@/shared/core/days';
 import type { Question } from '@/shared/core/question';
@@ -30,7 +30,7 @@ export interface WorksheetMark extends GivenResult {
   number: number;
 }
 
-export async function readFreeWorksheetsLeft(sql: Connection, today: Day): Promise<number> {
+export async function readFreeWorksheetsLeft(sql: SqlReader, today: Day): Promise<number> {
   return freeWorksheetsLeft(await readQuotaUsed(sql, monthOf(today)));
 }
 
@@ -41,7 +41,7 @@ export async function createWorksheet(
 ): Promise<'created' | 'quotaUsedUp'> {
   const { isPro, language } = app.profile.getState();
   const now = app.clock.now();
-  const left = await app.database.read((sql) => readFreeWorksheetsLeft(sql, dayOf(now)));
+  const left = await readFreeWorksheetsLeft(app.database, dayOf(now));
   if (!isPro && left === 0) return 'quotaUsedUp';
 
   const printed = await makePrintCopies(app, questions, job);

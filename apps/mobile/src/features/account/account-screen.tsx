@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { endSession } from '@/application/account/session';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import type { Notice } from '@/application/errors/notice';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';

@@ -1,7 +1,7 @@
 import { disabledOpacity, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { Banner } from '@/shared/components/status/banner';
 import type { AuthProvider } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';

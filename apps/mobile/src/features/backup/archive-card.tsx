@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
 import { LeadCard } from '@/shared/components/display/card';
 import { Figures } from '@/shared/components/display/figures';
@@ -11,7 +11,7 @@ import { COUNTED } from './wording';
 /** What the phone holds now, over a note on what the screen will do with it. */
 export function ArchiveCard({ note }: { note: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useQuery(countWholeArchive);
+  const query = useDatabaseQuery('archive counts', countWholeArchive, []);
 
   return (
     <Loaded query={query} skeleton={[170]}>

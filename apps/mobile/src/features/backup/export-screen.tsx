@@ -1,9 +1,9 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app';
 import { exportBackup } from '@/application/backup/export-backup';
 import { findKeptBackup } from '@/application/backup/kept-backup';
 import { useAction } from '@/application/hooks/use-action';
-import { useQuery } from '@/application/hooks/use-query';
 import { Button } from '@/shared/components/controls/button';
 import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -21,7 +21,7 @@ export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const progress = useProgress();
-  const kept = useQuery(useCallback(() => findKeptBackup(app), [app]));
+  const kept = useQuery({ queryKey: ['kept backup'], queryFn: () => findKeptBackup(app) });
   const [missingCount, setMissingCount] = useState(0);
 
   const share = useAction(
@@ -42,7 +42,7 @@ export function ExportScreen(): ReactNode {
         return;
       }
       setMissingCount(outcome.missingCount);
-      kept.reload();
+      void kept.refetch();
       share.run(outcome.path);
     },
     'backup.notExported',
@@ -50,7 +50,7 @@ export function ExportScreen(): ReactNode {
 
   function forgetBackup(): void {
     setMissingCount(0);
-    kept.reload();
+    void kept.refetch();
   }
 
   return (

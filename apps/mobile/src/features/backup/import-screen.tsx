@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import type { Backup } from '@/application/backup/format/read-backup';
 import { importBackup, receiveBackup, releaseBackup } from '@/application/backup/import-backup';
 import { useAction } from '@/application/hooks/use-action';
@@ -38,7 +38,7 @@ export function ImportScreen(): ReactNode {
     );
     if (backup === 'cancelled') return 'cancelled';
     try {
-      const current = await app.database.read(countWholeArchive);
+      const current = await countWholeArchive(app.database);
       const isConfirmed = await confirm(replaceWarning({ backup, current }, language));
       if (!isConfirmed) return 'cancelled';
       const outcome = await progress.runCancellable(backupProgress('backup.importing', t), (job) =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { deleteKeptBackup, type KeptBackup } from '@/application/backup/kept-backup';
 import { useAction } from '@/application/hooks/use-action';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';

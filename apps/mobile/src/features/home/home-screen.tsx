@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToday } from '@/application/calendar/today';
 import { WeekAhead } from '@/application/calendar/week-ahead';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -23,7 +23,7 @@ export function HomeScreen(): ReactNode {
   const { t, language } = useTranslation();
   const { height } = useWindowDimensions();
   const today = useToday();
-  const query = useQuery(useCallback((sql) => readHomeSummary(sql, today), [today]));
+  const query = useDatabaseQuery('home summary', readHomeSummary, [today]);
   const isEmpty = query.data?.progress.total === 0;
 
   return (

@@ -6,7 +6,7 @@ import {
 } from '@/infrastructure/database/due-questions';
 import { countByStage } from '@/infrastructure/database/questions';
 import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/weekly-report';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { mondayOf, type Day } from '@/shared/core/days';
 import { progressOf, type Progress } from '@/shared/core/question';
 
@@ -18,7 +18,7 @@ export interface HomeSummary {
   weekAhead: DayCount[];
 }
 
-export async function readHomeSummary(sql: Connection, today: Day): Promise<HomeSummary> {
+export async function readHomeSummary(sql: SqlReader, today: Day): Promise<HomeSummary> {
   return {
     dueCount: await countDue(sql, today),
     nextDueDay: await findNextDueDay(sql, today),

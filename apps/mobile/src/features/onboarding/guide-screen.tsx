@@ -2,7 +2,7 @@ import { corners, space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { updateProfile } from '@/application/profile/profile';
 import { Button } from '@/shared/components/controls/button';

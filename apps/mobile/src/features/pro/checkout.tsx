@@ -1,22 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { useProfile } from '@/application/profile/profile';
+import type { PriceAnswer } from '@/infrastructure/ports/billing';
 import { Button } from '@/shared/components/controls/button';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { useToast } from '@/shared/components/overlays/toast';
 import { Banner } from '@/shared/components/status/banner';
+import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
-import { obtainPro } from './purchase';
-import { usePrice } from './use-price';
+import { askPrice, obtainPro } from './purchase';
 
 export function Checkout(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
-  const { amount, problem, retry } = usePrice();
+  const price = useQuery({ queryKey: ['price'], queryFn: () => askPrice(app) });
+  const amount = price.data?.outcome === 'priced' ? price.data.price : null;
+  const problem = amount !== null || price.isFetching ? null : whyNoPrice(price.data);
   const [lastChoice, setLastChoice] = useState<'buy' | 'restore'>('buy');
   const purchase = useAction(
     'buy or restore Pro',
@@ -31,7 +35,7 @@ export function Checkout(): ReactNode {
 
   function tryAgain(): void {
     purchase.clearMessage();
-    retry();
+    void price.refetch();
   }
 
   // The student may have left to turn the internet on.
@@ -60,6 +64,10 @@ export function Checkout(): ReactNode {
       />
     </>
   );
+}
+
+function whyNoPrice(answer: PriceAnswer | undefined): StringKey {
+  return answer?.outcome === 'offline' ? 'failure.needsInternet' : 'pro.unavailable';
 }
 
 /** Follows the profile rather than a tap, since a parent's approval or a sign-in also brings Pro. */

@@ -1,7 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
-import { useQuery } from '@/application/hooks/use-query';
 import { Button } from '@/shared/components/controls/button';
 import { Card, LeadCard } from '@/shared/components/display/card';
 import { Note, Text } from '@/shared/components/display/text';
@@ -16,7 +16,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 export function ErrorLogScreen(): ReactNode {
   const { errorLog, sharing, system } = useApp();
   const { t } = useTranslation();
-  const query = useQuery(errorLog.read);
+  const query = useQuery({ queryKey: ['error log'], queryFn: errorLog.read });
   const hasEntries = Boolean(query.data?.length);
 
   const share = useAction(
@@ -32,7 +32,7 @@ export function ErrorLogScreen(): ReactNode {
   );
   const clear = useAction('clear error log', async () => {
     await errorLog.clear();
-    query.reload();
+    await query.refetch();
   });
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { updateProfile } from '@/application/profile/profile';
 import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/controls/list-row';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Note } from '@/shared/components/display/text';

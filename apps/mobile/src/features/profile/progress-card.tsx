@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { countByStage } from '@/infrastructure/database/questions';
 import { Badge } from '@/shared/components/display/badge';
 import { Card } from '@/shared/components/display/card';
@@ -14,7 +14,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 
 export function ProgressCard(): ReactNode {
   const { t } = useTranslation();
-  const query = useQuery(countByStage);
+  const query = useDatabaseQuery('stage counts', countByStage, []);
 
   return (
     <Loaded query={query} skeleton={[158]}>

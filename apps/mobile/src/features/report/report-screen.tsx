@@ -1,9 +1,9 @@
 import { sizes, space } from '@ramak/tokens';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/application/calendar/today';
 import { headlineFigures } from '@/application/calendar/week-figures';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { QuestionTile } from '@/application/questions/question-tile';
 import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
@@ -37,11 +37,11 @@ export function ReportScreen(): ReactNode {
     () => ({ ...EVERY_QUESTION, week: monday, subjectId }),
     [monday, subjectId],
   );
-  const query = useQuery(
-    useCallback(
-      (sql) => readWeekReport(sql, { monday, subjectId }, language),
-      [monday, subjectId, language],
-    ),
+  const query = useDatabaseQuery(
+    'weekly report',
+    readWeekReport,
+    [{ monday, subjectId }, language],
+    { keepsPreviousData: true },
   );
   const subjects = query.data?.subjects ?? [];
   const hasQuestions = Boolean(query.data?.bySubject.length);

@@ -6,7 +6,7 @@ import { readWeekReport } from './week-report';
 let app;
 
 function reportOf(monday, subjectId = null) {
-  return app.database.read((sql) => readWeekReport(sql, { monday, subjectId }, 'en'));
+  return readWeekReport(app.database, { monday, subjectId }, 'en');
 }
 
 beforeEach(async () => {

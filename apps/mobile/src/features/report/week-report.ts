@@ -7,7 +7,7 @@ import {
   type Tally,
   type WeekFigures,
 } from '@/infrastructure/database/weekly-report';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { DAYS_IN_WEEK, daysAfter, type Day } from '@/shared/core/days';
 import { countIn, nameOf, type Label } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
@@ -28,7 +28,7 @@ export interface WeekReport {
 }
 
 export async function readWeekReport(
-  sql: Connection,
+  sql: SqlReader,
   scope: ReportScope,
   language: Language,
 ): Promise<WeekReport> {

@@ -1,7 +1,6 @@
-import { useCallback } from 'react';
 import { useToday } from '@/application/calendar/today';
-import { useQuery } from '@/application/hooks/use-query';
 import { useProfile } from '@/application/profile/profile';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { readFreeWorksheetsLeft } from '@/application/worksheets/worksheets';
 import { firstOfNextMonth, type Day } from '@/shared/core/days';
 import { FREE_WORKSHEETS_A_MONTH } from '@/shared/core/worksheet';
@@ -19,9 +18,7 @@ export function useQuota(): Quota {
   const { t } = useTranslation();
   const { isPro } = useProfile();
   const today = useToday();
-  const { data: left } = useQuery(
-    useCallback((sql) => readFreeWorksheetsLeft(sql, today), [today]),
-  );
+  const { data: left } = useDatabaseQuery('quota', readFreeWorksheetsLeft, [today]);
   const freeSummary =
     left === undefined ? ' ' : t('worksheets.quota', { left, limit: FREE_WORKSHEETS_A_MONTH });
 

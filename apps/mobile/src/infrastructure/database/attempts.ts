@@ -1,6 +1,6 @@
 import { rectSchema } from '@/shared/core/canvas/geometry-schemas';
 import type { Attempt } from '@/shared/core/question';
-import type { Connection, SqlValue } from '../ports/connection';
+import type { Connection, SqlReader, SqlValue } from '../ports/connection';
 import { placeholdersFor } from './question-rows';
 
 interface AttemptRow extends Omit<Attempt, 'ink'> {
@@ -34,7 +34,7 @@ export async function insertAttempt(
 
 /** Reads whole attempts. `clauses` is what follows `FROM attempts`. */
 export async function selectAttempts(
-  sql: Connection,
+  sql: SqlReader,
   clauses: string,
   values: SqlValue[] = [],
 ): Promise<Attempt[]> {
@@ -50,7 +50,7 @@ export async function selectAttempts(
 }
 
 /** Oldest first. */
-export function listAttempts(sql: Connection, questionId: number): Promise<Attempt[]> {
+export function listAttempts(sql: SqlReader, questionId: number): Promise<Attempt[]> {
   return selectAttempts(sql, 'WHERE question_id = ? ORDER BY id', [questionId]);
 }
 

@@ -20,10 +20,7 @@ async function addNoteThenFail(sql) {
 test('a read never sees a write that goes on to fail', async () => {
   const database = await aDatabase();
 
-  const [, read] = await Promise.allSettled([
-    database.write(addNoteThenFail),
-    database.read(readNotes),
-  ]);
+  const [, read] = await Promise.allSettled([database.write(addNoteThenFail), readNotes(database)]);
 
   expect(read.value).toEqual([]);
 });
@@ -33,7 +30,7 @@ test('overlapping writes are both stored', async () => {
 
   await Promise.all([database.write(addNote), database.write(addNote)]);
 
-  expect(await database.read(readNotes)).toHaveLength(2);
+  expect(await readNotes(database)).toHaveLength(2);
 });
 
 test('a listener hears of a write', async () => {
@@ -44,4 +41,16 @@ test('a listener hears of a write', async () => {
   await database.write(addNote);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a write can land between the statements of a slow read', async () => {
+  const database = await aDatabase();
+
+  async function readAroundAWrite(sql) {
+    await readNotes(sql);
+    await database.write(addNote);
+    return readNotes(sql);
+  }
+
+  expect(await readAroundAWrite(database)).toHaveLength(1);
 });

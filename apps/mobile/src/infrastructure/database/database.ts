@@ -1,24 +1,27 @@
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
-import type { Connection, SqlValue } from '../ports/connection';
+import type { Connection, SqlReader, SqlValue } from '../ports/connection';
 import { logAs, type ErrorLog } from '../ports/error-log';
 
-export type Work<Value> = (sql: Connection) => Promise<Value>;
+/** Holds the database's lock while it runs, so it does nothing but SQL, and only through `sql`. */
+export type Transaction<Value> = (sql: Connection) => Promise<Value>;
 
-export interface Database {
-  read: <Value>(work: Work<Value>) => Promise<Value>;
+export interface Database extends SqlReader {
+  /** For several reads with no write between them. */
+  readTogether: <Value>(work: (sql: SqlReader) => Promise<Value>) => Promise<Value>;
   /** Runs in one transaction: all of it is stored, or none. */
-  write: <Value>(work: Work<Value>) => Promise<Value>;
+  write: <Value>(work: Transaction<Value>) => Promise<Value>;
   /** Calls the listener after every write. Returns an unsubscribe function. */
   onChange: (listener: () => void) => () => void;
 }
 
-/** Reads and writes take turns, because a query on a connection joins any transaction open on it. */
+/** Statements wait in one queue, because a query on a connection joins any transaction open on it. */
 export function createDatabase(connection: Connection, errorLog: ErrorLog): Database {
   const enqueue = createSerialQueue();
   const listeners = new Set<() => void>();
 
   return {
-    read: (work) => enqueue(() => work(connection)),
+    getAllAsync: (statement, values) => enqueue(() => connection.getAllAsync(statement, values)),
+    readTogether: (work) => enqueue(() => work(connection)),
     async write(work) {
       const value = await enqueue(() => inTransaction(connection, errorLog, work));
       for (const listener of listeners) listener();
@@ -34,7 +37,7 @@ export function createDatabase(connection: Connection, errorLog: ErrorLog): Data
 export async function inTransaction<Value>(
   sql: Connection,
   errorLog: ErrorLog,
-  work: Work<Value>,
+  work: Transaction<Value>,
 ): Promise<Value> {
   await sql.execAsync('BEGIN IMMEDIATE');
   try {
@@ -50,7 +53,7 @@ export async function inTransaction<Value>(
 
 /** For a query that always has a row, such as a count. */
 export async function getRow<Row>(
-  sql: Connection,
+  sql: SqlReader,
   statement: string,
   values: SqlValue[] = [],
 ): Promise<Row> {

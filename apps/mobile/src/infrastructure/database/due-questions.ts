@@ -1,6 +1,6 @@
-import { daysAfter, DAYS_IN_WEEK, type Day } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysAfter, type Day } from '@/shared/core/days';
 import type { LabelFilter, LabelGroup } from '@/shared/core/labels';
-import type { Connection } from '../ports/connection';
+import type { SqlReader } from '../ports/connection';
 import { allOf, inSubject, NO_LIMIT, oneOf } from './conditions';
 import { getRow } from './database';
 
@@ -17,7 +17,7 @@ export interface DayCount {
   count: number;
 }
 
-export async function countDue(sql: Connection, today: Day): Promise<number> {
+export async function countDue(sql: SqlReader, today: Day): Promise<number> {
   const { count } = await getRow<{ count: number }>(
     sql,
     `SELECT COUNT(*) AS count FROM ${SCHEDULED} AND due_date <= ?`,
@@ -26,7 +26,7 @@ export async function countDue(sql: Connection, today: Day): Promise<number> {
   return count;
 }
 
-export function countDueByGroup(sql: Connection, today: Day): Promise<LabelGroup[]> {
+export function countDueByGroup(sql: SqlReader, today: Day): Promise<LabelGroup[]> {
   return sql.getAllAsync<LabelGroup>(
     `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
      FROM ${SCHEDULED} AND due_date <= ? GROUP BY subject_id, error_reason_id`,
@@ -35,11 +35,7 @@ export function countDueByGroup(sql: Connection, today: Day): Promise<LabelGroup
 }
 
 /** Longest overdue first, then oldest. */
-export async function listDueIds(
-  sql: Connection,
-  today: Day,
-  filter: DueFilter,
-): Promise<number[]> {
+export async function listDueIds(sql: SqlReader, today: Day, filter: DueFilter): Promise<number[]> {
   const where = allOf(inSubject(filter.subjectId), oneOf('error_reason_id', filter.reasonIds));
   const rows = await sql.getAllAsync<{ id: number }>(
     `SELECT id FROM ${SCHEDULED} AND due_date <= ? AND ${where.text} ORDER BY due_date, id LIMIT ?`,
@@ -48,7 +44,7 @@ export async function listDueIds(
   return rows.map(({ id }) => id);
 }
 
-export async function findNextDueDay(sql: Connection, today: Day): Promise<Day | null> {
+export async function findNextDueDay(sql: SqlReader, today: Day): Promise<Day | null> {
   const { day } = await getRow<{ day: Day | null }>(
     sql,
     `SELECT MIN(due_date) AS day FROM ${SCHEDULED} AND due_date > ?`,
@@ -58,7 +54,7 @@ export async function findNextDueDay(sql: Connection, today: Day): Promise<Day |
 }
 
 /** What comes due on each of the seven days after today. */
-export async function countWeekAhead(sql: Connection, today: Day): Promise<DayCount[]> {
+export async function countWeekAhead(sql: SqlReader, today: Day): Promise<DayCount[]> {
   const rows = await sql.getAllAsync<DayCount>(
     `SELECT due_date AS day, COUNT(*) AS count
      FROM ${SCHEDULED} AND due_date > ? AND due_date <= ? GROUP BY due_date`,

@@ -1,11 +1,11 @@
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 import { getRow } from './database';
 
 /** What the store last said of Pro. `lost` is a refund that the account has yet to hear of. */
 export type PurchaseRecord =
   { state: 'none'; purchaseId: null } | { state: 'owned' | 'lost'; purchaseId: string };
 
-export function readPurchaseRecord(sql: Connection): Promise<PurchaseRecord> {
+export function readPurchaseRecord(sql: SqlReader): Promise<PurchaseRecord> {
   return getRow(sql, 'SELECT store_state AS state, purchase_id AS purchaseId FROM entitlement');
 }
 

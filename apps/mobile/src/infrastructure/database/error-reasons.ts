@@ -1,12 +1,12 @@
 import type { ErrorReason, LabelCounts } from '@/shared/core/labels';
 import { tidy } from '@/shared/core/text';
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 
 interface ReasonRow extends Omit<ErrorReason, 'isBuiltIn'> {
   isBuiltIn: number;
 }
 
-export async function listReasons(sql: Connection): Promise<ErrorReason[]> {
+export async function listReasons(sql: SqlReader): Promise<ErrorReason[]> {
   const rows = await sql.getAllAsync<ReasonRow>(
     `SELECT id, label_tr AS labelTr, label_en AS labelEn, is_built_in AS isBuiltIn
      FROM error_reasons ORDER BY id`,
@@ -16,7 +16,7 @@ export async function listReasons(sql: Connection): Promise<ErrorReason[]> {
 }
 
 /** The student's own reason has one label for both languages. */
-export async function addReason(sql: Connection, label: string): Promise<number> {
+export async function insertReason(sql: Connection, label: string): Promise<number> {
   const { lastInsertRowId } = await sql.runAsync(
     'INSERT INTO error_reasons (label_tr, label_en, is_built_in) VALUES (?1, ?1, 0)',
     [tidy(label)],
@@ -24,7 +24,7 @@ export async function addReason(sql: Connection, label: string): Promise<number>
   return lastInsertRowId;
 }
 
-export async function renameReason(sql: Connection, id: number, label: string): Promise<void> {
+export async function updateReasonLabel(sql: Connection, id: number, label: string): Promise<void> {
   await sql.runAsync(
     'UPDATE error_reasons SET label_tr = ?1, label_en = ?1 WHERE id = ?2 AND NOT is_built_in',
     [tidy(label), id],
@@ -32,11 +32,11 @@ export async function renameReason(sql: Connection, id: number, label: string): 
 }
 
 /** Its questions stay, with no reason. */
-export async function deleteReason(sql: Connection, id: number): Promise<void> {
+export async function deleteReasonRow(sql: Connection, id: number): Promise<void> {
   await sql.runAsync('DELETE FROM error_reasons WHERE id = ? AND NOT is_built_in', [id]);
 }
 
-export async function countByReason(sql: Connection): Promise<LabelCounts> {
+export async function countByReason(sql: SqlReader): Promise<LabelCounts> {
   const rows = await sql.getAllAsync<{ id: number | null; count: number }>(
     'SELECT error_reason_id AS id, COUNT(*) AS count FROM questions GROUP BY error_reason_id',
     [],

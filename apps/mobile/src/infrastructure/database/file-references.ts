@@ -1,7 +1,7 @@
-import type { Connection } from '../ports/connection';
+import type { SqlReader } from '../ports/connection';
 
 /** The path of every file that a row points to. */
-export async function listReferencedPaths(sql: Connection): Promise<string[]> {
+export async function listReferencedPaths(sql: SqlReader): Promise<string[]> {
   const rows = await sql.getAllAsync<{ path: string }>(
     `SELECT photo_path AS path FROM questions
      UNION ALL SELECT solution_photo_path FROM questions WHERE solution_photo_path IS NOT NULL

@@ -1,5 +1,5 @@
 import type { Identity, Language, Preferences, Profile } from '@/shared/core/profile';
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 import { getRow } from './database';
 
 type Flag = 'reminderOn' | 'weeklyReminderOn' | 'onboardingSeen' | 'isPro';
@@ -13,7 +13,7 @@ export async function addProfileIfMissing(sql: Connection, language: Language): 
   ]);
 }
 
-export async function readProfile(sql: Connection): Promise<Profile> {
+export async function readProfile(sql: SqlReader): Promise<Profile> {
   const row = await getRow<ProfileRow>(
     sql,
     `SELECT avatar_type AS avatarType, avatar_value AS avatarValue, display_name AS displayName,

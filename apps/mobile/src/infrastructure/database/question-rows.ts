@@ -1,7 +1,7 @@
 import { rectListSchema } from '@/shared/core/canvas/geometry-schemas';
 import type { Question, QuestionContent, Schedule } from '@/shared/core/question';
 import { nameKey, searchKey } from '@/shared/core/text';
-import type { Connection, SqlValue } from '../ports/connection';
+import type { SqlReader, SqlValue } from '../ports/connection';
 
 interface QuestionRow extends Omit<Question, 'photo'> {
   path: string;
@@ -12,7 +12,7 @@ interface QuestionRow extends Omit<Question, 'photo'> {
 
 /** Reads whole questions. `clauses` is what follows `FROM questions`. */
 export async function selectQuestions(
-  sql: Connection,
+  sql: SqlReader,
   clauses: string,
   values: SqlValue[] = [],
 ): Promise<Question[]> {

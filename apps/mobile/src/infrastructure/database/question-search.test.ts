@@ -6,9 +6,7 @@ import { EVERY_QUESTION, searchQuestions } from './question-search';
 let app;
 
 async function topicsFound(filter) {
-  const found = await app.database.read((sql) =>
-    searchQuestions(sql, { ...EVERY_QUESTION, ...filter }, 10),
-  );
+  const found = await searchQuestions(app.database, { ...EVERY_QUESTION, ...filter }, 10);
   return found.map(({ topic }) => topic);
 }
 

@@ -2,7 +2,7 @@ import type { Day } from '@/shared/core/days';
 import type { LabelFilter, Subject } from '@/shared/core/labels';
 import type { Question, Stage } from '@/shared/core/question';
 import { nameKey, searchKey } from '@/shared/core/text';
-import type { Connection } from '../ports/connection';
+import type { SqlReader } from '../ports/connection';
 import { allOf, ALWAYS, inSubject, NO_LIMIT, oneOf, type Condition } from './conditions';
 import { placeholdersFor, selectQuestions } from './question-rows';
 import { listSubjects } from './subjects';
@@ -42,7 +42,7 @@ function mentions(word: string, subjects: Subject[]): Condition {
   };
 }
 
-async function whereClauseOf(sql: Connection, filter: QuestionFilter): Promise<Condition> {
+async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Condition> {
   const words = searchKey(filter.search).split(' ').filter(Boolean);
   const subjects = words.length > 0 ? await listSubjects(sql) : [];
   return allOf(
@@ -58,7 +58,7 @@ async function whereClauseOf(sql: Connection, filter: QuestionFilter): Promise<C
 
 /** Newest first. */
 export async function searchQuestions(
-  sql: Connection,
+  sql: SqlReader,
   filter: QuestionFilter,
   limit: number,
 ): Promise<Question[]> {
@@ -71,7 +71,7 @@ export async function searchQuestions(
 
 /** Newest first. */
 export async function searchQuestionIds(
-  sql: Connection,
+  sql: SqlReader,
   filter: QuestionFilter,
   limit = NO_LIMIT,
 ): Promise<number[]> {
@@ -84,7 +84,7 @@ export async function searchQuestionIds(
 }
 
 /** The topics used in a subject, latest first. */
-export async function listTopics(sql: Connection, subjectName: string): Promise<string[]> {
+export async function listTopics(sql: SqlReader, subjectName: string): Promise<string[]> {
   const rows = await sql.getAllAsync<{ topic: string }>(
     `SELECT topic FROM questions
      WHERE subject_id = (SELECT id FROM subjects WHERE name_key = ?) AND topic IS NOT NULL

@@ -7,7 +7,7 @@ import {
   type Schedule,
   type StageCounts,
 } from '@/shared/core/question';
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
@@ -32,13 +32,13 @@ export async function insertQuestion(
   return lastInsertRowId;
 }
 
-export async function findQuestion(sql: Connection, id: number): Promise<Question | null> {
+export async function findQuestion(sql: SqlReader, id: number): Promise<Question | null> {
   const [question] = await selectQuestions(sql, 'WHERE id = ?', [id]);
   return question ?? null;
 }
 
 /** In the order of `ids`, without those that no longer exist. */
-export async function findQuestions(sql: Connection, ids: number[]): Promise<Question[]> {
+export async function findQuestions(sql: SqlReader, ids: number[]): Promise<Question[]> {
   const questions = await selectQuestions(sql, `WHERE id IN (${placeholdersFor(ids)})`, ids);
   return questions.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
 }
@@ -69,7 +69,7 @@ export async function updateSchedule(
   );
 }
 
-export async function moveQuestions(
+export async function updateSubjectOfQuestions(
   sql: Connection,
   ids: number[],
   subjectId: number,
@@ -93,12 +93,12 @@ export async function deleteQuestionRows(sql: Connection, ids: number[]): Promis
   return [...questions.flatMap(photoPathsOf), ...inks.flatMap(({ path }) => path ?? [])];
 }
 
-export async function countQuestions(sql: Connection): Promise<number> {
+export async function countQuestions(sql: SqlReader): Promise<number> {
   return (await getRow<{ count: number }>(sql, 'SELECT COUNT(*) AS count FROM questions')).count;
 }
 
 /** A count for each range of the index takes half the time of one GROUP BY over it. */
-export function countByStage(sql: Connection): Promise<StageCounts> {
+export function countByStage(sql: SqlReader): Promise<StageCounts> {
   const counts = STAGES.map(
     (stage) => `(SELECT COUNT(*) FROM questions WHERE stage = '${stage}') AS "${stage}"`,
   );

@@ -1,9 +1,9 @@
 import type { Instant } from '@/shared/core/days';
 import type { LabelCounts, Subject } from '@/shared/core/labels';
 import { nameKey, tidy } from '@/shared/core/text';
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 
-export function listSubjects(sql: Connection): Promise<Subject[]> {
+export function listSubjects(sql: SqlReader): Promise<Subject[]> {
   return sql.getAllAsync<Subject>(
     'SELECT id, name, created_at AS createdAt FROM subjects ORDER BY id',
     [],
@@ -29,7 +29,7 @@ export async function findOrAddSubject(
   return lastInsertRowId;
 }
 
-export async function renameSubject(sql: Connection, id: number, name: string): Promise<void> {
+export async function updateSubjectName(sql: Connection, id: number, name: string): Promise<void> {
   await sql.runAsync('UPDATE subjects SET name = ?, name_key = ? WHERE id = ?', [
     tidy(name),
     nameKey(name),
@@ -38,25 +38,24 @@ export async function renameSubject(sql: Connection, id: number, name: string): 
 }
 
 /** The database refuses this while the subject has questions. */
-export async function deleteSubject(sql: Connection, id: number): Promise<void> {
+export async function deleteSubjectRow(sql: Connection, id: number): Promise<void> {
   await sql.runAsync('DELETE FROM subjects WHERE id = ?', [id]);
 }
 
-export async function mergeSubject(
+export async function replaceSubjectOfQuestions(
   sql: Connection,
   id: number,
-  intoId: number,
+  targetSubjectId: number,
   now: Instant,
 ): Promise<void> {
   await sql.runAsync('UPDATE questions SET subject_id = ?, updated_at = ? WHERE subject_id = ?', [
-    intoId,
+    targetSubjectId,
     now,
     id,
   ]);
-  await deleteSubject(sql, id);
 }
 
-export async function countBySubject(sql: Connection): Promise<LabelCounts> {
+export async function countBySubject(sql: SqlReader): Promise<LabelCounts> {
   const rows = await sql.getAllAsync<{ id: number; count: number }>(
     'SELECT subject_id AS id, COUNT(*) AS count FROM questions GROUP BY subject_id',
     [],

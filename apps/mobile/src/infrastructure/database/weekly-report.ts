@@ -1,6 +1,6 @@
 import { DAYS_IN_WEEK, daysAfter, startOf, type Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
-import type { Connection } from '../ports/connection';
+import type { SqlReader } from '../ports/connection';
 import { allOf, inSubject, type Condition } from './conditions';
 import { getRow } from './database';
 
@@ -50,7 +50,7 @@ export function touchedInWeek(monday: Day): Condition {
 }
 
 export async function readWeekFigures(
-  sql: Connection,
+  sql: SqlReader,
   { monday, subjectId }: ReportScope,
 ): Promise<WeekFigures> {
   const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
@@ -72,7 +72,7 @@ export async function readWeekFigures(
   return { ...questions, ...attempts };
 }
 
-export function countWeekByGroup(sql: Connection, monday: Day): Promise<LabelGroup[]> {
+export function countWeekByGroup(sql: SqlReader, monday: Day): Promise<LabelGroup[]> {
   const added = inWeek('created_at', monday);
   const attempted = inWeek('at', monday);
   return sql.getAllAsync<LabelGroup>(
@@ -86,7 +86,7 @@ export function countWeekByGroup(sql: Connection, monday: Day): Promise<LabelGro
 
 /** Adding a question counts as a miss of its topic, and so does each attempt that failed. */
 export function listMostMissedTopics(
-  sql: Connection,
+  sql: SqlReader,
   { monday, subjectId }: ReportScope,
 ): Promise<Tally[]> {
   const added = allOf(inWeek('created_at', monday), inSubject(subjectId));

@@ -2,7 +2,7 @@ import type { ErrorReason, Subject } from '@/shared/core/labels';
 import type { Preferences } from '@/shared/core/profile';
 import type { Attempt, Question, Result } from '@/shared/core/question';
 import type { Worksheet } from '@/shared/core/worksheet';
-import type { Connection } from '../ports/connection';
+import type { SqlReader } from '../ports/connection';
 import { selectAttempts } from './attempts';
 import { getRow } from './database';
 import { listReasons } from './error-reasons';
@@ -32,7 +32,7 @@ export interface WholeArchive {
 
 export type ArchiveCounts = Record<'questions' | 'attempts' | 'worksheets', number>;
 
-export async function readWholeArchive(sql: Connection): Promise<WholeArchive> {
+export async function readWholeArchive(sql: SqlReader): Promise<WholeArchive> {
   const profile = await readProfile(sql);
   return {
     profile: {
@@ -60,7 +60,7 @@ export async function readWholeArchive(sql: Connection): Promise<WholeArchive> {
   };
 }
 
-export function countWholeArchive(sql: Connection): Promise<ArchiveCounts> {
+export function countWholeArchive(sql: SqlReader): Promise<ArchiveCounts> {
   return getRow<ArchiveCounts>(
     sql,
     `SELECT (SELECT COUNT(*) FROM questions) AS questions,

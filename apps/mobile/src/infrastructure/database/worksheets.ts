@@ -1,7 +1,7 @@
 import type { Instant, Month } from '@/shared/core/days';
 import type { Result } from '@/shared/core/question';
 import type { Worksheet, WorksheetEntry } from '@/shared/core/worksheet';
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 import { findQuestions } from './questions';
 
 const SELECT_WORKSHEETS = `
@@ -32,11 +32,11 @@ export async function insertWorksheet(
 }
 
 /** Newest first. */
-export function listWorksheets(sql: Connection): Promise<Worksheet[]> {
+export function listWorksheets(sql: SqlReader): Promise<Worksheet[]> {
   return sql.getAllAsync<Worksheet>(`${SELECT_WORKSHEETS} GROUP BY id ORDER BY id DESC`, []);
 }
 
-export async function findWorksheet(sql: Connection, id: number | null): Promise<Worksheet | null> {
+export async function findWorksheet(sql: SqlReader, id: number | null): Promise<Worksheet | null> {
   const [worksheet] = await sql.getAllAsync<Worksheet>(
     `${SELECT_WORKSHEETS} WHERE id = ? GROUP BY id`,
     [id],
@@ -48,7 +48,7 @@ export async function deleteWorksheetRow(sql: Connection, id: number): Promise<v
   await sql.runAsync('DELETE FROM worksheets WHERE id = ?', [id]);
 }
 
-export async function listEntries(sql: Connection, worksheetId: number): Promise<WorksheetEntry[]> {
+export async function listEntries(sql: SqlReader, worksheetId: number): Promise<WorksheetEntry[]> {
   const rows = await sql.getAllAsync<{
     number: number;
     questionId: number | null;
@@ -81,7 +81,7 @@ export async function markEntry(
   return changes === 1;
 }
 
-export async function readQuotaUsed(sql: Connection, month: Month): Promise<number> {
+export async function readQuotaUsed(sql: SqlReader, month: Month): Promise<number> {
   const [row] = await sql.getAllAsync<{ count: number }>(
     'SELECT count FROM pdf_quota WHERE month_key = ?',
     [month],

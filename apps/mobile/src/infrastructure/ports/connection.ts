@@ -1,11 +1,15 @@
 export type SqlValue = string | number | null;
 
+/** What a function needs if it only reads. */
+export interface SqlReader {
+  getAllAsync<Row>(statement: string, values: SqlValue[]): Promise<Row[]>;
+}
+
 /** The part of expo-sqlite's database that the app uses. */
-export interface Connection {
+export interface Connection extends SqlReader {
   execAsync(statements: string): Promise<void>;
   runAsync(
     statement: string,
     values: SqlValue[],
   ): Promise<{ lastInsertRowId: number; changes: number }>;
-  getAllAsync<Row>(statement: string, values: SqlValue[]): Promise<Row[]>;
 }

@@ -27,6 +27,12 @@ export interface QuestionPhoto extends Size {
   covers: Region[];
 }
 
+/** A photo that can be drawn, with the covers that lie on it. */
+export interface ShownPhoto extends Size {
+  uri: string;
+  covers: Region[];
+}
+
 /** What the student enters, and may edit. */
 export interface QuestionContent {
   subjectId: number;

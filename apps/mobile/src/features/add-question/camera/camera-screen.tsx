@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
 import type { ErrorLog } from '@/infrastructure/ports/error-log';

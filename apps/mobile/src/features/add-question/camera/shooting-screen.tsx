@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction, type Action } from '@/application/hooks/use-action';
 import type { Shutter } from '@/infrastructure/ports/camera';
 import { Button } from '@/shared/components/controls/button';

@@ -1,10 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import type { App } from '@/application/app';
-import { useApp } from '@/application/app-context';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useApp, type App } from '@/application/app';
 import { useForeground } from '@/application/hooks/use-foreground';
-import { useSnapshot } from '@/application/hooks/use-query';
-import type { Connection } from '@/infrastructure/ports/connection';
 import { useToast } from '@/shared/components/overlays/toast';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import { parseId } from '@/shared/core/route-params';
@@ -23,13 +21,13 @@ interface Opening {
 
 async function readOpening(
   app: App,
-  sql: Connection,
+
   params: Record<string, unknown>,
 ): Promise<Opening> {
   const note = params.resume === undefined ? null : await takePickNote(app);
   if (note) return note;
   const questionId = parseId(params.question);
-  const saved = questionId === null ? null : await readDraftOf(sql, app.files, questionId);
+  const saved = questionId === null ? null : await readDraftOf(app.database, app.files, questionId);
   return { draft: saved ?? EMPTY_DRAFT };
 }
 
@@ -37,7 +35,7 @@ async function readOpening(
 export function DraftProvider({ children }: { children: ReactNode }): ReactNode {
   const app = useApp();
   const [params] = useState(useLocalSearchParams());
-  const query = useSnapshot(useCallback((sql) => readOpening(app, sql, params), [app, params]));
+  const query = useQuery({ queryKey: ['draft', params], queryFn: () => readOpening(app, params) });
 
   if (!query.data) return <LoadingScreen query={query} />;
   return <OpenDraft {...query.data}>{children}</OpenDraft>;

@@ -2,8 +2,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import type { App } from '@/application/app';
-import { useApp } from '@/application/app-context';
+import { useApp, type App } from '@/application/app';
 import { removeFiles } from '@/application/files/stored-files';
 import { draftSchema, targetSchema } from './draft';
 

@@ -8,14 +8,14 @@ import {
 } from '@/application/questions/save-questions';
 import { findQuestion } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Files } from '@/infrastructure/ports/files';
 import { coversWithin } from '@/shared/core/canvas/regions';
 import { nameOf } from '@/shared/core/labels';
 import { newPhoto, NO_EDIT, type Draft, type DraftPhoto } from './draft';
 
 export async function readDraftOf(
-  sql: Connection,
+  sql: SqlReader,
   files: Files,
   questionId: number,
 ): Promise<Draft | null> {

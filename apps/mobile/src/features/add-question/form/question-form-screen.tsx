@@ -1,8 +1,8 @@
 import { space } from '@ramak/tokens';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { useSnapshot } from '@/application/hooks/use-query';
 import { readLabels } from '@/application/labels/read-labels';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { Column, Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -25,7 +25,7 @@ export function QuestionFormScreen(): ReactNode {
   const { t, language } = useTranslation();
   const column = useColumnStyle();
   const draft = useDraft((state) => state);
-  const query = useSnapshot(useCallback((sql) => readLabels(sql, language), [language]));
+  const query = useDatabaseQuery('labels', readLabels, [language]);
   const list = useRef<FlatList<DraftItem>>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 

@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { listTopics } from '@/infrastructure/database/question-search';
 import { Chip } from '@/shared/components/controls/chip';
 import { TextField } from '@/shared/components/controls/text-field';
@@ -17,9 +17,7 @@ export function TopicField(): ReactNode {
   const { change } = useDraftStore();
   const subject = useDraft((draft) => draft.subject);
   const topic = useDraft((draft) => draft.topic);
-  const { data: usedTopics = [] } = useSnapshot(
-    useCallback((sql) => listTopics(sql, subject), [subject]),
-  );
+  const { data: usedTopics = [] } = useDatabaseQuery('topics', listTopics, [subject]);
 
   const typed = searchKey(topic);
   const suggestions = usedTopics

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import type { App } from '@/application/app';
-import { useApp } from '@/application/app-context';
+import { useApp, type App } from '@/application/app';
 import { Failure } from '@/application/errors/failure';
 import { useAction, type Action } from '@/application/hooks/use-action';
 import { useProgress } from '@/shared/components/dialogs/use-progress';

@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { deleteQuestions } from '@/application/questions/save-questions';
 import { useSelection } from '@/application/questions/selection';

@@ -1,7 +1,7 @@
 import { readLabels } from '@/application/labels/read-labels';
 import { listAttempts } from '@/infrastructure/database/attempts';
 import { findQuestion } from '@/infrastructure/database/questions';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { nameOf } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
 import type { Attempt, Question } from '@/shared/core/question';
@@ -14,7 +14,7 @@ export interface QuestionDetail {
 }
 
 export async function readQuestionDetail(
-  sql: Connection,
+  sql: SqlReader,
   id: number | null,
   language: Language,
 ): Promise<QuestionDetail | null> {

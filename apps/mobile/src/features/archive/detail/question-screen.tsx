@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -24,9 +24,7 @@ export function QuestionScreen(): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
   const id = parseId(useLocalSearchParams().id);
-  const query = useQuery(
-    useCallback((sql) => readQuestionDetail(sql, id, language), [id, language]),
-  );
+  const query = useDatabaseQuery('question detail', readQuestionDetail, [id, language]);
   const question = query.data?.question;
 
   return (

@@ -1,13 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useQuery } from '@/application/hooks/use-query';
 import { readLabels, type Labels } from '@/application/labels/read-labels';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { useSelection } from '@/application/questions/selection';
 import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
 import { countQuestions } from '@/infrastructure/database/questions';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Screen } from '@/shared/components/layout/screen';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
@@ -21,7 +21,7 @@ import { SelectionActions } from './selection-actions';
 import { useArchiveFilter } from './use-archive-filter';
 
 async function readOverview(
-  sql: Connection,
+  sql: SqlReader,
   language: Language,
 ): Promise<Labels & { total: number }> {
   return { ...(await readLabels(sql, language)), total: await countQuestions(sql) };
@@ -30,7 +30,9 @@ async function readOverview(
 export function ArchiveScreen(): ReactNode {
   const { t, language } = useTranslation();
   const isSelecting = useSelection((selection) => selection.isSelecting);
-  const overview = useQuery(useCallback((sql) => readOverview(sql, language), [language]));
+  const overview = useDatabaseQuery('archive overview', readOverview, [language], {
+    keepsPreviousData: true,
+  });
   const { subjects = [], reasons = [], total } = overview.data ?? {};
   const [filter, setFilter] = useArchiveFilter({ subjects, reasons });
   useBackStopsSelecting();
@@ -46,7 +48,7 @@ export function ArchiveScreen(): ReactNode {
         header={
           <>
             <ArchiveHeader total={total} reasons={reasons} filter={filter} onChange={setFilter} />
-            {overview.hasFailed && <NotLoaded query={overview} skeleton={[]} />}
+            {overview.isError && <NotLoaded query={overview} skeleton={[]} />}
           </>
         }
         pinned={

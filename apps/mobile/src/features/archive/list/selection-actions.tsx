@@ -2,12 +2,11 @@ import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
-import { deleteQuestions } from '@/application/questions/save-questions';
+import { deleteQuestions, moveQuestions } from '@/application/questions/save-questions';
 import { useSelection } from '@/application/questions/selection';
 import { searchQuestionIds, type QuestionFilter } from '@/infrastructure/database/question-search';
-import { moveQuestions } from '@/infrastructure/database/questions';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -43,7 +42,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
     async () => {
       // One more than fits, to learn whether any were left out.
       const limit = MAX_WORKSHEET_QUESTIONS + 1;
-      const newestFirst = await app.database.read((sql) => searchQuestionIds(sql, filter, limit));
+      const newestFirst = await searchQuestionIds(app.database, filter, limit);
       const leftOut = newestFirst.splice(MAX_WORKSHEET_QUESTIONS);
       // An exam prints in the order that it was photographed.
       pick([...newestFirst.toReversed(), ...leftOut]);
@@ -53,9 +52,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
 
   const move = useAction('move questions', async (subjectId: number) => {
     await subjectSheet.close();
-    await app.database.write((sql) =>
-      moveQuestions(sql, ids, subjectId, app.clock.now().toISOString()),
-    );
+    await moveQuestions(app, ids, subjectId);
     toast(t('archive.moved', { count }));
     stop();
   });

@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
 import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
 import { Badge } from '@/shared/components/display/badge';

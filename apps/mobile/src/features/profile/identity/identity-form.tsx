@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { discardFiles } from '@/application/files/stored-files';
 import { useAction } from '@/application/hooks/use-action';
 import {

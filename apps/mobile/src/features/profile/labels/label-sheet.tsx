@@ -34,7 +34,7 @@ interface LabelSheetProps {
   editing: LabelEditing;
   /** Every name in use, the edited label's own included. */
   existing: Label[];
-  onSave: (name: string) => Promise<unknown>;
+  onSave: (name: string) => Promise<void>;
   onDelete: (label: CountedLabel) => void;
 }
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addReason } from '@/infrastructure/database/error-reasons';
+import { insertReason } from '@/infrastructure/database/error-reasons';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { controls, tap, type } from '@test/support/student';
@@ -8,7 +8,7 @@ let app;
 
 beforeEach(async () => {
   app = await anApp();
-  const errorReasonId = await app.database.write((sql) => addReason(sql, 'Sign error'));
+  const errorReasonId = await app.database.write((sql) => insertReason(sql, 'Sign error'));
   await seedQuestion(app, { errorReasonId });
   await renderApp(app, '/reasons');
 });

@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
-import { useQuery } from '@/application/hooks/use-query';
 import type { CountedLabel } from '@/application/labels/read-labels';
-import {
-  addReason,
-  countByReason,
-  deleteReason,
-  listReasons,
-  renameReason,
-} from '@/infrastructure/database/error-reasons';
-import type { Connection } from '@/infrastructure/ports/connection';
+import { deleteReason, saveReason } from '@/application/labels/save-labels';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
+import { countByReason, listReasons } from '@/infrastructure/database/error-reasons';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
@@ -25,27 +20,21 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { LabelSheet, useLabelEditing } from './label-sheet';
 
 async function readReasons(
-  sql: Connection,
+  sql: SqlReader,
 ): Promise<{ reasons: ErrorReason[]; counts: LabelCounts }> {
   return { reasons: await listReasons(sql), counts: await countByReason(sql) };
 }
 
 export function ReasonsScreen(): ReactNode {
-  const { database } = useApp();
+  const app = useApp();
   const { t, language } = useTranslation();
-  const query = useQuery(readReasons);
+  const query = useDatabaseQuery('reasons', readReasons, []);
   const editing = useLabelEditing();
   const confirm = useConfirm();
   // A name must stay unique after a change of language too.
   const inEveryLanguage = LANGUAGES.flatMap((code) =>
     reasonLabels(query.data?.reasons ?? [], code),
   );
-
-  function save(name: string): Promise<unknown> {
-    const { label } = editing;
-    if (label) return database.write((sql) => renameReason(sql, label.id, name));
-    return database.write((sql) => addReason(sql, name));
-  }
 
   const remove = useAction('delete reason', async ({ id, count }: CountedLabel) => {
     const warning = {
@@ -54,7 +43,7 @@ export function ReasonsScreen(): ReactNode {
       confirmLabel: t('labels.deleteReason'),
     };
     if (count > 0 && !(await confirm(warning))) return;
-    await database.write((sql) => deleteReason(sql, id));
+    await deleteReason(app, id);
   });
 
   return (
@@ -86,7 +75,7 @@ export function ReasonsScreen(): ReactNode {
         kind="reason"
         editing={editing}
         existing={inEveryLanguage}
-        onSave={save}
+        onSave={(name) => saveReason(app, editing.label?.id ?? null, name)}
         onDelete={remove.run}
       />
     </Screen>

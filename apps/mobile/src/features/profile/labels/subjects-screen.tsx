@@ -1,14 +1,9 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useState, type ReactNode } from 'react';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
-import { useQuery } from '@/application/hooks/use-query';
 import { readCountedSubjects, type CountedLabel } from '@/application/labels/read-labels';
-import {
-  deleteSubject,
-  findOrAddSubject,
-  mergeSubject,
-  renameSubject,
-} from '@/infrastructure/database/subjects';
+import { deleteEmptySubject, mergeSubject, saveSubject } from '@/application/labels/save-labels';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Text } from '@/shared/components/display/text';
@@ -24,22 +19,16 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { LabelSheet, useLabelEditing } from './label-sheet';
 
 export function SubjectsScreen(): ReactNode {
-  const { database, clock } = useApp();
+  const app = useApp();
   const { t, language } = useTranslation();
-  const query = useQuery(useCallback((sql) => readCountedSubjects(sql, language), [language]));
+  const query = useDatabaseQuery('subjects', readCountedSubjects, [language]);
   const editing = useLabelEditing();
   const moveSheet = useOverlay();
   const subjects = query.data ?? [];
 
-  function save(name: string): Promise<unknown> {
-    const { label } = editing;
-    if (label) return database.write((sql) => renameSubject(sql, label.id, name));
-    return database.write((sql) => findOrAddSubject(sql, name, clock.now().toISOString()));
-  }
-
   const remove = useAction('delete subject', async ({ id, count }: CountedLabel) => {
     if (count > 0) moveSheet.open();
-    else await database.write((sql) => deleteSubject(sql, id));
+    else await deleteEmptySubject(app, id);
   });
 
   return (
@@ -78,7 +67,7 @@ export function SubjectsScreen(): ReactNode {
         kind="subject"
         editing={editing}
         existing={subjects}
-        onSave={save}
+        onSave={(name) => saveSubject(app, editing.label?.id ?? null, name)}
         onDelete={remove.run}
       />
       {editing.label && (
@@ -100,7 +89,7 @@ interface MoveQuestionsSheetProps {
 }
 
 function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetProps): ReactNode {
-  const { database, clock } = useApp();
+  const app = useApp();
   const { t } = useTranslation();
   const [targetSubjectId, setTargetSubjectId] = useState<number | null>(null);
   const others = subjects.filter(({ id }) => id !== subject.id);
@@ -108,9 +97,7 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
 
   const move = useAction('merge subjects', async () => {
     if (targetSubjectId === null) return;
-    await database.write((sql) =>
-      mergeSubject(sql, subject.id, targetSubjectId, clock.now().toISOString()),
-    );
+    await mergeSubject(app, subject.id, targetSubjectId);
     await overlay.close();
   });
 

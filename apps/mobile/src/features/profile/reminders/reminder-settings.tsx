@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
-import { PermissionBanner } from '@/application/components/permission-banner';
+import { useApp } from '@/application/app';
+import { PermissionBanner } from '@/application/errors/permission-banner';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
 import { changeReminders, type ReminderChanges } from '@/application/reminders/reminders';

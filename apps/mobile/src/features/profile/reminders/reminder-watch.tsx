@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { useProfile } from '@/application/profile/profile';
 import { syncReminders } from '@/application/reminders/reminders';

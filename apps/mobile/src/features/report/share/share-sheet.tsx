@@ -1,9 +1,9 @@
 import { corners, space } from '@ramak/tokens';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
-import { PermissionBanner } from '@/application/components/permission-banner';
+import { useApp } from '@/application/app';
 import { Failure, failWith } from '@/application/errors/failure';
+import { PermissionBanner } from '@/application/errors/permission-banner';
 import { discardFiles } from '@/application/files/stored-files';
 import { useAction } from '@/application/hooks/use-action';
 import { printDocument } from '@/application/printing/print-document';

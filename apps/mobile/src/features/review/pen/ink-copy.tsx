@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { PixelRatio } from 'react-native';
 import Svg from 'react-native-svg';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import type { InkPicture } from '@/application/results/record-result';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
 import { scaleToFit, type Rect } from '@/shared/core/canvas/geometry';

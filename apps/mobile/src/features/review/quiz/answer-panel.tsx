@@ -1,7 +1,7 @@
 import { corners, sizes, space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { solutionUri } from '@/application/questions/shown-photo';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';

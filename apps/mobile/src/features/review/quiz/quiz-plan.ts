@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { listDueIds, type DueFilter } from '@/infrastructure/database/due-questions';
 import { EVERY_QUESTION, searchQuestionIds } from '@/infrastructure/database/question-search';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { parseId } from '@/shared/core/route-params';
 
@@ -41,7 +41,7 @@ export function parsePlan(params: Record<string, unknown>): QuizPlan {
 }
 
 export async function listPlannedIds(
-  sql: Connection,
+  sql: SqlReader,
   plan: QuizPlan,
   today: Day,
 ): Promise<number[]> {

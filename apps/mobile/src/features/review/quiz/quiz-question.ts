@@ -1,6 +1,6 @@
 import { findQuestion } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { nameOf } from '@/shared/core/labels';
 import type { Mode, Question } from '@/shared/core/question';
@@ -14,7 +14,7 @@ export interface QuizQuestion {
 }
 
 export async function readQuizQuestion(
-  sql: Connection,
+  sql: SqlReader,
   id: number,
   isFreeStudy: boolean,
   today: Day,

@@ -1,9 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { useApp } from '@/application/app-context';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useApp } from '@/application/app';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import { dayOf } from '@/shared/core/days';
 import { createInkStore } from '../pen/ink-store';
@@ -13,12 +13,13 @@ import { SolvingScreen } from './solving-screen';
 import { SummaryScreen } from './summary-screen';
 
 export function QuizScreen(): ReactNode {
-  const { clock } = useApp();
-  const params = useLocalSearchParams();
-  const [plan] = useState(() => parsePlan(params));
-  const query = useSnapshot(
-    useCallback((sql) => listPlannedIds(sql, plan, dayOf(clock.now())), [plan, clock]),
-  );
+  const { clock, database } = useApp();
+  const plan = parsePlan(useLocalSearchParams());
+  // Read once, because each result takes a question off the due list.
+  const query = useQuery({
+    queryKey: ['quiz plan', plan],
+    queryFn: () => listPlannedIds(database, plan, dayOf(clock.now())),
+  });
 
   if (!query.data) return <LoadingScreen query={query} />;
   if (query.data.length === 0) return <Redirect href="/review" />;

@@ -1,8 +1,8 @@
 import { paperColors, space } from '@ramak/tokens';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useApp } from '@/application/app';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { Measured } from '@/shared/components/canvas/measured';
 import { ProgressTrack } from '@/shared/components/display/linear-progress';
@@ -32,7 +32,7 @@ interface SolvingScreenProps {
 }
 
 export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): ReactNode {
-  const { clock, files } = useApp();
+  const { clock, database, files } = useApp();
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   const { position, questionIds, isFreeStudy } = quiz;
@@ -40,13 +40,12 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
   const [showsAnswer, setShowsAnswer] = useState(false);
   const actions = useQuizActions(quiz, ink, () => setShowsAnswer(false));
 
-  const query = useSnapshot(
-    useCallback(
-      (sql) => readQuizQuestion(sql, questionId, isFreeStudy, dayOf(clock.now())),
-      [questionId, isFreeStudy, clock],
-    ),
-  );
-  const current = query.data?.question.id === questionId ? query.data : null;
+  // Read once, so that a result is checked against the question as the student saw it.
+  const query = useQuery({
+    queryKey: ['quiz question', questionId, isFreeStudy],
+    queryFn: () => readQuizQuestion(database, questionId, isFreeStudy, dayOf(clock.now())),
+  });
+  const current = query.data;
 
   function mark(result: Result): void {
     if (current) actions.mark({ ...current, result }, canvas.current?.captureInk);
@@ -57,9 +56,9 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
   );
   const marks = (
     <>
-      {query.hasFailed && <NotLoaded query={query} skeleton={[]} />}
+      {query.isError && <NotLoaded query={query} skeleton={[]} />}
       <Banner
-        message={query.data === null ? t('failure.questionGone') : actions.message}
+        message={current === null ? t('failure.questionGone') : actions.message}
         action={{ label: t('review.skip'), onPress: actions.skip }}
       />
       <MarkButtons position={position} onMark={mark} />
@@ -73,9 +72,7 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
           exit="close"
           title={`${position + 1} / ${questionIds.length}`}
           subtitle={
-            query.data
-              ? [t(`common.${query.data.mode}Mode`), query.data.subject].join(' · ')
-              : undefined
+            current ? [t(`common.${current.mode}Mode`), current.subject].join(' · ') : undefined
           }
           action={<QuizMenu ink={ink} onFit={() => canvas.current?.fit()} onSkip={actions.skip} />}
         />

@@ -1,10 +1,10 @@
 import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/application/calendar/today';
 import { useAction } from '@/application/hooks/use-action';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { countDue } from '@/infrastructure/database/due-questions';
 import { countByStage } from '@/infrastructure/database/questions';
 import { Button } from '@/shared/components/controls/button';
@@ -82,7 +82,7 @@ export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
 function StillDue(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: count } = useSnapshot(useCallback((sql) => countDue(sql, today), [today]));
+  const { data: count } = useDatabaseQuery('due count', countDue, [today]);
   if (!count) return null;
 
   return (
@@ -98,7 +98,7 @@ function StillDue(): ReactNode {
 }
 
 function MovingRing({ results }: { results: QuizResult[] }): ReactNode {
-  const { data: counts } = useSnapshot(countByStage);
+  const { data: counts } = useDatabaseQuery('stage counts', countByStage, []);
   if (!counts) return null;
 
   const progress = progressOf(counts);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useQuery } from '@/application/hooks/use-query';
+import { useState, type ReactNode } from 'react';
 import { readCountedSubjects } from '@/application/labels/read-labels';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { ChoiceRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Text } from '@/shared/components/display/text';
@@ -14,7 +14,7 @@ import { freeQuizHref } from '../quiz/quiz-plan';
 
 export function FreeStudyScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const query = useQuery(useCallback((sql) => readCountedSubjects(sql, language), [language]));
+  const query = useDatabaseQuery('subjects', readCountedSubjects, [language]);
   const [pickedId, setPickedId] = useState<number>();
   const chosenId = pickedId ?? query.data?.find(({ count }) => count > 0)?.id;
 

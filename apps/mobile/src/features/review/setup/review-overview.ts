@@ -8,7 +8,7 @@ import {
   type DueFilter,
 } from '@/infrastructure/database/due-questions';
 import { findQuestions } from '@/infrastructure/database/questions';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
@@ -28,7 +28,7 @@ export interface ReviewOverview extends Labels {
 }
 
 export async function readReviewOverview(
-  sql: Connection,
+  sql: SqlReader,
   today: Day,
   filter: DueFilter,
   language: Language,

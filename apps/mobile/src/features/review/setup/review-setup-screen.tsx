@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useToday } from '@/application/calendar/today';
 import { WeekAhead } from '@/application/calendar/week-ahead';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { EVERYTHING_DUE } from '@/infrastructure/database/due-questions';
 import { Button } from '@/shared/components/controls/button';
@@ -29,12 +29,9 @@ export function ReviewSetupScreen(): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
   const [filter, setFilter] = useState(EVERYTHING_DUE);
-  const query = useQuery(
-    useCallback(
-      (sql) => readReviewOverview(sql, today, filter, language),
-      [today, filter, language],
-    ),
-  );
+  const query = useDatabaseQuery('review overview', readReviewOverview, [today, filter, language], {
+    keepsPreviousData: true,
+  });
 
   const groups = query.data?.dueGroups ?? [];
   const dueCount = countIn(groups, EVERYTHING_DUE);
@@ -59,7 +56,13 @@ export function ReviewSetupScreen(): ReactNode {
               {dueCount > 0 && (
                 <DueFilters overview={overview} filter={filter} onChange={setFilter} />
               )}
-              {chosenCount > 0 && <UpNext overview={overview} chosenCount={chosenCount} />}
+              {chosenCount > 0 && (
+                <UpNext
+                  overview={overview}
+                  chosenCount={chosenCount}
+                  isStale={query.isPlaceholderData}
+                />
+              )}
               <WeekAhead days={overview.weekAhead} />
             </>
           )}
@@ -92,13 +95,14 @@ function CountCard({
   );
 }
 
-function UpNext({
-  overview,
-  chosenCount,
-}: {
+interface UpNextProps {
   overview: ReviewOverview;
   chosenCount: number;
-}): ReactNode {
+  /** The overview is still that of the previous filter. */
+  isStale: boolean;
+}
+
+function UpNext({ overview, chosenCount, isStale }: UpNextProps): ReactNode {
   const { files } = useApp();
   const { t } = useTranslation();
   const { printableIds, firstQuestions } = overview;
@@ -112,6 +116,7 @@ function UpNext({
       <Button
         kind="outline"
         icon="print"
+        isBusy={isStale}
         label={
           chosenCount > MAX_WORKSHEET_QUESTIONS
             ? t('review.printFirst', { count: MAX_WORKSHEET_QUESTIONS })

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { findQuestions } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
@@ -22,7 +22,7 @@ interface Chosen {
   subject: string | undefined;
 }
 
-async function readChosen(sql: Connection, ids: number[]): Promise<Chosen> {
+async function readChosen(sql: SqlReader, ids: number[]): Promise<Chosen> {
   const questions = ids.length > MAX_WORKSHEET_QUESTIONS ? [] : await findQuestions(sql, ids);
   const subjects = await listSubjects(sql);
   const shared = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
@@ -33,7 +33,7 @@ export function CreateWorksheetScreen(): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
   const { questions: idList } = useLocalSearchParams<{ questions?: string }>();
-  const query = useSnapshot(useCallback((sql) => readChosen(sql, parseIds(idList)), [idList]));
+  const query = useDatabaseQuery('chosen questions', readChosen, [parseIds(idList)]);
   if (!query.data) return <LoadingScreen query={query} />;
 
   const { questions, subject = t('worksheets.mixedTitle') } = query.data;

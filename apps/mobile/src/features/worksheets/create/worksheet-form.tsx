@@ -2,7 +2,7 @@ import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { useSelection } from '@/application/questions/selection';
 import { shownPhoto } from '@/application/questions/shown-photo';

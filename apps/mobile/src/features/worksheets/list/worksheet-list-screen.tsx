@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { useSelection } from '@/application/questions/selection';
 import { countQuestions } from '@/infrastructure/database/questions';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
@@ -21,8 +21,8 @@ export function WorksheetListScreen(): ReactNode {
   const { t } = useTranslation();
   const column = useColumnStyle();
   const quota = useQuota();
-  const query = useQuery(listWorksheets);
-  const { data: questionCount } = useQuery(countQuestions);
+  const query = useDatabaseQuery('worksheets', listWorksheets, []);
+  const { data: questionCount } = useDatabaseQuery('question count', countQuestions, []);
   const startSelecting = useSelection((selection) => selection.start);
   const actions = useWorksheetActions();
   const [menuWorksheet, setMenuWorksheet] = useState<Worksheet | null>(null);
@@ -47,7 +47,7 @@ export function WorksheetListScreen(): ReactNode {
       }
     >
       <FlatList
-        data={query.hasFailed ? [] : query.data}
+        data={query.isError ? [] : query.data}
         contentContainerStyle={[column, { flexGrow: 1 }]}
         ListHeaderComponent={<ScreenTitle overline={quota.summary} title={t('common.pdfs')} />}
         renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { Failure } from '@/application/errors/failure';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';

@@ -1,12 +1,10 @@
 import { corners, palettes, paperColors, space } from '@ramak/tokens';
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
-import { useSnapshot } from '@/application/hooks/use-query';
+import { useApp, type App } from '@/application/app';
 import { findWorksheet } from '@/infrastructure/database/worksheets';
-import type { Connection } from '@/infrastructure/ports/connection';
-import type { Files } from '@/infrastructure/ports/files';
 import { A4_POINTS, type PagePosition } from '@/infrastructure/ports/pdf';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -28,19 +26,18 @@ interface OpenedWorksheet extends Worksheet {
 }
 
 async function openWorksheet(
-  sql: Connection,
-  files: Files,
+  { database, files }: App,
   id: number | null,
 ): Promise<OpenedWorksheet | null> {
-  const worksheet = await findWorksheet(sql, id);
+  const worksheet = await findWorksheet(database, id);
   return worksheet && { ...worksheet, hasFile: (await files.sizeOf(worksheet.filePath)) !== null };
 }
 
 export function WorksheetScreen(): ReactNode {
-  const { files } = useApp();
+  const app = useApp();
   const { t } = useTranslation();
   const id = parseId(useLocalSearchParams().id);
-  const query = useSnapshot(useCallback((sql) => openWorksheet(sql, files, id), [files, id]));
+  const query = useQuery({ queryKey: ['worksheet', id], queryFn: () => openWorksheet(app, id) });
   const actions = useWorksheetActions(useLeave());
   const [isDamaged, setIsDamaged] = useState(false);
 
@@ -73,7 +70,7 @@ export function WorksheetScreen(): ReactNode {
       }
     >
       {isReadable ? (
-        <Pages uri={files.uriOf(worksheet.filePath)} onFailure={() => setIsDamaged(true)} />
+        <Pages uri={app.files.uriOf(worksheet.filePath)} onFailure={() => setIsDamaged(true)} />
       ) : (
         <Column>
           <Loaded query={query} skeleton={[440]}>

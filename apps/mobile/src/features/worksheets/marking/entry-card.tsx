@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { Chip } from '@/shared/components/controls/chip';
 import { AnswerText } from '@/shared/components/display/answer';

@@ -1,12 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useApp } from '@/application/app-context';
+import { useApp } from '@/application/app';
 import { useToday } from '@/application/calendar/today';
 import { useAction } from '@/application/hooks/use-action';
-import { useQuery } from '@/application/hooks/use-query';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { markWorksheet } from '@/application/worksheets/worksheets';
 import { findWorksheet, listEntries } from '@/infrastructure/database/worksheets';
-import type { Connection } from '@/infrastructure/ports/connection';
+import type { SqlReader } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -29,14 +29,14 @@ interface Marking {
   entries: WorksheetEntry[];
 }
 
-async function readMarking(sql: Connection, id: number | null): Promise<Marking | null> {
+async function readMarking(sql: SqlReader, id: number | null): Promise<Marking | null> {
   const worksheet = await findWorksheet(sql, id);
   return worksheet && { worksheet, entries: await listEntries(sql, worksheet.id) };
 }
 
 export function MarkingScreen(): ReactNode {
   const id = parseId(useLocalSearchParams().id);
-  const query = useQuery(useCallback((sql) => readMarking(sql, id), [id]));
+  const query = useDatabaseQuery('worksheet entries', readMarking, [id]);
 
   if (query.data === undefined) return <LoadingScreen query={query} />;
   if (query.data === null) return <Redirect href="/pdfs" />;

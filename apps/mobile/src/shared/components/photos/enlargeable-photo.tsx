@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { ShownPhoto } from '@/shared/core/question';
 import { SHRUNK, Touchable } from '../controls/touchable';
 import { useOverlay } from '../overlays/use-overlay';
-import { Photo, type ShownPhoto } from './photo';
+import { Photo } from './photo';
 import { PhotoViewer } from './photo-viewer';
 
 interface EnlargeablePhotoProps {

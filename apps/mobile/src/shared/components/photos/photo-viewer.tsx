@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { rectOf, type Point, type Rect, type Size } from '@/shared/core/canvas/geometry';
 import { sceneAround, toScreen } from '@/shared/core/canvas/viewport';
+import type { ShownPhoto } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { ImageLayer, placedAt, ShapeLayer } from '../canvas/layers';
@@ -15,7 +16,7 @@ import { Text } from '../display/text';
 import { BAR_ROW } from '../navigation/top-bar';
 import { OverlayFrame } from '../overlays/overlay-frame';
 import type { Overlay } from '../overlays/use-overlay';
-import { Covers, type ShownPhoto } from './photo';
+import { Covers } from './photo';
 
 interface Picture {
   photo: ShownPhoto;

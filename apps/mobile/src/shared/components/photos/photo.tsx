@@ -3,16 +3,11 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { regionOn, type Region, type Size } from '@/shared/core/canvas/geometry';
+import { regionOn } from '@/shared/core/canvas/geometry';
+import type { ShownPhoto } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from '../display/text';
-
-/** A photo that can be drawn, with the patches that lie on it. */
-export interface ShownPhoto extends Size {
-  uri: string;
-  covers: Region[];
-}
 
 interface PhotoProps {
   photo: ShownPhoto | { uri: string };

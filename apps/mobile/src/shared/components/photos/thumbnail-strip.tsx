@@ -1,10 +1,11 @@
 import { corners, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ShownPhoto } from '@/shared/core/question';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from '../display/text';
 import { HorizontalList } from '../layout/horizontal-list';
-import { Photo, type ShownPhoto } from './photo';
+import { Photo } from './photo';
 
 export const THUMBNAIL = { width: 72, height: 72 };
 

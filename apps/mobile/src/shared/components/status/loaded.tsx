@@ -1,4 +1,5 @@
 import { corners, durationsMs, space } from '@ramak/tokens';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -6,16 +7,8 @@ import { useColors } from '@/shared/theme/colors';
 import { FadeIn } from '../display/fade-in';
 import { Banner } from './banner';
 
-/** A read that may still be under way. */
-export interface Query<Data> {
-  /** `undefined` until the first read has finished. */
-  data: Data | undefined;
-  hasFailed: boolean;
-  reload: () => void;
-}
-
 interface LoadedProps<Data> {
-  query: Query<Data>;
+  query: UseQueryResult<Data>;
   /** The heights of the blocks that stand in for the content while it loads. */
   skeleton: number[];
   children: (data: Data) => ReactNode;
@@ -23,7 +16,7 @@ interface LoadedProps<Data> {
 
 /** Draws a query's data, or else its loading or failed state. */
 export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
-  if (query.hasFailed || query.data === undefined)
+  if (query.isError || query.data === undefined)
     return <NotLoaded query={query} skeleton={skeleton} />;
   return children(query.data);
 }
@@ -32,11 +25,11 @@ export function NotLoaded({ query, skeleton }: Omit<LoadedProps<unknown>, 'child
   const { t } = useTranslation();
   const colors = useColors();
 
-  if (query.hasFailed) {
+  if (query.isError) {
     return (
       <Banner
         message={t('failure.notLoaded')}
-        action={{ label: t('common.tryAgain'), onPress: query.reload }}
+        action={{ label: t('common.tryAgain'), onPress: () => void query.refetch() }}
       />
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { useApp } from '../app-context';
+import { useApp } from '../app';
 
 /** Explains a refused permission, with the way to the system's settings. */
 export function PermissionBanner({ message }: { message: string }): ReactNode {
