@@ -38,7 +38,10 @@ export function QuestionTile({
       role={picking ? 'checkbox' : 'button'}
       label={`${caption}, ${t(`common.${question.stage}`)}`}
       aria-checked={isPicked}
-      onPress={picking?.onToggle ?? (() => router.navigate(`/question/${question.id}`))}
+      onPress={
+        picking?.onToggle ??
+        (() => router.navigate({ pathname: '/question/[id]', params: { id: question.id } }))
+      }
       onLongPress={onLongPress}
       style={[
         cardSurface(colors),

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
@@ -19,7 +19,7 @@ export function ProfileScreen(): ReactNode {
   const { system } = useApp();
   const { t } = useTranslation();
   const { authProvider, isPro } = useProfile();
-  const opens = (href: string) => () => router.navigate(href);
+  const opens = (href: Href) => () => router.navigate(href);
 
   return (
     <Screen>

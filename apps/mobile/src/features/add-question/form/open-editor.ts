@@ -3,5 +3,5 @@ import type { DraftItem } from '../draft/draft';
 
 /** Does nothing until the photo has been read. */
 export function openEditor({ key, photo }: Pick<DraftItem, 'key' | 'photo'>): void {
-  if (photo.page) router.navigate(`/draft/editor?item=${key}`);
+  if (photo.page) router.navigate({ pathname: '/draft/editor', params: { item: key } });
 }

@@ -37,7 +37,9 @@ export function QuestionScreen(): ReactNode {
               <Button
                 kind="plain"
                 label={t('common.edit')}
-                onPress={() => router.navigate(`/draft?question=${question.id}`)}
+                onPress={() =>
+                  router.navigate({ pathname: '/draft', params: { question: question.id } })
+                }
               />
             )
           }
@@ -50,7 +52,9 @@ export function QuestionScreen(): ReactNode {
             <Button
               icon="pen"
               label={t('archive.solveNow')}
-              onPress={() => router.navigate(`/review/quiz?question=${question.id}`)}
+              onPress={() =>
+                router.navigate({ pathname: '/review/quiz', params: { question: question.id } })
+              }
             />
           </>
         )

@@ -84,7 +84,9 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
         <Button
           label={t('worksheets.create')}
           disabled={count === 0}
-          onPress={() => router.navigate(`/worksheet/new?questions=${ids.join(',')}`)}
+          onPress={() =>
+            router.navigate({ pathname: '/worksheet/new', params: { questions: ids.join(',') } })
+          }
           style={styles.button}
         />
       </View>

@@ -8,7 +8,7 @@ import type { ReminderKind } from '@/infrastructure/ports/notifications';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-const SCREENS = { daily: '/review', weekly: '/report' };
+const SCREENS = { daily: '/review', weekly: '/report' } as const;
 
 type ReminderStatus = 'done' | 'denied' | 'failed';
 

@@ -122,7 +122,12 @@ function UpNext({ overview, chosenCount, isStale }: UpNextProps): ReactNode {
             ? t('review.printFirst', { count: MAX_WORKSHEET_QUESTIONS })
             : t('review.printThese')
         }
-        onPress={() => router.navigate(`/worksheet/new?questions=${printableIds.join(',')}`)}
+        onPress={() =>
+          router.navigate({
+            pathname: '/worksheet/new',
+            params: { questions: printableIds.join(',') },
+          })
+        }
       />
     </Section>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { Failure } from '@/application/errors/failure';
@@ -72,7 +72,7 @@ interface WorksheetMenuProps {
 export function WorksheetMenu({ worksheet, actions, offersOpen }: WorksheetMenuProps): ReactNode {
   const { t } = useTranslation();
   const { menu } = actions;
-  const goTo = (href: string): void => menu.closeThen(() => router.navigate(href));
+  const goTo = (href: Href): void => menu.closeThen(() => router.navigate(href));
   const share = (): void => menu.closeThen(() => actions.share(worksheet));
   const remove = (): void => menu.closeThen(() => actions.remove(worksheet));
 
@@ -83,13 +83,13 @@ export function WorksheetMenu({ worksheet, actions, offersOpen }: WorksheetMenuP
           <ListRow
             icon="document"
             label={t('worksheets.open')}
-            onPress={() => goTo(`/worksheet/${worksheet.id}`)}
+            onPress={() => goTo({ pathname: '/worksheet/[id]', params: { id: worksheet.id } })}
           />
         )}
         <ListRow
           icon="marks"
           label={t('worksheets.mark')}
-          onPress={() => goTo(`/worksheet/${worksheet.id}/mark`)}
+          onPress={() => goTo({ pathname: '/worksheet/[id]/mark', params: { id: worksheet.id } })}
         />
         <ListRow icon="share" label={t('common.share')} onPress={share} />
         {/* Saving to Files is one of the share sheet's targets. */}

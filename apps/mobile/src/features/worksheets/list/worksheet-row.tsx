@@ -35,7 +35,7 @@ export function WorksheetRow({ worksheet, onOpenMenu }: WorksheetRowProps): Reac
     <View style={[cardSurface(colors), styles.card]}>
       <Touchable
         label={[title, ...facts].join(', ')}
-        onPress={() => router.navigate(`/worksheet/${id}`)}
+        onPress={() => router.navigate({ pathname: '/worksheet/[id]', params: { id } })}
         style={styles.link}
       >
         <PageDrawing width={40} />
