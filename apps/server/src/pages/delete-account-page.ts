@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html } from '@ramak/html';
 import { listItem, topicSection, type Language, type Page } from './layout';
 
 const en = {

@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html } from '@ramak/html';
 import { topicSection, type Language, type Page } from './layout';
 
 const en = {

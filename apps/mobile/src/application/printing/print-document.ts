@@ -1,4 +1,5 @@
 /** What the worksheet and the printed report share: the page style, and the way to the printer. */
+import { html, type Html } from '@ramak/html';
 import { paperColors } from '@ramak/tokens';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
@@ -28,12 +29,7 @@ export interface PrintDocument {
   title: string;
   language: Language;
   css: string;
-  /** HTML in which everything that the student typed has passed through `escapeHtml`. */
-  body: string;
-}
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  body: Html;
 }
 
 // Overlapping jobs hang on Android.
@@ -44,15 +40,15 @@ export function printDocument(
   { printer }: App,
   { title, language, css, body }: PrintDocument,
 ): Promise<string> {
-  const html = `<!doctype html>
+  const page = html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8">
-        <title>${escapeHtml(title)}</title>
-        <style>${printer.pageRule}${BASE_CSS}${css}</style>
+        <title>${title}</title>
+        <style>${{ markup: printer.pageRule + BASE_CSS + css }}</style>
       </head>
       <body>${body}</body>
     </html>`;
   // If the printer's web view dies, neither platform ever answers.
-  return enqueue(() => withTimeLimit(PRINT_LIMIT_MS, printer.printToFile(html)));
+  return enqueue(() => withTimeLimit(PRINT_LIMIT_MS, printer.printToFile(page.markup)));
 }

@@ -1,3 +1,4 @@
+import { html, type Html } from '@ramak/html';
 import { paperColors } from '@ramak/tokens';
 import { scaleToFit, type Size } from '@/shared/core/canvas/geometry';
 import { chunked } from '@/shared/core/lists';
@@ -6,7 +7,7 @@ import type { Question } from '@/shared/core/question';
 import { lengthOf } from '@/shared/core/text';
 import { translators, type Translate } from '@/shared/i18n/translate';
 import { ENTRY_GAP, layOutAnswerKey, type KeyEntry } from './answer-key';
-import { escapeHtml, HAIRLINE, type PrintDocument } from './print-document';
+import { HAIRLINE, type PrintDocument } from './print-document';
 
 export const PHOTO_BOX_MM: Size = { width: 150, height: 99 };
 
@@ -46,12 +47,12 @@ export function worksheetDocument(
 ): PrintDocument {
   const t = translators[language];
   const slots = questions.map((question, index) => slot(question, index + 1));
-  const questionPages = chunked(slots, QUESTIONS_PER_PAGE).map((pair) => pair.join(''));
+  const questionPages = chunked(slots, QUESTIONS_PER_PAGE);
   const answers = questions.map(({ correctAnswer }) => correctAnswer);
   const keyPages = layOutAnswerKey(answers).map((columns) => keyPage(columns, t));
 
   const pages = [...questionPages, ...keyPages].map(
-    (content, index, { length }) => `
+    (content, index, { length }) => html`
       <section class="page">
         ${index === 0 ? head(title, questions.length, t) : ''}
         ${content}
@@ -60,13 +61,13 @@ export function worksheetDocument(
         </footer>
       </section>`,
   );
-  return { title, language, css: CSS, body: pages.join('') };
+  return { title, language, css: CSS, body: html`${pages}` };
 }
 
-function head(title: string, count: number, t: Translate): string {
-  return `
+function head(title: string, count: number, t: Translate): Html {
+  return html`
     <header>
-      <h1 class="${lengthOf(title) > LONG_TITLE ? 'long' : ''}">${escapeHtml(title)}</h1>
+      <h1 class="${lengthOf(title) > LONG_TITLE ? 'long' : ''}">${title}</h1>
       <p class="spread small-print">
         <span>${t('common.questions', { count })}</span>
         <span>${t('worksheets.nameBlank')} ${'_'.repeat(26)}</span>
@@ -75,27 +76,28 @@ function head(title: string, count: number, t: Translate): string {
     </header>`;
 }
 
-function slot({ photo, jpegBase64 }: PrintedQuestion, number: number): string {
+function slot({ photo, jpegBase64 }: PrintedQuestion, number: number): Html {
   const mmPerPixel = scaleToFit(photo, PHOTO_BOX_MM);
   const covers = photo.covers.map(
-    ({ x, y, width, height }) => `<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`,
+    ({ x, y, width, height }) =>
+      html`<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`,
   );
-  return `
+  return html`
     <div class="slot">
       <div class="number">${number}</div>
       <div class="photo" style="width: ${photo.width * mmPerPixel}mm; height: ${photo.height * mmPerPixel}mm">
-        <img src="data:image/jpeg;base64,${jpegBase64}">
-        <svg viewBox="0 0 1 1" preserveAspectRatio="none" fill="${paperColors.photoGround}">${covers.join('')}</svg>
+        <img src="data:image/jpeg;base64,${{ markup: jpegBase64 }}">
+        <svg viewBox="0 0 1 1" preserveAspectRatio="none" fill="${paperColors.photoGround}">${covers}</svg>
       </div>
     </div>`;
 }
 
-function keyPage(columns: KeyEntry[][], t: Translate): string {
-  const entryHtml = ({ number, answer }: KeyEntry): string =>
-    `<p class="entry"><span>${number}.</span> <span>${escapeHtml(answer)}</span></p>`;
-  return `
+function keyPage(columns: KeyEntry[][], t: Translate): Html {
+  const entryHtml = ({ number, answer }: KeyEntry): Html =>
+    html`<p class="entry"><span>${number}.</span> <span>${answer}</span></p>`;
+  return html`
     <h1 class="key-title">${t('worksheets.answerKey')}</h1>
     <div class="key spread">
-      ${columns.map((entries) => `<div>${entries.map(entryHtml).join('')}</div>`).join('')}
+      ${columns.map((entries) => html`<div>${entries.map(entryHtml)}</div>`)}
     </div>`;
 }

@@ -58,7 +58,7 @@ describe('printing', () => {
 
     await makeWorksheet(app, [await seedQuestion(app)], '<b>$& "TYT"');
 
-    expect(printedHtml(app)).toContain('>&#60;b&#62;$&#38; &#34;TYT&#34;</h1>');
+    expect(printedHtml(app)).toContain('>&lt;b&gt;$&amp; &quot;TYT&quot;</h1>');
   });
 
   test('treats an answer as text, not HTML', async () => {
@@ -66,7 +66,7 @@ describe('printing', () => {
 
     await makeWorksheet(app, [await seedQuestion(app, { correctAnswer: 'a<b' })]);
 
-    expect(printedAnswerKey(app)).toEqual(['1. a&#60;b']);
+    expect(printedAnswerKey(app)).toEqual(['1. a&lt;b']);
   });
 
   test('draws the covers of a photo', async () => {

@@ -60,7 +60,7 @@ test('the PDF of one subject mentions no other', async () => {
 
   await share('Share PDF');
 
-  expect(printedHtml(app)).toContain('<h1>Weekly report · R&#38;D</h1>');
+  expect(printedHtml(app)).toContain('<h1>Weekly report · R&amp;D</h1>');
   expect(printedHtml(app)).not.toContain('Math');
 });
 

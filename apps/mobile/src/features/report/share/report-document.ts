@@ -1,6 +1,7 @@
+import { html, type Html } from '@ramak/html';
 import { paperColors } from '@ramak/tokens';
 import { headlineFigures } from '@/application/calendar/week-figures';
-import { escapeHtml, HAIRLINE, type PrintDocument } from '@/application/printing/print-document';
+import { HAIRLINE, type PrintDocument } from '@/application/printing/print-document';
 import type { Tally } from '@/infrastructure/database/weekly-report';
 import type { Figure } from '@/shared/components/display/figures';
 import type { Language } from '@/shared/core/profile';
@@ -25,31 +26,30 @@ export function reportDocument(report: WeekReport, language: Language): PrintDoc
     { label: t('common.freeStudy'), value: report.figures.freeAttempts },
   ];
   const lists = listsOf(report).map(
-    (list) => `<h2>${t(list.title)}</h2>${talliesHtml(list.tallies)}`,
+    (list) => html`<h2>${t(list.title)}</h2>${talliesHtml(list.tallies)}`,
   );
 
-  const body = `
+  const body = html`
     <header>
       <p class="spread small-print"><span>${report.dates}</span><span>${t('common.appName')}</span></p>
-      <h1>${escapeHtml(title)}</h1>
+      <h1>${title}</h1>
     </header>
-    <div class="spread">${figures.map(figureHtml).join('')}</div>
-    ${lists.join('')}`;
+    <div class="spread">${figures.map(figureHtml)}</div>
+    ${lists}`;
   return { title, language, css: CSS, body };
 }
 
-function figureHtml({ label, value }: Figure): string {
-  return `<div class="figure"><p class="value">${value}</p><p class="small-print">${label}</p></div>`;
+function figureHtml({ label, value }: Figure): Html {
+  return html`<div class="figure"><p class="value">${value}</p><p class="small-print">${label}</p></div>`;
 }
 
-function talliesHtml(tallies: Tally[]): string {
+function talliesHtml(tallies: Tally[]): Html[] {
   const largest = Math.max(...tallies.map(({ count }) => count));
-  const rows = tallies.map(
-    ({ name, count }) => `
+  return tallies.map(
+    ({ name, count }) => html`
       <div class="tally">
-        <p class="spread"><span>${escapeHtml(name)}</span><span>${count}</span></p>
+        <p class="spread"><span>${name}</span><span>${count}</span></p>
         <div class="bar" style="width: ${(100 * count) / largest}%"></div>
       </div>`,
   );
-  return rows.join('');
 }

@@ -4,7 +4,7 @@ export interface Html {
   markup: string;
 }
 
-type Content = string | Html | Html[];
+type Content = string | number | Html | Html[];
 
 /** A template tag that escapes every string put into it. */
 export function html(parts: TemplateStringsArray, ...contents: Content[]): Html {
@@ -12,6 +12,6 @@ export function html(parts: TemplateStringsArray, ...contents: Content[]): Html 
 }
 
 function markupOf(content: Content): string {
-  if (typeof content === 'string') return escapeUTF8(content);
+  if (typeof content !== 'object') return escapeUTF8(String(content));
   return Array.isArray(content) ? content.map(markupOf).join('') : content.markup;
 }
