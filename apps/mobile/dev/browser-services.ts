@@ -16,6 +16,7 @@ import { photoPicker } from './stand-ins/photo-picker';
 import { printer } from './stand-ins/printer';
 import { createFakeSessionToken } from './stand-ins/session-token';
 import { PdfViewer, TimeWheel } from './stand-ins/views';
+import './stand-ins/focus.css';
 
 export const bundlerHost = window.location.hostname;
 

@@ -6,12 +6,16 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { App } from '@/application/app';
 import { startApp } from '@/application/launch/start-app';
 import { system } from '@/infrastructure/device/system/system';
+import { SymbolViewContext } from '@/shared/components/display/icon';
 import { Root } from '../root';
 import { createOnlineServices } from './online-services';
 import { DevPanel } from './panel/dev-panel';
 import type { FakeBilling } from './stand-ins/billing';
 import { createMovableClock, type MovableClock } from './stand-ins/clock';
 import { consoleLog, withPrinting } from './stand-ins/error-log';
+import { SymbolView } from './stand-ins/symbol-view';
+
+const symbols = { SymbolView };
 
 interface DevApp {
   app: App;
@@ -46,7 +50,9 @@ function DevRoot(): ReactNode {
 
   return (
     <SafeAreaProvider>
-      <Root start={start} language={system.language} errorLog={consoleLog} />
+      <SymbolViewContext value={symbols}>
+        <Root start={start} language={system.language} errorLog={consoleLog} />
+      </SymbolViewContext>
       {devApp && <DevPanel {...devApp} />}
     </SafeAreaProvider>
   );

@@ -3,7 +3,7 @@ import { listDueIds, type DueFilter } from '@/infrastructure/database/due-questi
 import { EVERY_QUESTION, searchQuestionIds } from '@/infrastructure/database/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
-import { parseId } from '@/shared/core/route-params';
+import { parseId, parseIds } from '@/shared/core/route-params';
 
 /** Which questions a quiz goes through. */
 export type QuizPlan =
@@ -11,8 +11,10 @@ export type QuizPlan =
   | { kind: 'subject'; subjectId: number }
   | { kind: 'question'; questionId: number };
 
+const NO_REASON = 'none';
+
 export function dueQuizHref({ subjectId, reasonIds, limit }: DueFilter): Href {
-  const reasons = reasonIds.map((id) => id ?? 'none').join(',');
+  const reasons = reasonIds.map((id) => id ?? NO_REASON).join(',');
   return {
     pathname: '/review/quiz',
     params: { subject: subjectId ?? '', reasons, limit: limit ?? '' },
@@ -30,14 +32,17 @@ export function parsePlan(params: Record<string, unknown>): QuizPlan {
   const subjectId = parseId(params.study);
   if (subjectId !== null) return { kind: 'subject', subjectId };
 
-  const reasons =
-    typeof params.reasons === 'string' ? params.reasons.split(',').filter(Boolean) : [];
   const filter = {
     subjectId: parseId(params.subject),
-    reasonIds: reasons.map(parseId),
+    reasonIds: parseReasonIds(params.reasons),
     limit: parseId(params.limit),
   };
   return { kind: 'due', filter };
+}
+
+function parseReasonIds(param: unknown): DueFilter['reasonIds'] {
+  const hasNoReason = typeof param === 'string' && param.split(',').includes(NO_REASON);
+  return hasNoReason ? [...parseIds(param), null] : parseIds(param);
 }
 
 export async function listPlannedIds(

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { useSelection } from '@/application/questions/selection';
@@ -20,6 +20,8 @@ import { WorksheetRow } from './worksheet-row';
 export function WorksheetListScreen(): ReactNode {
   const { t } = useTranslation();
   const column = useColumnStyle();
+  const list = useRef<FlatList<Worksheet>>(null);
+  useScrollToTop(list);
   const quota = useQuota();
   const query = useDatabaseQuery('worksheets', listWorksheets, []);
   const { data: questionCount } = useDatabaseQuery('question count', countQuestions, []);
@@ -47,6 +49,7 @@ export function WorksheetListScreen(): ReactNode {
       }
     >
       <FlatList
+        ref={list}
         data={query.isError ? [] : query.data}
         contentContainerStyle={[column, { flexGrow: 1 }]}
         ListHeaderComponent={<ScreenTitle overline={quota.summary} title={t('common.pdfs')} />}

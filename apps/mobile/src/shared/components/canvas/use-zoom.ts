@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import type { Point } from '@/shared/core/canvas/geometry';
 import {
   fitted,
   keptOnPage,
+  panned,
   pinched,
   type FingerPair,
   type Scene,
@@ -11,6 +13,7 @@ import {
 export interface Zoom {
   viewport: Viewport;
   pinch: (from: FingerPair, to: FingerPair) => void;
+  pan: (from: Point, to: Point) => void;
   fit: () => void;
 }
 
@@ -23,6 +26,7 @@ export function useZoom(scene: Scene): Zoom {
   return {
     viewport: shown(moved),
     pinch: (from, to) => setMoved((current) => pinched(shown(current), from, to, scene)),
+    pan: (from, to) => setMoved((current) => panned(shown(current), from, to, scene)),
     fit: () => setMoved(null),
   };
 }

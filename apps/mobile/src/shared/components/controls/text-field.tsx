@@ -106,8 +106,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.s8,
     borderRadius: corners.control,
     borderWidth: 1,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontSize: typeScale.prose.fontSize,
   },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6 },

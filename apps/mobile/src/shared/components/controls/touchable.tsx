@@ -1,16 +1,16 @@
 import { disabledOpacity, pressedScale } from '@ramak/tokens';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 
-/** The pressed look of a target whose content would hide a fill. */
+/** The pressed look of a control whose content would hide a fill. */
 export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
-  /** The default fills the target with the `well` colour. */
+  /** The default fills the control with the `well` colour. */
   pressedStyle?: StyleProp<ViewStyle>;
 }
 
@@ -24,18 +24,13 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const colors = useColors();
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
-  const wasTouched = useRef(false);
 
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPressOut={() => {
-        wasTouched.current = true;
-        setHasKeyboardFocus(false);
-      }}
-      onFocus={() => setHasKeyboardFocus(!wasTouched.current)}
+      onFocus={() => setHasKeyboardFocus(true)}
       onBlur={() => setHasKeyboardFocus(false)}
       style={({ pressed }) => [
         style,

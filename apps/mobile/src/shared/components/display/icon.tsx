@@ -1,9 +1,12 @@
 import { corners, sizes, type ColorName } from '@ramak/tokens';
 import { SymbolView } from 'expo-symbols';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 import { iconNames, type IconName } from './icon-names';
+
+/** The view that draws a symbol. An entry point can hand in another. */
+export const SymbolViewContext = createContext({ SymbolView });
 
 interface IconProps {
   name: IconName;
@@ -13,14 +16,15 @@ interface IconProps {
 
 export function Icon({ name, color = 'text', size = sizes.icon }: IconProps): ReactNode {
   const colors = useColors();
-  const [sfSymbol, materialSymbol] = iconNames[name];
+  const symbols = use(SymbolViewContext);
+  const [ios, android] = iconNames[name];
   // Android draws a symbol as text in a fixed box, which large text would overflow.
   const glyphSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
 
   return (
     <View aria-hidden>
-      <SymbolView
-        name={{ [Platform.OS]: Platform.OS === 'ios' ? sfSymbol : materialSymbol }}
+      <symbols.SymbolView
+        name={{ ios, android }}
         size={glyphSize}
         tintColor={colors[color]}
         style={{ width: size, height: size }}

@@ -1,7 +1,7 @@
 import { sizes, space, textScaleLimits } from '@ramak/tokens';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useScheme } from '@/shared/theme/colors';
@@ -72,8 +72,12 @@ interface ColumnProps {
 export function Column({ hasPanes, children }: ColumnProps): ReactNode {
   const column = useColumnStyle();
   const { hasTwoPanes } = useLayout();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
+
   return (
     <ScrollView
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[column, styles.content, hasPanes && hasTwoPanes && styles.wide]}
     >

@@ -26,6 +26,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     paddingBottom: insets.bottom,
   };
 
+  function open(name: string): void {
+    // The tab that is open already hears this, and scrolls to its top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <TextScaleLimit value={textScaleLimits.figure}>
       <View role="tablist" style={[styles.bar, surface]}>
@@ -38,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               label={t(label)}
               aria-selected={isActive}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => open(route)}
               style={styles.tab}
             >
               <View

@@ -63,7 +63,7 @@ export function PhotoViewer({
 
 function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Size }): ReactNode {
   const page = ink?.page ?? rectOf(photo);
-  const { viewport, pinch } = useZoom(sceneAround(page, canvasSize, space.s8));
+  const { viewport, pinch, pan } = useZoom(sceneAround(page, canvasSize, space.s8));
   const finger = useRef<Point>({ x: 0, y: 0 });
 
   function hold(point: Point): void {
@@ -71,7 +71,7 @@ function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Siz
   }
 
   function slide(point: Point): void {
-    pinch([finger.current, finger.current], [point, point]);
+    pan(finger.current, point);
     hold(point);
   }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { StringKey } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { Column } from '../layout/screen';
+import { useColumnStyle } from '../layout/screen';
 import { EmptyMessage } from './empty-message';
 
 interface FailurePageProps {
@@ -15,20 +15,22 @@ interface FailurePageProps {
 export function FailurePage({ messageKey, onRetry }: FailurePageProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const column = useColumnStyle();
   return (
-    <View style={[styles.page, { backgroundColor: colors.page }]}>
-      <Column>
-        <EmptyMessage
-          icon="warning"
-          title={t('failure.title')}
-          message={t(messageKey)}
-          action={{ label: t('common.tryAgain'), onPress: onRetry }}
-        />
-      </Column>
-    </View>
+    <ScrollView
+      style={{ backgroundColor: colors.page }}
+      contentContainerStyle={[column, styles.content]}
+    >
+      <EmptyMessage
+        icon="warning"
+        title={t('failure.title')}
+        message={t(messageKey)}
+        action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  content: { flexGrow: 1 },
 });

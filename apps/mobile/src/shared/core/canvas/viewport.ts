@@ -61,6 +61,12 @@ export function pinched(
   return keptOnPage({ scale, x: target.x - held.x * scale, y: target.y - held.y * scale }, scene);
 }
 
+/** Moves the page with one finger. */
+export function panned(viewport: Viewport, from: Point, to: Point, scene: Scene): Viewport {
+  const { scale, x, y } = viewport;
+  return keptOnPage({ scale, x: x + to.x - from.x, y: y + to.y - from.y }, scene);
+}
+
 export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
   const { page, canvasSize } = scene;
   const scale = allowedScale(viewport.scale, scene);
