@@ -2,8 +2,8 @@ import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import { createFaults } from './faults';
 
 /** Real SQLite in memory, behind the three calls that the app makes of expo-sqlite. */
-export async function openSqlite(faults = createFaults()) {
-  const database = new (await initSqlJs()).Database();
+export async function openSqlite(faults = createFaults(), fileBytes = null) {
+  const database = new (await initSqlJs()).Database(fileBytes);
 
   function getAll(statement, values) {
     const prepared = database.prepare(statement, values);

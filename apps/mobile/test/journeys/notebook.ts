@@ -33,7 +33,16 @@ export function createNotebook() {
         misses: 0,
         due: day + 1,
         attempts: [],
+        oldPhotos: 0,
+        hasInkOnPhoto: false,
       });
+    },
+
+    /** An edit replaces the photo. The old one is kept if ink was drawn on it. */
+    edit(id, labels) {
+      const question = questions.get(id);
+      const oldPhotos = question.oldPhotos + Number(question.hasInkOnPhoto);
+      questions.set(id, { ...question, ...labels, oldPhotos, hasInkOnPhoto: false });
     },
 
     attempt(id, day, { isFree, isSolved, hasInk }) {
@@ -41,7 +50,13 @@ export function createNotebook() {
       const scheduledMode = question.stage === 'closed' ? 'check' : 'review';
       const mode = isFree ? 'free' : scheduledMode;
       const attempts = [...question.attempts, { day, mode, isSolved, hasInk }];
-      questions.set(id, { ...question, ...nextState(question, mode, isSolved, day), attempts });
+      const hasInkOnPhoto = question.hasInkOnPhoto || hasInk;
+      questions.set(id, {
+        ...question,
+        ...nextState(question, mode, isSolved, day),
+        attempts,
+        hasInkOnPhoto,
+      });
     },
 
     /** Day 0 is a Monday. */
@@ -72,7 +87,7 @@ export function createNotebook() {
           closed: all().filter((question) => thisWeek(question).some(isClosing)).length,
         },
         weekBySubject: countBy(touched, 'subject'),
-        fileCount: 2 * questions.size + inks.length,
+        fileCount: all().reduce((sum, { oldPhotos }) => sum + 2 + oldPhotos, inks.length),
       };
     },
   };

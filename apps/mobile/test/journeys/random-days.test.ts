@@ -45,7 +45,7 @@ async function edit({ app, notebook, random }) {
   const id = random.pick(notebook.ids());
   const labels = someLabels(random);
   await editQuestion(app, id, labels.subject, anEntry(app, { errorReasonId: labels.reasonId }));
-  notebook.put({ ...notebook.get(id), ...labels });
+  notebook.edit(id, labels);
 }
 
 async function remove({ app, notebook, random }) {

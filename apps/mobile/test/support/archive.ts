@@ -39,7 +39,7 @@ export async function seedQuestions(app, count, fields = {}) {
 /** Stores an attempt, and leaves its question's schedule as it is. */
 export async function seedAttempt(app, question, { hasInk, ...fields } = {}) {
   const page = { x: -40, y: -40, width: 1280, height: 2400 };
-  const ink = hasInk ? { path: await seedFile(app, 'ink', 'png'), page } : null;
+  const ink = hasInk ? { path: await seedFile(app, 'ink', 'png'), page, photo: null } : null;
   const attempt = {
     questionId: question.id,
     at: instant(NOW),

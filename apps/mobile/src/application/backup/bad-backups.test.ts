@@ -94,7 +94,7 @@ test.each(['latin1', 'utf16le'])('JSON saved as %s is refused, not misread', asy
 
 test('a newer format is refused whatever its rows look like', async () => {
   const newer = await edited(zip, (manifest) =>
-    Object.assign(manifest, { version: 2, archive: [] }),
+    Object.assign(manifest, { version: 3, archive: [] }),
   );
 
   await expectRefusal(newer, 'backup.newer');

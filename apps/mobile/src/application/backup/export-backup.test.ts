@@ -43,6 +43,7 @@ test('a backup carries only the student’s own part of the profile', async () =
     reminderOn: false,
     reminderTime: '19:00',
     weeklyReminderOn: false,
+    savesInk: false,
   });
 });
 

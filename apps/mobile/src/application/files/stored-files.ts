@@ -50,7 +50,7 @@ export async function discardFiles(app: App, uris: string[]): Promise<void> {
 /** Removes what earlier launches left behind. This launch's files may still be awaiting their rows. */
 export async function sweepFiles(app: App): Promise<void> {
   const stored = await Promise.all(Object.keys(FILE_EXTENSIONS).map(app.files.list));
-  const referenced = new Set(await listReferencedPaths(app.database));
+  const referenced = new Set(await app.database.readTogether(listReferencedPaths));
   const strays = stored
     .flat()
     .filter((path) => !referenced.has(path) && !path.includes(app.launchId));

@@ -1,3 +1,5 @@
+import { keepPhotoWithInk } from '@/infrastructure/database/attempts';
+import { listQuestionPaths } from '@/infrastructure/database/file-references';
 import {
   deleteQuestionRows,
   findQuestion,
@@ -7,7 +9,7 @@ import {
 } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import { dayOf } from '@/shared/core/days';
-import { photoPathsOf, type QuestionContent, type QuestionPhoto } from '@/shared/core/question';
+import type { QuestionContent, QuestionPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { tidyOrNull } from '@/shared/core/text';
 import type { App } from '../app';
@@ -58,9 +60,14 @@ export async function editQuestion(
     return app.database.write(async (sql) => {
       const before = await findQuestion(sql, id);
       if (!before) throw new Failure('failure.questionGone');
+      const pathsBefore = await listQuestionPaths(sql, [id]);
+
+      if (content.photo.path !== before.photo.path) await keepPhotoWithInk(sql, before);
       const subjectId = await findOrAddSubject(sql, subject, now);
       await updateContent(sql, id, { ...content, subjectId }, now);
-      return photoPathsOf(before).filter((path) => !photoPathsOf(content).includes(path));
+
+      const pathsAfter = await listQuestionPaths(sql, [id]);
+      return pathsBefore.filter((path) => !pathsAfter.includes(path));
     });
   });
   await removeFiles(app, replacedPaths);
@@ -72,7 +79,11 @@ export function moveQuestions(app: App, ids: number[], subjectId: number): Promi
 }
 
 export async function deleteQuestions(app: App, ids: number[]): Promise<void> {
-  const paths = await app.database.write((sql) => deleteQuestionRows(sql, ids));
+  const paths = await app.database.write(async (sql) => {
+    const questionPaths = await listQuestionPaths(sql, ids);
+    await deleteQuestionRows(sql, ids);
+    return questionPaths;
+  });
   await removeFiles(app, paths);
 }
 

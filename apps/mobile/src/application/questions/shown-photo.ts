@@ -1,7 +1,7 @@
 import type { Files } from '@/infrastructure/ports/files';
 import type { Question, ShownPhoto } from '@/shared/core/question';
 
-export function shownPhoto(files: Files, { photo }: Question): ShownPhoto {
+export function shownPhoto(files: Files, { photo }: Pick<Question, 'photo'>): ShownPhoto {
   return { ...photo, uri: files.uriOf(photo.path) };
 }
 

@@ -46,7 +46,7 @@ async function storeInk(
   try {
     const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
     await app.files.write(path, png);
-    return { path, page };
+    return { path, page, photo: null };
   } catch (error) {
     app.errorLog.record('save ink', error);
     await removeFiles(app, [path]);

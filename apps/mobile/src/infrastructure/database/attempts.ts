@@ -1,14 +1,20 @@
-import { rectSchema } from '@/shared/core/canvas/geometry-schemas';
-import type { Attempt } from '@/shared/core/question';
+import { z } from 'zod';
+import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
+import type { Attempt, Question, QuestionPhoto } from '@/shared/core/question';
 import type { Connection, SqlReader, SqlValue } from '../ports/connection';
 import { placeholdersFor } from './question-rows';
 
 interface AttemptRow extends Omit<Attempt, 'ink'> {
   path: string | null;
   page: string | null;
+  photoPath: string | null;
+  photo: string | null;
 }
 
-export const ATTEMPT_COLUMNS = 'question_id, at, result, mode, ink_path, ink_page';
+const inkPhotoSchema = z.object({ width: z.number(), height: z.number(), covers: rectListSchema });
+
+export const ATTEMPT_COLUMNS =
+  'question_id, at, result, mode, ink_path, ink_page, ink_photo_path, ink_photo';
 
 export function attemptValues({
   questionId,
@@ -17,7 +23,21 @@ export function attemptValues({
   mode,
   ink,
 }: Omit<Attempt, 'id'>): SqlValue[] {
-  return [questionId, at, result, mode, ink && ink.path, ink && JSON.stringify(ink.page)];
+  return [
+    questionId,
+    at,
+    result,
+    mode,
+    ink && ink.path,
+    ink && JSON.stringify(ink.page),
+    ...inkPhotoValues(ink?.photo ?? null),
+  ];
+}
+
+function inkPhotoValues(photo: QuestionPhoto | null): SqlValue[] {
+  if (!photo) return [null, null];
+  const { path, width, height, covers } = photo;
+  return [path, JSON.stringify({ width, height, covers })];
 }
 
 export async function insertAttempt(
@@ -39,19 +59,31 @@ export async function selectAttempts(
   values: SqlValue[] = [],
 ): Promise<Attempt[]> {
   const rows = await sql.getAllAsync<AttemptRow>(
-    `SELECT id, question_id AS questionId, at, result, mode, ink_path AS path, ink_page AS page
+    `SELECT id, question_id AS questionId, at, result, mode, ink_path AS path, ink_page AS page,
+       ink_photo_path AS photoPath, ink_photo AS photo
      FROM attempts ${clauses}`,
     values,
   );
-  return rows.map(({ path, page, ...fields }) => ({
-    ...fields,
-    ink: path && page ? { path, page: rectSchema.parse(JSON.parse(page)) } : null,
-  }));
+  return rows.map(({ path, page, photoPath, photo, ...fields }) => {
+    if (!path || !page) return { ...fields, ink: null };
+    const inkPhoto =
+      photoPath && photo ? { path: photoPath, ...inkPhotoSchema.parse(JSON.parse(photo)) } : null;
+    return { ...fields, ink: { path, page: rectSchema.parse(JSON.parse(page)), photo: inkPhoto } };
+  });
 }
 
 /** Oldest first. */
 export function listAttempts(sql: SqlReader, questionId: number): Promise<Attempt[]> {
   return selectAttempts(sql, 'WHERE question_id = ? ORDER BY id', [questionId]);
+}
+
+/** Before a question's photo is replaced: gives that photo to the ink that was drawn on it. */
+export async function keepPhotoWithInk(sql: Connection, { id, photo }: Question): Promise<void> {
+  await sql.runAsync(
+    `UPDATE attempts SET ink_photo_path = ?, ink_photo = ?
+     WHERE question_id = ? AND ink_path IS NOT NULL AND ink_photo IS NULL`,
+    [...inkPhotoValues(photo), id],
+  );
 }
 
 export async function deleteAttempt(sql: Connection, id: number): Promise<void> {

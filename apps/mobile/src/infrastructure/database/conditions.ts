@@ -10,8 +10,16 @@ export const NO_LIMIT = -1;
 export const ALWAYS: Condition = { text: 'TRUE', values: [] };
 
 export function allOf(...conditions: Condition[]): Condition {
+  return joined(conditions, 'AND');
+}
+
+export function anyOf(...conditions: Condition[]): Condition {
+  return joined(conditions, 'OR');
+}
+
+function joined(conditions: Condition[], operator: 'AND' | 'OR'): Condition {
   return {
-    text: conditions.map(({ text }) => `(${text})`).join(' AND '),
+    text: conditions.map(({ text }) => `(${text})`).join(` ${operator} `),
     values: conditions.flatMap(({ values }) => values),
   };
 }
@@ -24,4 +32,9 @@ export function oneOf(column: string, choices: SqlValue[]): Condition {
 
 export function inSubject(subjectId: number | null): Condition {
   return subjectId === null ? ALWAYS : { text: 'subject_id = ?', values: [subjectId] };
+}
+
+/** The ids go in as one JSON value, because SQLite binds at most 32,766 values to a statement. */
+export function inList(column: string, ids: number[]): Condition {
+  return { text: `${column} IN (SELECT value FROM json_each(?))`, values: [JSON.stringify(ids)] };
 }

@@ -1,14 +1,91 @@
+import type { Attempt, Question } from '@/shared/core/question';
 import type { SqlReader } from '../ports/connection';
+import { selectAttempts } from './attempts';
+import { inList } from './conditions';
+import { readProfile } from './profile';
+import { selectQuestions } from './question-rows';
+import { listWorksheetRows, type WholeArchive, type WorksheetRow } from './whole-archive';
 
-/** The path of every file that a row points to. */
+/** The folders of the files that rows point to. */
+export type ArchiveFolder = 'photos' | 'ink' | 'worksheets';
+
+type RowsWithFiles = Pick<WholeArchive, 'profile' | 'questions' | 'attempts' | 'worksheets'>;
+type ChangePath = (path: string, folder: ArchiveFolder) => string;
+
+/**
+ * The only list of the columns that hold files. Deleting, backing up and the search for stray files
+ * all go through it, so a new column is added here and nowhere else.
+ */
+const withPaths = {
+  question: (question: Question, change: ChangePath): Question => ({
+    ...question,
+    photo: { ...question.photo, path: change(question.photo.path, 'photos') },
+    solutionPhotoPath: question.solutionPhotoPath && change(question.solutionPhotoPath, 'photos'),
+  }),
+  attempt: ({ ink, ...attempt }: Attempt, change: ChangePath): Attempt => ({
+    ...attempt,
+    ink: ink && {
+      ...ink,
+      path: change(ink.path, 'ink'),
+      photo: ink.photo && { ...ink.photo, path: change(ink.photo.path, 'photos') },
+    },
+  }),
+  worksheet: (worksheet: WorksheetRow, change: ChangePath): WorksheetRow => ({
+    ...worksheet,
+    filePath: change(worksheet.filePath, 'worksheets'),
+  }),
+  profile: (profile: WholeArchive['profile'], change: ChangePath): WholeArchive['profile'] =>
+    profile.avatarType === 'photo'
+      ? { ...profile, avatarValue: change(profile.avatarValue, 'photos') }
+      : profile,
+};
+
+/** The same rows, with the path of every file passed through `change`. */
+export function mapFilePaths(rows: RowsWithFiles, change: ChangePath): RowsWithFiles {
+  return {
+    questions: rows.questions.map((row) => withPaths.question(row, change)),
+    attempts: rows.attempts.map((row) => withPaths.attempt(row, change)),
+    worksheets: rows.worksheets.map((row) => withPaths.worksheet(row, change)),
+    profile: withPaths.profile(rows.profile, change),
+  };
+}
+
+/** The path of every file that these rows point to, once for each time that they do. */
+export function filePathsOf({
+  questions = [],
+  attempts = [],
+  worksheets = [],
+  profile,
+}: Partial<RowsWithFiles>): string[] {
+  const paths: string[] = [];
+
+  function collect(path: string): string {
+    paths.push(path);
+    return path;
+  }
+
+  for (const row of questions) withPaths.question(row, collect);
+  for (const row of attempts) withPaths.attempt(row, collect);
+  for (const row of worksheets) withPaths.worksheet(row, collect);
+  if (profile) withPaths.profile(profile, collect);
+  return paths;
+}
+
 export async function listReferencedPaths(sql: SqlReader): Promise<string[]> {
-  const rows = await sql.getAllAsync<{ path: string }>(
-    `SELECT photo_path AS path FROM questions
-     UNION ALL SELECT solution_photo_path FROM questions WHERE solution_photo_path IS NOT NULL
-     UNION ALL SELECT ink_path FROM attempts WHERE ink_path IS NOT NULL
-     UNION ALL SELECT file_path FROM worksheets
-     UNION ALL SELECT avatar_value FROM profile WHERE avatar_type = 'photo'`,
-    [],
-  );
-  return rows.map(({ path }) => path);
+  return filePathsOf({
+    questions: await selectQuestions(sql, ''),
+    attempts: await selectAttempts(sql, 'WHERE ink_page IS NOT NULL'),
+    worksheets: await listWorksheetRows(sql),
+    profile: await readProfile(sql),
+  });
+}
+
+/** The files of these questions and of their attempts. */
+export async function listQuestionPaths(sql: SqlReader, ids: number[]): Promise<string[]> {
+  const questions = inList('id', ids);
+  const attempts = inList('question_id', ids);
+  return filePathsOf({
+    questions: await selectQuestions(sql, `WHERE ${questions.text}`, questions.values),
+    attempts: await selectAttempts(sql, `WHERE ${attempts.text}`, attempts.values),
+  });
 }

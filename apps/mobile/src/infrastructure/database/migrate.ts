@@ -22,11 +22,13 @@ export async function migrate(
   if (version > migrations.length) return 'tooNew';
 
   await sql.execAsync(CONNECTION_SETTINGS);
-  for (const [index, statements] of migrations.entries()) {
+  for (const [index, migration] of migrations.entries()) {
     if (index < version) continue;
-    await inTransaction(sql, errorLog, () =>
-      sql.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`),
-    );
+    await inTransaction(sql, errorLog, async () => {
+      if (typeof migration === 'string') await sql.execAsync(migration);
+      else await migration(sql);
+      await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
   return 'ready';
 }

@@ -2,7 +2,7 @@ import type { Identity, Language, Preferences, Profile } from '@/shared/core/pro
 import type { Connection, SqlReader } from '../ports/connection';
 import { getRow } from './database';
 
-type Flag = 'reminderOn' | 'weeklyReminderOn' | 'onboardingSeen' | 'isPro';
+type Flag = 'reminderOn' | 'weeklyReminderOn' | 'savesInk' | 'onboardingSeen' | 'isPro';
 type ProfileRow = Omit<Profile, Flag> & Record<Flag, number>;
 
 export type ProfileChanges = Partial<Preferences & Identity>;
@@ -19,7 +19,7 @@ export async function readProfile(sql: SqlReader): Promise<Profile> {
     `SELECT avatar_type AS avatarType, avatar_value AS avatarValue, display_name AS displayName,
        language, reminder_on AS reminderOn, reminder_time AS reminderTime,
        weekly_reminder_on AS weeklyReminderOn, onboarding_seen AS onboardingSeen,
-       auth_uid AS authUid, auth_provider AS authProvider,
+       saves_ink AS savesInk, auth_uid AS authUid, auth_provider AS authProvider,
        store_state = 'owned' OR account_pro AS isPro
      FROM profile, entitlement`,
   );
@@ -27,6 +27,7 @@ export async function readProfile(sql: SqlReader): Promise<Profile> {
     ...row,
     reminderOn: row.reminderOn === 1,
     weeklyReminderOn: row.weeklyReminderOn === 1,
+    savesInk: row.savesInk === 1,
     onboardingSeen: row.onboardingSeen === 1,
     isPro: row.isPro === 1,
   };
@@ -37,7 +38,7 @@ export async function writeProfile(sql: Connection, changes: ProfileChanges): Pr
   await sql.runAsync(
     `UPDATE profile SET avatar_type = ?, avatar_value = ?, display_name = ?, language = ?,
        reminder_on = ?, reminder_time = ?, weekly_reminder_on = ?, onboarding_seen = ?,
-       auth_uid = ?, auth_provider = ?`,
+       saves_ink = ?, auth_uid = ?, auth_provider = ?`,
     [
       profile.avatarType,
       profile.avatarValue,
@@ -47,6 +48,7 @@ export async function writeProfile(sql: Connection, changes: ProfileChanges): Pr
       profile.reminderTime,
       Number(profile.weeklyReminderOn),
       Number(profile.onboardingSeen),
+      Number(profile.savesInk),
       profile.authUid,
       profile.authProvider,
     ],

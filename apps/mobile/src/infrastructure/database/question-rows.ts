@@ -32,7 +32,8 @@ export async function selectQuestions(
 }
 
 export const CONTENT_COLUMNS = `subject_id, topic, topic_key, error_reason_id, correct_answer,
-  search_key, photo_path, photo_width, photo_height, covers, solution_photo_path`;
+  search_key, answer_search_key, photo_path, photo_width, photo_height, covers,
+  solution_photo_path`;
 
 export function contentValues(content: QuestionContent): SqlValue[] {
   const { topic, correctAnswer, photo } = content;
@@ -42,7 +43,8 @@ export function contentValues(content: QuestionContent): SqlValue[] {
     topic && nameKey(topic),
     content.errorReasonId,
     correctAnswer,
-    searchKey(`${topic ?? ''} ${correctAnswer ?? ''}`),
+    searchKey(topic ?? ''),
+    searchKey(correctAnswer ?? ''),
     photo.path,
     photo.width,
     photo.height,

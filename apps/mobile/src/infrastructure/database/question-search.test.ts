@@ -48,3 +48,48 @@ test.each([
 ])('the filter %j finds %j', async (filter, topics) => {
   expect(await topicsFound(filter)).toEqual(topics);
 });
+
+describe('words', () => {
+  async function search(text, ...questions) {
+    const phone = await anApp();
+    for (const fields of questions) await seedQuestion(phone, fields);
+    const found = await searchQuestions(phone.database, { ...EVERY_QUESTION, search: text }, 10);
+    return found.map(({ topic }) => topic);
+  }
+
+  test('match only from their start', async () => {
+    const found = await search('ısı', { topic: 'Atomun yapısı' }, { topic: 'Öz ısılar' });
+
+    expect(found).toEqual(['Öz ısılar']);
+  });
+
+  test('of a subject match only from their start', async () => {
+    expect(await search('metri', { subject: 'Geometri' })).toEqual([]);
+  });
+
+  test('also start after a hyphen or a bracket', async () => {
+    const found = await search('baz', { topic: 'Asit-baz' }, { topic: 'Çözelti (bazik)' });
+
+    expect(found).toEqual(['Çözelti (bazik)', 'Asit-baz']);
+  });
+
+  test('are not looked for in answers while something else matches', async () => {
+    const found = await search(
+      'mol',
+      { topic: 'Mol' },
+      { topic: 'Gazlar', correctAnswer: '2 mol' },
+    );
+
+    expect(found).toEqual(['Mol']);
+  });
+
+  test('are looked for in answers when nothing else matches', async () => {
+    expect(await search('gaz mol', { topic: 'Gazlar', correctAnswer: '2 mol' })).toEqual([
+      'Gazlar',
+    ]);
+  });
+
+  test('that are numbers do not match the start of a longer answer', async () => {
+    expect(await search('Ünite 1', { topic: 'Ünite 2', correctAnswer: '12' })).toEqual([]);
+  });
+});

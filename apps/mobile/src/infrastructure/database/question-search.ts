@@ -1,9 +1,9 @@
 import type { Day } from '@/shared/core/days';
 import type { LabelFilter, Subject } from '@/shared/core/labels';
 import type { Question, Stage } from '@/shared/core/question';
-import { nameKey, searchKey } from '@/shared/core/text';
+import { nameKey, searchKey, tidy } from '@/shared/core/text';
 import type { SqlReader } from '../ports/connection';
-import { allOf, ALWAYS, inSubject, NO_LIMIT, oneOf, type Condition } from './conditions';
+import { allOf, ALWAYS, anyOf, inSubject, NO_LIMIT, oneOf, type Condition } from './conditions';
 import { placeholdersFor, selectQuestions } from './question-rows';
 import { listSubjects } from './subjects';
 import { touchedInWeek } from './weekly-report';
@@ -34,26 +34,45 @@ const OFTEN_MISSED: Condition = {
 };
 
 /** `instr` has no wildcards, so % and _ are plain text. */
-function mentions(word: string, subjects: Subject[]): Condition {
-  const named = subjects.filter(({ name }) => searchKey(name).includes(word)).map(({ id }) => id);
+function inLabels(key: string, subjects: Subject[]): Condition {
+  const named = subjects.filter(({ name }) => searchKey(name).includes(key)).map(({ id }) => id);
   return {
     text: `instr(search_key, ?) OR subject_id IN (${placeholdersFor(named)})`,
-    values: [word, ...named],
+    values: [key, ...named],
+  };
+}
+
+/** A number must match whole, since the answer 12 has nothing to do with 1. */
+function inAnswer(key: string): Condition {
+  return {
+    text: "instr(answer_search_key || ' ', ?)",
+    values: [/\d$/.test(key) ? `${key} ` : key],
   };
 }
 
 async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Condition> {
-  const words = searchKey(filter.search).split(' ').filter(Boolean);
-  const subjects = words.length > 0 ? await listSubjects(sql) : [];
-  return allOf(
+  const filtered = allOf(
     inSubject(filter.subjectId),
-    // The plus keeps SQLite off the stage index, which would make it sort every match by id.
-    oneOf('+stage', filter.stages),
+    oneOf('stage', filter.stages),
     oneOf('error_reason_id', filter.reasonIds),
     filter.week === null ? ALWAYS : touchedInWeek(filter.week),
-    ...words.map((word) => mentions(word, subjects)),
     filter.isOftenMissed ? OFTEN_MISSED : ALWAYS,
   );
+  const keys = tidy(filter.search).split(' ').map(searchKey).filter(Boolean);
+  if (keys.length === 0) return filtered;
+
+  const subjects = await listSubjects(sql);
+  const byLabels = allOf(filtered, ...keys.map((key) => inLabels(key, subjects)));
+  if (await hasMatch(sql, byLabels)) return byLabels;
+  return allOf(filtered, ...keys.map((key) => anyOf(inLabels(key, subjects), inAnswer(key))));
+}
+
+async function hasMatch(sql: SqlReader, where: Condition): Promise<boolean> {
+  const rows = await sql.getAllAsync(
+    `SELECT 1 FROM questions WHERE ${where.text} LIMIT 1`,
+    where.values,
+  );
+  return rows.length > 0;
 }
 
 /** Newest first. */

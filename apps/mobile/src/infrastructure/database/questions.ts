@@ -1,6 +1,5 @@
 import type { Instant } from '@/shared/core/days';
 import {
-  photoPathsOf,
   STAGES,
   type Question,
   type QuestionContent,
@@ -8,6 +7,7 @@ import {
   type StageCounts,
 } from '@/shared/core/question';
 import type { Connection, SqlReader } from '../ports/connection';
+import { inList } from './conditions';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
@@ -39,8 +39,10 @@ export async function findQuestion(sql: SqlReader, id: number): Promise<Question
 
 /** In the order of `ids`, without those that no longer exist. */
 export async function findQuestions(sql: SqlReader, ids: number[]): Promise<Question[]> {
-  const questions = await selectQuestions(sql, `WHERE id IN (${placeholdersFor(ids)})`, ids);
-  return questions.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+  const where = inList('id', ids);
+  const questions = await selectQuestions(sql, `WHERE ${where.text}`, where.values);
+  const byId = new Map(questions.map((question) => [question.id, question]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 export async function updateContent(
@@ -75,22 +77,18 @@ export async function updateSubjectOfQuestions(
   subjectId: number,
   now: Instant,
 ): Promise<void> {
-  await sql.runAsync(
-    `UPDATE questions SET subject_id = ?, updated_at = ? WHERE id IN (${placeholdersFor(ids)})`,
-    [subjectId, now, ...ids],
-  );
+  const where = inList('id', ids);
+  await sql.runAsync(`UPDATE questions SET subject_id = ?, updated_at = ? WHERE ${where.text}`, [
+    subjectId,
+    now,
+    ...where.values,
+  ]);
 }
 
-/** Deletes the questions with their attempts, and returns the paths of the files they had. */
-export async function deleteQuestionRows(sql: Connection, ids: number[]): Promise<string[]> {
-  const inks = await sql.getAllAsync<{ path: string | null }>(
-    `SELECT ink_path AS path FROM attempts WHERE question_id IN (${placeholdersFor(ids)})`,
-    ids,
-  );
-  const questions = await findQuestions(sql, ids);
-  await sql.runAsync(`DELETE FROM questions WHERE id IN (${placeholdersFor(ids)})`, ids);
-
-  return [...questions.flatMap(photoPathsOf), ...inks.flatMap(({ path }) => path ?? [])];
+/** Their attempts go with them. */
+export async function deleteQuestionRows(sql: Connection, ids: number[]): Promise<void> {
+  const where = inList('id', ids);
+  await sql.runAsync(`DELETE FROM questions WHERE ${where.text}`, where.values);
 }
 
 export async function countQuestions(sql: SqlReader): Promise<number> {

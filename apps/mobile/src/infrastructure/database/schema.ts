@@ -1,3 +1,9 @@
+import type { Transaction } from './database';
+import { migrateToVersion2 } from './schema-v2';
+
+/** SQL, or a function if rows must also pass through the app's own rules. */
+export type Migration = string | Transaction<void>;
+
 /**
  * Each migration takes the database one `user_version` further. A released one never changes: add
  * the next to the end of the list.
@@ -5,7 +11,7 @@
  * Days are local `YYYY-MM-DD`, instants are ISO 8601 in UTC, and paths are relative to the app's
  * folder. Ids are never reused.
  */
-export const MIGRATIONS = [
+export const MIGRATIONS: Migration[] = [
   `
   CREATE TABLE subjects (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -117,4 +123,5 @@ export const MIGRATIONS = [
     count INTEGER NOT NULL
   ) STRICT;
   `,
+  migrateToVersion2,
 ];

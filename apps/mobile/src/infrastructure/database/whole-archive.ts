@@ -10,7 +10,7 @@ import { readProfile } from './profile';
 import { selectQuestions } from './question-rows';
 import { listSubjects } from './subjects';
 
-type WorksheetRow = Pick<Worksheet, 'id' | 'title' | 'filePath' | 'createdAt'>;
+export type WorksheetRow = Pick<Worksheet, 'id' | 'title' | 'filePath' | 'createdAt'>;
 
 interface WorksheetEntryRow {
   worksheetId: number;
@@ -43,21 +43,26 @@ export async function readWholeArchive(sql: SqlReader): Promise<WholeArchive> {
       reminderOn: profile.reminderOn,
       reminderTime: profile.reminderTime,
       weeklyReminderOn: profile.weeklyReminderOn,
+      savesInk: profile.savesInk,
     },
     subjects: await listSubjects(sql),
     reasons: await listReasons(sql),
     questions: await selectQuestions(sql, 'ORDER BY id'),
     attempts: await selectAttempts(sql, 'ORDER BY id'),
-    worksheets: await sql.getAllAsync<WorksheetRow>(
-      'SELECT id, title, file_path AS filePath, created_at AS createdAt FROM worksheets ORDER BY id',
-      [],
-    ),
+    worksheets: await listWorksheetRows(sql),
     worksheetEntries: await sql.getAllAsync<WorksheetEntryRow>(
       `SELECT worksheet_id AS worksheetId, number, question_id AS questionId, mark
        FROM worksheet_entries ORDER BY worksheet_id, number`,
       [],
     ),
   };
+}
+
+export function listWorksheetRows(sql: SqlReader): Promise<WorksheetRow[]> {
+  return sql.getAllAsync<WorksheetRow>(
+    'SELECT id, title, file_path AS filePath, created_at AS createdAt FROM worksheets ORDER BY id',
+    [],
+  );
 }
 
 export function countWholeArchive(sql: SqlReader): Promise<ArchiveCounts> {

@@ -15,6 +15,7 @@ export interface Preferences {
   reminderOn: boolean;
   reminderTime: ClockTime;
   weeklyReminderOn: boolean;
+  savesInk: boolean;
   onboardingSeen: boolean;
 }
 

@@ -52,8 +52,10 @@ export interface Question extends QuestionContent, Schedule {
 export interface SavedInk {
   /** A transparent PNG of the whole page. */
   path: string;
-  /** Where that page lies, in pixels from the top left corner of the question's photo. */
+  /** Where that page lies, in pixels from the top left corner of the photo. */
   page: Rect;
+  /** The photo that it was drawn on, or `null` while that is still the question's own. */
+  photo: QuestionPhoto | null;
 }
 
 export interface Attempt {
@@ -81,11 +83,4 @@ export function progressOf(counts: StageCounts): Progress {
     completed: sumOf(STAGES.filter(isCompleted).map((stage) => counts[stage])),
     total: sumOf(Object.values(counts)),
   };
-}
-
-export function photoPathsOf({
-  photo,
-  solutionPhotoPath,
-}: Pick<QuestionContent, 'photo' | 'solutionPhotoPath'>): string[] {
-  return solutionPhotoPath === null ? [photo.path] : [photo.path, solutionPhotoPath];
 }

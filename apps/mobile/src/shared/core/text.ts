@@ -35,13 +35,18 @@ export function nameKey(name: string): string {
   return tidy(name).replace(/[Iİı]/g, 'i').toLowerCase();
 }
 
-/** What search compares: a name's key without accents, so that "ucgen" finds "Üçgen". */
+/**
+ * What search compares: each word and symbol with a space before it, without case or accents. So the
+ * key of "ucgen" is found in that of "Dik üçgenler", and only ever at the start of a word.
+ */
 export function searchKey(text: string): string {
-  return nameKey(text)
+  const plain = nameKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
+  const words = plain.match(/\p{L}+|\p{N}+|\S/gu) ?? [];
+  return words.map((word) => ` ${word}`).join('');
 }
 
 export type NameProblem = 'blank' | 'tooLong' | 'taken';

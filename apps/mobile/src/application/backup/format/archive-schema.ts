@@ -21,6 +21,9 @@ function textUpTo(limit: number): z.ZodString {
     .refine((text) => lengthOf(text) <= limit);
 }
 
+const photo = z.object({ path, width: pixels, height: pixels, covers: rectListSchema });
+
+// A field with a default is one that version 1 does not have.
 const profile = z.object({
   avatarType: z.enum(['emoji', 'photo']),
   avatarValue: z.string().min(1),
@@ -29,6 +32,7 @@ const profile = z.object({
   reminderOn: z.boolean(),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   weeklyReminderOn: z.boolean(),
+  savesInk: z.boolean().default(false),
 });
 
 const subject = z.object({ id, name: textUpTo(TEXT_LIMITS.subject), createdAt: instant });
@@ -48,7 +52,7 @@ const question = z
     subjectId: id,
     topic: textUpTo(TEXT_LIMITS.topic).nullable(),
     errorReasonId: id.nullable(),
-    photo: z.object({ path, width: pixels, height: pixels, covers: rectListSchema }),
+    photo,
     correctAnswer: textUpTo(TEXT_LIMITS.answer).nullable(),
     solutionPhotoPath: path.nullable(),
     stage: z.enum(STAGES),
@@ -67,7 +71,7 @@ const attempt = z.object({
   at: instant,
   result: z.enum(RESULTS),
   mode: z.enum(MODES),
-  ink: z.object({ path, page: rectSchema }).nullable(),
+  ink: z.object({ path, page: rectSchema, photo: photo.nullable().default(null) }).nullable(),
 });
 
 const worksheet = z.object({

@@ -7,7 +7,7 @@ import { archiveSchema, hasBrokenLinks } from './archive-schema';
 export const MANIFEST_NAME = 'ramak-backup.json';
 
 const FORMAT = 'ramak-backup';
-const VERSION = 1;
+const VERSION = 2;
 
 /** The part that every version has. */
 const headSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });

@@ -1,5 +1,6 @@
 import { Failure } from '@/application/errors/failure';
 import type { NewPath } from '@/application/files/stored-files';
+import { filePathsOf } from '@/infrastructure/database/file-references';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
 import type { Files } from '@/infrastructure/ports/files';
 import type { Job } from '@/shared/core/async/job';
@@ -10,7 +11,7 @@ import { readEntry } from '../zip/read-entry';
 import { openZipFile, type ZipFile } from '../zip/zip-file';
 import { requireWithinLimits } from './limits';
 import { decodeManifest, MANIFEST_NAME } from './manifest';
-import { filePathsOf, renameFiles } from './rename-files';
+import { renameFiles } from './rename-files';
 
 /** A backup whose rows are sound and whose zip lists every file that it should. */
 export interface Backup {

@@ -2,6 +2,7 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
+import { shownPhoto } from '@/application/questions/shown-photo';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { badgeLooks } from '@/shared/components/display/badge';
 import { Card } from '@/shared/components/display/card';
@@ -60,7 +61,7 @@ function InkLink({ ink, photo }: { ink: SavedInk; photo: ShownPhoto }): ReactNod
       <PhotoViewer
         overlay={viewer}
         title={t('archive.savedInk')}
-        photo={photo}
+        photo={ink.photo ? shownPhoto(files, { photo: ink.photo }) : photo}
         ink={{ uri: files.uriOf(ink.path), page: ink.page }}
       />
     </ChipWrap>

@@ -1,4 +1,4 @@
-import { createFaults } from '@test/fakes/faults';
+import { createFaults, InjectedFault } from '@test/fakes/faults';
 import { createFakeFiles } from '@test/fakes/files';
 import { createErrorLog, logUncaughtErrors } from './error-log';
 
@@ -59,7 +59,7 @@ test('an entry that cannot be written goes to the system’s log', async () => {
   log.record('save questions', null);
   await log.read();
 
-  expect(warn).toHaveBeenCalledWith('save questions: object');
+  expect(warn).toHaveBeenCalledWith('save questions: object', expect.any(InjectedFault));
 });
 
 test('an uncaught error is in the file before the app ends', async () => {

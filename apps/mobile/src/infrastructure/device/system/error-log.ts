@@ -28,7 +28,7 @@ export function createErrorLog(files: Files): ErrorLog {
     record(operation, error) {
       const entry = formatEntry(operation, error);
       // When the file cannot be written, the system's own log is the only place left.
-      enqueue(() => append(entry)).catch(() => console.warn(entry));
+      enqueue(() => append(entry)).catch((writeError: unknown) => console.warn(entry, writeError));
     },
     read: () => enqueue(readEntries),
     fileUri: () => files.uriOf(LOG_PATH),

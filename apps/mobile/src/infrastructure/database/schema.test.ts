@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { startApp } from '@/application/launch/start-app';
+import { createFaults } from '@test/fakes/faults';
+import { createFakeServices } from '@test/fakes/services';
+import { openSqlite } from '@test/fakes/sqlite';
+import { anApp } from '@test/support/launch';
+import { listReferencedPaths } from './file-references';
+import { EVERY_QUESTION, searchQuestionIds } from './question-search';
+
+const VERSION_1 = readFileSync('test/fixtures/database-v1.db');
+
+async function openVersion1() {
+  const connection = await openSqlite(createFaults(), Uint8Array.from(VERSION_1));
+  return startApp({ ...(await createFakeServices()), openConnection: async () => connection });
+}
+
+async function everyRow(sql) {
+  const tables = await sql.getAllAsync("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
+  const rows = {};
+  for (const { name } of tables) rows[name] = await sql.getAllAsync(`SELECT * FROM ${name}`, []);
+  return rows;
+}
+
+function schemaOf({ database }) {
+  return database.getAllAsync('SELECT name, sql FROM sqlite_schema ORDER BY name', []);
+}
+
+describe('a version 1 database', () => {
+  test('keeps every value but its search keys', async () => {
+    const before = await everyRow(await openSqlite(createFaults(), Uint8Array.from(VERSION_1)));
+    for (const question of before.questions) delete question.search_key;
+
+    const app = await openVersion1();
+
+    expect(await everyRow(app.database)).toMatchObject(before);
+  });
+
+  test('gets the schema of a new install', async () => {
+    expect(await schemaOf(await openVersion1())).toEqual(await schemaOf(await anApp()));
+  });
+
+  test('still names all of its files', async () => {
+    const app = await openVersion1();
+
+    expect(await listReferencedPaths(app.database)).toHaveLength(8);
+  });
+
+  test.each([
+    ['ısı', [1]],
+    ['cekirdek', [2]],
+  ])('can be searched for %s', async (search, ids) => {
+    const app = await openVersion1();
+
+    expect(await searchQuestionIds(app.database, { ...EVERY_QUESTION, search })).toEqual(ids);
+  });
+});
