@@ -60,5 +60,5 @@ export function storedAttempts(app) {
 }
 
 export async function referencedPaths(app) {
-  return (await listReferencedPaths(app.database)).sort();
+  return [...new Set(await listReferencedPaths(app.database))].sort();
 }
