@@ -24,13 +24,17 @@ export interface InkState {
   showsColors: boolean;
   /** `null` until a stylus has been seen. */
   isStylusOnly: boolean | null;
-  savesInk: boolean;
+
   strokes: Stroke[];
   /** The stroke being drawn. A touch point changes nothing else, so nothing else renders. */
   livePath: string;
   past: Stroke[][];
   future: Stroke[][];
 
+  /** Picking the pen again opens its colours. */
+  pickTool: (tool: InkState['tool']) => void;
+  pickColor: (color: PenColor) => void;
+  setStylusOnly: (isStylusOnly: boolean) => void;
   startDrag: (point: Point, toolSizes: ToolSizes) => void;
   moveDrag: (point: Point) => void;
   endDrag: () => void;
@@ -38,8 +42,8 @@ export interface InkState {
   undo: () => void;
   redo: () => void;
   clear: () => void;
-  /** A blank page for the next question, with the same pen. */
-  turnPage: () => void;
+  /** Another question's page, with the same pen. */
+  openPage: (strokes: Stroke[]) => void;
 }
 
 export type InkStore = StoreApi<InkState>;
@@ -70,8 +74,16 @@ export function createInkStore(): InkStore {
       tool: 'pen',
       color: 'blue',
       isStylusOnly: null,
-      savesInk: false,
+
       ...BLANK_PAGE,
+
+      pickTool(tool) {
+        const isPenAgain = tool === 'pen' && get().tool === 'pen';
+        set({ tool, showsColors: isPenAgain && !get().showsColors });
+      },
+
+      pickColor: (color) => set({ color, showsColors: false }),
+      setStylusOnly: (isStylusOnly) => set({ isStylusOnly }),
 
       startDrag(point, { penWidth, eraserRadius }) {
         const { tool, color, strokes } = get();
@@ -128,9 +140,9 @@ export function createInkStore(): InkStore {
         if (strokes.length > 0) addUndoStep(strokes, []);
       },
 
-      turnPage() {
+      openPage(strokes) {
         drag = null;
-        set(BLANK_PAGE);
+        set({ ...BLANK_PAGE, strokes });
       },
     };
   });

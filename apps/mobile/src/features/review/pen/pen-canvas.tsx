@@ -2,6 +2,7 @@ import { paperColors, sizes } from '@ramak/tokens';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useProfile } from '@/application/profile/profile';
 import { ImageLayer, ShapeLayer } from '@/shared/components/canvas/layers';
 import { TouchSurface } from '@/shared/components/canvas/touch-surface';
 import { useZoom } from '@/shared/components/canvas/use-zoom';
@@ -42,8 +43,8 @@ export function PenCanvas({ ref, ink, photo, liftsCovers, canvasSize }: PenCanva
   };
 
   const isStylusOnly = useStore(ink, (state) => state.isStylusOnly);
-  const savesInk = useStore(ink, (state) => state.savesInk);
-  const { startDrag, moveDrag, endDrag, cancelDrag } = ink.getState();
+  const { savesInk } = useProfile();
+  const { startDrag, moveDrag, endDrag, cancelDrag, setStylusOnly } = ink.getState();
   const capture = useRef<CaptureInk>(null);
 
   useImperativeHandle(ref, () => ({
@@ -73,7 +74,7 @@ export function PenCanvas({ ref, ink, photo, liftsCovers, canvasSize }: PenCanva
       </ShapeLayer>
       <TouchSurface
         isStylusOnly={isStylusOnly ?? false}
-        onStylusSeen={() => ink.setState({ isStylusOnly: isStylusOnly ?? true })}
+        onStylusSeen={() => setStylusOnly(isStylusOnly ?? true)}
         onDragStart={(point) => startDrag(toPage(point, viewport), toolSizes)}
         onDragMove={(point) => moveDrag(toPage(point, viewport))}
         onDragEnd={endDrag}

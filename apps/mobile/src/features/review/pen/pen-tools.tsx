@@ -33,16 +33,11 @@ export function PenTools({ ink, children }: PenToolsProps): ReactNode {
   const canRedo = useStore(ink, (state) => state.future.length > 0);
   const hasInk = useStore(ink, (state) => state.strokes.length > 0);
   const showsColors = useStore(ink, (state) => state.showsColors);
-  const { undo, redo, clear } = ink.getState();
+  const { pickTool, pickColor, undo, redo, clear } = ink.getState();
 
-  function pickTool(next: typeof tool): void {
-    const isPenAgain = next === 'pen' && tool === 'pen';
-    ink.setState({ tool: next, showsColors: isPenAgain && !showsColors });
-  }
-
-  function pickColor(next: PenColor): void {
+  function chooseColor(next: PenColor): void {
     haptics.picked();
-    ink.setState({ color: next, showsColors: false });
+    pickColor(next);
   }
 
   return (
@@ -54,7 +49,7 @@ export function PenTools({ ink, children }: PenToolsProps): ReactNode {
               key={name}
               color={name}
               isChosen={name === color}
-              onPress={() => pickColor(name)}
+              onPress={() => chooseColor(name)}
             />
           ))}
         </ToolTray>

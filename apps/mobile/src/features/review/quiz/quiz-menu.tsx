@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useApp } from '@/application/app';
+import { useAction } from '@/application/hooks/use-action';
+import { updateProfile, useProfile } from '@/application/profile/profile';
 import { ListRow, RowGroup, SwitchRow } from '@/shared/components/controls/list-row';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { InkStore } from '../pen/ink-store';
 
@@ -14,9 +18,13 @@ interface QuizMenuProps {
 }
 
 export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
+  const app = useApp();
   const { t } = useTranslation();
   const sheet = useOverlay();
-  const savesInk = useStore(ink, (state) => state.savesInk);
+  const { savesInk } = useProfile();
+  const setSavesInk = useAction('change Save my ink', (isOn: boolean) =>
+    updateProfile(app, { savesInk: isOn }),
+  );
   const isStylusOnly = useStore(ink, (state) => state.isStylusOnly);
 
   return (
@@ -29,7 +37,7 @@ export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
             label={t('review.saveInk')}
             detail={t('review.saveInkDetail')}
             isOn={savesInk}
-            onChange={(isOn) => ink.setState({ savesInk: isOn })}
+            onChange={setSavesInk.run}
           />
           {isStylusOnly !== null && (
             <SwitchRow
@@ -37,12 +45,13 @@ export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
               label={t('review.stylusOnly')}
               detail={t('review.stylusOnlyDetail')}
               isOn={isStylusOnly}
-              onChange={(isOn) => ink.setState({ isStylusOnly: isOn })}
+              onChange={ink.getState().setStylusOnly}
             />
           )}
           <ListRow icon="fit" label={t('review.fit')} onPress={() => sheet.closeThen(onFit)} />
           <ListRow icon="skip" label={t('review.skip')} onPress={() => sheet.closeThen(onSkip)} />
         </RowGroup>
+        <Banner message={setSavesInk.message} />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { allowLoggedErrors } from '@test/fakes/error-log';
-import { anApp, renderApp } from '@test/support/app';
+import { InjectedFault } from '@test/fakes/faults';
+import { anApp, relaunch, renderApp } from '@test/support/app';
 import { seedQuestion, storedAttempts, storedQuestions } from '@test/support/archive';
 import { drag, layOutCanvas } from '@test/support/canvas';
 import { control, settle, tap, wait } from '@test/support/student';
@@ -119,6 +120,42 @@ describe('ink', () => {
 
     const [attempt] = await storedAttempts(app);
     expect(await app.files.list('ink')).toEqual([attempt.ink.path]);
+  });
+
+  test('is saved in the next review too, once that was asked for', async () => {
+    const app = await reviewOf({}, {});
+    await writeAndKeepInk();
+    await renderApp(await relaunch(app), '/review/quiz');
+    await layOutCanvas();
+    drag([[100, 100]]);
+
+    await tap('Solved');
+
+    expect(await app.files.list('ink')).toHaveLength(1);
+  });
+
+  test.each([
+    ['the next question', [{}, {}]],
+    ['the summary', [{}]],
+  ])('is back after the result is undone from %s', async (_, questions) => {
+    await reviewOf(...questions);
+    await writeAndKeepInk();
+    await tap('Solved');
+
+    await tap('Undo last result');
+    await layOutCanvas();
+
+    expect(control('Clear')).toBeEnabled();
+  });
+
+  test('that cannot be saved on the last question is reported in the summary', async () => {
+    const app = await reviewOf({});
+    app.screenshots.ofDrawing.mockRejectedValue(new InjectedFault());
+    await writeAndKeepInk();
+
+    await tap('Solved');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/your ink on 1 question could not be/);
   });
 
   test('that cannot be captured does not hold the result back', async () => {

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { useApp } from '@/application/app';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import { dayOf } from '@/shared/core/days';
-import { createInkStore } from '../pen/ink-store';
 import { listPlannedIds, parsePlan } from './quiz-plan';
 import { createQuizStore } from './quiz-store';
 import { SolvingScreen } from './solving-screen';
@@ -35,14 +34,13 @@ function RunningQuiz({
 }): ReactNode {
   const app = useApp();
   const [store] = useState(() => createQuizStore(app, questionIds, isFreeStudy));
-  const [ink] = useState(createInkStore);
   const quiz = useStore(store);
   const questionId = quiz.questionIds[quiz.position];
 
   if (questionId === undefined) return <SummaryScreen quiz={quiz} />;
   return (
     <GestureHandlerRootView>
-      <SolvingScreen quiz={quiz} questionId={questionId} ink={ink} />
+      <SolvingScreen quiz={quiz} questionId={questionId} />
     </GestureHandlerRootView>
   );
 }

@@ -6,9 +6,13 @@ import {
   type GivenResult,
   type RecordedResult,
 } from '@/application/results/record-result';
+import type { Stroke } from '@/shared/core/canvas/ink';
 import type { CaptureInk } from '../pen/ink-copy';
+import { createInkStore, type InkStore } from '../pen/ink-store';
 
 export interface QuizResult extends RecordedResult {
+  /** What was written on the page, for an undo to bring back. */
+  strokes: Stroke[];
   wasInkLost: boolean;
 }
 
@@ -19,10 +23,11 @@ export interface Quiz {
   /** An index into `questionIds`. Past the end, the summary shows. */
   position: number;
   results: QuizResult[];
+  ink: InkStore;
 
   record: (given: GivenResult, captureInk?: CaptureInk) => Promise<void>;
   skip: () => void;
-  /** Takes the last result back and returns to its question. */
+  /** Takes the last result back and returns to its question, with the writing. */
   undo: () => Promise<void>;
   retryMissed: () => void;
 }
@@ -32,7 +37,11 @@ export function createQuizStore(
   questionIds: number[],
   isFreeStudy: boolean,
 ): StoreApi<Quiz> {
+  const ink = createInkStore();
+  const { openPage } = ink.getState();
+
   return createStore<Quiz>((set, get) => ({
+    ink,
     questionIds,
     isFreeStudy,
     position: 0,
@@ -41,18 +50,24 @@ export function createQuizStore(
     async record(given, captureInk) {
       const recorded = await recordResult(app, given, await captureInk?.());
       const wasInkLost = captureInk !== undefined && recorded.attempt.ink === null;
+      const { strokes } = ink.getState();
+      openPage([]);
       set((quiz) => ({
-        results: [...quiz.results, { ...recorded, wasInkLost }],
+        results: [...quiz.results, { ...recorded, strokes, wasInkLost }],
         position: quiz.questionIds.indexOf(given.question.id) + 1,
       }));
     },
 
-    skip: () => set(({ position }) => ({ position: position + 1 })),
+    skip() {
+      openPage([]);
+      set({ position: get().position + 1 });
+    },
 
     async undo() {
       const last = get().results.at(-1);
       if (!last) return;
       await undoResult(app, last);
+      openPage(last.strokes);
       set((quiz) => ({
         results: quiz.results.filter((result) => result !== last),
         position: quiz.questionIds.indexOf(last.before.id),

@@ -14,7 +14,7 @@ import { dayOf } from '@/shared/core/days';
 import type { Result } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
-import type { InkStore } from '../pen/ink-store';
+import type { CaptureInk } from '../pen/ink-copy';
 import { PenCanvas, type PenCanvasHandle } from '../pen/pen-canvas';
 import { PenTools } from '../pen/pen-tools';
 import { AnswerPanel, AnswerPill } from './answer-panel';
@@ -28,17 +28,16 @@ import { useQuizActions } from './use-quiz-actions';
 interface SolvingScreenProps {
   quiz: Quiz;
   questionId: number;
-  ink: InkStore;
 }
 
-export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): ReactNode {
+export function SolvingScreen({ quiz, questionId }: SolvingScreenProps): ReactNode {
   const { clock, database, files } = useApp();
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
-  const { position, questionIds, isFreeStudy } = quiz;
+  const { position, questionIds, isFreeStudy, ink } = quiz;
   const canvas = useRef<PenCanvasHandle>(null);
   const [showsAnswer, setShowsAnswer] = useState(false);
-  const actions = useQuizActions(quiz, ink, () => setShowsAnswer(false));
+  const actions = useQuizActions(quiz, () => setShowsAnswer(false));
 
   // Read once, so that a result is checked against the question as the student saw it.
   const query = useQuery({
@@ -47,8 +46,10 @@ export function SolvingScreen({ quiz, questionId, ink }: SolvingScreenProps): Re
   });
   const current = query.data;
 
+  const captureInk: CaptureInk = async () => (await canvas.current?.captureInk()) ?? null;
+
   function mark(result: Result): void {
-    if (current) actions.mark({ ...current, result }, canvas.current?.captureInk);
+    if (current) actions.mark({ ...current, result }, captureInk);
   }
 
   const answer = current && showsAnswer && (

@@ -34,6 +34,7 @@ export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
   const { results } = quiz;
 
   const missedCount = withResult(results, 'unsolved').length;
+  const lostInkCount = results.filter(({ wasInkLost }) => wasInkLost).length;
   const skippedCount = quiz.questionIds.length - results.length;
   const wasReview = !quiz.isFreeStudy && results.every(({ attempt }) => attempt.mode !== 'free');
   const figures = [
@@ -56,6 +57,7 @@ export function SummaryScreen({ quiz }: { quiz: Quiz }): ReactNode {
           </SideBySide>
           <Figures figures={figures} />
         </LeadCard>
+        {lostInkCount > 0 && <Banner message={t('review.inkLost', { count: lostInkCount })} />}
         <View style={styles.notes}>
           <ReturnDay results={withResult(results, 'unsolved')} messageKey="review.missedReturn" />
           <ReturnDay results={withResult(results, 'solved')} messageKey="review.solvedReturn" />

@@ -1,5 +1,8 @@
-import type { Point } from './geometry';
+import { distanceBetween, type Point } from './geometry';
 import type { FingerPair } from './viewport';
+
+/** In points. Two fingers never land together, so the first may have moved this far in a pinch. */
+const MAX_TRAVEL_BEFORE_PINCH = 24;
 
 export interface Touch extends Point {
   id: number;
@@ -13,7 +16,7 @@ export interface TouchListener {
   onDragStart: (point: Point) => void;
   onDragMove: (point: Point) => void;
   onDragEnd?: () => void;
-  /** The drag turned out to be the start of a pinch, or the system took the touch away. */
+  /** A drag that had only just begun turned out to be a pinch, a palm or a gesture of the system. */
   onDragCancel?: () => void;
   onPinch: (from: FingerPair, to: FingerPair) => void;
 }
@@ -28,15 +31,31 @@ export interface TouchTracker {
   reset: () => void;
 }
 
+interface Drag {
+  id: number;
+  isStylus: boolean;
+  tip: Point;
+  travel: number;
+}
+
 /** Sorts raw touches into drags, by one finger or a stylus, and pinches, by two fingers. */
 export function createTouchTracker(firstListener: TouchListener): TouchTracker {
   const fingers = new Map<number, Point>();
   let listener = firstListener;
-  let drag: { id: number; isStylus: boolean } | null = null;
+  let drag: Drag | null = null;
+
+  function isDragUnderWay(): boolean {
+    return drag !== null && drag.travel > MAX_TRAVEL_BEFORE_PINCH;
+  }
 
   function cancelDrag(): void {
     if (drag) listener.onDragCancel?.();
     drag = null;
+  }
+
+  function moveDrag(current: Drag, touch: Touch): void {
+    drag = { ...current, tip: touch, travel: current.travel + distanceBetween(current.tip, touch) };
+    listener.onDragMove(touch);
   }
 
   function endDrag(): void {
@@ -57,6 +76,8 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
     down(touch, isStylus) {
       // Whatever lands while the stylus is down is the hand that holds it.
       if (drag?.isStylus) return;
+      // A finger that lands in the middle of a stroke only brushed the page.
+      if (!isStylus && isDragUnderWay()) return;
       cancelDrag();
 
       if (isStylus) {
@@ -66,7 +87,7 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
         fingers.set(touch.id, touch);
         if (fingers.size > 1 || listener.isStylusOnly) return;
       }
-      drag = { id: touch.id, isStylus };
+      drag = { id: touch.id, isStylus, tip: touch, travel: 0 };
       listener.onDragStart(touch);
     },
 
@@ -74,7 +95,7 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
       const before = pinchingPair();
       for (const touch of touches) {
         if (fingers.has(touch.id)) fingers.set(touch.id, touch);
-        if (touch.id === drag?.id) listener.onDragMove(touch);
+        if (touch.id === drag?.id) moveDrag(drag, touch);
       }
       const after = pinchingPair();
       if (before && after) listener.onPinch(before, after);
@@ -87,7 +108,9 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
 
     cancel({ id }) {
       fingers.delete(id);
-      if (id === drag?.id) cancelDrag();
+      if (id !== drag?.id) return;
+      if (isDragUnderWay()) endDrag();
+      else cancelDrag();
     },
 
     reset() {

@@ -27,6 +27,10 @@ export const review = phrases(
     backOn: '%{result} · review: %{day}',
     checkOn: '%{result} · check: %{day}',
     inkNotSaved: 'Your result was saved, but your ink could not be.',
+    inkLost: {
+      one: 'Your results were saved, but your ink on 1 question could not be.',
+      other: 'Your results were saved, but your ink on %{count} questions could not be.',
+    },
     canvas: 'Question. Draw with one finger, zoom with two.',
     pen: 'Pen',
     eraser: 'Eraser',
@@ -73,6 +77,7 @@ export const review = phrases(
     backOn: '%{result} · tekrar: %{day}',
     checkOn: '%{result} · kontrol: %{day}',
     inkNotSaved: 'Sonucun kaydedildi ama yazdıkların saklanamadı.',
+    inkLost: 'Sonuçların kaydedildi ama %{count} soruda yazdıkların kaydedilemedi.',
     canvas: 'Soru. Tek parmakla yaz, iki parmakla yakınlaştır.',
     pen: 'Kalem',
     eraser: 'Silgi',
