@@ -75,3 +75,11 @@ test('Try again recovers from a failed read', async () => {
 
   expect(screen.getByLabelText('0 questions due')).toBeOnTheScreen();
 });
+
+test('an empty Home leads to importing a backup', async () => {
+  const view = await renderApp(await anApp());
+
+  await tap('I have a backup');
+
+  expect(view.getPathname()).toBe('/backup/import');
+});

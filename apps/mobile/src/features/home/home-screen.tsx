@@ -16,6 +16,7 @@ import { FirstSteps } from './first-steps';
 import { readHomeSummary } from './home-summary';
 import { ReviewCard } from './review-card';
 import { WeekCard } from './week-card';
+import { WrongDatesNotice } from './wrong-dates-notice';
 
 const ROOM_FOR_WEEK_AHEAD = 800;
 
@@ -46,6 +47,12 @@ export function HomeScreen(): ReactNode {
             isEmpty ? (
               <>
                 <ReviewCard summary={summary} today={today} />
+                <Button
+                  kind="plain"
+                  icon="download"
+                  label={t('common.haveBackup')}
+                  onPress={() => router.navigate('/backup/import')}
+                />
                 <FirstSteps />
               </>
             ) : (
@@ -58,6 +65,9 @@ export function HomeScreen(): ReactNode {
                   />
                 </RowGroup>
                 <WeekCard week={summary.week} />
+                {summary.wrongDateCount > 0 && (
+                  <WrongDatesNotice count={summary.wrongDateCount} today={today} />
+                )}
               </Panes>
             )
           }

@@ -1,3 +1,4 @@
+import { countWrongDates } from '@/application/calendar/wrong-dates';
 import {
   countDue,
   countWeekAhead,
@@ -14,6 +15,7 @@ export interface HomeSummary {
   dueCount: number;
   nextDueDay: Day | null;
   progress: Progress;
+  wrongDateCount: number;
   week: WeekFigures;
   weekAhead: DayCount[];
 }
@@ -23,6 +25,7 @@ export async function readHomeSummary(sql: SqlReader, today: Day): Promise<HomeS
     dueCount: await countDue(sql, today),
     nextDueDay: await findNextDueDay(sql, today),
     progress: progressOf(await countByStage(sql)),
+    wrongDateCount: await countWrongDates(sql, today),
     week: await readWeekFigures(sql, { monday: mondayOf(today), subjectId: null }),
     weekAhead: await countWeekAhead(sql, today),
   };

@@ -49,6 +49,15 @@ function afterCheck(schedule: Schedule, result: Result, now: Date): Schedule {
   return { ...schedule, stage: 'revisited', dueDate: daysAfter(dayOf(now), 1), closedAt: null };
 }
 
+/** The latest day to which an attempt today could have moved a question at this stage. */
+export function latestDueDay(
+  { stage, intervalStep }: Pick<Schedule, 'stage' | 'intervalStep'>,
+  today: Day,
+): Day {
+  if (stage === 'closed') return daysAfter(today, CHECK_DELAY_DAYS);
+  return daysAfter(today, INTERVAL_DAYS[intervalStep] ?? INTERVAL_DAYS[2]);
+}
+
 export function isSameSchedule(one: Schedule, other: Schedule): boolean {
   return (
     one.stage === other.stage &&

@@ -14,6 +14,13 @@ export const home = phrases(
     nextDue: 'Next review: %{day}',
     thisWeek: 'This week',
     weeklyReport: 'Weekly report',
+    wrongDates: {
+      one: '1 question is scheduled too far ahead.',
+      other: '%{count} questions are scheduled too far ahead.',
+    },
+    isDateRight: 'Your phone says today is %{day}. Is that right? If not, correct it in Settings.',
+    fixDates: 'Yes, fix their dates',
+    datesFixed: 'The dates are fixed',
   },
   {
     todaysReview: 'Bugünün tekrarı',
@@ -28,5 +35,9 @@ export const home = phrases(
     nextDue: 'Sıradaki tekrar: %{day}',
     thisWeek: 'Bu hafta',
     weeklyReport: 'Haftalık rapor',
+    wrongDates: '%{count} sorunun tekrarı çok ileri bir tarihte görünüyor.',
+    isDateRight: 'Telefonuna göre bugün %{day}. Doğru mu? Değilse tarihi Ayarlar’dan düzelt.',
+    fixDates: 'Doğru, tarihleri düzelt',
+    datesFixed: 'Tarihler düzeltildi',
   },
 );
