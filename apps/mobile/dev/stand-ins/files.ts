@@ -80,6 +80,6 @@ export async function openBrowserFiles(): Promise<Files> {
     remove,
     sizeOf: async (path) => (uris.has(path) ? (await fileAt(path)).size : null),
     list: (name) => Promise.resolve([...uris.keys()].filter((path) => path.startsWith(`${name}/`))),
-    freeBytes: () => null,
+    freeBytes: () => Promise.resolve(null),
   };
 }

@@ -63,7 +63,7 @@ export function createFakeFiles(faults) {
     },
     sizeOf: async (path) => stored.get(path)?.length ?? null,
     list: async (folder) => [...stored.keys()].filter((path) => path.startsWith(`${folder}/`)),
-    freeBytes: () => freeBytes,
+    freeBytes: async () => freeBytes,
 
     // For tests and the other fakes.
     bytesAt,

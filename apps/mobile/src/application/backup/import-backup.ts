@@ -16,7 +16,7 @@ export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<B
     const path = newPath('transit');
     await takeCopy(app.files, picked, path).finally(() => discardFiles(app, [picked.uri]));
     const backup = await openBackup(app.files, path);
-    requireFreeSpace(app.files, backup.unpackedBytes);
+    await requireFreeSpace(app.files, backup.unpackedBytes);
     await job.checkpoint();
     return backup;
   });
@@ -24,7 +24,7 @@ export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<B
 
 /** A zip is read from its end, which an Android provider may not allow on its own document. */
 async function takeCopy(files: Files, picked: PickedFile, path: string): Promise<void> {
-  requireFreeSpace(files, picked.size ?? 0);
+  await requireFreeSpace(files, picked.size ?? 0);
   await files.copyIn(picked.uri, path).catch(failWith('backup.notFetched'));
   // A document that its provider streams has no length, and Expo copies it as an empty file.
   const hasArrivedEmpty = picked.size !== 0 && (await files.sizeOf(path)) === 0;

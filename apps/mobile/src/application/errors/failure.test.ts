@@ -3,7 +3,12 @@ import { anApp } from '@test/support/launch';
 import { Failure, logAndExplain } from './failure';
 
 test('an error without a message of its own gets the fallback', async () => {
-  const notice = logAndExplain(await anApp(), 'save', new InjectedFault(), 'failure.notSaved');
+  const notice = await logAndExplain(
+    await anApp(),
+    'save',
+    new InjectedFault(),
+    'failure.notSaved',
+  );
 
   expect(notice.messageKey).toBe('failure.notSaved');
 });
@@ -12,7 +17,7 @@ test('the cause of a failure is logged', async () => {
   const app = await anApp();
   const failure = new Failure('failure.photoNotStored', { cause: new InjectedFault() });
 
-  logAndExplain(app, 'save', failure, 'failure.notSaved');
+  await logAndExplain(app, 'save', failure, 'failure.notSaved');
 
   expect(await app.errorLog.read()).toEqual(['save']);
 });
@@ -20,7 +25,7 @@ test('the cause of a failure is logged', async () => {
 test('a refusal is not logged', async () => {
   const app = await anApp();
 
-  logAndExplain(app, 'save', new Failure('failure.questionGone'), 'failure.notSaved');
+  await logAndExplain(app, 'save', new Failure('failure.questionGone'), 'failure.notSaved');
 
   expect(await app.errorLog.read()).toEqual([]);
 });
@@ -29,7 +34,7 @@ test('on a full disk, any error is blamed on the disk', async () => {
   const app = await anApp();
   app.files.setFreeBytes(0);
 
-  const notice = logAndExplain(app, 'save', new InjectedFault(), 'failure.notSaved');
+  const notice = await logAndExplain(app, 'save', new InjectedFault(), 'failure.notSaved');
 
   expect(notice.messageKey).toBe('failure.diskFull');
 });

@@ -1,3 +1,4 @@
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
 import type { Services } from '@/infrastructure/ports/services';
 import type { StringKey, StringValues } from '@/shared/i18n/translate';
@@ -29,17 +30,17 @@ export function failWith(messageKey: StringKey, values?: StringValues): (cause: 
  * Each library words a full disk differently, and iOS words it in the phone's language. So this
  * checks the free space instead of the error message.
  */
-export function isDiskFull(files: Files): boolean {
-  return (files.freeBytes() ?? Infinity) < FULL_DISK_BYTES;
+export async function isDiskFull(files: Files): Promise<boolean> {
+  return ((await files.freeBytes()) ?? Infinity) < FULL_DISK_BYTES;
 }
 
 /** Logs an error's cause, and returns what to tell the student. */
-export function logAndExplain(
+export async function logAndExplain(
   { errorLog, files }: Pick<Services, 'errorLog' | 'files'>,
   operation: string,
   error: unknown,
   fallback: StringKey,
-): Notice {
+): Promise<Notice> {
   const failure = error instanceof Failure ? error : new Failure(fallback, { cause: error });
   const notice: Notice = {
     kind: 'failure',
@@ -49,5 +50,6 @@ export function logAndExplain(
   if (failure.cause === undefined) return notice;
 
   errorLog.record(operation, failure.cause);
-  return isDiskFull(files) ? { kind: 'failure', messageKey: 'failure.diskFull' } : notice;
+  const isFull = await isDiskFull(files).catch(logAs(errorLog, 'read free space'));
+  return isFull ? { kind: 'failure', messageKey: 'failure.diskFull' } : notice;
 }

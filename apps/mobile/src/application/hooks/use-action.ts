@@ -41,7 +41,7 @@ export function useAction<Inputs extends unknown[]>(
     try {
       setNotice((await work(...inputs)) ?? null);
     } catch (error) {
-      setNotice(logAndExplain(app, operation, error, fallback));
+      setNotice(await logAndExplain(app, operation, error, fallback));
     } finally {
       isRunning.current = false;
       setIsBusy(false);

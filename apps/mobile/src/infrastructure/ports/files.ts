@@ -33,5 +33,5 @@ export interface Files {
   /** The paths of the files in a folder. */
   list: (folder: string) => Promise<string[]>;
   /** `null` when the system will not say. */
-  freeBytes: () => number | null;
+  freeBytes: () => Promise<number | null>;
 }

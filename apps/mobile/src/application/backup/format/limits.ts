@@ -25,8 +25,8 @@ export function requireWithinLimits(sizes: number[]): void {
   if (!isWithin) throw new Failure('backup.tooLarge');
 }
 
-export function requireFreeSpace(files: Files, bytes: number): void {
-  const shortfall = bytes + SPARE_BYTES - (files.freeBytes() ?? Infinity);
+export async function requireFreeSpace(files: Files, bytes: number): Promise<void> {
+  const shortfall = bytes + SPARE_BYTES - ((await files.freeBytes()) ?? Infinity);
   if (shortfall <= 0) return;
   throw new Failure('backup.noSpace', { values: { megabytes: Math.ceil(shortfall / MEGABYTE) } });
 }

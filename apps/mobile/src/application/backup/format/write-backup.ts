@@ -27,7 +27,7 @@ export async function writeBackup(
 
   const sizes = [manifest.length, ...present.map(({ size }) => size)];
   requireWithinLimits(sizes);
-  requireFreeSpace(files, sumOf(sizes));
+  await requireFreeSpace(files, sumOf(sizes));
 
   const sources = present.map<ZipSource>(({ from, to }, index) => ({
     name: to,

@@ -31,7 +31,7 @@ export async function prepareNextPhotos(
     );
   } catch (error) {
     app.errorLog.record('prepare photo', error);
-    const problem = isDiskFull(app.files) ? 'failure.diskFull' : 'draft.unreadable';
+    const problem = (await isDiskFull(app.files)) ? 'failure.diskFull' : 'draft.unreadable';
     return new Map(photos.map((photo) => [photo, { ...photo, problem }]));
   }
 }

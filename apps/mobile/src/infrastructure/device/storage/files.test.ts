@@ -1,5 +1,8 @@
 import { File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { archiveFolder, files } from './files';
+
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: jest.fn() }));
 
 const DOCUMENT_URI =
   'content://com.android.externalstorage.documents/document/primary%3ADownload%2Fyedek%20(1).zip';
@@ -129,8 +132,9 @@ test('a folder that was never made is empty', async () => {
   expect(await files.list('worksheets')).toEqual([]);
 });
 
-test.each([123, null])('free space of %j is passed on', (bytes) => {
-  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(bytes);
+test('free space includes what iOS would clear to make room', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(100);
+  getFreeDiskStorageAsync.mockResolvedValue(5000);
 
-  expect(files.freeBytes()).toBe(bytes);
+  expect(await files.freeBytes()).toBe(5000);
 });

@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/require-await -- A synchronous failure must reach callers as a rejection. */
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import type { Files } from '@/infrastructure/ports/files';
 
 export function archiveFolder(): Directory {
@@ -67,5 +68,6 @@ export const files: Files = {
     const directory = new Directory(archiveFolder(), folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
-  freeBytes: () => Paths.availableDiskSpace,
+  // On iOS, `Paths.availableDiskSpace` leaves out what the system would clear to make room.
+  freeBytes: getFreeDiskStorageAsync,
 };
