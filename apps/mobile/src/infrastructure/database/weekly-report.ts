@@ -33,18 +33,13 @@ function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
   };
 }
 
-// CROSS JOIN holds SQLite to starting from the week's attempts, not from a whole subject.
-const WITH_QUESTIONS = 'CROSS JOIN questions ON questions.id = question_id';
-
-/**
- * The questions that were added or attempted in the week. The plus has SQLite walk from the newest
- * question and stop at a full page, where it would otherwise collect and sort the whole week.
- */
+/** The questions that were added or attempted in the week. */
 export function touchedInWeek(monday: Day): Condition {
   const added = inWeek('created_at', monday);
   const attempted = inWeek('at', monday);
   return {
-    text: `(${added.text}) OR +id IN (SELECT question_id FROM attempts WHERE ${attempted.text})`,
+    text: `id IN (SELECT id FROM questions WHERE ${added.text}
+                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})`,
     values: [...added.values, ...attempted.values],
   };
 }
@@ -56,7 +51,7 @@ export async function readWeekFigures(
   const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
   const questions = await getRow<Pick<WeekFigures, 'added'>>(
     sql,
-    `SELECT COUNT(*) AS added FROM questions INDEXED BY questions_by_creation WHERE ${added.text}`,
+    `SELECT COUNT(*) AS added FROM questions WHERE ${added.text}`,
     added.values,
   );
 
@@ -66,21 +61,18 @@ export async function readWeekFigures(
     `SELECT COUNT(*) FILTER (WHERE mode <> 'free') AS reviews,
        COUNT(*) FILTER (WHERE mode = 'free') AS freeAttempts,
        COUNT(DISTINCT question_id) FILTER (WHERE mode = 'review' AND result = 'solved') AS closed
-     FROM attempts ${subjectId === null ? '' : WITH_QUESTIONS} WHERE ${attempted.text}`,
+     FROM attempts JOIN questions ON questions.id = question_id WHERE ${attempted.text}`,
     attempted.values,
   );
   return { ...questions, ...attempts };
 }
 
 export function countWeekByGroup(sql: SqlReader, monday: Day): Promise<LabelGroup[]> {
-  const added = inWeek('created_at', monday);
-  const attempted = inWeek('at', monday);
+  const touched = touchedInWeek(monday);
   return sql.getAllAsync<LabelGroup>(
-    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count FROM questions
-     WHERE id IN (SELECT id FROM questions WHERE ${added.text}
-                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})
-     GROUP BY subject_id, error_reason_id`,
-    [...added.values, ...attempted.values],
+    `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
+     FROM questions WHERE ${touched.text} GROUP BY subject_id, error_reason_id`,
+    touched.values,
   );
 }
 
@@ -93,9 +85,9 @@ export function listMostMissedTopics(
   const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
   return sql.getAllAsync<Tally>(
     `SELECT topic AS name, COUNT(*) AS count FROM (
-       SELECT topic, topic_key FROM questions INDEXED BY questions_by_creation WHERE ${added.text}
+       SELECT topic, topic_key FROM questions WHERE ${added.text}
        UNION ALL
-       SELECT topic, topic_key FROM attempts INDEXED BY misses_by_time ${WITH_QUESTIONS}
+       SELECT topic, topic_key FROM attempts JOIN questions ON questions.id = question_id
        WHERE ${attempted.text} AND result = 'unsolved'
      ) WHERE topic IS NOT NULL GROUP BY topic_key ORDER BY count DESC, topic_key LIMIT ?`,
     [...added.values, ...attempted.values, MAX_TOPICS],
