@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { createDialogQueue, DialogQueueContext } from '@/shared/components/dialogs/dialog-queue';
@@ -7,11 +7,12 @@ import { LanguageContext } from '@/shared/i18n/use-translation';
 import { SystemScheme } from '@/shared/theme/system-scheme';
 import { AppContext, type App } from '../app';
 import { QueryProvider } from '../queries/query-provider';
-import { createSelectionStore, SelectionContext } from '../questions/selection';
+import { createSelectionStore, keepSelectionValid, SelectionContext } from '../questions/selection';
 
 export function AppProvider({ app, children }: { app: App; children: ReactNode }): ReactNode {
   const language = useStore(app.profile, (profile) => profile.language);
   const [selection] = useState(createSelectionStore);
+  useEffect(() => keepSelectionValid(selection, app), [selection, app]);
   const [dialogQueue] = useState(createDialogQueue);
 
   return (

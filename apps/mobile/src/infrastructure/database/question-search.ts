@@ -3,8 +3,10 @@ import type { LabelFilter, Subject } from '@/shared/core/labels';
 import type { Question, Stage } from '@/shared/core/question';
 import { nameKey, searchKey, tidy } from '@/shared/core/text';
 import type { SqlReader } from '../ports/connection';
-import { allOf, ALWAYS, anyOf, inSubject, NO_LIMIT, oneOf, type Condition } from './conditions';
+import { allOf, ALWAYS, anyOf, inList, inSubject, oneOf, type Condition } from './conditions';
+import { getRow } from './database';
 import { placeholdersFor, selectQuestions } from './question-rows';
+import { selectQuestionKeys, type QuestionKey } from './questions';
 import { listSubjects } from './subjects';
 import { touchedInWeek } from './weekly-report';
 
@@ -75,31 +77,80 @@ async function hasMatch(sql: SqlReader, where: Condition): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Newest first. */
+/** Where a page lies: next to a question's id, or after a number of questions. */
+export type Cursor = { olderThan: number } | { newerThan: number } | { offset: number };
+
+/** One page, newest first. */
 export async function searchQuestions(
   sql: SqlReader,
   filter: QuestionFilter,
   limit: number,
+  cursor: Cursor = { offset: 0 },
 ): Promise<Question[]> {
   const where = await whereClauseOf(sql, filter);
-  return selectQuestions(sql, `WHERE ${where.text} ORDER BY id DESC LIMIT ?`, [
-    ...where.values,
-    limit,
-  ]);
+
+  function select(clauses: string, values: number[]): Promise<Question[]> {
+    return selectQuestions(sql, `WHERE ${where.text} ${clauses}`, [...where.values, ...values]);
+  }
+
+  if ('olderThan' in cursor) {
+    return select('AND id < ? ORDER BY id DESC LIMIT ?', [cursor.olderThan, limit]);
+  }
+  if ('newerThan' in cursor) {
+    return (await select('AND id > ? ORDER BY id LIMIT ?', [cursor.newerThan, limit])).toReversed();
+  }
+  return select('ORDER BY id DESC LIMIT ? OFFSET ?', [limit, cursor.offset]);
 }
 
 /** Newest first. */
-export async function searchQuestionIds(
+export async function searchQuestionKeys(
   sql: SqlReader,
   filter: QuestionFilter,
-  limit = NO_LIMIT,
-): Promise<number[]> {
+): Promise<QuestionKey[]> {
+  return selectQuestionKeys(sql, await whereClauseOf(sql, filter));
+}
+
+/** Newest first. */
+export async function searchQuestionIds(sql: SqlReader, filter: QuestionFilter): Promise<number[]> {
+  return (await searchQuestionKeys(sql, filter)).map(({ id }) => id);
+}
+
+/** How many questions pass the filter: all of them, or only those newer than an id. */
+export async function countMatches(
+  sql: SqlReader,
+  filter: QuestionFilter,
+  newerThan = 0,
+): Promise<number> {
   const where = await whereClauseOf(sql, filter);
-  const rows = await sql.getAllAsync<{ id: number }>(
-    `SELECT id FROM questions WHERE ${where.text} ORDER BY id DESC LIMIT ?`,
-    [...where.values, limit],
+  const { count } = await getRow<{ count: number }>(
+    sql,
+    `SELECT COUNT(*) AS count FROM questions WHERE ${where.text} AND id > ?`,
+    [...where.values, newerThan],
   );
-  return rows.map(({ id }) => id);
+  return count;
+}
+
+interface SubjectMatches {
+  name: string;
+  count: number;
+  /** How many of them pass the filter. */
+  matchCount: number;
+}
+
+/** Counts these questions by subject, largest count first. */
+export async function countMatchesAmong(
+  sql: SqlReader,
+  ids: number[],
+  filter: QuestionFilter,
+): Promise<SubjectMatches[]> {
+  const matches = await whereClauseOf(sql, filter);
+  const where = inList('id', ids);
+  return sql.getAllAsync<SubjectMatches>(
+    `SELECT (SELECT name FROM subjects WHERE subjects.id = subject_id) AS name,
+       COUNT(*) AS count, COUNT(*) FILTER (WHERE ${matches.text}) AS matchCount
+     FROM questions WHERE ${where.text} GROUP BY subject_id ORDER BY count DESC, name`,
+    [...matches.values, ...where.values],
+  );
 }
 
 /** The topics used in a subject, latest first. */

@@ -1,13 +1,13 @@
 import type { Instant } from '@/shared/core/days';
-import {
-  STAGES,
-  type Question,
-  type QuestionContent,
-  type Schedule,
-  type StageCounts,
+import type {
+  Question,
+  QuestionContent,
+  Schedule,
+  Stage,
+  StageCounts,
 } from '@/shared/core/question';
 import type { Connection, SqlReader } from '../ports/connection';
-import { inList } from './conditions';
+import { inList, type Condition } from './conditions';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
@@ -43,6 +43,24 @@ export async function findQuestions(sql: SqlReader, ids: number[]): Promise<Ques
   const questions = await selectQuestions(sql, `WHERE ${where.text}`, where.values);
   const byId = new Map(questions.map((question) => [question.id, question]));
   return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** An import reuses ids but gives every photo a new path, so it takes both to identify a question. */
+export interface QuestionKey {
+  id: number;
+  photoPath: string;
+}
+
+/** Newest first. */
+export function selectQuestionKeys(sql: SqlReader, where: Condition): Promise<QuestionKey[]> {
+  return sql.getAllAsync<QuestionKey>(
+    `SELECT id, photo_path AS photoPath FROM questions WHERE ${where.text} ORDER BY id DESC`,
+    where.values,
+  );
+}
+
+export function findQuestionKeys(sql: SqlReader, ids: number[]): Promise<QuestionKey[]> {
+  return selectQuestionKeys(sql, inList('id', ids));
 }
 
 export async function updateContent(
@@ -95,10 +113,18 @@ export async function countQuestions(sql: SqlReader): Promise<number> {
   return (await getRow<{ count: number }>(sql, 'SELECT COUNT(*) AS count FROM questions')).count;
 }
 
-/** A count for each range of the index takes half the time of one GROUP BY over it. */
-export function countByStage(sql: SqlReader): Promise<StageCounts> {
-  const counts = STAGES.map(
-    (stage) => `(SELECT COUNT(*) FROM questions WHERE stage = '${stage}') AS "${stage}"`,
+/** 0 if there are no questions. */
+export async function findNewestQuestionId(sql: SqlReader): Promise<number> {
+  const { id } = await getRow<{ id: number | null }>(sql, 'SELECT MAX(id) AS id FROM questions');
+  return id ?? 0;
+}
+
+export async function countByStage(sql: SqlReader): Promise<StageCounts> {
+  const rows = await sql.getAllAsync<{ stage: Stage; count: number }>(
+    'SELECT stage, COUNT(*) AS count FROM questions GROUP BY stage',
+    [],
   );
-  return getRow<StageCounts>(sql, `SELECT ${counts.join(', ')}`);
+  const counts = { wrong: 0, revisited: 0, closed: 0, check: 0 };
+  for (const { stage, count } of rows) counts[stage] = count;
+  return counts;
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { deleteQuestions } from '@/application/questions/save-questions';
-import { useSelection } from '@/application/questions/selection';
 import { shownPhoto, solutionUri } from '@/application/questions/shown-photo';
 import { Button } from '@/shared/components/controls/button';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
@@ -104,12 +103,10 @@ function DeleteButton({ id }: { id: number }): ReactNode {
   const toast = useToast();
   const leave = useLeave();
   const confirm = useConfirm();
-  const unpick = useSelection((selection) => selection.unpick);
 
   const remove = useAction('delete question', async () => {
     if (!(await confirm(deleteWarning(1, t)))) return;
     await deleteQuestions(app, [id]);
-    unpick(id);
     toast(t('archive.deleted', { count: 1 }));
     leave();
   });

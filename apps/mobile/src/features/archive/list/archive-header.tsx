@@ -14,7 +14,6 @@ import type { Label } from '@/shared/core/labels';
 import { toggled } from '@/shared/core/lists';
 import { STAGES } from '@/shared/core/question';
 import { TEXT_LIMITS } from '@/shared/core/text';
-import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 interface FilterProps {
@@ -30,7 +29,7 @@ export function ArchiveHeader({
   onChange,
 }: FilterProps & { total: number | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { isSelecting, ids, start, stop } = useSelection((selection) => selection);
+  const { isSelecting, picked, start, stop } = useSelection((selection) => selection);
   const [showsSearch, setShowsSearch] = useState(false);
   const [showsFilters, setShowsFilters] = useState(false);
   const isFiltering =
@@ -48,7 +47,7 @@ export function ArchiveHeader({
     <>
       <ScreenTitle
         overline={isSelecting ? t('archive.selecting') : count}
-        title={isSelecting ? `${ids.length} / ${MAX_WORKSHEET_QUESTIONS}` : t('common.archive')}
+        title={isSelecting ? String(picked.size) : t('common.archive')}
         action={
           <View style={styles.actions}>
             <RoundButton

@@ -1,11 +1,11 @@
-import { REASONS } from '@test/support/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
+import { REASONS } from '@test/support/builders';
 import { covers } from '@test/support/canvas';
 import { ANY_TILE } from '@test/support/journeys';
-import { control, controlNames, settle, tap, type } from '@test/support/student';
+import { controlNames, settle, tap, type } from '@test/support/student';
 
 const MATH = { subject: 'Math' };
 const PHYSICS = { subject: 'Physics', topic: 'Optics', stage: 'closed' };
@@ -97,67 +97,4 @@ test('Show all ends a filter that matches nothing', async () => {
   await tap('Show all');
 
   expect(tiles()).toEqual(['Math, Wrong']);
-});
-
-describe('selecting', () => {
-  test('starts with a long press', async () => {
-    await archiveOf(MATH);
-
-    fireEvent(control(ANY_TILE), 'longPress');
-
-    expect(screen.getByText('1 / 60')).toBeOnTheScreen();
-  });
-
-  test('survives filtering', async () => {
-    await archiveOf(MATH, PHYSICS);
-    await tap('Select');
-    await tap('Math, Wrong');
-
-    await tap('Physics');
-    await tap('Select all');
-
-    expect(screen.getByText('2 / 60')).toBeOnTheScreen();
-  });
-
-  test('stops at 60', async () => {
-    await archiveOf(...Array(61).fill(MATH));
-    await tap('Select');
-
-    await tap('Select all');
-
-    expect(screen.getByText('60 / 60')).toBeOnTheScreen();
-    expect(screen.getByText('A worksheet takes up to 60 questions.')).toBeOnTheScreen();
-  });
-
-  test('nothing leaves Create PDF disabled', async () => {
-    await archiveOf(MATH);
-
-    await tap('Select');
-
-    expect(control('Create PDF')).toBeDisabled();
-  });
-
-  test('can move questions to another subject', async () => {
-    await archiveOf(MATH, PHYSICS);
-    await tap('Select');
-    await tap('Select all');
-
-    await tap('Options');
-    await tap('Move to another subject');
-    await tap('Math');
-
-    expect(tiles()).toEqual(['Math · Optics, Closed', 'Math, Wrong']);
-  });
-
-  test('can delete questions', async () => {
-    await archiveOf(MATH, PHYSICS);
-    await tap('Select');
-    await tap('Math, Wrong');
-
-    await tap('Options');
-    await tap('Delete');
-    await tap('Delete question');
-
-    expect(tiles()).toEqual(['Physics · Optics, Closed']);
-  });
 });

@@ -29,20 +29,17 @@ async function readOverview(
 
 export function ArchiveScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const isSelecting = useSelection((selection) => selection.isSelecting);
   const overview = useDatabaseQuery('archive overview', readOverview, [language], {
     keepsPreviousData: true,
   });
   const { subjects = [], reasons = [], total } = overview.data ?? {};
   const [filter, setFilter] = useArchiveFilter({ subjects, reasons });
-  useBackStopsSelecting();
+  const isSelecting = useSelection((selection) => selection.isSelecting) && Boolean(total);
+  useBackStopsSelecting(isSelecting);
+  useLeavingEndsEmptySelection();
 
   return (
-    <Screen
-      actions={
-        isSelecting && total !== 0 && <SelectionActions filter={filter} subjects={subjects} />
-      }
-    >
+    <Screen actions={isSelecting && <SelectionActions filter={filter} subjects={subjects} />}>
       <QuestionGrid
         filter={filter}
         header={
@@ -85,8 +82,12 @@ export function ArchiveScreen(): ReactNode {
   );
 }
 
-function useBackStopsSelecting(): void {
-  const isSelecting = useSelection((selection) => selection.isSelecting);
+function useLeavingEndsEmptySelection(): void {
+  const stopIfEmpty = useSelection((selection) => selection.stopIfEmpty);
+  useFocusEffect(useCallback(() => stopIfEmpty, [stopIfEmpty]));
+}
+
+function useBackStopsSelecting(isSelecting: boolean): void {
   const stop = useSelection((selection) => selection.stop);
 
   useFocusEffect(

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { QuestionTile } from '@/application/questions/question-tile';
 import { useSelection } from '@/application/questions/selection';
 import type { Question } from '@/shared/core/question';
-import { usePick } from './use-pick';
+import { haptics } from '@/shared/theme/haptics';
 
 interface SelectableTileProps {
   question: Question;
@@ -14,13 +14,14 @@ export const SelectableTile = memo(function SelectableTile({
   subject,
 }: SelectableTileProps): ReactNode {
   const isSelecting = useSelection((selection) => selection.isSelecting);
-  const number = useSelection((selection) => selection.ids.indexOf(question.id) + 1);
+  const number = useSelection((selection) => selection.picked.get(question.id)?.number ?? 0);
   const unpick = useSelection((selection) => selection.unpick);
-  const pick = usePick();
+  const pick = useSelection((selection) => selection.pick);
 
   function toggle(): void {
-    if (number > 0) unpick(question.id);
-    else pick([question.id]);
+    haptics.picked();
+    if (number > 0) unpick([question.id]);
+    else pick([{ id: question.id, photoPath: question.photo.path }]);
   }
 
   return (

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
+import { useSelection } from '@/application/questions/selection';
 import { findQuestions } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
@@ -29,11 +30,23 @@ async function readChosen(sql: SqlReader, ids: number[]): Promise<Chosen> {
   return { questions, subject: shared?.name };
 }
 
+/** Prints the questions that the route names, or else the archive's selection. */
 export function CreateWorksheetScreen(): ReactNode {
+  const { questions } = useLocalSearchParams<{ questions?: string }>();
+  return questions === undefined ? <FromSelection /> : <FromIds ids={parseIds(questions)} />;
+}
+
+function FromSelection(): ReactNode {
+  const { picked, stop } = useSelection((selection) => selection);
+  // A copy, because the selection ends while the form is still closing.
+  const [ids] = useState(() => [...picked.keys()].slice(0, MAX_WORKSHEET_QUESTIONS));
+  return <FromIds ids={ids} onCreated={stop} />;
+}
+
+function FromIds({ ids, onCreated }: { ids: number[]; onCreated?: () => void }): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
-  const { questions: idList } = useLocalSearchParams<{ questions?: string }>();
-  const query = useDatabaseQuery('chosen questions', readChosen, [parseIds(idList)]);
+  const query = useDatabaseQuery('chosen questions', readChosen, [ids]);
   if (!query.data) return <LoadingScreen query={query} />;
 
   const { questions, subject = t('worksheets.mixedTitle') } = query.data;
@@ -41,6 +54,7 @@ export function CreateWorksheetScreen(): ReactNode {
     return (
       <WorksheetForm
         questions={questions}
+        onCreated={onCreated}
         suggestedTitle={`${subject} · ${formatDay(today, 'short', language)}`}
       />
     );

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
-import { useSelection } from '@/application/questions/selection';
 import { shownPhoto } from '@/application/questions/shown-photo';
 import { createWorksheet } from '@/application/worksheets/worksheets';
 import { Button } from '@/shared/components/controls/button';
@@ -30,15 +29,19 @@ import { useQuota, type Quota } from '../use-quota';
 interface WorksheetFormProps {
   questions: Question[];
   suggestedTitle: string;
+  onCreated?: () => void;
 }
 
-export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps): ReactNode {
+export function WorksheetForm({
+  questions,
+  suggestedTitle,
+  onCreated,
+}: WorksheetFormProps): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const toast = useToast();
   const quota = useQuota();
   const progress = useProgress();
-  const selection = useSelection((state) => state);
   const [title, setTitle] = useState(suggestedTitle);
 
   const titleProblem = findNameProblem(title, TEXT_LIMITS.worksheetTitle);
@@ -64,7 +67,7 @@ export function WorksheetForm({ questions, suggestedTitle }: WorksheetFormProps)
     }
     haptics.succeeded();
     toast(t('worksheets.created'));
-    if (questions.every(({ id }, index) => id === selection.ids[index])) selection.stop();
+    onCreated?.();
     guard.allowLeaving();
     router.dismissTo('/pdfs');
   });

@@ -26,7 +26,7 @@ test('the tab shows the quota that is left', () => {
 test('New worksheet opens the archive in select mode', async () => {
   await tap('New worksheet');
 
-  expect(screen.getByText('0 / 60')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Select all')).toBeOnTheScreen();
 });
 
 test('Open shows the file in the viewer', async () => {

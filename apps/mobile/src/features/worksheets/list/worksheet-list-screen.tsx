@@ -3,7 +3,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { useSelection } from '@/application/questions/selection';
-import { countQuestions } from '@/infrastructure/database/questions';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
 import { Button } from '@/shared/components/controls/button';
 import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
@@ -24,7 +23,6 @@ export function WorksheetListScreen(): ReactNode {
   useScrollToTop(list);
   const quota = useQuota();
   const query = useDatabaseQuery('worksheets', listWorksheets, []);
-  const { data: questionCount } = useDatabaseQuery('question count', countQuestions, []);
   const startSelecting = useSelection((selection) => selection.start);
   const actions = useWorksheetActions();
   const [menuWorksheet, setMenuWorksheet] = useState<Worksheet | null>(null);
@@ -35,7 +33,7 @@ export function WorksheetListScreen(): ReactNode {
   }
 
   function pickQuestions(): void {
-    if (questionCount !== 0) startSelecting();
+    startSelecting();
     router.navigate('/archive');
   }
 
