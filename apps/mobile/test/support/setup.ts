@@ -1,7 +1,13 @@
 import { AppState } from 'react-native';
 import { failOnUnexpectedErrors } from '../fakes/error-log';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// React records a stack trace for each element that it creates, and Jest makes each 100 frames long.
+Error.stackTraceLimit = 10;
+
+// The app does not call Reanimated, but the router's test library would load all of it.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
+
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal'));
 
 // On Android each symbol waits for its font, and then renders again outside any test's control.
