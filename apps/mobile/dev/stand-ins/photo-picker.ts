@@ -12,7 +12,12 @@ export const photoPicker: PhotoPicker = {
 
     return new Promise((resolve) => {
       function finish(): void {
-        resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file)));
+        resolve(
+          Array.from(input.files ?? [], (file) => ({
+            uri: URL.createObjectURL(file),
+            fileName: file.name,
+          })),
+        );
         input.remove();
       }
       input.addEventListener('change', finish);

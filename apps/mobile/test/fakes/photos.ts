@@ -14,7 +14,11 @@ export function readPicture(files, uri) {
 export const UNREADABLE = { isUnreadable: true };
 
 export function createFakePhotoPicker(files) {
-  const cached = (pictures) => pictures.map((picture) => files.addToCache(pictureBytes(picture)));
+  const cached = (pictures) =>
+    pictures.map((picture) => ({
+      uri: files.addToCache(pictureBytes(picture)),
+      fileName: `${picture.name ?? 'photo'}.jpg`,
+    }));
   const pick = jest.fn(async () => []);
   const recover = jest.fn(async () => []);
 

@@ -12,8 +12,8 @@ export async function pickAvatarPhoto(app: App): Promise<AvatarChoice | null> {
   const [original] = await app.photoPicker.pick(1);
   if (original === undefined) return null;
   const [picture] = await app.photoProcessor
-    .crop(original, 0, [WHOLE_PHOTO])
-    .finally(() => discardFiles(app, [original]));
+    .crop(original.uri, 0, [WHOLE_PHOTO])
+    .finally(() => discardFiles(app, [original.uri]));
   return picture ?? null;
 }
 

@@ -1,4 +1,5 @@
 import { keepPhotoWithInk } from '@/infrastructure/database/attempts';
+import type { Transaction } from '@/infrastructure/database/database';
 import { listQuestionPaths } from '@/infrastructure/database/file-references';
 import {
   deleteQuestionRows,
@@ -16,7 +17,7 @@ import type { App } from '../app';
 import { Failure, failWith } from '../errors/failure';
 import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
 
-/** A new photo waiting in the cache, or one that the archive has already. */
+/** A new photo to copy in, or one that the archive has already. */
 export type PhotoFile = { uri: string } | { path: string };
 
 /** A question as the student entered it. */
@@ -31,8 +32,16 @@ export interface QuestionEntry {
 
 type StoredEntry = Omit<QuestionContent, 'subjectId'>;
 
-/** Stores all of the questions or none. The subject is created if it is new. */
-export function addQuestions(app: App, subject: string, entries: QuestionEntry[]): Promise<void> {
+/**
+ * Stores all of the questions or none. The subject is created if it is new. `alsoWrite` runs in the
+ * same transaction.
+ */
+export function addQuestions(
+  app: App,
+  subject: string,
+  entries: QuestionEntry[],
+  alsoWrite?: Transaction<void>,
+): Promise<void> {
   return withNewFiles(app, async (newPath) => {
     const stored: StoredEntry[] = [];
     for (const entry of entries) stored.push(await storeEntry(app, entry, newPath));
@@ -42,16 +51,18 @@ export function addQuestions(app: App, subject: string, entries: QuestionEntry[]
     await app.database.write(async (sql) => {
       const subjectId = await findOrAddSubject(sql, subject, now);
       for (const content of stored) await insertQuestion(sql, { ...content, subjectId, ...start });
+      await alsoWrite?.(sql);
     });
   });
 }
 
-/** Leaves the question's schedule and history as they are. */
+/** Leaves the question's schedule and history as they are. `alsoWrite` runs in the same transaction. */
 export async function editQuestion(
   app: App,
   id: number,
   subject: string,
   entry: QuestionEntry,
+  alsoWrite?: Transaction<void>,
 ): Promise<void> {
   const replacedPaths = await withNewFiles(app, async (newPath) => {
     const content = await storeEntry(app, entry, newPath);
@@ -65,6 +76,7 @@ export async function editQuestion(
       if (content.photo.path !== before.photo.path) await keepPhotoWithInk(sql, before);
       const subjectId = await findOrAddSubject(sql, subject, now);
       await updateContent(sql, id, { ...content, subjectId }, now);
+      await alsoWrite?.(sql);
 
       const pathsAfter = await listQuestionPaths(sql, [id]);
       return pathsBefore.filter((path) => !pathsAfter.includes(path));

@@ -13,10 +13,10 @@ import { Loaded } from '@/shared/components/status/loaded';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { FirstSteps } from './first-steps';
+import { HomeNotice } from './home-notice';
 import { readHomeSummary } from './home-summary';
 import { ReviewCard } from './review-card';
 import { WeekCard } from './week-card';
-import { WrongDatesNotice } from './wrong-dates-notice';
 
 const ROOM_FOR_WEEK_AHEAD = 800;
 
@@ -53,6 +53,7 @@ export function HomeScreen(): ReactNode {
                   label={t('common.haveBackup')}
                   onPress={() => router.navigate('/backup/import')}
                 />
+                <HomeNotice summary={summary} today={today} />
                 <FirstSteps />
               </>
             ) : (
@@ -65,9 +66,7 @@ export function HomeScreen(): ReactNode {
                   />
                 </RowGroup>
                 <WeekCard week={summary.week} />
-                {summary.wrongDateCount > 0 && (
-                  <WrongDatesNotice count={summary.wrongDateCount} today={today} />
-                )}
+                <HomeNotice summary={summary} today={today} />
               </Panes>
             )
           }

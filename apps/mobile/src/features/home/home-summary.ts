@@ -1,4 +1,5 @@
 import { countWrongDates } from '@/application/calendar/wrong-dates';
+import { countDraftQuestions } from '@/infrastructure/database/drafts';
 import {
   countDue,
   countWeekAhead,
@@ -15,6 +16,7 @@ export interface HomeSummary {
   dueCount: number;
   nextDueDay: Day | null;
   progress: Progress;
+  draftCount: number;
   wrongDateCount: number;
   week: WeekFigures;
   weekAhead: DayCount[];
@@ -25,6 +27,7 @@ export async function readHomeSummary(sql: SqlReader, today: Day): Promise<HomeS
     dueCount: await countDue(sql, today),
     nextDueDay: await findNextDueDay(sql, today),
     progress: progressOf(await countByStage(sql)),
+    draftCount: await countDraftQuestions(sql),
     wrongDateCount: await countWrongDates(sql, today),
     week: await readWeekFigures(sql, { monday: mondayOf(today), subjectId: null }),
     weekAhead: await countWeekAhead(sql, today),

@@ -11,6 +11,28 @@ const STATEMENTS = `
     CHECK ((ink_photo IS NULL) = (ink_photo_path IS NULL));
 
   ALTER TABLE profile ADD COLUMN saves_ink INTEGER NOT NULL DEFAULT 0;
+
+  -- Questions being entered, and one being edited. A draft follows a renamed subject and a deleted
+  -- reason through its references. It is not part of a backup.
+  CREATE TABLE drafts (
+    kind TEXT PRIMARY KEY CHECK (kind IN ('new', 'edit')),
+    edited_id INTEGER REFERENCES questions ON DELETE CASCADE,
+    subject TEXT NOT NULL,
+    subject_id INTEGER REFERENCES subjects ON DELETE SET NULL,
+    topic TEXT NOT NULL,
+    error_reason_id INTEGER REFERENCES error_reasons ON DELETE SET NULL,
+    pick_target TEXT,
+    question_ids TEXT NOT NULL DEFAULT '[]'
+  ) STRICT;
+
+  -- A draft's pages, photos and questions, each as JSON.
+  CREATE TABLE draft_records (
+    draft_kind TEXT NOT NULL REFERENCES drafts ON DELETE CASCADE,
+    id INTEGER NOT NULL,
+    error_reason_id INTEGER REFERENCES error_reasons ON DELETE SET NULL,
+    content TEXT NOT NULL,
+    PRIMARY KEY (draft_kind, id)
+  ) STRICT;
 `;
 
 export async function migrateToVersion2(sql: Connection): Promise<void> {

@@ -4,11 +4,18 @@ export interface Picture extends Size {
   uri: string;
 }
 
+/** A full-size photo in the cache. */
+export interface OriginalPhoto {
+  uri: string;
+  /** Its name in the gallery, if it has one. */
+  fileName: string | null;
+}
+
 export interface PhotoPicker {
-  /** The URIs of the chosen photos in the order of choosing; none after a cancel. */
-  pick: (limit: number) => Promise<string[]>;
+  /** The chosen photos in the order of choosing; none after a cancel. */
+  pick: (limit: number) => Promise<OriginalPhoto[]>;
   /** A pick that finished after Android had closed the app behind the picker. It is given once. */
-  recover: () => Promise<string[]>;
+  recover: () => Promise<OriginalPhoto[]>;
 }
 
 export interface PhotoProcessor {

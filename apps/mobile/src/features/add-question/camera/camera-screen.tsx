@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app';
+import { pickDraftPhotos } from '@/application/draft/add-photos';
 import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
 import type { ErrorLog } from '@/infrastructure/ports/error-log';
@@ -10,20 +11,21 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
+import { NEW_QUESTIONS, photoTargetSchema } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
-import { NEW_QUESTIONS, targetSchema } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 import { ShootingScreen } from './shooting-screen';
 
 type CameraState = 'asking' | 'allowed' | 'denied' | 'broken';
 
 export function CameraScreen(): ReactNode {
-  const { camera, system, errorLog } = useApp();
+  const app = useApp();
+  const { camera, system, errorLog } = app;
   const { t } = useTranslation();
   const store = useDraftStore();
   const leave = useLeave();
-  const target = targetSchema.catch(NEW_QUESTIONS).parse(useLocalSearchParams());
+  const target = photoTargetSchema.catch(NEW_QUESTIONS).parse(useLocalSearchParams());
   const [state, setState] = useState<CameraState>('asking');
 
   useEffect(
@@ -36,7 +38,7 @@ export function CameraScreen(): ReactNode {
   const pick = useAction(
     'pick photos',
     async () => {
-      if (await store.pickPhotos(target)) leave();
+      if (await pickDraftPhotos(app, store, target)) leave();
     },
     'draft.notPicked',
   );

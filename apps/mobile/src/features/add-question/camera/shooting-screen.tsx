@@ -4,6 +4,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
+import { addDraftPhotos } from '@/application/draft/add-photos';
 import { useAction, type Action } from '@/application/hooks/use-action';
 import type { Shutter } from '@/infrastructure/ports/camera';
 import { Button } from '@/shared/components/controls/button';
@@ -14,10 +15,10 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
+import type { PhotoTarget } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
-import type { PhotoTarget } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 
 const SHOT_LIMIT_MS = 15_000;
@@ -29,7 +30,7 @@ interface ShootingScreenProps {
 }
 
 export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps): ReactNode {
-  const { camera } = useApp();
+  const app = useApp();
   const { t } = useTranslation();
   const colors = useColors();
   const store = useDraftStore();
@@ -45,7 +46,8 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
     async () => {
       if (!shutter.current) return;
       haptics.tapped();
-      store.addPhotos(target, [await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot())]);
+      const uri = await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot());
+      await addDraftPhotos(app, store, target, [{ uri, fileName: null }]);
       // New questions come one after another; a slot takes a single photo.
       if (target.slot === 'new') setShotCount((count) => count + 1);
       else leave();
@@ -102,7 +104,7 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
       }
     >
       {isFocused && (
-        <camera.Viewfinder
+        <app.camera.Viewfinder
           ref={shutter}
           isTorchOn={isTorchOn}
           onReady={() => setIsReady(true)}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { anApp, relaunch, renderApp } from '@test/support/app';
-import { storedQuestions } from '@test/support/archive';
+import { seedQuestion, storedQuestions } from '@test/support/archive';
+import { killApp } from '@test/support/drafts';
 import { pickPhotos } from '@test/support/journeys';
 import { returnToApp, tap } from '@test/support/student';
 
@@ -39,4 +40,31 @@ test('a pick that Android hands over late still joins the form', async () => {
   await returnToApp();
 
   expect(screen.getByText('Save 2 questions')).toBeOnTheScreen();
+});
+
+test('a pick that never comes reopens the form only once', async () => {
+  const app = await closedBehindPicker();
+  await renderApp(app);
+
+  await renderApp(await killApp(app));
+
+  expect(screen.getByText('1 question is waiting to be saved.')).toBeOnTheScreen();
+});
+
+test('an edit comes back with its replacement photo', async () => {
+  const closed = await anApp();
+  const { id } = await seedQuestion(closed);
+  await renderApp(closed, `/question/${id}`);
+  await tap('Edit');
+  await tap('C');
+  closed.photoPicker.pick.mockReturnValue(new Promise(() => undefined));
+  await tap('Replace');
+  await tap('Gallery');
+  const app = await killApp(closed);
+  app.photoPicker.willRecover({ width: 800, height: 600 });
+
+  await renderApp(app);
+  await tap('Save changes');
+
+  expect(await storedQuestions(app)).toMatchObject([{ correctAnswer: 'C', photo: { width: 800 } }]);
 });

@@ -1,49 +1,50 @@
-/** Android may close the app while its picker is open. A note on disk brings the form back. */
+/** Android may close the app while its picker is open. The stored draft says what the pick was for. */
 import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { z } from 'zod';
-import { useApp, type App } from '@/application/app';
-import { removeFiles } from '@/application/files/stored-files';
-import { draftSchema, targetSchema } from './draft';
-
-const NOTE_PATH = 'drafts/pick.json';
-
-const noteSchema = z.object({ draft: draftSchema, target: targetSchema });
-
-export type PickNote = z.infer<typeof noteSchema>;
-
-export async function whileNoted(
-  app: App,
-  note: PickNote,
-  pick: () => Promise<string[]>,
-): Promise<string[]> {
-  try {
-    await app.files.write(NOTE_PATH, new TextEncoder().encode(JSON.stringify(note)));
-    return await pick();
-  } finally {
-    await removeFiles(app, [NOTE_PATH]);
-  }
-}
-
-async function hasPickNote(app: App): Promise<boolean> {
-  return (await app.files.sizeOf(NOTE_PATH)) !== null;
-}
-
-/** The note is removed before it is parsed, so that a damaged one cannot come back at every launch. */
-export async function takePickNote(app: App): Promise<PickNote | null> {
-  if (!(await hasPickNote(app))) return null;
-  const bytes = await app.files.read(NOTE_PATH);
-  await app.files.remove(NOTE_PATH);
-  return noteSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-}
+import { useEffect, useEffectEvent } from 'react';
+import { useApp } from '@/application/app';
+import { addDraftPhotos } from '@/application/draft/add-photos';
+import type { DraftStore } from '@/application/draft/draft-store';
+import { findInterruptedDraft } from '@/application/draft/open-draft';
+import { logAndExplain } from '@/application/errors/failure';
+import { useForeground } from '@/application/hooks/use-foreground';
+import { logAs } from '@/infrastructure/ports/error-log';
+import { useToast } from '@/shared/components/overlays/toast';
+import type { PhotoTarget } from '@/shared/core/draft';
+import { useTranslation } from '@/shared/i18n/use-translation';
 
 /** Reopens the form at launch if the app was closed behind the picker. */
 export function useInterruptedPick(): void {
-  const app = useApp();
+  const { database, errorLog } = useApp();
 
   useEffect(() => {
-    void hasPickNote(app).then((wasInterrupted) => {
-      if (wasInterrupted) router.navigate('/draft?resume=1');
-    });
-  }, [app]);
+    findInterruptedDraft(database)
+      .then((draft) => {
+        if (!draft) return;
+        const params = draft.editedId === null ? {} : { question: draft.editedId };
+        router.navigate({ pathname: '/draft', params });
+      })
+      .catch(logAs(errorLog, 'find interrupted pick'));
+  }, [database, errorLog]);
+}
+
+/** Adds the photos of the interrupted pick to the reopened draft. */
+export function useRecoveredPick(store: DraftStore, target: PhotoTarget | null): void {
+  const app = useApp();
+  const { t } = useTranslation();
+  const toast = useToast();
+
+  async function recover(): Promise<void> {
+    if (!target) return;
+    try {
+      await addDraftPhotos(app, store, target, await app.photoPicker.recover());
+    } catch (error) {
+      const notice = await logAndExplain(app, 'recover picked photos', error, 'draft.notPicked');
+      toast(t(notice.messageKey, notice.values));
+    }
+  }
+
+  // Android hands the pick over before or just after the app is back in front.
+  const onOpen = useEffectEvent(recover);
+  useEffect(() => void onOpen(), []);
+  useForeground(() => void recover());
 }

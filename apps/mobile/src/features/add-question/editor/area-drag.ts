@@ -31,7 +31,7 @@ export function dragFrom(
   const centre = { x: x + width / 2, y: y + height / 2 };
   const corner = { x: start.x < centre.x ? x : x + width, y: start.y < centre.y ? y : y + height };
   const opposite = { x: 2 * centre.x - corner.x, y: 2 * centre.y - corner.y };
-  const carried = (from: Point, point: Point): Point => ({
+  const movedByDrag = (from: Point, point: Point): Point => ({
     x: from.x + point.x - start.x,
     y: from.y + point.y - start.y,
   });
@@ -39,12 +39,12 @@ export function dragFrom(
   // In a small area the handles would overlap, so its middle is kept for moving.
   const reach = Math.min(HANDLE_REACH, pointsBetween(start, centre, photoOnScreen));
   if (pointsBetween(start, corner, photoOnScreen) <= reach) {
-    return { isNew: false, areaAt: (point) => regionBetween(opposite, carried(corner, point)) };
+    return { isNew: false, areaAt: (point) => regionBetween(opposite, movedByDrag(corner, point)) };
   }
   if (contains(selected, start) && !isWholePhoto(selected)) {
     return {
       isNew: false,
-      areaAt: (point) => movedRegion(selected, carried({ x: 0, y: 0 }, point)),
+      areaAt: (point) => movedRegion(selected, movedByDrag({ x: 0, y: 0 }, point)),
     };
   }
   return drawing;

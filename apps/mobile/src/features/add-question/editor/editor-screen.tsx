@@ -1,65 +1,78 @@
 import { sizes, space } from '@ramak/tokens';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { useApp } from '@/application/app';
+import { editPage, questionsRemovedBy } from '@/application/draft/edit-page';
 import { useAction } from '@/application/hooks/use-action';
 import type { Picture } from '@/infrastructure/ports/photos';
 import { Measured } from '@/shared/components/canvas/measured';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { ToolTray } from '@/shared/components/controls/tool-tray';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Note } from '@/shared/components/display/text';
 import { Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
 import { Banner } from '@/shared/components/status/banner';
+import { isFilledIn } from '@/shared/core/draft';
 import { parseId } from '@/shared/core/route-params';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
-import { NO_EDIT, type DraftItem } from '../draft/draft';
-import { useDraft, useDraftStore } from '../draft/draft-context';
+import { useDraftStore } from '../draft/draft-context';
 import { EditorCanvas } from './editor-canvas';
-import { createEditorStore, selectedArea, type Editor } from './editor-store';
-import { editsOf, framesOf, markupOf, TOOLS, turned } from './markup';
+import { selectedArea, type Editor } from './editor-store';
+import { cleared, editOf, framesOf, turned } from './markup';
+import { openPage, type OpenedPage } from './open-page';
 import { spokenEditing } from './spoken-editing';
 
 export function EditorScreen(): ReactNode {
-  const key = parseId(useLocalSearchParams().item);
-  const item = useDraft(({ items }) => items.find((other) => other.key === key));
-  if (!item?.photo.page) return <Redirect href="/" />;
+  const { files } = useApp();
+  const store = useDraftStore();
+  const questionId = parseId(useLocalSearchParams().questionId);
+  // Read once, since the edit may remove the question that the editor was opened from.
+  const [opened] = useState(() => (questionId === null ? null : openPage(store, questionId)));
+  if (!opened) return <Redirect href="/" />;
 
+  const { path, ...size } = opened.preview;
   return (
     <SchemeContext value="dark">
       <GestureHandlerRootView>
-        <PhotoEditor item={item} page={item.photo.page} />
+        <PhotoEditor opened={opened} page={{ uri: files.uriOf(path), ...size }} />
       </GestureHandlerRootView>
     </SchemeContext>
   );
 }
 
-function PhotoEditor({
-  item: { key, photo },
-  page,
-}: {
-  item: DraftItem;
-  page: Picture;
-}): ReactNode {
+function PhotoEditor({ opened, page }: { opened: OpenedPage; page: Picture }): ReactNode {
+  const app = useApp();
   const { t } = useTranslation();
-  const draft = useDraftStore();
+  const store = useDraftStore();
+  const confirm = useConfirm();
   const leave = useLeave();
-  const canCrop = photo.savedPath === null;
-  const [store] = useState(() =>
-    createEditorStore(markupOf(photo.edit), canCrop ? 'crop' : 'cover'),
-  );
-  const editor = useStore(store);
+  const editor = useStore(opened.editorStore);
+  // The button can still be tapped while the screen slides away.
+  const isApplied = useRef(false);
 
   const guard = useLeaveGuard(editor.past.length > 0, t('editor.leaveMessage'));
 
-  const apply = useAction('edit photo', () => {
-    draft.editPhoto(key, editsOf(editor.markup));
+  const apply = useAction('edit photo', async () => {
+    if (isApplied.current) return;
+    const edit = editOf(editor.markup);
+    const removed = questionsRemovedBy(store, opened.pageId, edit);
+    const warning = {
+      title: t('editor.removeTitle', { count: removed.length }),
+      message: t('editor.removeMessage'),
+      confirmLabel: t('common.remove'),
+    };
+    if (removed.some(isFilledIn) && !(await confirm(warning))) return;
+
+    editPage(app, store, opened.pageId, edit);
+    isApplied.current = true;
     guard.allowLeaving();
     leave();
   });
@@ -68,7 +81,7 @@ function PhotoEditor({
     <Button
       kind="plain"
       label={t('editor.reset')}
-      onPress={() => editor.commit(markupOf(NO_EDIT))}
+      onPress={() => editor.commit(cleared(editor.markup))}
     />
   );
 
@@ -77,7 +90,7 @@ function PhotoEditor({
       topBar={<TopBar exit="close" title={t(`editor.${editor.tool}`)} action={reset} />}
       actions={
         <>
-          <EditorTools editor={editor} canCrop={canCrop} />
+          <EditorTools editor={editor} opened={opened} />
           <Banner message={apply.message} />
           <Button
             label={t('editor.use', { count: framesOf(editor.markup).length })}
@@ -100,11 +113,14 @@ function PhotoEditor({
   );
 }
 
-function EditorTools({ editor, canCrop }: { editor: Editor; canCrop: boolean }): ReactNode {
+function EditorTools({
+  editor,
+  opened: { tools, canRotate },
+}: {
+  editor: Editor;
+  opened: OpenedPage;
+}): ReactNode {
   const { t } = useTranslation();
-  const isAdding = useDraft(({ questionId }) => questionId === null);
-  const isOffered = { crop: canCrop, split: isAdding, cover: true };
-  const tools = TOOLS.filter((tool) => isOffered[tool]);
   const canRemove = editor.tool !== 'crop' && selectedArea(editor) !== undefined;
 
   return (
@@ -121,7 +137,7 @@ function EditorTools({ editor, canCrop }: { editor: Editor; canCrop: boolean }):
               onPress={() => editor.pickTool(tool)}
             />
           ))}
-          {canCrop && (
+          {canRotate && (
             <RoundButton
               icon="rotate"
               label={t('editor.rotate')}

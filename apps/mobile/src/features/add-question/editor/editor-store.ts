@@ -36,7 +36,7 @@ interface Drag extends AreaDrag {
 }
 
 /** The one crop is always selected. A new frame or cover is not, so the next can start at its corner. */
-function restingSelection(tool: Tool): number | null {
+function defaultSelection(tool: Tool): number | null {
   return tool === 'crop' ? 0 : null;
 }
 
@@ -44,17 +44,17 @@ export function selectedArea({ markup, tool, selected }: Editor): Region | undef
   return selected === null ? undefined : markup[tool][selected];
 }
 
-export function createEditorStore(markup: Markup, firstTool: Tool): StoreApi<Editor> {
+export function createEditorStore(
+  initial: Pick<Editor, 'markup' | 'tool' | 'selected'>,
+): StoreApi<Editor> {
   let drag: Drag | null = null;
 
   return createStore<Editor>((set, get) => ({
-    tool: firstTool,
-    markup,
-    selected: restingSelection(firstTool),
+    ...initial,
     past: [],
 
-    pickTool: (tool) => set({ tool, selected: restingSelection(tool) }),
-    select: (index) => set({ selected: index ?? restingSelection(get().tool) }),
+    pickTool: (tool) => set({ tool, selected: defaultSelection(tool) }),
+    select: (index) => set({ selected: index ?? defaultSelection(get().tool) }),
     commit: (next) => set((editor) => ({ markup: next, past: [...editor.past, editor.markup] })),
 
     removeSelected() {
@@ -67,7 +67,7 @@ export function createEditorStore(markup: Markup, firstTool: Tool): StoreApi<Edi
       const { past, tool } = get();
       const previous = past.at(-1);
       if (previous)
-        set({ markup: previous, past: past.slice(0, -1), selected: restingSelection(tool) });
+        set({ markup: previous, past: past.slice(0, -1), selected: defaultSelection(tool) });
     },
 
     startDrag(start, photoOnScreen) {
@@ -79,7 +79,7 @@ export function createEditorStore(markup: Markup, firstTool: Tool): StoreApi<Edi
       if (!drag) return;
       if (!drag.area && pointsBetween(drag.start, point, drag.photoOnScreen) < TAP_SLOP) return;
       const { tool } = get();
-      const selected = drag.isNew ? restingSelection(tool) : get().selected;
+      const selected = drag.isNew ? defaultSelection(tool) : get().selected;
       drag.area = drag.areaAt(point);
       set({
         selected,

@@ -2,6 +2,7 @@ import { fonts, palettes, paperColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 import { WHOLE_PHOTO, type Rect, type Region } from '@/shared/core/canvas/geometry';
 import { selectedArea, type Editor } from './editor-store';
 
@@ -23,6 +24,8 @@ export function MarkupLayer({ editor, onScreen }: MarkupLayerProps): ReactNode {
   const selected = selectedArea(editor);
   const showsCrop = tool === 'crop' || (tool === 'cover' && markup.split.length === 0);
   const crops = showsCrop ? markup.crop.map(onScreen) : [];
+  // A page's only frame is also its crop, and is drawn once.
+  const frames = markup.split.filter((frame) => !showsCrop || !shallow(frame, markup.crop[0]));
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -45,7 +48,7 @@ export function MarkupLayer({ editor, onScreen }: MarkupLayerProps): ReactNode {
           <WhiteLine path={outlineOf(crop)} width={2} />
         </G>
       ))}
-      {markup.split.map((frame, index) => (
+      {frames.map((frame, index) => (
         <NumberedFrame key={index} frame={onScreen(frame)} number={index + 1} />
       ))}
       {selected && <WhiteLine path={bracketsOf(onScreen(selected))} width={5} />}

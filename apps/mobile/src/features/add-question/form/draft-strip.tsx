@@ -1,15 +1,15 @@
 import { corners } from '@ramak/tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { THUMBNAIL } from '@/shared/components/photos/thumbnail-strip';
+import { NEW_QUESTIONS } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { NEW_QUESTIONS } from '../draft/draft';
-import { useDraft } from '../draft/draft-context';
+import { useDraft, useDraftQuestion, useDraftStore } from '../draft/draft-context';
 import { DraftPicture } from './draft-picture';
 import { openEditor } from './open-editor';
 import { SourceSheet } from './photo-source';
@@ -17,21 +17,14 @@ import { SourceSheet } from './photo-source';
 export function DraftStrip({ canAdd }: { canAdd: boolean }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const items = useDraft((draft) => draft.items);
+  const questionIds = useDraft((draft) => draft.questionIds);
   const sheet = useOverlay();
 
   return (
     <>
       <HorizontalList>
-        {items.map(({ key, photo }, index) => (
-          <Touchable
-            key={key}
-            label={t('draft.question', { number: index + 1 })}
-            onPress={() => openEditor({ key, photo })}
-            pressedStyle={SHRUNK}
-          >
-            <DraftPicture photo={photo} style={THUMBNAIL} />
-          </Touchable>
+        {questionIds.map((id, index) => (
+          <Thumbnail key={id} questionId={id} number={index + 1} />
         ))}
         {canAdd && (
           <Touchable
@@ -47,6 +40,29 @@ export function DraftStrip({ canAdd }: { canAdd: boolean }): ReactNode {
     </>
   );
 }
+
+const Thumbnail = memo(function Thumbnail({
+  questionId,
+  number,
+}: {
+  questionId: number;
+  number: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const store = useDraftStore();
+  const question = useDraftQuestion(questionId);
+  if (!question) return null;
+
+  return (
+    <Touchable
+      label={t('draft.question', { number })}
+      onPress={() => openEditor(store, question)}
+      pressedStyle={SHRUNK}
+    >
+      <DraftPicture photoId={question.photoId} style={THUMBNAIL} />
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   add: {

@@ -6,9 +6,9 @@ import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { IconDisc } from '@/shared/components/display/icon';
 import { Note, Text } from '@/shared/components/display/text';
+import { NEW_QUESTIONS } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { NEW_QUESTIONS } from '../draft/draft';
 import { usePhotoSources } from './photo-source';
 
 /** Fills the form while it has no photo. It is no sheet, which iOS would refuse while the form slides in. */

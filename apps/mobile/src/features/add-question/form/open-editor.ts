@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
-import type { DraftItem } from '../draft/draft';
+import type { DraftStore } from '@/application/draft/draft-store';
+import type { DraftQuestion } from '@/shared/core/draft';
 
-/** Does nothing until the photo has been read. */
-export function openEditor({ key, photo }: Pick<DraftItem, 'key' | 'photo'>): void {
-  if (photo.page) router.navigate({ pathname: '/draft/editor', params: { item: key } });
+/** Does nothing until the question's page has been read. */
+export function openEditor(store: DraftStore, { id, photoId }: DraftQuestion): void {
+  const page = store.pages.get(store.photos.get(photoId).pageId);
+  if (page.preview) router.navigate({ pathname: '/draft/editor', params: { questionId: id } });
 }

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useApp } from '@/application/app';
+import { pickDraftPhotos } from '@/application/draft/add-photos';
 import { useAction } from '@/application/hooks/use-action';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
+import type { PhotoTarget } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { PhotoTarget } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 
 interface PhotoSources {
@@ -17,12 +19,13 @@ interface PhotoSources {
 }
 
 export function usePhotoSources(target: PhotoTarget): PhotoSources {
+  const app = useApp();
   const { t } = useTranslation();
   const store = useDraftStore();
   const pick = useAction(
     'pick photos',
     async () => {
-      await store.pickPhotos(target);
+      await pickDraftPhotos(app, store, target);
     },
     'draft.notPicked',
   );

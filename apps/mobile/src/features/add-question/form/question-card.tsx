@@ -1,6 +1,8 @@
 import { space } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { changeQuestion, removeQuestion } from '@/application/draft/change-draft';
+import { useAction } from '@/application/hooks/use-action';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { TextField } from '@/shared/components/controls/text-field';
@@ -9,12 +11,13 @@ import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Card } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { coversWithin } from '@/shared/core/canvas/regions';
+import { hasProblem, isFilledIn, type DraftQuestion } from '@/shared/core/draft';
 import type { Label } from '@/shared/core/labels';
 import { TEXT_LIMITS, tidy } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { DraftItem } from '../draft/draft';
-import { useDraftStore } from '../draft/draft-context';
-import { DraftPicture, PhotoProblem } from './draft-picture';
+import { useDraftPhoto, useDraftQuestion, useDraftStore } from '../draft/draft-context';
+import { DraftPicture, PhotoProblemBanner } from './draft-picture';
 import { openEditor } from './open-editor';
 import { SourceSheet } from './photo-source';
 import { OwnReasonField } from './reason-field';
@@ -23,7 +26,7 @@ import { SolutionField } from './solution-field';
 const OPTIONS = ['A', 'B', 'C', 'D', 'E'];
 
 interface QuestionCardProps {
-  item: DraftItem;
+  questionId: number;
   number: number;
   isNew: boolean;
   isOneOfMany: boolean;
@@ -31,16 +34,32 @@ interface QuestionCardProps {
 }
 
 export const QuestionCard = memo(function QuestionCard({
-  item,
+  questionId,
   number,
   isNew,
   isOneOfMany,
   reasons,
 }: QuestionCardProps): ReactNode {
   const { t } = useTranslation();
+  const store = useDraftStore();
+  const confirm = useConfirm();
   const replaceSheet = useOverlay();
-  const { key, photo } = item;
-  const isSaved = photo.savedPath !== null;
+  const question = useDraftQuestion(questionId);
+  const records = useDraftPhoto(question?.photoId ?? null);
+
+  const replace = useAction('replace photo', async (coverCount: number) => {
+    const warning = {
+      title: t('draft.replaceTitle'),
+      message: t('draft.replaceMessage', { count: coverCount }),
+      confirmLabel: t('draft.replace'),
+    };
+    if (coverCount === 0 || (await confirm(warning))) replaceSheet.open();
+  });
+
+  if (!question || !records) return null;
+  const { photo, page } = records;
+  const isSaved = photo.status === 'saved';
+  const hasFailed = photo.status === 'failed';
 
   return (
     <Card style={styles.card}>
@@ -50,71 +69,86 @@ export const QuestionCard = memo(function QuestionCard({
             {t('draft.question', { number })}
           </Text>
         )}
-        {!photo.problem && (
+        {!hasFailed && (
           <Chip
             icon={isSaved ? 'cover' : 'crop'}
             label={t(isSaved ? 'editor.cover' : 'draft.crop')}
-            disabled={!photo.page}
-            onPress={() => openEditor(item)}
+            disabled={!page.preview}
+            onPress={() => openEditor(store, question)}
           />
         )}
-        {(!isNew || photo.problem) && (
-          <Chip icon="photo" label={t('draft.replace')} onPress={replaceSheet.open} />
+        {(!isNew || hasFailed) && (
+          <Chip
+            icon="photo"
+            label={t('draft.replace')}
+            onPress={() => replace.run(coversWithin(photo.frame, page.covers).length)}
+          />
         )}
-        {isNew && <RemoveButton item={item} />}
+        {isNew && (
+          <RemoveButton
+            questionId={questionId}
+            asksFirst={!hasProblem(photo, 'unreadable') || isFilledIn(question)}
+          />
+        )}
       </View>
       <SourceSheet
         overlay={replaceSheet}
         title={t('common.questionPhoto')}
-        target={{ slot: 'photo', item: key }}
+        target={{ slot: 'photo', questionId }}
       />
 
-      {photo.problem ? (
-        <PhotoProblem photo={photo} />
+      {hasFailed ? (
+        <PhotoProblemBanner photo={photo} />
       ) : (
         <Touchable
           label={t('common.questionPhoto')}
-          disabled={!photo.page}
-          onPress={() => openEditor(item)}
+          disabled={!page.preview}
+          onPress={() => openEditor(store, question)}
           pressedStyle={SHRUNK}
         >
-          <DraftPicture photo={photo} style={styles.picture} />
+          <DraftPicture photoId={photo.id} style={styles.picture} />
         </Touchable>
       )}
 
-      <AnswerField item={item} />
+      <AnswerField question={question} />
       <View>
-        <SolutionField item={item} />
-        {(isOneOfMany || item.reasonId !== 'shared') && (
-          <OwnReasonField item={item} reasons={reasons} />
+        <SolutionField question={question} />
+        {(isOneOfMany || question.reasonId !== 'shared') && (
+          <OwnReasonField question={question} reasons={reasons} />
         )}
       </View>
     </Card>
   );
 });
 
-function RemoveButton({ item: { key, photo } }: { item: DraftItem }): ReactNode {
+function RemoveButton({
+  questionId,
+  asksFirst,
+}: {
+  questionId: number;
+  asksFirst: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { removeItem } = useDraftStore();
+  const store = useDraftStore();
   const confirm = useConfirm();
 
-  async function remove(): Promise<void> {
+  const remove = useAction('remove photo', async () => {
     const warning = {
       title: t('draft.removeTitle'),
       message: t('draft.removeMessage'),
       confirmLabel: t('common.remove'),
     };
-    if (photo.problem !== null || (await confirm(warning))) removeItem(key);
-  }
+    if (!asksFirst || (await confirm(warning))) removeQuestion(store, questionId);
+  });
 
-  return <RoundButton icon="delete" label={t('draft.removePhoto')} onPress={() => void remove()} />;
+  return <RoundButton icon="delete" label={t('draft.removePhoto')} onPress={remove.run} />;
 }
 
-function AnswerField({ item: { key, answer } }: { item: DraftItem }): ReactNode {
+function AnswerField({ question: { id, answer } }: { question: DraftQuestion }): ReactNode {
   const { t } = useTranslation();
-  const { changeItem } = useDraftStore();
+  const store = useDraftStore();
   const chosen = tidy(answer).toUpperCase();
-  const setAnswer = (text: string): void => changeItem(key, { answer: text });
+  const setAnswer = (text: string): void => changeQuestion(store, id, { answer: text });
 
   return (
     <>

@@ -1,84 +1,59 @@
 import { space } from '@ramak/tokens';
 import { useRef, useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { hasUnsavedWork } from '@/application/draft/draft-store';
 import { readLabels } from '@/application/labels/read-labels';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { Button } from '@/shared/components/controls/button';
 import { Column, Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
-import { Banner } from '@/shared/components/status/banner';
 import { NotLoaded } from '@/shared/components/status/loaded';
 import { findNameProblem, isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { hasUnsavedWork, type DraftItem } from '../draft/draft';
-import { useDraft } from '../draft/draft-context';
+import { useDraft, useDraftStore } from '../draft/draft-context';
 import { DraftStrip } from './draft-strip';
 import { FirstSourceChoice } from './first-source-choice';
+import { KeepDraftSheet } from './keep-draft-sheet';
 import { QuestionCard } from './question-card';
 import { ReasonField } from './reason-field';
+import { SaveBar } from './save-bar';
 import { SubjectField } from './subject-field';
 import { TopicField } from './topic-field';
-import { useSaveDraft } from './use-save-draft';
 
 export function QuestionFormScreen(): ReactNode {
   const { t, language } = useTranslation();
   const column = useColumnStyle();
-  const draft = useDraft((state) => state);
+  const store = useDraftStore();
+  const questionIds = useDraft((state) => state.questionIds);
   const query = useDatabaseQuery('labels', readLabels, [language]);
-  const list = useRef<FlatList<DraftItem>>(null);
+  const list = useRef<FlatList<number>>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const labels = query.data;
-  const isNew = draft.questionId === null;
-  const hasPhotos = draft.items.length > 0;
-  const savableCount = draft.items.filter(({ photo }) => photo.problem === null).length;
+  const isNew = store.kind === 'new';
+  const hasPhotos = questionIds.length > 0;
 
-  const guard = useLeaveGuard(
-    hasUnsavedWork(draft),
-    t(isNew ? 'draft.leaveNew' : 'draft.leaveEdit'),
-  );
-  const save = useSaveDraft(guard.allowLeaving);
+  useLeaveGuard(useDraft(hasUnsavedWork) && !isNew, t('draft.leaveEdit'));
 
-  function submit(): void {
+  function checkFields(): boolean {
+    const { subject, topic } = store.state.getState();
+    const areValid =
+      !findNameProblem(subject, TEXT_LIMITS.subject) && !isTooLong(topic, TEXT_LIMITS.topic);
     setWasSubmitted(true);
-    if (
-      findNameProblem(draft.subject, TEXT_LIMITS.subject) ||
-      isTooLong(draft.topic, TEXT_LIMITS.topic)
-    ) {
-      list.current?.scrollToOffset({ offset: 0 });
-      return;
-    }
-    Keyboard.dismiss();
-    save.run();
+    if (!areValid) list.current?.scrollToOffset({ offset: 0 });
+    return areValid;
   }
 
   return (
     <Screen
       topBar={<TopBar exit="close" title={t(isNew ? 'draft.addTitle' : 'draft.editTitle')} />}
-      actions={
-        hasPhotos && (
-          <>
-            <Banner message={save.message} />
-            <Button
-              label={
-                isNew
-                  ? t('draft.save', { count: Math.max(1, savableCount) })
-                  : t('draft.saveChanges')
-              }
-              disabled={savableCount === 0}
-              isBusy={save.isBusy}
-              onPress={submit}
-            />
-          </>
-        )
-      }
+      actions={hasPhotos && <SaveBar checkFields={checkFields} />}
     >
       {hasPhotos && labels ? (
         <FlatList
           ref={list}
-          data={draft.items}
-          keyExtractor={({ key }) => String(key)}
+          data={questionIds}
+          keyExtractor={String}
           keyboardShouldPersistTaps="handled"
           // Android would detach a focused field that the keyboard pushes out of view.
           removeClippedSubviews={false}
@@ -94,10 +69,10 @@ export function QuestionFormScreen(): ReactNode {
           }
           renderItem={({ item, index }) => (
             <QuestionCard
-              item={item}
+              questionId={item}
               number={index + 1}
               isNew={isNew}
-              isOneOfMany={draft.items.length > 1}
+              isOneOfMany={questionIds.length > 1}
               reasons={labels.reasons}
             />
           )}
@@ -107,6 +82,7 @@ export function QuestionFormScreen(): ReactNode {
           {hasPhotos ? <NotLoaded query={query} skeleton={[72, 160, 72]} /> : <FirstSourceChoice />}
         </Column>
       )}
+      {isNew && <KeepDraftSheet />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { changeFields, changeQuestion } from '@/application/draft/change-draft';
 import { withNoReason } from '@/application/labels/read-labels';
 import { Button } from '@/shared/components/controls/button';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
@@ -6,16 +7,16 @@ import { ChoiceRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Field } from '@/shared/components/controls/text-field';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import type { DraftQuestion } from '@/shared/core/draft';
 import { nameOf, type Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { DraftItem } from '../draft/draft';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { CARD_LINK } from './card-link';
 
 /** The reason that the draft's questions share. */
 export function ReasonField({ reasons }: { reasons: Label[] }): ReactNode {
   const { t } = useTranslation();
-  const { change } = useDraftStore();
+  const store = useDraftStore();
   const reasonId = useDraft((draft) => draft.reasonId);
 
   return (
@@ -26,7 +27,7 @@ export function ReasonField({ reasons }: { reasons: Label[] }): ReactNode {
             key={id}
             label={name}
             isOn={id === reasonId}
-            onPress={() => change({ reasonId: id === reasonId ? null : id })}
+            onPress={() => changeFields(store, { reasonId: id === reasonId ? null : id })}
           />
         ))}
       </ChipWrap>
@@ -36,23 +37,23 @@ export function ReasonField({ reasons }: { reasons: Label[] }): ReactNode {
 
 /** Gives one question a reason other than the shared one. */
 export function OwnReasonField({
-  item,
+  question,
   reasons,
 }: {
-  item: DraftItem;
+  question: DraftQuestion;
   reasons: Label[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { changeItem } = useDraftStore();
+  const store = useDraftStore();
   const sheet = useOverlay();
-  const { key, reasonId } = item;
-  const choices: { id: DraftItem['reasonId']; name: string }[] = [
+  const { reasonId } = question;
+  const choices: { id: DraftQuestion['reasonId']; name: string }[] = [
     { id: 'shared', name: t('draft.sharedReason') },
     ...withNoReason(reasons, t),
   ];
 
-  function choose(id: DraftItem['reasonId']): void {
-    changeItem(key, { reasonId: id });
+  function choose(id: DraftQuestion['reasonId']): void {
+    changeQuestion(store, question.id, { reasonId: id });
     void sheet.close();
   }
 

@@ -1,25 +1,30 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { removeSolution } from '@/application/draft/change-draft';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { Text } from '@/shared/components/display/text';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import type { DraftQuestion } from '@/shared/core/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { DraftItem } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-context';
 import { CARD_LINK } from './card-link';
-import { DraftPicture, PhotoProblem } from './draft-picture';
+import { DraftPicture } from './draft-picture';
 import { SourceSheet } from './photo-source';
 
-export function SolutionField({ item: { key, solution } }: { item: DraftItem }): ReactNode {
+export function SolutionField({
+  question: { id, solutionId },
+}: {
+  question: DraftQuestion;
+}): ReactNode {
   const { t } = useTranslation();
-  const { changeItem } = useDraftStore();
+  const store = useDraftStore();
   const sheet = useOverlay();
 
-  if (!solution) {
-    return (
-      <>
+  return (
+    <>
+      {solutionId === null ? (
         <Button
           kind="plain"
           icon="photo"
@@ -27,32 +32,29 @@ export function SolutionField({ item: { key, solution } }: { item: DraftItem }):
           onPress={sheet.open}
           style={CARD_LINK}
         />
-        <SourceSheet
-          overlay={sheet}
-          title={t('draft.addSolution')}
-          target={{ slot: 'solution', item: key }}
-        />
-      </>
-    );
-  }
-  return (
-    <>
-      <View style={styles.row}>
-        <DraftPicture photo={solution} style={styles.picture} />
-        <Text style={styles.label}>{t('common.solutionPhoto')}</Text>
-        <RoundButton
-          icon="close"
-          label={t('draft.removeSolution')}
-          onPress={() => changeItem(key, { solution: null })}
-        />
-      </View>
-      <PhotoProblem photo={solution} />
+      ) : (
+        <View style={styles.row}>
+          <DraftPicture photoId={solutionId} style={styles.picture} />
+          <Text style={styles.label}>{t('common.solutionPhoto')}</Text>
+          <RoundButton icon="photo" label={t('draft.replaceSolution')} onPress={sheet.open} />
+          <RoundButton
+            icon="close"
+            label={t('draft.removeSolution')}
+            onPress={() => removeSolution(store, id)}
+          />
+        </View>
+      )}
+      <SourceSheet
+        overlay={sheet}
+        title={t('common.solutionPhoto')}
+        target={{ slot: 'solution', questionId: id }}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s12, marginBottom: space.s8 },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: space.s8 },
   picture: { width: 56, height: 56 },
-  label: { flex: 1 },
+  label: { flex: 1, marginHorizontal: space.s12 },
 });

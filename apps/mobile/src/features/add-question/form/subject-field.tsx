@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { changeFields } from '@/application/draft/change-draft';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { Field, TextField } from '@/shared/components/controls/text-field';
 import type { Label } from '@/shared/core/labels';
@@ -15,7 +16,7 @@ interface SubjectFieldProps {
 
 export function SubjectField({ subjects, isRequiredNow }: SubjectFieldProps): ReactNode {
   const { t, language } = useTranslation();
-  const { change } = useDraftStore();
+  const store = useDraftStore();
   const subject = useDraft((draft) => draft.subject);
   const ownNames = subjects.map(({ name }) => name);
   const choices = subjectChoices(ownNames, language);
@@ -24,12 +25,12 @@ export function SubjectField({ subjects, isRequiredNow }: SubjectFieldProps): Re
 
   function choose(name: string): void {
     setIsTyping(false);
-    change({ subject: name });
+    changeFields(store, { subject: name });
   }
 
   function startTyping(): void {
     setIsTyping(true);
-    change({ subject: '' });
+    changeFields(store, { subject: '' });
   }
 
   return (
@@ -50,7 +51,7 @@ export function SubjectField({ subjects, isRequiredNow }: SubjectFieldProps): Re
           label={t('draft.subjectName')}
           limit={TEXT_LIMITS.subject}
           value={subject}
-          onChangeText={(name) => change({ subject: name })}
+          onChangeText={(name) => changeFields(store, { subject: name })}
         />
       )}
     </Field>

@@ -1,6 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { changeFields } from '@/application/draft/change-draft';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { listTopics } from '@/infrastructure/database/question-search';
 import { Chip } from '@/shared/components/controls/chip';
@@ -14,7 +15,7 @@ const MAX_SUGGESTIONS = 8;
 
 export function TopicField(): ReactNode {
   const { t } = useTranslation();
-  const { change } = useDraftStore();
+  const store = useDraftStore();
   const subject = useDraft((draft) => draft.subject);
   const topic = useDraft((draft) => draft.topic);
   const { data: usedTopics = [] } = useDatabaseQuery('topics', listTopics, [subject]);
@@ -30,7 +31,7 @@ export function TopicField(): ReactNode {
         label={t('draft.topic')}
         limit={TEXT_LIMITS.topic}
         value={topic}
-        onChangeText={(text) => change({ topic: text })}
+        onChangeText={(text) => changeFields(store, { topic: text })}
       />
       {suggestions.length > 0 && (
         <HorizontalList>
@@ -39,7 +40,7 @@ export function TopicField(): ReactNode {
               key={suggestion}
               icon="clock"
               label={suggestion}
-              onPress={() => change({ topic: suggestion })}
+              onPress={() => changeFields(store, { topic: suggestion })}
             />
           ))}
         </HorizontalList>

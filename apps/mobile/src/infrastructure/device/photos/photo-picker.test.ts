@@ -6,7 +6,10 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
-const picked = { canceled: false, assets: [{ uri: 'file:///b' }, { uri: 'file:///a' }] };
+const picked = {
+  canceled: false,
+  assets: [{ uri: 'file:///b', fileName: 'IMG_2.heic' }, { uri: 'file:///a' }],
+};
 
 test('several photos are asked for in the order of tapping', async () => {
   launchImageLibraryAsync.mockResolvedValue(picked);
@@ -36,7 +39,13 @@ test('a cancel picks nothing', async () => {
 });
 
 test.each([
-  [picked, ['file:///b', 'file:///a']],
+  [
+    picked,
+    [
+      { uri: 'file:///b', fileName: 'IMG_2.heic' },
+      { uri: 'file:///a', fileName: null },
+    ],
+  ],
   [null, []],
 ])('the pending result %j is recovered as %j', async (pending, uris) => {
   getPendingResultAsync.mockResolvedValue(pending);

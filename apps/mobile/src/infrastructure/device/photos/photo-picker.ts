@@ -1,11 +1,12 @@
 import * as ImagePicker from 'expo-image-picker';
-import type { PhotoPicker } from '@/infrastructure/ports/photos';
+import type { OriginalPhoto, PhotoPicker } from '@/infrastructure/ports/photos';
 
 /** Android's picker refuses to open if it is asked for more. */
 const MAX_PHOTOS_PER_PICK = 100;
 
-function urisOf(result: ImagePicker.ImagePickerResult): string[] {
-  return result.canceled ? [] : result.assets.map(({ uri }) => uri);
+function photosOf(result: ImagePicker.ImagePickerResult): OriginalPhoto[] {
+  if (result.canceled) return [];
+  return result.assets.map(({ uri, fileName }) => ({ uri, fileName: fileName ?? null }));
 }
 
 /** The system's picker needs no permission. */
@@ -17,13 +18,13 @@ export const photoPicker: PhotoPicker = {
       orderedSelection: true,
       selectionLimit: Math.min(limit, MAX_PHOTOS_PER_PICK),
     });
-    return urisOf(result);
+    return photosOf(result);
   },
 
   async recover() {
     const result = await ImagePicker.getPendingResultAsync();
     if (result === null) return [];
     if ('code' in result) throw new Error(result.message);
-    return urisOf(result);
+    return photosOf(result);
   },
 };

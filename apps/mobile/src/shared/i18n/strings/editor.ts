@@ -23,6 +23,8 @@ export const editor = phrases(
     narrower: 'Make narrower',
     taller: 'Make taller',
     shorter: 'Make shorter',
+    removeTitle: { one: 'Remove 1 question?', other: 'Remove %{count} questions?' },
+    removeMessage: 'A question without a frame is removed, with its answer and solution photo.',
     leaveMessage: 'The photo will stay as it was.',
   },
   {
@@ -47,6 +49,8 @@ export const editor = phrases(
     narrower: 'Daralt',
     taller: 'Uzat',
     shorter: 'Kısalt',
+    removeTitle: '%{count} soru kaldırılsın mı?',
+    removeMessage: 'Çerçevesi kalmayan soru, cevabı ve çözüm fotoğrafıyla birlikte kaldırılır.',
     leaveMessage: 'Fotoğraf eski hâliyle kalır.',
   },
 );

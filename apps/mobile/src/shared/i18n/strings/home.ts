@@ -14,6 +14,11 @@ export const home = phrases(
     nextDue: 'Next review: %{day}',
     thisWeek: 'This week',
     weeklyReport: 'Weekly report',
+    draftWaiting: {
+      one: '1 question is waiting to be saved.',
+      other: '%{count} questions are waiting to be saved.',
+    },
+    continueDraft: 'Continue',
     wrongDates: {
       one: '1 question is scheduled too far ahead.',
       other: '%{count} questions are scheduled too far ahead.',
@@ -35,6 +40,8 @@ export const home = phrases(
     nextDue: 'Sıradaki tekrar: %{day}',
     thisWeek: 'Bu hafta',
     weeklyReport: 'Haftalık rapor',
+    draftWaiting: '%{count} soru kaydedilmeyi bekliyor.',
+    continueDraft: 'Devam et',
     wrongDates: '%{count} sorunun tekrarı çok ileri bir tarihte görünüyor.',
     isDateRight: 'Telefonuna göre bugün %{day}. Doğru mu? Değilse tarihi Ayarlar’dan düzelt.',
     fixDates: 'Doğru, tarihleri düzelt',

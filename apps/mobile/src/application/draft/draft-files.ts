@@ -1,0 +1,32 @@
+/**
+ * A draft's files are copied out of the cache, which the system may empty. They are deleted only
+ * when a draft is saved or discarded, so a stored draft never names a file that is gone.
+ */
+import type { DraftKind } from '@/shared/core/draft';
+import type { App } from '../app';
+import { removeFiles } from '../files/stored-files';
+
+const DRAFT_FOLDER = 'drafts';
+
+let filesNamed = 0;
+
+function prefixOf(kind: DraftKind): string {
+  return `${DRAFT_FOLDER}/${kind}-`;
+}
+
+/** Resolves with the path of the copy. Decoders go by a file's content, so any format can be `.jpg`. */
+export async function copyIntoDraft(app: App, kind: DraftKind, uri: string): Promise<string> {
+  filesNamed += 1;
+  const path = `${prefixOf(kind)}${app.launchId}-${filesNamed}.jpg`;
+  await app.files.copyIn(uri, path);
+  return path;
+}
+
+/** Also removes whatever an earlier draft of this kind left behind. */
+export async function removeDraftFiles(app: App, kind: DraftKind): Promise<void> {
+  const paths = await app.files.list(DRAFT_FOLDER);
+  await removeFiles(
+    app,
+    paths.filter((path) => path.startsWith(prefixOf(kind))),
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Banner } from '@/shared/components/status/banner';
+import type { Day } from '@/shared/core/days';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import type { HomeSummary } from './home-summary';
+import { WrongDatesNotice } from './wrong-dates-notice';
+
+/** Home shows one notice at a time: the first of these that applies. */
+export function HomeNotice({ summary, today }: { summary: HomeSummary; today: Day }): ReactNode {
+  if (summary.draftCount > 0) return <DraftNotice count={summary.draftCount} />;
+  if (summary.wrongDateCount > 0)
+    return <WrongDatesNotice count={summary.wrongDateCount} today={today} />;
+  return null;
+}
+
+function DraftNotice({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      kind="info"
+      message={t('home.draftWaiting', { count })}
+      action={{ label: t('home.continueDraft'), onPress: () => router.navigate('/draft') }}
+    />
+  );
+}
