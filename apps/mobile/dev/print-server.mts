@@ -1,6 +1,6 @@
 import { createServer, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { launchChromium } from './chromium.mts';
+import { launchChromium } from '../../../tools/chromium.mts';
 
 /** Prints for the browser preview what expo-print prints on a phone. Only `origins` may ask. */
 export function startPrintServer(port: number, origins: string[]): void {

@@ -9,7 +9,7 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import getPort from 'get-port';
-import { findChromium, NO_CHROMIUM } from './chromium.mts';
+import { findChromium, NO_CHROMIUM } from '../../../tools/chromium.mts';
 import { startPrintServer } from './print-server.mts';
 
 const USUAL_PORT = 8081;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { launchChromium } from '../../mobile/dev/chromium.mts';
+import { launchChromium } from '../../../tools/chromium.mts';
 import { database, providers, startServer } from './support/test-server';
 
 const GOOGLE_SCRIPT_URL = 'https://accounts.google.com/gsi/client';

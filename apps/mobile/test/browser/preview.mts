@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import getPort from 'get-port';
-import { launchChromium } from '../../dev/chromium.mts';
+import { launchChromium } from '../../../../tools/chromium.mts';
 
 const FIRST_BUNDLE_MS = 300_000;
 const FAKE_CAMERA = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];

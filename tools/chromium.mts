@@ -1,3 +1,4 @@
+/** Finds the installed browser, for the preview's printer and for the tests of both apps. */
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
