@@ -144,6 +144,22 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { basePath: mobile, zones: importZones }] },
   },
   {
+    files: ['apps/*/dev/**/*.{ts,tsx,mts}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/test/**', '@test/**'],
+              message: 'Tests build on dev/, so put the shared part there.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: tests,
     extends: [ts.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

@@ -1,6 +1,5 @@
 import { createHttpAuthApi } from '@/infrastructure/device/account/http-auth-api';
 import type { OnlineServices } from '@/infrastructure/ports/services';
-import { createFakeAuthApi, EMPTY_SERVER, serverRecords } from '../test/fakes/auth-api';
 import type { HostServices } from './host-services';
 import {
   billingRecords,
@@ -9,6 +8,7 @@ import {
   type FakeBilling,
 } from './stand-ins/billing';
 import { openPersistedValue } from './stand-ins/persisted-value';
+import { createFakeServer, EMPTY_SERVER, serverRecords } from './stand-ins/server';
 import { createTestLogins } from './stand-ins/test-logins';
 
 /** The fake store and the test logins, with the dev server if it is running and a fake one if not. */
@@ -27,7 +27,7 @@ export async function createOnlineServices(
     signInProviders: createTestLogins(serverUrl),
     authApi: serverUrl
       ? createHttpAuthApi(serverUrl)
-      : createFakeAuthApi(
+      : createFakeServer(
           await openPersistedValue(files, 'server', serverRecords, EMPTY_SERVER),
           network,
         ),

@@ -1,107 +1,19 @@
-import type { AccountReply, PurchaseProof, SignInReply } from '@ramak/contract';
-import { z } from 'zod';
-import type { ApiProblem } from '@/application/account/api-notices';
-import type { ApiResult, AuthApi } from '@/infrastructure/ports/auth-api';
-import type { Network } from '@/infrastructure/ports/network';
-import type { PersistedValue } from '../../dev/stand-ins/persisted-value';
+import { createFakeServer, EMPTY_SERVER } from '../../dev/stand-ins/server';
+import { inMemory } from './in-memory';
 
-export const serverRecords = z.object({
-  sessions: z.array(z.object({ token: z.string(), uid: z.string() })),
-  purchases: z.array(z.object({ id: z.string(), uid: z.string() })),
-});
-type ServerRecords = z.infer<typeof serverRecords>;
+/** Signs in with a fixed uid per provider, or fails on demand. */
+export function createFakeAuthApi(network) {
+  const server = createFakeServer(inMemory(EMPTY_SERVER), network);
+  let problem = null;
 
-export const EMPTY_SERVER: ServerRecords = { sessions: [], purchases: [] };
-
-export interface FakeAuthApi extends AuthApi {
-  /** Every call gets this answer, until it is set back to `null`. */
-  failWith: (problem: ApiProblem | null) => void;
-}
-
-type Answer<Reply> = Promise<ApiResult<Reply>>;
-
-/** A server with one student to each provider. It believes any identity token and any proof. */
-export function createFakeAuthApi(
-  records: PersistedValue<ServerRecords>,
-  network: Network,
-): FakeAuthApi {
-  let problem: ApiProblem | null = null;
-
-  async function serve<Reply>(handle: () => Answer<Reply>): Answer<Reply> {
-    if (!(await network.isOnline())) return { outcome: 'offline' };
-    return problem ?? handle();
-  }
-
-  function serveSession<Reply>(token: string, handle: (uid: string) => Answer<Reply>) {
-    return serve<Reply>(async () => {
-      const session = records.get().sessions.find((known) => known.token === token);
-      return session ? handle(session.uid) : { outcome: 'refused', code: 'invalid_session' };
-    });
-  }
-
-  function change(edit: (before: ServerRecords) => Partial<ServerRecords>): Promise<void> {
-    return records.set({ ...records.get(), ...edit(records.get()) });
-  }
-
-  function accountOf(uid: string): AccountReply {
-    const isPro = records.get().purchases.some((purchase) => purchase.uid === uid);
-    return { uid, displayName: 'Deniz Yılmaz', isPro };
-  }
-
-  async function signIn(uid: string): Answer<SignInReply> {
-    const token = Math.random().toString(36);
-    await change(({ sessions }) => ({ sessions: [...sessions, { token, uid }] }));
-    return ok({ ...accountOf(uid), token });
-  }
+  const calls = Object.entries(server).map(([name, call]) => [
+    name,
+    async (...args) => problem ?? call(...args),
+  ]);
 
   return {
+    ...Object.fromEntries(calls),
+    /** Every call gets this answer, until it is set back to `null`. */
     failWith: (next) => void (problem = next),
-    requestNonce: () => serve(async () => ok({ nonce: 'nonce' })),
-    signInWithGoogle: () => serve(() => signIn('google-student')),
-    signInWithApple: () => serve(() => signIn('apple-student')),
-    readAccount: (token) => serveSession(token, async (uid) => ok(accountOf(uid))),
-
-    signOut: (token) =>
-      serve(async () => {
-        await change(({ sessions }) => ({
-          sessions: sessions.filter((row) => row.token !== token),
-        }));
-        return ok(null);
-      }),
-
-    linkPurchase: (token, proof) =>
-      serveSession(token, async (uid) => {
-        const id = purchaseIdIn(proof);
-        const link = records.get().purchases.find((purchase) => purchase.id === id);
-        if (link && link.uid !== uid) return { outcome: 'refused', code: 'linked_elsewhere' };
-        if (!link) await change(({ purchases }) => ({ purchases: [...purchases, { id, uid }] }));
-        return ok(accountOf(uid));
-      }),
-
-    releasePurchase: (token, { purchaseId }) =>
-      serveSession(token, async (uid) => {
-        await change(({ purchases }) => ({
-          purchases: purchases.filter((row) => row.id !== purchaseId || row.uid !== uid),
-        }));
-        return ok(accountOf(uid));
-      }),
-
-    deleteAccount: (token, { appleCode }) =>
-      serveSession(token, async (uid) => {
-        await change(({ sessions, purchases }) => ({
-          sessions: sessions.filter((row) => row.uid !== uid),
-          purchases: purchases.filter((row) => row.uid !== uid),
-        }));
-        return ok({ appleRevoked: appleCode !== undefined });
-      }),
   };
-}
-
-function ok<Reply>(reply: Reply): ApiResult<Reply> {
-  return { outcome: 'ok', reply };
-}
-
-/** The fake store signs nothing: its proof is the id of the purchase. */
-function purchaseIdIn(proof: PurchaseProof): string {
-  return proof.store === 'apple' ? proof.jws : proof.json;
 }

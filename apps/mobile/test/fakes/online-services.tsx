@@ -1,11 +1,8 @@
 import { Platform, Pressable } from 'react-native';
 import { createFakeBilling, NEW_CUSTOMER } from '../../dev/stand-ins/billing';
 import { createFakeSessionToken } from '../../dev/stand-ins/session-token';
-import { createFakeAuthApi, EMPTY_SERVER } from './auth-api';
-
-function inMemory(value) {
-  return { get: () => value, set: async (next) => void (value = next) };
-}
+import { createFakeAuthApi } from './auth-api';
+import { inMemory } from './in-memory';
 
 function createFakeProvider(name) {
   const credential = { idToken: `${name} identity token` };
@@ -45,7 +42,7 @@ export function createFakeOnlineServices() {
   return {
     network,
     billing: createFakeBilling(inMemory(NEW_CUSTOMER), network),
-    authApi: createFakeAuthApi(inMemory(EMPTY_SERVER), network),
+    authApi: createFakeAuthApi(network),
     signInProviders: {
       google: createFakeGoogle(),
       apple: Platform.OS === 'ios' ? createFakeApple() : null,
