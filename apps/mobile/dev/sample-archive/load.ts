@@ -7,22 +7,27 @@ import { insertQuestion, updateSchedule } from '@/infrastructure/database/questi
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { dayOf, daysBetween } from '@/shared/core/days';
+import type { Language } from '@/shared/core/profile';
 import { afterAttempt, firstSchedule, modeOn } from '@/shared/core/schedule';
-import { SAMPLE_PHOTO_SIZE, sampleQuestions, type SampleQuestion } from './questions';
+import { SAMPLE_PHOTO_SIZE, samplePhotos, sampleQuestions, type SampleQuestion } from './questions';
 
+/** Adds the sample questions, in the language that the app is set to. */
 export function loadSampleArchive(app: App): Promise<void> {
+  const { language } = app.profile.getState();
+
   return withNewFiles(app, async (newPath) => {
     const paths = new Map<SampleQuestion, string>();
     for (const sample of sampleQuestions) {
       const path = newPath('photos');
-      const asset = await Asset.fromModule(sample.image).downloadAsync();
+      const asset = await Asset.fromModule(samplePhotos[language][sample.photo]).downloadAsync();
       await app.files.copyIn(asset.localUri ?? asset.uri, path);
       paths.set(sample, path);
     }
 
     await app.database.write(async (sql) => {
       for (const [sample, path] of paths) {
-        await insertWithHistory(sql, sample, path, addDays(app.clock.now(), -sample.addedDaysAgo));
+        const added = addDays(app.clock.now(), -sample.addedDaysAgo);
+        await insertWithHistory(sql, sample, language, path, added);
       }
     });
   });
@@ -31,6 +36,7 @@ export function loadSampleArchive(app: App): Promise<void> {
 async function insertWithHistory(
   sql: Connection,
   sample: SampleQuestion,
+  language: Language,
   path: string,
   added: Date,
 ): Promise<void> {
@@ -38,8 +44,8 @@ async function insertWithHistory(
   let schedule = firstSchedule(dayOf(now));
   const questionId = await insertQuestion(sql, {
     ...schedule,
-    subjectId: await findOrAddSubject(sql, sample.subject, now.toISOString()),
-    topic: sample.topic,
+    subjectId: await findOrAddSubject(sql, sample.subject[language], now.toISOString()),
+    topic: sample.topic[language],
     errorReasonId: sample.reasonId,
     correctAnswer: sample.answer,
     photo: { path, ...SAMPLE_PHOTO_SIZE, covers: [] },

@@ -1,19 +1,12 @@
+import type { Language } from '@/shared/core/profile';
 import type { Result } from '@/shared/core/question';
-import cell from './cell.jpg';
-import circuit from './circuit.jpg';
-import composition from './composition.jpg';
-import mole from './mole.jpg';
-import motion from './motion.jpg';
-import parabola from './parabola.jpg';
-import probability from './probability.jpg';
-import rightTriangle from './right-triangle.jpg';
-import spelling from './spelling.jpg';
-import triangle from './triangle.jpg';
+import { photos as en } from './en/photos';
+import { photos as tr } from './tr/photos';
 
 export interface SampleQuestion {
-  image: number;
-  subject: string;
-  topic: string;
+  photo: keyof typeof en;
+  subject: Record<Language, string>;
+  topic: Record<Language, string>;
   reasonId: number | null;
   answer: string | null;
   addedDaysAgo: number;
@@ -21,94 +14,96 @@ export interface SampleQuestion {
   results: Result[];
 }
 
+export const samplePhotos = { en, tr };
+
 export const SAMPLE_PHOTO_SIZE = { width: 1200, height: 900 };
 
 export const sampleQuestions: SampleQuestion[] = [
   {
-    image: spelling,
-    subject: 'Türkçe',
-    topic: 'Yazım kuralları',
+    photo: 'spelling',
+    subject: { en: 'English', tr: 'Türkçe' },
+    topic: { en: 'Spelling', tr: 'Yazım kuralları' },
     reasonId: 1,
     answer: 'D',
     addedDaysAgo: 24,
     results: ['solved', 'solved'],
   },
   {
-    image: mole,
-    subject: 'Kimya',
-    topic: 'Mol kavramı',
+    photo: 'mole',
+    subject: { en: 'Chemistry', tr: 'Kimya' },
+    topic: { en: 'Moles', tr: 'Mol kavramı' },
     reasonId: 2,
     answer: 'B',
     addedDaysAgo: 18,
     results: ['unsolved', 'solved'],
   },
   {
-    image: triangle,
-    subject: 'Geometri',
-    topic: 'Üçgende açı',
+    photo: 'triangle',
+    subject: { en: 'Geometry', tr: 'Geometri' },
+    topic: { en: 'Angles in a triangle', tr: 'Üçgende açı' },
     reasonId: 1,
     answer: 'C',
     addedDaysAgo: 5,
     results: ['unsolved'],
   },
   {
-    image: composition,
-    subject: 'Matematik',
-    topic: 'Fonksiyonlar',
+    photo: 'composition',
+    subject: { en: 'Math', tr: 'Matematik' },
+    topic: { en: 'Functions', tr: 'Fonksiyonlar' },
     reasonId: 3,
     answer: 'E',
     addedDaysAgo: 4,
     results: ['unsolved', 'solved'],
   },
   {
-    image: circuit,
-    subject: 'Fizik',
-    topic: 'Elektrik devreleri',
+    photo: 'circuit',
+    subject: { en: 'Physics', tr: 'Fizik' },
+    topic: { en: 'Electric circuits', tr: 'Elektrik devreleri' },
     reasonId: 2,
     answer: 'B',
     addedDaysAgo: 1,
     results: ['unsolved'],
   },
   {
-    image: cell,
-    subject: 'Biyoloji',
-    topic: 'Hücre',
+    photo: 'cell',
+    subject: { en: 'Biology', tr: 'Biyoloji' },
+    topic: { en: 'Cells', tr: 'Hücre' },
     reasonId: 5,
     answer: null,
     addedDaysAgo: 1,
     results: ['solved'],
   },
   {
-    image: motion,
-    subject: 'Fizik',
-    topic: 'Hareket',
+    photo: 'motion',
+    subject: { en: 'Physics', tr: 'Fizik' },
+    topic: { en: 'Motion', tr: 'Hareket' },
     reasonId: 3,
     answer: 'D',
     addedDaysAgo: 1,
     results: [],
   },
   {
-    image: probability,
-    subject: 'Matematik',
-    topic: 'Olasılık',
+    photo: 'probability',
+    subject: { en: 'Math', tr: 'Matematik' },
+    topic: { en: 'Probability', tr: 'Olasılık' },
     reasonId: null,
     answer: 'A',
     addedDaysAgo: 1,
     results: [],
   },
   {
-    image: parabola,
-    subject: 'Matematik',
-    topic: 'Fonksiyonlar',
+    photo: 'parabola',
+    subject: { en: 'Math', tr: 'Matematik' },
+    topic: { en: 'Functions', tr: 'Fonksiyonlar' },
     reasonId: 4,
     answer: 'A',
     addedDaysAgo: 1,
     results: [],
   },
   {
-    image: rightTriangle,
-    subject: 'Geometri',
-    topic: 'Dik üçgen',
+    photo: 'rightTriangle',
+    subject: { en: 'Geometry', tr: 'Geometri' },
+    topic: { en: 'Right triangles', tr: 'Dik üçgen' },
     reasonId: 1,
     answer: 'C',
     addedDaysAgo: 0,

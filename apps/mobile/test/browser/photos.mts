@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const folder = join(import.meta.dirname, '../../dev/sample-archive');
+const folder = join(import.meta.dirname, '../../dev/sample-archive/tr');
 
 export const sampleQuestionFiles = readdirSync(folder)
   .filter((name) => name.endsWith('.jpg'))

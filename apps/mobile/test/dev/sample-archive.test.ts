@@ -1,0 +1,32 @@
+import { Asset } from 'expo-asset';
+import { listSubjects } from '@/infrastructure/database/subjects';
+import { loadSampleArchive } from '../../dev/sample-archive/load';
+import { pictureBytes } from '../fakes/photos';
+import { storedQuestions } from '../support/archive';
+import { anApp } from '../support/launch';
+
+async function withSamples(language) {
+  const app = await anApp({ language });
+  const localUri = app.files.addToCache(pictureBytes());
+  jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => ({ localUri }) });
+  await loadSampleArchive(app);
+  return app;
+}
+
+test.each([
+  ['en', 'Physics'],
+  ['tr', 'Fizik'],
+])('the subjects follow the language %s', async (language, name) => {
+  const app = await withSamples(language);
+
+  expect(await listSubjects(app.database)).toContainEqual(expect.objectContaining({ name }));
+});
+
+test.each([
+  ['en', 'Motion'],
+  ['tr', 'Hareket'],
+])('the topics follow the language %s', async (language, topic) => {
+  const app = await withSamples(language);
+
+  expect(await storedQuestions(app)).toContainEqual(expect.objectContaining({ topic }));
+});
