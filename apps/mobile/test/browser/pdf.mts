@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 /** Each page's size in whole points, and its text. */
-export async function readPdf(path) {
-  const pdf = await getDocument({ data: new Uint8Array(await readFile(path)) }).promise;
+export async function readPdf(bytes) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
   const pages = [];
   while (pages.length < pdf.numPages) {
     const page = await pdf.getPage(pages.length + 1);

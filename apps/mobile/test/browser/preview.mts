@@ -65,3 +65,17 @@ export async function pressInPanel(page, name) {
   await button.click();
   await button.click({ trial: true });
 }
+
+/** Drags one finger, or several at once. Each is given as its first and last point. */
+export async function swipe(page, ...fingers) {
+  const session = await page.context().newCDPSession(page);
+  const pointsAt = (step) =>
+    fingers.map((path, id) => ({ id, x: path[step][0], y: path[step][1] }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: pointsAt(0),
+  });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointsAt(1) });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.evaluate(() => new Promise(requestIdleCallback));
+}
