@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { AppProvider } from '@/application/launch/app-provider';
@@ -16,4 +17,9 @@ export async function renderApp(app, initialUrl = '/', window = {}) {
   });
   await settle();
   return view;
+}
+
+export async function resizeWindow(window) {
+  act(() => Dimensions.set({ window: { ...SMALL_PHONE, ...window } }));
+  await settle();
 }
