@@ -2,13 +2,17 @@ import { createJob } from '@/shared/core/async/job';
 import { NEW_QUESTIONS } from '@/shared/core/draft';
 import { pictureBytes } from '@test/fakes/photos';
 import { storedQuestions } from '@test/support/archive';
+import { describeFailingWrites } from '@test/support/failing-writes';
 import { anApp, relaunch } from '@test/support/launch';
 import { pickDraftPhotos } from './add-photos';
 import { changeFields, changeQuestion, removeQuestion } from './change-draft';
+import { discardDraft } from './close-draft';
 import { createDraftStore, orderedQuestions } from './draft-store';
-import { readDraft } from './open-draft';
+import { readDraft, resumePreparing } from './open-draft';
 import { prepareWaitingPhotos } from './prepare-photos';
 import { saveDraft } from './save-draft';
+
+jest.useFakeTimers();
 
 async function openDraft(app) {
   return createDraftStore(app, await readDraft(app.database, null));
@@ -45,6 +49,17 @@ async function killAtEachWrite(change) {
     launches.push(await relaunch(draft.app));
   }
 }
+
+describeFailingWrites(
+  {
+    'saving a draft': (app, store) => saveDraft(app, store, createJob()),
+    'discarding a draft': discardDraft,
+  },
+  async () => {
+    const { app, store } = await aDraft(2);
+    return [app, store];
+  },
+);
 
 test('a kill while a change is stored loses only that change', async () => {
   expect.hasAssertions();
@@ -92,6 +107,23 @@ test('a keystroke writes no more in a batch of 200 than in one of 20', async () 
   }
 
   expect(await charactersWritten(200)).toBe(await charactersWritten(20));
+});
+
+test('a photo that kills the app whenever it is decoded is given up on', async () => {
+  const app = await anApp();
+  app.photoProcessor.crop = () => new Promise(() => undefined);
+  app.photoPicker.willPick({});
+  let store = await openDraft(app);
+  await pickDraftPhotos(app, store, NEW_QUESTIONS);
+
+  for (let launch = 0; launch < 3; launch += 1) {
+    await jest.advanceTimersByTimeAsync(0);
+    store = await openDraft(app);
+    resumePreparing(app, store);
+  }
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(store.photos.all()).toMatchObject([{ status: 'failed' }]);
 });
 
 test('a save deletes the files of the draft', async () => {

@@ -7,6 +7,9 @@ import { discardFiles } from '../files/stored-files';
 import { copyIntoDraft } from './draft-files';
 import type { DraftStore } from './draft-store';
 
+/** A photo that runs the phone out of memory would otherwise kill the app whenever the form opens. */
+const MAX_DECODES_STARTED = 3;
+
 /**
  * Crops photos from their page, which is decoded once. Each comes back ready or failed, and none
  * comes back if the draft was closed meanwhile.
@@ -97,8 +100,11 @@ export async function prepareWaitingPhotos(app: App, store: DraftStore): Promise
 
 async function prepareNextPage(app: App, store: DraftStore): Promise<void> {
   const ids = store.waitingGroups.shift() ?? [];
+  for (const id of ids) countDecode(store, id);
+  await store.writer.flush().catch(logAs(app.errorLog, 'store draft'));
+
   // A photo may be removed at any time. One that is given another frame also gets another id.
-  const photos = ids.flatMap((id) => store.photos.find(id) ?? []);
+  const photos = ids.map(store.photos.find).filter((photo) => photo?.status === 'waiting');
   const [first] = photos;
   const prepared = first ? await cropPhotos(app, store, store.pages.get(first.pageId), photos) : [];
 
@@ -106,4 +112,15 @@ async function prepareNextPage(app: App, store: DraftStore): Promise<void> {
     if (store.photos.find(photo.id)) putPreparedPhoto(store, photo);
   }
   store.state.setState(({ waitingCount }) => ({ waitingCount: waitingCount - ids.length }));
+}
+
+function countDecode(store: DraftStore, photoId: number): void {
+  const photo = store.photos.find(photoId);
+  if (photo?.status !== 'waiting') return;
+
+  if (photo.decodesStarted < MAX_DECODES_STARTED) {
+    store.photos.put({ ...photo, decodesStarted: photo.decodesStarted + 1 });
+  } else {
+    putPreparedPhoto(store, { ...photo, status: 'failed', problem: 'unreadable' });
+  }
 }

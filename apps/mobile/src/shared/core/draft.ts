@@ -37,7 +37,7 @@ const photoBase = z.object({
 });
 
 const photoSchema = z.discriminatedUnion('status', [
-  photoBase.extend({ status: z.literal('waiting') }),
+  photoBase.extend({ status: z.literal('waiting'), decodesStarted: z.number() }),
   photoBase.extend({ status: z.literal('ready'), picture: pictureSchema }),
   photoBase.extend({ status: z.literal('failed'), problem: problemSchema }),
   // Its page is a file of the archive, which is kept as it is.
@@ -112,7 +112,7 @@ export function newDraftPage(id: number, path: string): DraftPage {
 }
 
 export function newDraftPhoto(id: number, pageId: number, frame = WHOLE_PHOTO): DraftPhoto {
-  return { kind: 'photo', id, pageId, frame, status: 'waiting' };
+  return { kind: 'photo', id, pageId, frame, status: 'waiting', decodesStarted: 0 };
 }
 
 export function newDraftQuestion(id: number, photoId: number): DraftQuestion {

@@ -5,13 +5,13 @@ const HANDLE_REACH = 22;
 
 /** One drag over the photo. Points are fractions of the photo. */
 export interface AreaDrag {
-  /** Whether it draws a new area, and does not change the selected one. */
+  /** True if the drag draws a new area, false if it moves or resizes the selected one. */
   isNew: boolean;
   areaAt: (point: Point) => Region;
 }
 
 /** How far apart two spots of the photo are on screen, in points. */
-export function pointsBetween(one: Point, other: Point, photoOnScreen: Size): number {
+export function distanceOnScreen(one: Point, other: Point, photoOnScreen: Size): number {
   return Math.hypot(
     (one.x - other.x) * photoOnScreen.width,
     (one.y - other.y) * photoOnScreen.height,
@@ -37,8 +37,8 @@ export function dragFrom(
   });
 
   // In a small area the handles would overlap, so its middle is kept for moving.
-  const reach = Math.min(HANDLE_REACH, pointsBetween(start, centre, photoOnScreen));
-  if (pointsBetween(start, corner, photoOnScreen) <= reach) {
+  const reach = Math.min(HANDLE_REACH, distanceOnScreen(start, centre, photoOnScreen));
+  if (distanceOnScreen(start, corner, photoOnScreen) <= reach) {
     return { isNew: false, areaAt: (point) => regionBetween(opposite, movedByDrag(corner, point)) };
   }
   if (contains(selected, start) && !isWholePhoto(selected)) {

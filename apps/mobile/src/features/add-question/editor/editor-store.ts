@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Point, Region, Size } from '@/shared/core/canvas/geometry';
 import { contains } from '@/shared/core/canvas/regions';
-import { dragFrom, pointsBetween, type AreaDrag } from './area-drag';
+import { distanceOnScreen, dragFrom, type AreaDrag } from './area-drag';
 import { withArea, type Markup, type Tool } from './markup';
 
 const TAP_SLOP = 5;
-/** In points on screen. Anything smaller was a slip of the finger. */
+/** In points on screen. A smaller area is ignored as accidental. */
 const MIN_SIDE: Record<Tool, number> = { crop: 16, split: 16, cover: 4 };
 
 export interface Editor {
@@ -77,7 +77,7 @@ export function createEditorStore(
 
     moveDrag(point) {
       if (!drag) return;
-      if (!drag.area && pointsBetween(drag.start, point, drag.photoOnScreen) < TAP_SLOP) return;
+      if (!drag.area && distanceOnScreen(drag.start, point, drag.photoOnScreen) < TAP_SLOP) return;
       const { tool } = get();
       const selected = drag.isNew ? defaultSelection(tool) : get().selected;
       drag.area = drag.areaAt(point);

@@ -11,7 +11,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { usePhotoSources } from './photo-source';
 
-/** Fills the form while it has no photo. It is no sheet, which iOS would refuse while the form slides in. */
+/** Fills the form while it has no photo. iOS would refuse a sheet while the form slides in. */
 export function FirstSourceChoice(): ReactNode {
   const { t } = useTranslation();
   const { openCamera, openGallery, status } = usePhotoSources(NEW_QUESTIONS);

@@ -14,7 +14,7 @@ import { useDraftStore } from '../draft/draft-context';
 interface PhotoSources {
   openCamera: () => void;
   openGallery: () => void;
-  /** Says that a pick is on its way, which takes a while from the cloud, or that it failed. */
+  /** A banner while the picked photos load, which is slow from the cloud, or after a failure. */
   status: ReactNode;
 }
 
