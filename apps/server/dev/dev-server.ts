@@ -8,7 +8,7 @@ import { issueIdToken, standInVendors } from './stand-in-vendors';
 
 const idTokenRequest = z.object({ provider: z.enum(['google', 'apple']), nonce: z.string() });
 
-/** The real server, plus a route that plays the providers' sign-in sheets. */
+/** The real server, plus a route that simulates the providers' sign-in sheets. */
 export async function createDevServer(
   environment: NodeJS.ProcessEnv,
   previewOrigins: string[],

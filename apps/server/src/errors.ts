@@ -34,7 +34,7 @@ export function sendError(
 ): void {
   const error =
     thrown instanceof ApiError ? thrown : new ApiError(codeOf(thrown), { cause: thrown });
-  // Of a cause, the logger keeps the message and the stack. Its other fields may quote a row.
+  // The logger keeps only a cause's message and stack. Its other fields may quote a row.
   if (error.statusCode >= STATUSES.internal_error) request.log.error(error);
   reply.code(error.statusCode).send({ error: error.code });
 }

@@ -41,8 +41,8 @@ export function readSettings<Values>(
   throw new StartFailure(problems.join('\n'));
 }
 
-function wholeNumber(most: number): z.ZodType<number> {
-  return z.coerce.number(`a whole number from 0 to ${most}`).int().min(0).max(most);
+function wholeNumber(max: number): z.ZodType<number> {
+  return z.coerce.number(`a whole number from 0 to ${max}`).int().min(0).max(max);
 }
 
 function key(

@@ -1,4 +1,4 @@
-/** A mistake that the operator can mend, so it is shown as its sentence, without a stack. */
+/** A problem that the operator can fix, so only its message is printed, without a stack. */
 export class StartFailure extends Error {}
 
 export function exitOnStartFailure(error: unknown): never {

@@ -7,7 +7,7 @@ import { verifyAppleProof } from './purchases/apple-proof';
 import { verifyGoogleProof } from './purchases/google-proof';
 import type { Settings } from './settings';
 
-/** Everything that rests on the word of Google or Apple. An entry point hands it to the server. */
+/** Everything that depends on Google or Apple. An entry point hands it to the server. */
 export interface Vendors {
   verifyIdentity: Record<Provider, VerifyIdentity>;
   /** Gives the store's id for the purchase. Rejects anything but a paid Pro purchase. */
@@ -15,7 +15,7 @@ export interface Vendors {
   revokeAppleSignIn: RevokeAppleSignIn;
 }
 
-/** Whom the server believes. No setting changes it. */
+/** The URLs and the root certificate that the server trusts. No setting changes them. */
 export const VENDOR_TRUST = {
   googleKeysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
   appleKeysUrl: 'https://appleid.apple.com/auth/keys',

@@ -7,7 +7,7 @@ import { startWebsite } from './support/loopback';
 import { aGoogleProof } from './support/play-store';
 import { database, failure, ok, providers, startServer } from './support/test-server';
 
-/** Has Apple take any code as `subject`'s. Returns the forms that it goes on to receive. */
+/** Makes the fake Apple accept any code for `subject`. Returns the forms that it receives. */
 function appleKnowsCodeOf(t, subject) {
   const forms = {};
   const { events } = providers.apple;

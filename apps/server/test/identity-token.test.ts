@@ -15,7 +15,7 @@ function signedAgain(token, key, header = {}) {
     .sign(key);
 }
 
-async function assertTurnedAway(answer) {
+async function assertRefused(answer) {
   assert.deepEqual(answer, failure(401, 'invalid_token'));
   assert.equal(await database.count('users'), 0);
 }
@@ -51,7 +51,7 @@ for (const [what, claims] of [
     test(`a token from ${provider} with ${what} is refused`, async (t) => {
       const server = await startServer(t);
 
-      await assertTurnedAway(await server.signIn({ provider, ...claims }));
+      await assertRefused(await server.signIn({ provider, ...claims }));
     });
   }
 }
@@ -67,7 +67,7 @@ for (const [what, alter] of [
     const server = await startServer(t);
     const genuine = await providers.google.idToken({ nonce: await server.newNonce() });
 
-    await assertTurnedAway(await server.post('/auth/google', { idToken: await alter(genuine) }));
+    await assertRefused(await server.post('/auth/google', { idToken: await alter(genuine) }));
   });
 }
 
@@ -75,7 +75,7 @@ test("a Google token is refused at Apple's route", async (t) => {
   const server = await startServer(t);
   const idToken = await providers.google.idToken({ nonce: await server.newNonce() });
 
-  await assertTurnedAway(await server.post('/auth/apple', { idToken }));
+  await assertRefused(await server.post('/auth/apple', { idToken }));
 });
 
 for (const [what, handler] of [

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { answerOf, failure, startServer } from './support/test-server';
 
-const askFor = (server, address) =>
+const requestFrom = (server, address) =>
   server.fastify.inject({ url: '/health', headers: { 'x-forwarded-for': address } });
 
 function useUpLimit(server, address) {
-  return Promise.all(Array.from({ length: 120 }, () => askFor(server, address)));
+  return Promise.all(Array.from({ length: 120 }, () => requestFrom(server, address)));
 }
 
 for (const [what, payload, type] of [
@@ -62,7 +62,7 @@ test('a refused request is told when to try again', async (t) => {
   const server = await startServer(t);
   await useUpLimit(server, '192.0.2.1');
 
-  const { headers } = await askFor(server, '192.0.2.1');
+  const { headers } = await requestFrom(server, '192.0.2.1');
 
   assert.match(headers['retry-after'], /^\d+$/);
 });
@@ -71,19 +71,19 @@ test('without a proxy, a forwarded address does not lift the limit', async (t) =
   const server = await startServer(t, { environment: { TRUSTED_PROXY_HOPS: '0' } });
   await useUpLimit(server, '192.0.2.1');
 
-  assert.equal((await askFor(server, '192.0.2.2')).statusCode, 429);
+  assert.equal((await requestFrom(server, '192.0.2.2')).statusCode, 429);
 });
 
 test('behind a proxy, each student has a limit of their own', async (t) => {
   const server = await startServer(t, { environment: { TRUSTED_PROXY_HOPS: '1' } });
   await useUpLimit(server, '192.0.2.1');
 
-  assert.equal((await askFor(server, '192.0.2.2')).statusCode, 200);
+  assert.equal((await requestFrom(server, '192.0.2.2')).statusCode, 200);
 });
 
 test('behind a proxy, only the address that the proxy added counts', async (t) => {
   const server = await startServer(t, { environment: { TRUSTED_PROXY_HOPS: '1' } });
   await useUpLimit(server, '192.0.2.1');
 
-  assert.equal((await askFor(server, '192.0.2.2, 192.0.2.1')).statusCode, 429);
+  assert.equal((await requestFrom(server, '192.0.2.2, 192.0.2.1')).statusCode, 429);
 });

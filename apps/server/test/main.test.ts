@@ -30,7 +30,7 @@ function launch(t, environment) {
     logs,
     listening: () => logs(/http:\/\/127\.0\.0\.1:\d+/),
     kill: (signal) => child.kill(signal),
-    ending: Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[code], stderr]) => ({
+    exit: Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[code], stderr]) => ({
       code,
       stderr,
     })),
@@ -54,16 +54,16 @@ test('the shipped server has no test login', async (t) => {
 });
 
 test('a blank client id stops the start with its name', async (t) => {
-  const { ending } = launch(t, { GOOGLE_WEB_CLIENT_ID: ' ' });
+  const { exit } = launch(t, { GOOGLE_WEB_CLIENT_ID: ' ' });
 
-  assert.deepEqual(await ending, { code: 1, stderr: 'GOOGLE_WEB_CLIENT_ID is not set.\n' });
+  assert.deepEqual(await exit, { code: 1, stderr: 'GOOGLE_WEB_CLIENT_ID is not set.\n' });
 });
 
 test('an unreachable database stops the start with one sentence', async (t) => {
   const postgres = await startDatabaseProxy(t, database.url);
   postgres.stop();
 
-  const { code, stderr } = await launch(t, { DATABASE_URL: postgres.url }).ending;
+  const { code, stderr } = await launch(t, { DATABASE_URL: postgres.url }).exit;
 
   assert.equal(code, 1);
   assert.match(stderr, /^Cannot connect to PostgreSQL .* set DATABASE_URL .*\n$/);
@@ -72,7 +72,7 @@ test('an unreachable database stops the start with one sentence', async (t) => {
 test('a port that is taken stops the start with one sentence', async (t) => {
   const { port } = new URL(await launch(t).listening());
 
-  const { code, stderr } = await launch(t, { PORT: port }).ending;
+  const { code, stderr } = await launch(t, { PORT: port }).exit;
 
   assert.equal(code, 1);
   assert.match(stderr, /^Cannot listen .*EADDRINUSE.* set PORT .*\n$/);
@@ -93,6 +93,6 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
     const [response] = await once(upload.end('{}'), 'response');
 
     assert.equal(response.statusCode, 200);
-    assert.deepEqual(await server.ending, { code: 0, stderr: '' });
+    assert.deepEqual(await server.exit, { code: 0, stderr: '' });
   });
 }

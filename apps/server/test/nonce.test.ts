@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { startWebsite } from './support/loopback';
 import { database, failure, providers, startServer } from './support/test-server';
 
-const letPass = (time) =>
+const advanceTime = (time) =>
   database.query('UPDATE nonces SET expires_at = expires_at - $1::interval', [time]);
 
 test('a nonce is 32 bytes as hex', async (t) => {
@@ -16,7 +16,7 @@ test('a nonce is still good after nine minutes', async (t) => {
   const server = await startServer(t);
   const nonce = await server.newNonce();
 
-  await letPass('9 minutes');
+  await advanceTime('9 minutes');
 
   assert.equal((await server.signIn({ nonce })).status, 200);
 });
@@ -25,7 +25,7 @@ test('a nonce expires after ten minutes', async (t) => {
   const server = await startServer(t);
   const nonce = await server.newNonce();
 
-  await letPass('10 minutes');
+  await advanceTime('10 minutes');
 
   assert.deepEqual(await server.signIn({ nonce }), failure(401, 'invalid_token'));
 });
@@ -50,11 +50,11 @@ test('one token sent twice at once signs in once', async (t) => {
 
 test("a provider's outage does not use up the nonce", async (t) => {
   const keyServer = await startWebsite(t, (_, response) => response.writeHead(500).end());
-  const cutOff = await startServer(t, { trust: { googleKeysUrl: keyServer.url } });
+  const withoutKeys = await startServer(t, { trust: { googleKeysUrl: keyServer.url } });
   const healthy = await startServer(t);
-  const nonce = await cutOff.newNonce();
+  const nonce = await withoutKeys.newNonce();
 
-  await cutOff.signIn({ nonce });
+  await withoutKeys.signIn({ nonce });
 
   assert.equal((await healthy.signIn({ nonce })).status, 200);
 });

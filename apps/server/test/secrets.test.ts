@@ -6,7 +6,7 @@ import { database, failure, providers, startServer } from './support/test-server
 
 const EMAIL = 'ayse@school.test';
 
-/** Signs in, is refused a second time, and links a purchase. Returns the secrets that passed by. */
+/** Signs in, is refused a second time, and links a purchase. Returns the secrets that were sent. */
 async function visit(server) {
   const idToken = await providers.google.idToken({ nonce: await server.newNonce(), email: EMAIL });
   const { token } = (await server.post('/auth/google', { idToken })).body;

@@ -3,14 +3,14 @@ import { test } from 'node:test';
 import { aGoogleProof } from './support/play-store';
 import { database, failure, startServer } from './support/test-server';
 
-const letPass = (time) =>
+const advanceTime = (time) =>
   database.query('UPDATE sessions SET expires_at = expires_at - $1::interval', [time]);
 
 test('a session ends after 180 days without use', async (t) => {
   const server = await startServer(t);
   const token = await server.newSession();
 
-  await letPass('180 days');
+  await advanceTime('180 days');
 
   assert.deepEqual(await server.get('/me', token), failure(401, 'invalid_session'));
 });
@@ -18,10 +18,10 @@ test('a session ends after 180 days without use', async (t) => {
 test('using a session starts its 180 days again', async (t) => {
   const server = await startServer(t);
   const token = await server.newSession();
-  await letPass('179 days');
+  await advanceTime('179 days');
 
   await server.get('/me', token);
-  await letPass('179 days');
+  await advanceTime('179 days');
 
   assert.equal((await server.get('/me', token)).status, 200);
 });

@@ -1,4 +1,4 @@
-/** What the app and the server say to each other. */
+/** The requests and replies of the server's API. */
 export * from './account';
 export * from './errors';
 export * from './purchases';

@@ -1,4 +1,4 @@
-/** Every design value of the app. Measures are in points. */
+/** Every design value of the app. Sizes are in points. */
 
 const light = {
   page: '#F3F2EC',
@@ -93,10 +93,10 @@ export const typeScale = {
 
 export type TypeName = keyof typeof typeScale;
 
-/** How far each kind of text follows the phone's text size. */
+/** The maximum font scale of each kind of text. */
 export const textScaleLimits = { body: 2, bar: 1.5, figure: 1.3 };
 
-/** Above this text size, what stands side by side is stacked. */
+/** Above this font scale, side-by-side content is stacked. */
 export const stackingTextScale = 1.3;
 
 export const space = { s4: 4, s8: 8, s12: 12, s16: 16, s20: 20, s28: 28, s40: 40 };

@@ -8,7 +8,7 @@ const CALL_LIMIT_MS = 3000;
 const tokenReply = z.object({ id_token: z.string(), refresh_token: z.string() });
 
 /**
- * Takes Ramak off the student's Apple account, or rejects. The code comes from a fresh sign-in, so
+ * Revokes Ramak's access to the Apple account, or rejects. The code comes from a fresh sign-in, so
  * the server never has to store a token of Apple's.
  */
 export type RevokeAppleSignIn = (authorizationCode: string, subject: string) => Promise<void>;
@@ -31,7 +31,7 @@ export function createAppleRevoker(authUrl: string, settings: Settings): RevokeA
   return async (code, subject) => {
     const response = await post('/token', { grant_type: 'authorization_code', code });
     const tokens = tokenReply.parse(await response.json());
-    // This token came straight from Apple over TLS, so its signature has nothing to add.
+    // This token came straight from Apple over TLS, so its signature need not be checked.
     if (decodeJwt(tokens.id_token).sub !== subject) throw new Error("The code is another user's");
     await post('/revoke', { token: tokens.refresh_token, token_type_hint: 'refresh_token' });
   };

@@ -14,7 +14,7 @@ const OUTAGE_STATES = /^(08|53|57)/;
 type Sql = string | { name: string; text: string };
 
 export interface Database {
-  /** Rejects with `database_unavailable` while PostgreSQL is away, and reconnects afterwards. */
+  /** Rejects with `database_unavailable` while PostgreSQL is down, and reconnects afterwards. */
   query: <Row extends QueryResultRow>(sql: Sql, values?: unknown[]) => Promise<Row[]>;
   close: () => Promise<void>;
 }

@@ -11,7 +11,7 @@ export async function migrate(url: string, log: FastifyBaseLogger): Promise<void
       dir: join(import.meta.dirname, '../../migrations'),
       direction: 'up',
       migrationsTable: 'migrations',
-      // Copies that start together take turns.
+      // If several servers start at once, each waits for the migration lock.
       advisoryLockMode: 'wait',
       logger: log,
     });

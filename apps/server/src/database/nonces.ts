@@ -13,7 +13,7 @@ export async function issueNonce(database: Database): Promise<string> {
   return nonce;
 }
 
-/** True once for a live nonce, however many requests race for it. */
+/** Returns true only once for an unexpired nonce, however many requests race for it. */
 export async function spendNonce(database: Database, nonce: string): Promise<boolean> {
   const spent = await database.query(
     'DELETE FROM nonces WHERE nonce = $1 AND expires_at > now() RETURNING nonce',

@@ -25,7 +25,7 @@ export async function startSession(database: Database, uid: string): Promise<str
   return token;
 }
 
-/** Finds the user of a live session, and counts that as a use. */
+/** Finds the user of an unexpired session, and extends the session. */
 export async function resumeSession(database: Database, token: string): Promise<User | null> {
   const hash = hashOf(token);
   const [row] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [hash]);

@@ -3,7 +3,7 @@ import type { Database } from './database';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-/** Deletes expired nonces and sessions. Returns the way to stop, which awaits a sweep under way. */
+/** Deletes expired nonces and sessions. Returns a stop function, which awaits a running sweep. */
 export function sweepHourly(database: Database, log: FastifyBaseLogger): () => Promise<void> {
   let latestSweep = Promise.resolve();
   const timer = setInterval(() => {

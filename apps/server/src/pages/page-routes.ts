@@ -32,13 +32,13 @@ export const pageRoutes: FastifyPluginCallback<{ settings: PageSettings }> = (
   { settings },
   done,
 ) => {
-  function addPage(path: string, pageIn: (language: Language) => Page): void {
+  function addPage(path: string, renderPage: (language: Language) => Page): void {
     server.get<PageRoute>(path, (request, reply) => {
       const language = languageOf(request);
       return reply
         .type('text/html; charset=utf-8')
         .headers({ 'Content-Security-Policy': CONTENT_POLICY, Vary: 'Accept-Language' })
-        .send(layout(pageIn(language), language, settings.SUPPORT_EMAIL).markup);
+        .send(layout(renderPage(language), language, settings.SUPPORT_EMAIL).markup);
     });
   }
 
@@ -53,7 +53,7 @@ export const pageRoutes: FastifyPluginCallback<{ settings: PageSettings }> = (
   done();
 };
 
-/** The link's choice, or else the browser's first language. */
+/** The `lang` parameter, or else the browser's first language. */
 function languageOf({ query, headers }: FastifyRequest<PageRoute>): Language {
   if (query.lang === 'tr' || query.lang === 'en') return query.lang;
   return /^tr\b/i.test(headers['accept-language'] ?? 'tr') ? 'tr' : 'en';

@@ -52,6 +52,6 @@ section { margin-top: ${space.s28}px; }
 }
 .button.danger { background: var(--error); color: var(--onAccent); }
 .button:active { filter: brightness(0.9); }
-/* Google's frame is a light page, and gets an opaque ground inside a dark one. */
+/* Google's iframe is a light page, so inside a dark one it would get an opaque background. */
 #google-button { color-scheme: light; }
 `;

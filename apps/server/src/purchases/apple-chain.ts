@@ -2,7 +2,7 @@
 import 'reflect-metadata';
 import { BasicConstraintsExtension, X509Certificate } from '@peculiar/x509';
 
-// Apple's root also vouches for certificates that any developer can get. These mark the store's.
+// Any developer can get a certificate under Apple's root. These extensions mark the App Store's.
 const STORE_SIGNING_MARKER = '1.2.840.113635.100.6.11.1';
 const INTERMEDIATE_MARKER = '1.2.840.113635.100.6.2.1';
 

@@ -24,7 +24,7 @@ export async function verifyAppleProof(
   const [leaf, intermediate] = transactionHeader.parse(decodeProtectedHeader(jws)).x5c;
   const transaction = transactionPayload.parse(decodeJwt(jws));
 
-  // A purchase outlives the certificate that signed it, so the chain is judged as of that day.
+  // A purchase outlives the certificate that signed it, so the chain is checked as of its date.
   const key = await appStoreKeyOf({ leaf, intermediate, root }, new Date(transaction.signedDate));
   await compactVerify(jws, key, { algorithms: ['ES256'] });
 

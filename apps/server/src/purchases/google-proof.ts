@@ -2,7 +2,7 @@ import { verify } from 'node:crypto';
 import { z } from 'zod';
 import type { Settings } from '../settings';
 
-/** As the signed JSON numbers it. Play signs pending purchases too, with state 4. */
+/** The value in the signed JSON. Play signs pending purchases too, with state 4. */
 const PURCHASED_STATE = 0;
 
 const playPurchase = z.object({
@@ -14,7 +14,7 @@ const playPurchase = z.object({
 
 /** Checks a purchase that Play signed without calling Google, and returns the purchase's id. */
 export function verifyGoogleProof(json: string, signature: string, settings: Settings): string {
-  // SHA-1 is Play's choice.
+  // Play signs with SHA-1.
   const isSigned = verify(
     'sha1',
     Buffer.from(json),

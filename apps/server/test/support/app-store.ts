@@ -33,7 +33,7 @@ export async function aCertificate({
 
 export const trustedRoot = await aCertificate({ name: 'CN=Root' });
 
-/** A proof that the server accepts, but for the changes given. */
+/** A proof that the server accepts, unless `changes` make it invalid. */
 export async function anAppleProof(changes = {}) {
   const root = changes.root ?? trustedRoot;
   const intermediate = await aCertificate({

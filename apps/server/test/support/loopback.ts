@@ -23,14 +23,14 @@ export async function startWebsite(t, handler) {
   return { url: `http://127.0.0.1:${port}`, stop };
 }
 
-/** Stands between the server and PostgreSQL, so that a test can take the database away. */
+/** A proxy between the server and PostgreSQL, so that a test can simulate an outage. */
 export async function startDatabaseProxy(t, databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
-  const relay = createTcpServer((near) => {
-    const far = connect(Number(port || 5432), hostname);
-    near.pipe(far).pipe(near);
-    near.on('error', () => far.destroy()).on('close', () => far.destroy());
-    far.on('error', () => near.destroy());
+  const relay = createTcpServer((client) => {
+    const upstream = connect(Number(port || 5432), hostname);
+    client.pipe(upstream).pipe(client);
+    client.on('error', () => upstream.destroy()).on('close', () => upstream.destroy());
+    upstream.on('error', () => client.destroy());
   });
   const proxy = await listen(t, relay);
 

@@ -1,7 +1,7 @@
 import { sign } from 'node:crypto';
 import { ENVIRONMENT, playKeys } from './environment';
 
-/** A proof that the server accepts, but for the changes given. */
+/** A proof that the server accepts, unless `changes` make it invalid. */
 export function aGoogleProof(changes = {}, key = playKeys.privateKey) {
   const json = JSON.stringify({
     packageName: ENVIRONMENT.ANDROID_PACKAGE,

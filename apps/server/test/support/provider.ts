@@ -1,12 +1,12 @@
 import { OAuth2Server } from 'oauth2-mock-server';
 import { ENVIRONMENT } from './environment';
 
-const USUAL_CLAIMS = {
+const DEFAULT_CLAIMS = {
   google: { iss: 'https://accounts.google.com', aud: ENVIRONMENT.GOOGLE_WEB_CLIENT_ID },
   apple: { iss: 'https://appleid.apple.com', aud: ENVIRONMENT.APPLE_BUNDLE_ID },
 };
 
-/** Plays Google or Apple on loopback, with a key of its own. */
+/** Simulates Google or Apple on loopback, with a key of its own. */
 export async function startProvider(name) {
   const mock = new OAuth2Server();
   await mock.issuer.keys.generate('RS256');
@@ -19,7 +19,7 @@ export async function startProvider(name) {
     idToken: (claims) =>
       mock.issuer.buildToken({
         scopesOrTransform: (_header, payload) =>
-          Object.assign(payload, USUAL_CLAIMS[name], { sub: 'ayse' }, claims),
+          Object.assign(payload, DEFAULT_CLAIMS[name], { sub: 'ayse' }, claims),
       }),
     stop: () => mock.stop(),
   };
