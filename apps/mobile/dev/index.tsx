@@ -20,7 +20,7 @@ const symbols = { SymbolView };
 interface DevApp {
   app: App;
   clock: MovableClock;
-  store: FakeBilling;
+  billing: FakeBilling;
 }
 
 async function startDevApp(): Promise<DevApp> {
@@ -36,7 +36,7 @@ async function startDevApp(): Promise<DevApp> {
     clock,
     errorLog: withPrinting(services.errorLog),
   });
-  return { app, clock, store: online.billing };
+  return { app, clock, billing: online.billing };
 }
 
 function DevRoot(): ReactNode {

@@ -12,13 +12,13 @@ import getPort from 'get-port';
 import { findChromium, NO_CHROMIUM } from '../../../tools/chromium.mts';
 import { startPrintServer } from './print-server.mts';
 
-const USUAL_PORT = 8081;
-const USUAL_SERVER_PORT = 3000;
+const DEFAULT_PORT = 8081;
+const DEFAULT_SERVER_PORT = 3000;
 
 const envFile = join(import.meta.dirname, '../../../.env');
 if (existsSync(envFile)) process.loadEnvFile(envFile);
 
-const port = await getPort({ port: Number(process.env.PREVIEW_PORT ?? USUAL_PORT) });
+const port = await getPort({ port: Number(process.env.PREVIEW_PORT ?? DEFAULT_PORT) });
 const previewOrigins = [`http://localhost:${port}`, `http://127.0.0.1:${port}`];
 const printPort = await getPort();
 startPrintServer(printPort, previewOrigins);
@@ -47,7 +47,7 @@ const bundler = spawn(
     },
   },
 );
-endTogether(bundler);
+exitTogether(bundler);
 
 const phoneHost = `${lanAddress}:${port}`;
 const signInService = serverPort
@@ -66,16 +66,16 @@ if (!findChromium()) console.log(`The preview cannot make PDFs. ${NO_CHROMIUM}`)
 
 /** Resolves with the server's port once it listens. If it cannot start, it says why and exits. */
 async function startSignInServer(): Promise<string> {
-  const freePort = String(await getPort({ port: USUAL_SERVER_PORT }));
+  const freePort = String(await getPort({ port: DEFAULT_SERVER_PORT }));
   const entry = join(import.meta.dirname, '../../server/dev/main.ts');
   const server = fork(entry, [freePort, ...previewOrigins]);
-  endTogether(server);
+  exitTogether(server);
   await once(server, 'message');
   return freePort;
 }
 
 /** When either this process or the child ends, so does the other. */
-function endTogether(child: ChildProcess): void {
+function exitTogether(child: ChildProcess): void {
   child.on('exit', (code) => process.exit(code ?? 0));
   for (const event of ['SIGINT', 'SIGTERM', 'exit']) process.on(event, () => child.kill());
 }

@@ -12,28 +12,28 @@ import { eraseApp } from './erase-app';
 interface DevPanelProps {
   app: App;
   clock: MovableClock;
-  store: FakeBilling;
+  billing: FakeBilling;
 }
 
 /** A strip under the app, so that it covers none of the app's controls. */
-export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
-  const [billingMode, setBillingMode] = useState(store.mode);
+export function DevPanel({ app, clock, billing }: DevPanelProps): ReactNode {
+  const [billingMode, setBillingMode] = useState(billing.mode);
 
-  async function moveOn(days: number): Promise<void> {
-    await clock.moveOn(days);
+  async function advance(days: number): Promise<void> {
+    await clock.advance(days);
     refreshToday(app);
   }
 
   async function changeBillingMode(): Promise<void> {
     const next = BILLING_MODES[BILLING_MODES.indexOf(billingMode) + 1] ?? BILLING_MODES[0];
-    await store.setMode(next);
+    await billing.setMode(next);
     setBillingMode(next);
   }
 
   async function reset(): Promise<void> {
     await eraseApp(app);
     await clock.reset();
-    await store.forgetPhone();
+    await billing.simulateReinstall();
     await reloadAppAsync();
   }
 
@@ -41,12 +41,12 @@ export function DevPanel({ app, clock, store }: DevPanelProps): ReactNode {
     <SafeAreaView testID="dev-panel" edges={['bottom']} style={styles.panel}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <PanelButton label="Sample archive" onPress={() => loadSampleArchive(app)} />
-        <PanelButton label="+1 day" onPress={() => moveOn(1)} />
-        <PanelButton label="+1 week" onPress={() => moveOn(7)} />
+        <PanelButton label="+1 day" onPress={() => advance(1)} />
+        <PanelButton label="+1 week" onPress={() => advance(7)} />
         <PanelButton label="Reset app" onPress={reset} />
         <PanelButton label={`Store: ${billingMode}`} onPress={changeBillingMode} />
-        <PanelButton label="Approve payment" onPress={store.approve} />
-        <PanelButton label="Refund" onPress={store.refund} />
+        <PanelButton label="Approve payment" onPress={billing.approve} />
+        <PanelButton label="Refund" onPress={billing.refund} />
       </ScrollView>
     </SafeAreaView>
   );

@@ -10,7 +10,7 @@ export interface SampleQuestion {
   reasonId: number | null;
   answer: string | null;
   addedDaysAgo: number;
-  /** Each is given on the day that the question came due. */
+  /** Past results, each recorded on the day that the question was due. */
   results: Result[];
 }
 

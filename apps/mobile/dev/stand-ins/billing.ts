@@ -29,8 +29,8 @@ export interface FakeBilling extends Billing {
   /** Lets a pending payment go through. */
   approve: () => Promise<void>;
   refund: () => Promise<void>;
-  /** As can happen after a reinstall: the store keeps the purchase, but lists it only once asked to. */
-  forgetPhone: () => Promise<void>;
+  /** The store keeps the purchase, but does not list it until the next Buy or Restore. */
+  simulateReinstall: () => Promise<void>;
 }
 
 export function createFakeBilling(
@@ -43,7 +43,7 @@ export function createFakeBilling(
     return records.set({ ...records.get(), ...changes });
   }
 
-  function listing(): BillingAnswer {
+  function currentAnswer(): BillingAnswer {
     const outcome = records.get().isListedOnPhone ? records.get().purchase : 'none';
     if (outcome === 'none' || outcome === 'pending') return { outcome };
     return { outcome, purchase: PURCHASE };
@@ -58,10 +58,10 @@ export function createFakeBilling(
     if (records.get().mode === 'cancel') return { outcome: 'cancelled' };
     if (records.get().mode === 'fail') return { outcome: 'failed' };
     await change({ purchase, isListedOnPhone: true });
-    return listing();
+    return currentAnswer();
   }
 
-  async function move(
+  async function changePurchaseState(
     from: BillingRecords['purchase'],
     to: BillingRecords['purchase'],
   ): Promise<void> {
@@ -73,9 +73,9 @@ export function createFakeBilling(
   return {
     mode: () => records.get().mode,
     setMode: (mode) => change({ mode }),
-    approve: () => move('pending', 'owned'),
-    refund: () => move('owned', 'revoked'),
-    forgetPhone: () => change({ isListedOnPhone: false }),
+    approve: () => changePurchaseState('pending', 'owned'),
+    refund: () => changePurchaseState('owned', 'revoked'),
+    simulateReinstall: () => change({ isListedOnPhone: false }),
 
     async getPrice() {
       return (await isReachable()) ? { outcome: 'priced', price: PRICE } : { outcome: 'offline' };
@@ -85,7 +85,7 @@ export function createFakeBilling(
       return openSheet(mode === 'pending' && purchase !== 'owned' ? 'pending' : 'owned');
     },
     restore: () => openSheet(records.get().purchase),
-    current: () => Promise.resolve(listing()),
+    current: () => Promise.resolve(currentAnswer()),
     finish: () => Promise.resolve(),
     onChange(listener) {
       listeners.add(listener);

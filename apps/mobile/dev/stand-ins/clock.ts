@@ -5,7 +5,7 @@ import type { Clock } from '@/infrastructure/ports/system';
 import { openPersistedValue } from './persisted-value';
 
 export interface MovableClock extends Clock {
-  moveOn: (days: number) => Promise<void>;
+  advance: (days: number) => Promise<void>;
   reset: () => Promise<void>;
 }
 
@@ -13,7 +13,7 @@ export async function createMovableClock(files: Files): Promise<MovableClock> {
   const daysAhead = await openPersistedValue(files, 'clock', z.number(), 0);
   return {
     now: () => addDays(new Date(), daysAhead.get()),
-    moveOn: (days) => daysAhead.set(daysAhead.get() + days),
+    advance: (days) => daysAhead.set(daysAhead.get() + days),
     reset: () => daysAhead.set(0),
   };
 }

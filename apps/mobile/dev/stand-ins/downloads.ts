@@ -3,7 +3,7 @@ import { fileNameAt } from './files';
 
 async function download(uri: string, name: string): Promise<void> {
   const link = document.createElement('a');
-  // An address of its own, since the app may discard the file as soon as this returns.
+  // Downloads a copy, since the app may discard the file as soon as this returns.
   link.href = URL.createObjectURL(await (await fetch(uri)).blob());
   link.download = name;
   link.click();

@@ -5,7 +5,7 @@ export const consoleLog: Pick<ErrorLog, 'record'> = {
   record: (operation, error) => console.warn(`[error log] ${operation}:`, error),
 };
 
-/** Prints each whole error, message included, besides storing its entry. */
+/** Also prints each error to the console, with its message. */
 export function withPrinting(errorLog: ErrorLog): ErrorLog {
   return {
     ...errorLog,

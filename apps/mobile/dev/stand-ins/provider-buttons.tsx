@@ -1,4 +1,4 @@
-/** Likenesses of the providers' native buttons, which neither a browser nor Expo Go can draw. */
+/** Imitations of the providers' native buttons, which neither a browser nor Expo Go can draw. */
 import { corners, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
@@ -51,7 +51,7 @@ export function AppleButton({ onPress }: SignInButtonProps): ReactNode {
 interface ProviderButtonProps extends SignInButtonProps {
   name: string;
   look: Look;
-  /** The provider's mark, drawn in a square of 24. */
+  /** The provider's logo, in a 24 × 24 view box. */
   children: ReactNode;
 }
 

@@ -14,7 +14,7 @@ async function reachPaywall(app) {
 describe('from the store', () => {
   async function restoreAfterReinstall() {
     const app = await reinstall(await aProApp());
-    await app.billing.forgetPhone();
+    await app.billing.simulateReinstall();
     await reachPaywall(app);
     await tap('Restore purchase');
     return app;
