@@ -12,7 +12,7 @@ import type {
   SignInReply,
 } from '@ramak/contract';
 
-/** `offline` also stands for a server that is slow, unreachable or out of order. */
+/** `offline` also stands for a server that is slow, unreachable or failing. */
 export type ApiResult<Reply> =
   | { outcome: 'ok'; reply: Reply }
   | { outcome: 'refused'; code: RefusalCode }
@@ -20,7 +20,7 @@ export type ApiResult<Reply> =
 
 /** Ramak's own server. No call rejects. `token` is the session token that signing in gives. */
 export interface AuthApi {
-  /** For the provider to put in its identity token. It is good once, for ten minutes. */
+  /** For the provider to put in its identity token. It can be used once, within ten minutes. */
   requestNonce: () => Promise<ApiResult<NonceReply>>;
   signInWithGoogle: (request: GoogleSignInRequest) => Promise<ApiResult<SignInReply>>;
   signInWithApple: (request: AppleSignInRequest) => Promise<ApiResult<SignInReply>>;

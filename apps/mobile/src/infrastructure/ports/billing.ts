@@ -13,7 +13,7 @@ export interface BillingRefusal {
 
 export type BillingAnswer = { outcome: 'owned' | 'revoked'; purchase: Purchase } | BillingRefusal;
 
-/** `price` is in the store's own words and currency. */
+/** `price` is formatted by the store, with its currency. */
 export type PriceAnswer = { outcome: 'priced'; price: string } | BillingRefusal;
 
 /** The phone's store, which sells Pro. Only `finish` rejects. */

@@ -12,7 +12,7 @@ export interface Reminder {
 }
 
 export interface Notifications {
-  /** Names the group that Android lists in its settings. It must exist before the prompt. */
+  /** Names Android's notification channel, which must exist before the permission prompt. */
   nameChannel: (name: string) => Promise<void>;
   isAllowed: () => Promise<boolean>;
   askPermission: () => Promise<boolean>;

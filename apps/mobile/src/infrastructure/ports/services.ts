@@ -14,7 +14,7 @@ import type { DocumentPicker, Gallery, Sharing } from './sharing';
 import type { SessionToken, SignInProviders } from './sign-in';
 import type { Clock, System, TimePicker } from './system';
 
-/** The services that reach beyond the phone. Everything else works offline. */
+/** The services that use the network. Everything else works offline. */
 export interface OnlineServices {
   billing: Billing;
   authApi: AuthApi;

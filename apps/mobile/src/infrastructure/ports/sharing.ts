@@ -19,7 +19,7 @@ export interface Gallery {
 export interface PickedFile {
   /** A temporary copy on iOS, and the student's own document on Android. */
   uri: string;
-  /** In bytes, or `null` when the file's provider will not say. */
+  /** In bytes, or `null` when the file's provider does not report it. */
   size: number | null;
 }
 

@@ -44,7 +44,7 @@ export interface SignInProviders {
   apple: AppleSignIn | null;
 }
 
-/** The session token's place in the phone's secure store. */
+/** Keeps the session token in the phone's secure storage. */
 export interface SessionToken {
   /** A token that cannot be read counts as none. */
   read: () => Promise<string | null>;

@@ -6,10 +6,10 @@ export type ClockTime = string;
 
 const DAY_WITHOUT_CLOCK_CHANGE = '2027-01-15';
 
-export function clockTimeOf(moment: Date): ClockTime {
-  return lightFormat(moment, 'HH:mm');
+export function clockTimeOf(date: Date): ClockTime {
+  return lightFormat(date, 'HH:mm');
 }
 
-export function momentAt(time: ClockTime): Date {
+export function dateAt(time: ClockTime): Date {
   return parseISO(`${DAY_WITHOUT_CLOCK_CHANGE}T${time}`);
 }

@@ -15,7 +15,7 @@ export interface ErrorReason {
   isBuiltIn: boolean;
 }
 
-/** A subject or an error reason as the student reads it. */
+/** A subject or an error reason with its display name. */
 export interface Label {
   id: number;
   name: string;
@@ -57,9 +57,9 @@ export interface LabelGroup {
 }
 
 export interface LabelFilter {
-  /** `null` lets every subject through. */
+  /** `null` matches every subject. */
   subjectId: number | null;
-  /** An empty list lets every reason through, and `null` in it stands for "no reason". */
+  /** An empty list matches every reason, and `null` in it stands for "no reason". */
   reasonIds: (number | null)[];
 }
 

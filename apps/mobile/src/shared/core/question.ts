@@ -11,7 +11,7 @@ export type Result = (typeof RESULTS)[number];
 export const MODES = ['review', 'free', 'check'] as const;
 export type Mode = (typeof MODES)[number];
 
-/** Where a question stands on its way from wrong to checked. */
+/** A question's stage and review dates. */
 export interface Schedule {
   stage: Stage;
   intervalStep: number;

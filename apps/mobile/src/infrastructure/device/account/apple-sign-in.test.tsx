@@ -101,7 +101,7 @@ test('a sheet that fails authorizes without a code', async () => {
   expect(await createAppleSignIn(createFakeErrorLog()).authorizeRevoking()).toEqual({});
 });
 
-test('a listener hears of a revocation from Apple', () => {
+test('a revocation from Apple reaches the listener', () => {
   const listener = jest.fn();
 
   createAppleSignIn(createFakeErrorLog()).onRevoked(listener);

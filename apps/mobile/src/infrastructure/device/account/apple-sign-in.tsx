@@ -24,7 +24,7 @@ function Button({ onPress }: SignInButtonProps): ReactNode {
 }
 
 export function createAppleSignIn(errorLog: ErrorLog): AppleSignIn {
-  // Apple gives a name only the first time, so it is held in case the server then fails.
+  // Apple gives a name only the first time, so it is kept in case the server then fails.
   const namesByUser = new Map<string, string>();
 
   return {

@@ -9,7 +9,7 @@ function aPurchase(fields = {}) {
   return { id: '42', state: 'purchased', proof: { store: 'apple', jws: 'signed' }, ...fields };
 }
 
-function aStore(replies = {}) {
+function aNativeModule(replies = {}) {
   const reply = (name) => jest.fn(async () => replies[name] ?? { value: [] });
   return {
     price: reply('price'),
@@ -27,21 +27,25 @@ test.each([
   ['restore', 'restore'],
   ['current', 'list'],
 ])('%s asks the store about the Pro product', async (method, nativeMethod) => {
-  const store = aStore();
+  const nativeModule = aNativeModule();
 
-  await createBilling(store, PRODUCT, errorLog)[method]();
+  await createBilling(nativeModule, PRODUCT, errorLog)[method]();
 
-  expect(store[nativeMethod]).toHaveBeenCalledWith('ramak_pro');
+  expect(nativeModule[nativeMethod]).toHaveBeenCalledWith('ramak_pro');
 });
 
-test('the price is in the store’s own words', async () => {
-  const billing = createBilling(aStore({ price: { value: '4,99 €' } }), PRODUCT, errorLog);
+test('the price is as the store formatted it', async () => {
+  const billing = createBilling(aNativeModule({ price: { value: '4,99 €' } }), PRODUCT, errorLog);
 
   expect(await billing.getPrice()).toEqual({ outcome: 'priced', price: '4,99 €' });
 });
 
 test('a paid purchase comes back with its proof', async () => {
-  const billing = createBilling(aStore({ buy: { value: [aPurchase()] } }), PRODUCT, errorLog);
+  const billing = createBilling(
+    aNativeModule({ buy: { value: [aPurchase()] } }),
+    PRODUCT,
+    errorLog,
+  );
 
   expect(await billing.buy()).toMatchObject({
     outcome: 'owned',
@@ -50,9 +54,11 @@ test('a paid purchase comes back with its proof', async () => {
 });
 
 test('a purchase that Play has not been paid for is pending', async () => {
-  const store = aStore({ buy: { value: [aPurchase({ state: 'pending' })] } });
+  const nativeModule = aNativeModule({ buy: { value: [aPurchase({ state: 'pending' })] } });
 
-  expect(await createBilling(store, PRODUCT, errorLog).buy()).toEqual({ outcome: 'pending' });
+  expect(await createBilling(nativeModule, PRODUCT, errorLog).buy()).toEqual({
+    outcome: 'pending',
+  });
 });
 
 test.each([
@@ -76,7 +82,7 @@ test.each([
   ['ITEM_NOT_OWNED', 'failed'],
   ['RESPONSE_CODE_99', 'failed'],
 ])('the store’s %s means %s', async (error, outcome) => {
-  const billing = createBilling(aStore({ buy: { error } }), PRODUCT, errorLog);
+  const billing = createBilling(aNativeModule({ buy: { error } }), PRODUCT, errorLog);
 
   expect(await billing.buy()).toEqual({ outcome });
 });
@@ -88,7 +94,7 @@ test.each([
   ['unspecified', 'none'],
 ])('a purchase listed as %s counts as %s', async (state, outcome) => {
   const billing = createBilling(
-    aStore({ list: { value: [aPurchase({ state })] } }),
+    aNativeModule({ list: { value: [aPurchase({ state })] } }),
     PRODUCT,
     errorLog,
   );
@@ -97,21 +103,23 @@ test.each([
 });
 
 test('buying what the store already lists opens no sheet', async () => {
-  const store = aStore({ list: { value: [aPurchase()] } });
+  const nativeModule = aNativeModule({ list: { value: [aPurchase()] } });
 
-  const answer = await createBilling(store, PRODUCT, errorLog).buy();
+  const answer = await createBilling(nativeModule, PRODUCT, errorLog).buy();
 
   expect(answer.outcome).toBe('owned');
-  expect(store.buy).not.toHaveBeenCalled();
+  expect(nativeModule.buy).not.toHaveBeenCalled();
 });
 
 test('a refunded product can be bought again', async () => {
-  const store = aStore({
+  const nativeModule = aNativeModule({
     list: { value: [aPurchase({ state: 'revoked' })] },
     buy: { value: [aPurchase()] },
   });
 
-  expect(await createBilling(store, PRODUCT, errorLog).buy()).toMatchObject({ outcome: 'owned' });
+  expect(await createBilling(nativeModule, PRODUCT, errorLog).buy()).toMatchObject({
+    outcome: 'owned',
+  });
 });
 
 test.each([
@@ -119,17 +127,22 @@ test.each([
   ['pending', [aPurchase({ state: 'pending' })]],
   ['failed', []],
 ])('after Play’s ITEM_ALREADY_OWNED, a new listing decides on %s', async (outcome, listing) => {
-  const store = aStore({ buy: { error: 'ITEM_ALREADY_OWNED' }, list: { value: listing } });
-  store.list.mockResolvedValueOnce({ value: [] });
+  const nativeModule = aNativeModule({
+    buy: { error: 'ITEM_ALREADY_OWNED' },
+    list: { value: listing },
+  });
+  nativeModule.list.mockResolvedValueOnce({ value: [] });
 
-  expect(await createBilling(store, PRODUCT, errorLog).buy()).toMatchObject({ outcome });
+  expect(await createBilling(nativeModule, PRODUCT, errorLog).buy()).toMatchObject({ outcome });
 });
 
 test('a native call that throws is a failure', async () => {
-  const store = aStore();
-  store.buy.mockRejectedValue(new InjectedFault('The current activity is no longer available'));
+  const nativeModule = aNativeModule();
+  nativeModule.buy.mockRejectedValue(
+    new InjectedFault('The current activity is no longer available'),
+  );
 
-  expect(await createBilling(store, PRODUCT, errorLog).buy()).toEqual({ outcome: 'failed' });
+  expect(await createBilling(nativeModule, PRODUCT, errorLog).buy()).toEqual({ outcome: 'failed' });
 });
 
 test('without the native module, Pro is unavailable', async () => {
@@ -139,41 +152,41 @@ test('without the native module, Pro is unavailable', async () => {
 });
 
 test('without a product id, Pro is unavailable', async () => {
-  expect(await createBilling(aStore(), '', errorLog).getPrice()).toEqual({
+  expect(await createBilling(aNativeModule(), '', errorLog).getPrice()).toEqual({
     outcome: 'unavailable',
   });
 });
 
 test('a purchase is finished by its id', async () => {
-  const store = aStore();
+  const nativeModule = aNativeModule();
 
-  await createBilling(store, PRODUCT, errorLog).finish(aPurchase());
+  await createBilling(nativeModule, PRODUCT, errorLog).finish(aPurchase());
 
-  expect(store.finish).toHaveBeenCalledWith('42');
+  expect(nativeModule.finish).toHaveBeenCalledWith('42');
 });
 
 test('an acknowledged purchase is not acknowledged again', async () => {
-  const store = aStore();
+  const nativeModule = aNativeModule();
 
-  await createBilling(store, PRODUCT, errorLog).finish(aPurchase({ isAcknowledged: true }));
+  await createBilling(nativeModule, PRODUCT, errorLog).finish(aPurchase({ isAcknowledged: true }));
 
-  expect(store.finish).not.toHaveBeenCalled();
+  expect(nativeModule.finish).not.toHaveBeenCalled();
 });
 
 test('the store’s event reaches the listener', () => {
-  const store = aStore();
+  const nativeModule = aNativeModule();
   const listener = jest.fn();
 
-  createBilling(store, PRODUCT, errorLog).onChange(listener);
+  createBilling(nativeModule, PRODUCT, errorLog).onChange(listener);
 
-  expect(store.addListener).toHaveBeenCalledWith('onChange', listener);
+  expect(nativeModule.addListener).toHaveBeenCalledWith('onChange', listener);
 });
 
 test('a listener can stop listening', () => {
-  const store = aStore();
-  const stop = createBilling(store, PRODUCT, errorLog).onChange(jest.fn());
+  const nativeModule = aNativeModule();
+  const stop = createBilling(nativeModule, PRODUCT, errorLog).onChange(jest.fn());
 
   stop();
 
-  expect(store.addListener.mock.results[0].value.remove).toHaveBeenCalled();
+  expect(nativeModule.addListener.mock.results[0].value.remove).toHaveBeenCalled();
 });

@@ -22,29 +22,29 @@ const OUTCOMES: Record<string, BillingRefusal['outcome']> = {
 
 /** Without the native module or a product id, Pro is unavailable. */
 export function createBilling(
-  store: StoreBilling | null,
+  nativeModule: StoreBilling | null,
   productId: string,
   errorLog: ErrorLog,
 ): Billing {
   async function ask<Value>(
-    call: (store: StoreBilling) => Promise<NativeReply<Value>>,
+    call: (nativeModule: StoreBilling) => Promise<NativeReply<Value>>,
   ): Promise<NativeReply<Value>> {
-    if (!store || productId === '') return { error: 'noProduct' };
-    return call(store).catch((error: unknown) => {
+    if (!nativeModule || productId === '') return { error: 'noProduct' };
+    return call(nativeModule).catch((error: unknown) => {
       errorLog.record('call the app store', error);
       return { error: String(error) };
     });
   }
 
   async function current(): Promise<BillingAnswer> {
-    return answerOf(await ask((store) => store.list(productId)));
+    return answerOf(await ask((nativeModule) => nativeModule.list(productId)));
   }
 
   return {
     current,
 
     async getPrice() {
-      const reply = await ask((store) => store.price(productId));
+      const reply = await ask((nativeModule) => nativeModule.price(productId));
       return 'error' in reply ? refusalOf(reply.error) : { outcome: 'priced', price: reply.value };
     },
 
@@ -53,22 +53,22 @@ export function createBilling(
       const before = await current();
       if (before.outcome === 'owned') return before;
 
-      const reply = await ask((store) => store.buy(productId));
+      const reply = await ask((nativeModule) => nativeModule.buy(productId));
       const isAlreadyOwned = 'error' in reply && reply.error === 'ITEM_ALREADY_OWNED';
       const answer = isAlreadyOwned ? await current() : answerOf(reply);
       return answer.outcome === 'none' ? { outcome: 'failed' } : answer;
     },
 
     async restore() {
-      return answerOf(await ask((store) => store.restore(productId)));
+      return answerOf(await ask((nativeModule) => nativeModule.restore(productId)));
     },
 
     async finish({ id, isAcknowledged }) {
-      if (!isAcknowledged) await store?.finish(id);
+      if (!isAcknowledged) await nativeModule?.finish(id);
     },
 
     onChange(listener) {
-      const subscription = store?.addListener('onChange', listener);
+      const subscription = nativeModule?.addListener('onChange', listener);
       return () => subscription?.remove();
     },
   };

@@ -17,7 +17,7 @@ function Button({ onPress }: SignInButtonProps): ReactNode {
       size="wide"
       colorScheme={scheme}
       disabled={false}
-      // Left to itself, the button would sign in without the server's nonce.
+      // By default, the button would sign in without the server's nonce.
       signInBehavior="none"
       onPress={onPress}
     />

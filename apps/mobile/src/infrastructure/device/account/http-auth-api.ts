@@ -47,7 +47,7 @@ export function createHttpAuthApi(baseUrl: string): AuthApi {
   };
 }
 
-/** `null` when no JSON arrives in time: no network, a silent server, or a Wi-Fi login page. */
+/** `null` when no JSON arrives in time: no network, a slow server, or a Wi-Fi login page. */
 async function send(url: string, options: CallOptions): Promise<Answer | null> {
   const { method = 'POST', token, body } = options;
   const headers: Record<string, string> = {};

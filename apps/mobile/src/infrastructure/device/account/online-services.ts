@@ -16,7 +16,7 @@ const settingsSchema = z.object({
   googleIosClientId: setting,
 });
 
-/** Takes `extra` from app.json. What an empty setting leaves out, the app calls unavailable. */
+/** Takes `extra` from app.json. A service whose setting is empty is shown as unavailable. */
 export function createOnlineServices(extra: unknown, errorLog: ErrorLog): OnlineServices {
   const settings = settingsSchema.parse(extra);
   const { googleWebClientId: webClientId, googleIosClientId: iosClientId } = settings;

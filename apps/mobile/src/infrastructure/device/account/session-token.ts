@@ -12,7 +12,7 @@ export function createSessionToken(errorLog: ErrorLog): SessionToken {
       try {
         return await SecureStore.getItemAsync(KEY, OPTIONS);
       } catch (error) {
-        // iOS fails only while the phone is locked. Android fails for good once the token's key is lost.
+        // iOS fails only while locked. Android keeps failing once the token's key is lost.
         if (Platform.OS === 'ios') throw error;
         errorLog.record('read session token', error);
         return null;

@@ -5,17 +5,21 @@ import {
   type Notifications,
   type Reminder,
 } from '@/infrastructure/ports/notifications';
-import { momentAt } from '@/shared/core/clock-time';
+import { dateAt } from '@/shared/core/clock-time';
 
 const CHANNEL_ID = 'reminders';
 const SUNDAY = 1;
 
 function triggerOf({ kind, time }: Reminder): Expo.NotificationTriggerInput {
-  const moment = momentAt(time);
-  const when = { channelId: CHANNEL_ID, hour: moment.getHours(), minute: moment.getMinutes() };
+  const date = dateAt(time);
+  const timeAndChannel = {
+    channelId: CHANNEL_ID,
+    hour: date.getHours(),
+    minute: date.getMinutes(),
+  };
   return kind === 'daily'
-    ? { type: Expo.SchedulableTriggerInputTypes.DAILY, ...when }
-    : { type: Expo.SchedulableTriggerInputTypes.WEEKLY, weekday: SUNDAY, ...when };
+    ? { type: Expo.SchedulableTriggerInputTypes.DAILY, ...timeAndChannel }
+    : { type: Expo.SchedulableTriggerInputTypes.WEEKLY, weekday: SUNDAY, ...timeAndChannel };
 }
 
 /** Without a handler, a reminder that comes while the app is open is not shown. */

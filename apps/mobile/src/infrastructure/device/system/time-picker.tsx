@@ -2,14 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { TimePicker, TimeWheelProps } from '@/infrastructure/ports/system';
-import { clockTimeOf, momentAt, type ClockTime } from '@/shared/core/clock-time';
+import { clockTimeOf, dateAt, type ClockTime } from '@/shared/core/clock-time';
 
 export function askTime(time: ClockTime): Promise<ClockTime | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
-      value: momentAt(time),
+      value: dateAt(time),
       onValueChange: (_, moment) => resolve(clockTimeOf(moment)),
       onDismiss: () => resolve(null),
       onError: reject,
@@ -24,7 +24,7 @@ export function TimeWheel({ time, onChange }: TimeWheelProps): ReactNode {
       display="spinner"
       // The app writes times in 24 hours in both languages, and the wheel has no words.
       locale="tr"
-      value={momentAt(time)}
+      value={dateAt(time)}
       onValueChange={(_, moment) => onChange(clockTimeOf(moment))}
       style={{ alignSelf: 'center' }}
     />

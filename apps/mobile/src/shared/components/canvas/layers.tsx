@@ -12,7 +12,7 @@ export function placedAt({ x, y, width, height }: Rect): ViewStyle {
 
 interface ImageLayerProps {
   uri: string;
-  /** The part of the page that the image fills, once turned. */
+  /** The part of the page that the image fills, after rotation. */
   rect: Rect;
   viewport: Viewport;
   quarterTurns?: number;

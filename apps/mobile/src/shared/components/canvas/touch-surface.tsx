@@ -12,7 +12,7 @@ import {
   type TouchTracker,
 } from '@/shared/core/canvas/touch-tracker';
 
-/** Lies over a canvas, untransformed, and reports drags and pinches in the canvas's coordinates. */
+/** An unzoomed layer over a canvas. It reports drags and pinches in the canvas's coordinates. */
 export function TouchSurface(listener: TouchListener): ReactNode {
   const [tracker] = useState(() => createTouchTracker(listener));
   const gesture = useMemo(() => gestureFor(tracker), [tracker]);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Point } from '@/shared/core/canvas/geometry';
 import {
   fitted,
-  keptOnPage,
+  clampedToPage,
   panned,
   pinched,
   type FingerPair,
@@ -21,7 +21,7 @@ export function useZoom(scene: Scene): Zoom {
   const [moved, setMoved] = useState<Viewport | null>(null);
   // The canvas can change size under a zoomed page.
   const shown = (viewport: Viewport | null): Viewport =>
-    viewport ? keptOnPage(viewport, scene) : fitted(scene);
+    viewport ? clampedToPage(viewport, scene) : fitted(scene);
 
   return {
     viewport: shown(moved),

@@ -10,7 +10,7 @@ import { Touchable } from './touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Left out for a chip that acts rather than toggles. */
+  /** Omit it for a chip that is a button and not a toggle. */
   isOn?: boolean;
   count?: number;
   icon?: IconName;

@@ -9,82 +9,82 @@ import type { IconName } from '../display/icon-names';
 import { Note, Text } from '../display/text';
 import { Touchable } from './touchable';
 
-interface RowWords {
+interface RowText {
   label: string;
   icon?: IconName;
   /** A second line under the label. */
   detail?: string;
-  /** Stands at the right, or under the label in large text. */
+  /** Shown at the right, or under the label in large text. */
   value?: string;
   isDestructive?: boolean;
 }
 
-interface ListRowProps extends RowWords {
-  /** Without it, the row only shows its words. */
+interface ListRowProps extends RowText {
+  /** Without it, the row cannot be tapped. */
   onPress?: () => void;
   endIcon?: IconName;
   disabled?: boolean;
 }
 
-export function ListRow({ onPress, endIcon, disabled, ...words }: ListRowProps): ReactNode {
+export function ListRow({ onPress, endIcon, disabled, ...text }: ListRowProps): ReactNode {
   const content = (
-    <RowContent {...words}>
+    <RowContent {...text}>
       {endIcon && <Icon name={endIcon} color="textHint" size={18} />}
     </RowContent>
   );
   if (!onPress) return <View accessible>{content}</View>;
   return (
-    <Touchable label={spoken(words)} disabled={disabled} onPress={onPress}>
+    <Touchable label={spokenLabel(text)} disabled={disabled} onPress={onPress}>
       {content}
     </Touchable>
   );
 }
 
 /** A row that opens another screen or a sheet. */
-export function LinkRow(props: RowWords & { onPress: () => void }): ReactNode {
+export function LinkRow(props: RowText & { onPress: () => void }): ReactNode {
   return <ListRow endIcon="forward" {...props} />;
 }
 
-interface ChoiceRowProps extends RowWords {
+interface ChoiceRowProps extends RowText {
   isChosen: boolean;
   onPress: () => void;
   disabled?: boolean;
 }
 
-export function ChoiceRow({ isChosen, onPress, disabled, ...words }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({ isChosen, onPress, disabled, ...text }: ChoiceRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       role="radio"
-      label={spoken(words)}
+      label={spokenLabel(text)}
       aria-checked={isChosen}
       disabled={disabled}
       onPress={onPress}
       style={isChosen && { backgroundColor: colors.accentTint }}
     >
-      <RowContent {...words}>
+      <RowContent {...text}>
         <View style={styles.tick}>{isChosen && <Icon name="tick" color="accent" />}</View>
       </RowContent>
     </Touchable>
   );
 }
 
-interface SwitchRowProps extends RowWords {
+interface SwitchRowProps extends RowText {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNode {
+export function SwitchRow({ isOn, onChange, ...text }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       role="switch"
-      label={spoken(words)}
+      label={spokenLabel(text)}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
-      <RowContent {...words}>
-        <View aria-hidden style={styles.untouchable}>
+      <RowContent {...text}>
+        <View aria-hidden style={styles.ignoresTouches}>
           <Switch
             value={isOn}
             trackColor={{ true: colors.accent, false: colors.edge }}
@@ -96,7 +96,7 @@ export function SwitchRow({ isOn, onChange, ...words }: SwitchRowProps): ReactNo
   );
 }
 
-/** Rows in one card, with a line between each two. */
+/** Rows in one card, with dividers between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const rows = Children.toArray(children).filter(isValidElement);
@@ -118,7 +118,7 @@ function RowContent({
   value,
   isDestructive,
   children,
-}: RowWords & { children: ReactNode }): ReactNode {
+}: RowText & { children: ReactNode }): ReactNode {
   const colors = useColors();
   const { hasLargeText } = useLayout();
   const valueText = value !== undefined && <Note>{value}</Note>;
@@ -135,7 +135,7 @@ function RowContent({
           <Icon name={icon} color={isDestructive ? 'error' : 'accent'} size={18} />
         </View>
       )}
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
         {detail !== undefined && <Note>{detail}</Note>}
         {hasLargeText && valueText}
@@ -146,7 +146,7 @@ function RowContent({
   );
 }
 
-function spoken({ label, detail, value }: RowWords): string {
+function spokenLabel({ label, detail, value }: RowText): string {
   return [label, detail, value].filter(Boolean).join(', ');
 }
 
@@ -162,7 +162,7 @@ const styles = StyleSheet.create({
   },
   tallRow: { minHeight: 72 },
   icon: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
-  words: { flex: 1 },
+  text: { flex: 1 },
   tick: { width: sizes.icon },
-  untouchable: { pointerEvents: 'none' },
+  ignoresTouches: { pointerEvents: 'none' },
 });

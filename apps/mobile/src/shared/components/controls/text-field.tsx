@@ -8,12 +8,12 @@ import { Icon } from '../display/icon';
 import { Note, Text } from '../display/text';
 import { useAnnouncement } from '../status/use-announcement';
 
-const COUNTER_FROM_SHARE = 0.8;
+const COUNTER_THRESHOLD = 0.8;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
-  /** In code points. Text past it is kept and marked, never cut. */
+  /** In code points. Longer text is not cut off, but shows an error. */
   limit: number;
   error?: string | null;
 }
@@ -23,7 +23,7 @@ export function TextField({ label, value, limit, error, ...rest }: TextFieldProp
   const length = lengthOf(tidy(value));
   const message = length > limit ? t('common.tooLong', { limit }) : error;
 
-  const counter = length >= limit * COUNTER_FROM_SHARE && (
+  const counter = length >= limit * COUNTER_THRESHOLD && (
     <Text kind="count" color={length > limit ? 'error' : 'textHint'}>
       {`${length} / ${limit}`}
     </Text>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 
-/** The pressed look of a control whose content would hide a fill. */
+/** The pressed style for a control whose content covers its background. */
 export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -14,7 +14,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   pressedStyle?: StyleProp<ViewStyle>;
 }
 
-/** The base of everything that can be tapped: its spoken label and pressed, disabled and focused looks. */
+/** The base of every control, with its spoken label and pressed, disabled and focused styles. */
 export function Touchable({
   label,
   style,

@@ -16,13 +16,13 @@ async function renderScreens() {
   const hooks = {};
   const queue = createDialogQueue();
 
-  function Asker() {
+  function FrontScreen() {
     Object.assign(hooks, { confirm: useConfirm(), progress: useProgress() });
     return <Screen />;
   }
 
   renderRouter(
-    { _layout: () => <Stack />, index: () => <Screen />, asker: Asker },
+    { _layout: () => <Stack />, index: () => <Screen />, front: FrontScreen },
     {
       wrapper: ({ children }) => (
         <LanguageContext value="en">
@@ -31,12 +31,12 @@ async function renderScreens() {
       ),
     },
   );
-  act(() => router.navigate('/asker'));
+  act(() => router.navigate('/front'));
   await settle();
   return hooks;
 }
 
-/** Starts a request, and returns a mock that hears how it ends. */
+/** Starts a request, and returns a mock that is called with its outcome. */
 function start(request) {
   const onEnd = jest.fn();
   act(() => void request().then(onEnd, onEnd));

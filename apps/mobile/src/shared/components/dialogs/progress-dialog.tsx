@@ -23,7 +23,7 @@ export interface ProgressOptions {
 interface ProgressDialogProps {
   overlay: Overlay;
   options: ProgressOptions;
-  /** `null` for as long as the work cannot be counted. */
+  /** `null` while the number of steps is unknown. */
   progress: StoreApi<StepCount | null>;
   onCancel?: () => void;
 }

@@ -28,7 +28,7 @@ export function Badge({ kind }: { kind: BadgeKind }): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       <Icon name={name} color={color} size={sizes.smallIcon} />
-      <Text kind="tag" color={color} style={styles.word}>
+      <Text kind="tag" color={color} style={styles.label}>
         {t(`common.${kind}`)}
       </Text>
     </View>
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s8,
     borderRadius: corners.badge,
   },
-  word: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 
-/** The flat, bordered surface of a card, for a target that looks like one. */
+/** The flat, bordered surface of a card, for a control that looks like one. */
 export function cardSurface(colors: Palette): ViewStyle {
   return {
     backgroundColor: colors.card,
@@ -23,7 +23,7 @@ interface LeadCardProps extends ViewProps {
   hasWorkWaiting?: boolean;
 }
 
-/** The one card that leads a screen, with a bookmark on its top edge. */
+/** The main card of a screen, with a bookmark on its top edge. */
 export function LeadCard({ hasWorkWaiting, style, children, ...rest }: LeadCardProps): ReactNode {
   const colors = useColors();
   return (

@@ -5,7 +5,7 @@ import type { StepCount } from '@/shared/core/async/job';
 import { useColors } from '@/shared/theme/colors';
 import { Text } from './text';
 
-/** A bare bar, for under a row or bar that already says the numbers. */
+/** A progress bar without a label, for where the numbers are already shown. */
 export function ProgressTrack({
   done,
   total,

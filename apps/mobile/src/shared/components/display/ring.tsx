@@ -25,8 +25,8 @@ export function Ring({ completed, total, completedBefore = completed }: RingProp
   const { t } = useTranslation();
   const colors = useColors();
   const { hasLargeText } = useLayout();
-  const shareOf = (count: number): number => (total === 0 ? 0 : count / total);
-  const share = useEased(shareOf(completed), shareOf(completedBefore));
+  const fractionOf = (count: number): number => (total === 0 ? 0 : count / total);
+  const fraction = useAnimatedNumber(fractionOf(completed), fractionOf(completedBefore));
   const count = `${completed}/${total}`;
   const fontSize = typeScale.heading.fontSize * Math.min(1, CHARACTERS_THAT_FIT / count.length);
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
@@ -40,12 +40,12 @@ export function Ring({ completed, total, completedBefore = completed }: RingProp
     >
       <Svg width={SIZE} height={SIZE}>
         <Circle {...circle} stroke={colors.rule} />
-        {share > 0 && (
+        {fraction > 0 && (
           <Circle
             {...circle}
             stroke={colors.accent}
             strokeLinecap="round"
-            strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
+            strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}
@@ -62,27 +62,27 @@ export function Ring({ completed, total, completedBefore = completed }: RingProp
   );
 }
 
-function useEased(target: number, start: number): number {
+function useAnimatedNumber(target: number, start: number): number {
   const reduceMotion = useReducedMotion();
   const [shown, setShown] = useState(start);
   const [animated] = useState(() => new Animated.Value(start));
-  const hasArrived = shown === target;
+  const isAtTarget = shown === target;
 
   useEffect(() => {
-    if (hasArrived) return;
+    if (isAtTarget) return;
     const listener = animated.addListener(({ value }) => setShown(value));
-    const move = Animated.timing(animated, {
+    const animation = Animated.timing(animated, {
       toValue: target,
       duration: durationsMs.ring,
       easing: easeOut,
       useNativeDriver: false,
     });
-    move.start();
+    animation.start();
     return () => {
-      move.stop();
+      animation.stop();
       animated.removeListener(listener);
     };
-  }, [animated, target, hasArrived]);
+  }, [animated, target, isAtTarget]);
 
   return reduceMotion ? target : shown;
 }

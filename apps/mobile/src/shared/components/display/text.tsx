@@ -10,7 +10,7 @@ import {
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 
-/** How far the text inside follows the phone's text size. Pinned bars lower it. */
+/** The maximum font scale of the text inside. Pinned bars lower it. */
 export const TextScaleLimit = createContext(textScaleLimits.body);
 
 const ownScaleLimits: Partial<Record<TypeName, number>> = {
@@ -40,11 +40,11 @@ export function Text({
   const scaleLimit = Math.min(use(TextScaleLimit), ownScaleLimits[kind] ?? Infinity);
   const type: TextStyle = typeScale[kind];
 
-  let words = String(children);
-  if (kind === 'overline') words = words.toLocaleUpperCase(language);
-  // The serif's joined "fi" hides the dot that tells i from ı, and React Native's renderer
+  let text = String(children);
+  if (kind === 'overline') text = text.toLocaleUpperCase(language);
+  // The serif's "fi" ligature hides the dot that tells i from ı, and React Native's renderer
   // ignores `fontVariant: ['no-common-ligatures']`.
-  if (type.fontFamily === fonts.serif) words = words.replaceAll('fi', `f${NON_JOINER}i`);
+  if (type.fontFamily === fonts.serif) text = text.replaceAll('fi', `f${NON_JOINER}i`);
 
   return (
     <NativeText
@@ -57,18 +57,18 @@ export function Text({
       ]}
       {...rest}
     >
-      {words}
+      {text}
     </NativeText>
   );
 }
 
-/** Android holds only the letters to a scale limit, and goes on scaling the lines. */
+/** Android applies the maximum font scale to the font size, but not to the line height. */
 function lineHeightWithin(scaleLimit: number, kind: TypeName): number {
   const excess = Platform.OS === 'android' ? PixelRatio.getFontScale() / scaleLimit : 1;
   return typeScale[kind].lineHeight / Math.max(1, excess);
 }
 
-/** A quiet line of explanation. */
+/** Small, muted text for an explanation. */
 export function Note(props: Omit<TextProps, 'kind' | 'color'>): ReactNode {
   return <Text kind="small" color="textMuted" {...props} />;
 }

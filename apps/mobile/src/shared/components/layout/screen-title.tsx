@@ -10,12 +10,12 @@ interface ScreenTitleProps {
   action?: ReactNode;
 }
 
-/** The head of a tab. */
+/** The header of a tab screen. */
 export function ScreenTitle({ overline, title, action }: ScreenTitleProps): ReactNode {
   const { hasLargeText } = useLayout();
   return (
     <View style={[styles.head, !hasLargeText && styles.row]}>
-      <View style={!hasLargeText && styles.words}>
+      <View style={!hasLargeText && styles.text}>
         <Text kind="overline" color="accent">
           {overline}
         </Text>
@@ -31,5 +31,5 @@ export function ScreenTitle({ overline, title, action }: ScreenTitleProps): Reac
 const styles = StyleSheet.create({
   head: { gap: space.s8, paddingTop: space.s4 },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { ToastOutlet } from '../overlays/toast';
 const ACTION_HEIGHT = 52;
 
 interface ScreenProps {
-  /** A screen without one is a tab, and the tab bar keeps it clear of the home bar. */
+  /** Omit it for a tab screen, whose bottom safe area is handled by the tab bar. */
   topBar?: ReactNode;
   /** The primary action, pinned above the tab bar, the home bar or the keyboard. */
   actions?: ReactNode;
@@ -86,7 +86,7 @@ export function Column({ hasPanes, children }: ColumnProps): ReactNode {
   );
 }
 
-/** The measures of a `Column`, for a list that scrolls by itself. */
+/** The style of a `Column`, for a list that scrolls by itself. */
 export function useColumnStyle(): ViewStyle {
   const { gutter } = useLayout();
   return {

@@ -8,7 +8,7 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-/** A part of a screen under a mono overline. */
+/** A part of a screen under a small monospaced title. */
 export function Section({ title, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>

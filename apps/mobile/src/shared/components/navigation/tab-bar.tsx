@@ -27,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   };
 
   function open(name: string): void {
-    // The tab that is open already hears this, and scrolls to its top.
+    // If the tab is already open, this event scrolls it to the top.
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);

@@ -6,7 +6,7 @@ import { RoundButton } from '../controls/round-button';
 import { Text, TextScaleLimit } from '../display/text';
 import { useLeave } from './use-leave';
 
-/** The measures of a top bar, also for one with controls of its own. */
+/** The style of a top bar, exported for screens that build their own. */
 export const BAR_ROW: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
@@ -26,7 +26,7 @@ interface TopBarProps {
 export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
-  // The exit is given the action's width to centre the title, and yields it to a long one.
+  // To centre the title, the exit button is as wide as the action. It shrinks for a long title.
   const [actionWidth, setActionWidth] = useState(sizes.target);
 
   return (
@@ -35,7 +35,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
         <View style={[styles.exit, { width: actionWidth }]}>
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text kind="heading" role="heading" numberOfLines={2} isCentered>
             {title}
           </Text>
@@ -58,6 +58,6 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
 
 const styles = StyleSheet.create({
   exit: { flexShrink: 1000, minWidth: sizes.target },
-  words: { flexShrink: 1, padding: space.s4 },
+  text: { flexShrink: 1, padding: space.s4 },
   action: { minWidth: sizes.target },
 });

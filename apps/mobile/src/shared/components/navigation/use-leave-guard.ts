@@ -5,9 +5,9 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { useConfirm } from '../dialogs/use-confirm';
 
 export interface LeaveGuard {
-  /** The work has been saved, so the screen may be left without the question. */
+  /** The work has been saved, so the screen may be left without confirmation. */
   allowLeaving: () => void;
-  /** Asks the same question for another step that would lose the work. */
+  /** Asks for the same confirmation before another step that would lose the work. */
   mayDiscard: () => Promise<boolean>;
 }
 

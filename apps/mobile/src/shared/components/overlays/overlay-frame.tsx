@@ -65,13 +65,13 @@ function FadingContent({
 }: OverlayFrameProps): ReactNode {
   const colors = useColors();
   const reduceMotion = useReducedMotion();
-  const [presence] = useState(() => new Animated.Value(0));
+  const [visibility] = useState(() => new Animated.Value(0));
   const phase = useStore(overlay.phase);
 
   useEffect(() => {
     if (phase === 'dismissing' || phase === 'closed') return;
     const toValue = phase === 'open' ? 1 : 0;
-    const fade = Animated.timing(presence, {
+    const fade = Animated.timing(visibility, {
       toValue,
       duration: durationMs,
       easing: easeOut,
@@ -80,15 +80,15 @@ function FadingContent({
     fade.start(({ finished }) => {
       if (finished && phase === 'fading') overlay.onFadedOut();
     });
-  }, [phase, presence, durationMs, overlay]);
+  }, [phase, visibility, durationMs, overlay]);
 
-  // A tap that was meant to put the keyboard away must not also drop what was typed.
+  // A tap that was meant to dismiss the keyboard must not also discard what was typed.
   function tapScrim(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else onRequestClose();
   }
 
-  const translateY = presence.interpolate({
+  const translateY = visibility.interpolate({
     inputRange: [0, 1],
     outputRange: [reduceMotion ? 0 : rise, 0],
   });
@@ -97,8 +97,8 @@ function FadingContent({
     <Animated.View
       style={[
         styles.fill,
-        { opacity: presence, backgroundColor: colors.scrim },
-        phase !== 'open' && styles.untouchable,
+        { opacity: visibility, backgroundColor: colors.scrim },
+        phase !== 'open' && styles.ignoresTouches,
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -113,5 +113,5 @@ function FadingContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  ignoresTouches: { pointerEvents: 'none' },
 });

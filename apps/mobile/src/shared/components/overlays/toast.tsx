@@ -13,7 +13,7 @@ const MessageContext = createContext<string | null>(null);
 const ShowContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  // An object, so that the same words shown again get their full time again.
+  // An object, so that showing the same message again restarts the timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const show = useCallback((message: string) => setToast({ message }), []);
   useAnnouncement(toast?.message);

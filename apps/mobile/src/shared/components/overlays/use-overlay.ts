@@ -14,7 +14,7 @@ export interface Overlay {
    * sheet, a dialog or another screen: iOS silently refuses those while a modal is still closing.
    */
   close: () => Promise<void>;
-  /** For the choices of a menu: closes, and then does the first thing that was chosen. */
+  /** For menu items: closes the overlay, then runs `chosen`. Ignored if it is already closing. */
   closeThen: (chosen: () => void) => void;
   onFadedOut: () => void;
   onDismissed: () => void;

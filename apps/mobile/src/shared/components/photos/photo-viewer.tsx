@@ -64,15 +64,15 @@ export function PhotoViewer({
 function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Size }): ReactNode {
   const page = ink?.page ?? rectOf(photo);
   const { viewport, pinch, pan } = useZoom(sceneAround(page, canvasSize, space.s8));
-  const finger = useRef<Point>({ x: 0, y: 0 });
+  const lastPoint = useRef<Point>({ x: 0, y: 0 });
 
-  function hold(point: Point): void {
-    finger.current = point;
+  function rememberPoint(point: Point): void {
+    lastPoint.current = point;
   }
 
-  function slide(point: Point): void {
-    pan(finger.current, point);
-    hold(point);
+  function panTo(point: Point): void {
+    pan(lastPoint.current, point);
+    rememberPoint(point);
   }
 
   return (
@@ -83,7 +83,7 @@ function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Siz
         <Covers photo={photo} />
       </ShapeLayer>
       {ink && <ImageLayer uri={ink.uri} rect={ink.page} viewport={viewport} />}
-      <TouchSurface onDragStart={hold} onDragMove={slide} onPinch={pinch} />
+      <TouchSurface onDragStart={rememberPoint} onDragMove={panTo} onPinch={pinch} />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function Banner({ message, kind = 'failure', action }: BannerProps): Reac
     <View
       style={[styles.banner, { backgroundColor: isFailure ? colors.errorTint : colors.dueTint }]}
     >
-      <View accessible role="alert" style={styles.words}>
+      <View accessible role="alert" style={styles.content}>
         <Icon name={isFailure ? 'warning' : 'info'} color={isFailure ? 'error' : 'due'} size={20} />
         <Text kind="small" style={styles.message}>
           {message}
@@ -43,7 +43,7 @@ export function Banner({ message, kind = 'failure', action }: BannerProps): Reac
 
 const styles = StyleSheet.create({
   banner: { padding: space.s12, borderRadius: corners.control },
-  words: { flexDirection: 'row', gap: space.s8 },
+  content: { flexDirection: 'row', gap: space.s8 },
   message: { flex: 1 },
   action: { alignSelf: 'flex-end', marginBottom: -space.s8 },
 });

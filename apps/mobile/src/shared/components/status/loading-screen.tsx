@@ -4,7 +4,7 @@ import { Column, Screen } from '../layout/screen';
 import { TopBar } from '../navigation/top-bar';
 import { NotLoaded } from './loaded';
 
-/** Stands in for a modal screen that can show nothing until its query has answered. */
+/** The loading or error state of a modal screen that needs its query's data to show anything. */
 export function LoadingScreen({ query }: { query: UseQueryResult }): ReactNode {
   return (
     <Screen topBar={<TopBar title="" exit="close" />}>

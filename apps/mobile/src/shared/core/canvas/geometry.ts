@@ -10,7 +10,7 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
-/** A part of a photo in fractions of its width and height, so that it holds at any size. */
+/** A part of a photo in fractions of its width and height, so that it is valid at any size. */
 export type Region = Rect;
 
 export const WHOLE_PHOTO: Region = { x: 0, y: 0, width: 1, height: 1 };

@@ -5,7 +5,7 @@ export interface Pen {
   width: number;
 }
 
-/** Points and widths count in photo pixels, so ink stays on the photo at any zoom. */
+/** Points and widths are in photo pixels, so ink stays on the photo at any zoom. */
 export interface LiveStroke extends Pen {
   points: Point[];
   tip: Point;
@@ -26,7 +26,7 @@ export interface Stroke extends Pen, Bounds {
   path: string;
 }
 
-/** The way that an eraser took between two touch points. */
+/** The line that the eraser moved along between two touch points. */
 export interface EraserMove {
   from: Point;
   to: Point;
@@ -75,7 +75,7 @@ function boundsOf(points: Point[], margin: number): Bounds {
   return bounds;
 }
 
-/** The strokes that an eraser touched. Only those whose bounds it entered are looked at closely. */
+/** The strokes that an eraser touched. Bounding boxes are compared first, for speed. */
 export function strokesErased(strokes: Stroke[], move: EraserMove): Stroke[] {
   const { left, top, right, bottom } = boundsOf([move.from, move.to], move.radius);
   return strokes.filter(

@@ -1,6 +1,6 @@
 import { clamp, WHOLE_PHOTO, type Point, type Region } from './geometry';
 
-/** The region between two corners, held inside the photo. */
+/** The region between two corners, clamped to the photo. */
 export function regionBetween(one: Point, other: Point): Region {
   const left = clamp(Math.min(one.x, other.x), 0, 1);
   const top = clamp(Math.min(one.y, other.y), 0, 1);
@@ -18,7 +18,7 @@ export function movedRegion(region: Region, by: Point): Region {
   };
 }
 
-/** The same spot after the photo has made a quarter turn clockwise. */
+/** The same region after the photo is rotated 90° clockwise. */
 export function turnedRegion({ x, y, width, height }: Region): Region {
   return { x: Math.max(0, 1 - y - height), y: x, width: height, height: width };
 }
@@ -31,7 +31,7 @@ export function isWholePhoto({ width, height }: Region): boolean {
   return width === WHOLE_PHOTO.width && height === WHOLE_PHOTO.height;
 }
 
-/** The parts of a page's covers that lie in a frame, as regions of the photo cut from it. */
+/** The parts of a page's covers that lie in a frame, as regions of the photo cropped from it. */
 export function coversWithin(frame: Region, covers: Region[]): Region[] {
   const inFrame = (x: number, y: number): Point => ({
     x: (x - frame.x) / frame.width,

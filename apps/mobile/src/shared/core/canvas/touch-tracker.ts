@@ -27,7 +27,7 @@ export interface TouchTracker {
   move: (touches: Touch[]) => void;
   up: (touch: Touch) => void;
   cancel: (touch: Touch) => void;
-  /** No touch is left on the screen, whatever was reported. */
+  /** Call it when the gesture ends, in case the end of a touch was not reported. */
   reset: () => void;
 }
 
@@ -74,9 +74,9 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
     },
 
     down(touch, isStylus) {
-      // Whatever lands while the stylus is down is the hand that holds it.
+      // Another touch while the stylus is down is the student's palm.
       if (drag?.isStylus) return;
-      // A finger that lands in the middle of a stroke only brushed the page.
+      // A second finger in the middle of a stroke is an accidental touch.
       if (!isStylus && isDragUnderWay()) return;
       cancelDrag();
 

@@ -28,6 +28,6 @@ test('two fingers move the page', () => {
   expect(pinched(fitted(scene), fingers(10, 90), fingers(10, 20), scene).y).toBe(-70);
 });
 
-test('the page stops at its foot', () => {
+test('the page stops at its bottom edge', () => {
   expect(pinched(fitted(scene), fingers(10, 900), fingers(10, 0), scene).y).toBe(-200);
 });

@@ -10,7 +10,7 @@ import {
 
 const MAX_ZOOM = 5;
 
-/** A page seen through a canvas. The page counts in photo pixels, and the canvas in points. */
+/** A page seen through a canvas. The page is measured in photo pixels, and the canvas in points. */
 export interface Scene {
   canvasSize: Size;
   page: Rect;
@@ -44,7 +44,7 @@ export function sceneAround(content: Rect, canvasSize: Size, inset: number): Sce
 /** Unzoomed, at the top of the page. */
 export function fitted(scene: Scene): Viewport {
   const { page, fitScale } = scene;
-  return keptOnPage({ scale: fitScale, x: -page.x * fitScale, y: -page.y * fitScale }, scene);
+  return clampedToPage({ scale: fitScale, x: -page.x * fitScale, y: -page.y * fitScale }, scene);
 }
 
 /** Zooms by the fingers' spread and moves with their midpoint. */
@@ -56,18 +56,21 @@ export function pinched(
 ): Viewport {
   const spread = Math.max(1, distanceBetween(...to)) / Math.max(1, distanceBetween(...from));
   const scale = allowedScale(viewport.scale * spread, scene);
-  const held = toPage(midpointOf(...from), viewport);
+  const anchor = toPage(midpointOf(...from), viewport);
   const target = midpointOf(...to);
-  return keptOnPage({ scale, x: target.x - held.x * scale, y: target.y - held.y * scale }, scene);
+  return clampedToPage(
+    { scale, x: target.x - anchor.x * scale, y: target.y - anchor.y * scale },
+    scene,
+  );
 }
 
 /** Moves the page with one finger. */
 export function panned(viewport: Viewport, from: Point, to: Point, scene: Scene): Viewport {
   const { scale, x, y } = viewport;
-  return keptOnPage({ scale, x: x + to.x - from.x, y: y + to.y - from.y }, scene);
+  return clampedToPage({ scale, x: x + to.x - from.x, y: y + to.y - from.y }, scene);
 }
 
-export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
+export function clampedToPage(viewport: Viewport, scene: Scene): Viewport {
   const { page, canvasSize } = scene;
   const scale = allowedScale(viewport.scale, scene);
 
@@ -75,11 +78,13 @@ export function keptOnPage(viewport: Viewport, scene: Scene): Viewport {
     offset: number,
     start: number,
     length: number,
-    windowLength: number,
+    canvasLength: number,
   ): number {
-    const flush = -start * scale;
-    const spare = windowLength - length * scale;
-    return spare >= 0 ? flush + spare / 2 : clamp(offset, flush + spare, flush);
+    const offsetAtStart = -start * scale;
+    const freeSpace = canvasLength - length * scale;
+    return freeSpace >= 0
+      ? offsetAtStart + freeSpace / 2
+      : clamp(offset, offsetAtStart + freeSpace, offsetAtStart);
   }
 
   return {
