@@ -23,20 +23,20 @@ const NO_PURCHASE: PurchaseRecord = { state: 'none', purchaseId: null };
  * Brings Pro up to date with the store, and then with the account. Buy and Restore pass the answer
  * that they got. Resolves with the reason if the account could not be asked.
  */
-export function refreshEntitlement(app: App, known?: BillingAnswer): Promise<Notice | null> {
+export function refreshEntitlement(app: App, knownAnswer?: BillingAnswer): Promise<Notice | null> {
   return app.entitlementQueue(async () => {
-    const answer = known ?? (await app.billing.current());
-    await followBilling(app, answer);
-    return followAccount(app, answer);
+    const answer = knownAnswer ?? (await app.billing.current());
+    await syncWithBilling(app, answer);
+    return syncWithAccount(app, answer);
   });
 }
 
-/** For a refresh that no tap asked for. It shows nothing, and the next one tries again. */
+/** A background refresh. A failure is not shown, and the next refresh tries again. */
 export function refreshEntitlementQuietly(app: App): void {
   refreshEntitlement(app).catch(logAs(app.errorLog, 'refresh Pro'));
 }
 
-async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
+async function syncWithBilling(app: App, answer: BillingAnswer): Promise<void> {
   if ('purchase' in answer) {
     const state = answer.outcome === 'owned' ? 'owned' : 'lost';
     await savePurchaseRecord(app, { state, purchaseId: answer.purchase.id });
@@ -44,13 +44,13 @@ async function followBilling(app: App, answer: BillingAnswer): Promise<void> {
     await app.billing.finish(answer.purchase).catch(logAs(app.errorLog, 'finish purchase'));
   } else if (answer.outcome === 'none') {
     const { state } = await readPurchaseRecord(app.database);
-    // Offline, Play answers from a cache that can lapse.
+    // Offline, Play answers from a cache that can expire.
     if (state === 'owned' && (await app.network.isOnline()))
       await savePurchaseRecord(app, NO_PURCHASE);
   }
 }
 
-async function followAccount(app: App, answer: BillingAnswer): Promise<Notice | null> {
+async function syncWithAccount(app: App, answer: BillingAnswer): Promise<Notice | null> {
   const token = await resumeSession(app);
   if (token === null) return null;
 

@@ -50,7 +50,7 @@ export async function endSession(app: App): Promise<void> {
     await writeAccountPro(sql, false);
   });
 
-  // The student is signed out whatever becomes of these. The server lets an unused session expire,
+  // The student is signed out even if these calls fail. The server lets an unused session expire,
   // and the next refresh erases a token that is left.
   if (token !== null) void app.authApi.signOut(token);
   if (authProvider === 'google')

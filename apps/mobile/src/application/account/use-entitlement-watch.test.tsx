@@ -22,7 +22,7 @@ test('a purchase completed in the background counts on return', async () => {
   expect(isPro(app)).toBe(true);
 });
 
-test('an open app hears of a refund', async () => {
+test('a refund ends Pro while the app is open', async () => {
   const app = await aProApp();
   await renderApp(app);
 

@@ -5,7 +5,7 @@ import { useForeground } from '../hooks/use-foreground';
 import { refreshEntitlementQuietly } from './entitlement';
 import { endSession } from './session';
 
-/** Keeps up with what happens outside the app: approvals, refunds and ended sessions. */
+/** Refreshes Pro after changes outside the app: approvals, refunds and ended sessions. */
 export function useEntitlementWatch(): void {
   const app = useApp();
 

@@ -16,7 +16,7 @@ export function useToday(): Day {
   return useStore(app.today);
 }
 
-/** Turns the day at midnight. Timers stop in the background, so each return sets a new one. */
+/** Updates the day at midnight. Timers stop in the background, so it resets on foregrounding. */
 export function useMidnightWatch(): void {
   const app = useApp();
 

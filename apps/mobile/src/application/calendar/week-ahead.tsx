@@ -15,7 +15,7 @@ const MAX_BAR_HEIGHT = 44;
 export function WeekAhead({ days }: { days: DayCount[] }): ReactNode {
   const { t, language } = useTranslation();
   const colors = useColors();
-  const most = Math.max(1, ...days.map(({ count }) => count));
+  const maxCount = Math.max(1, ...days.map(({ count }) => count));
 
   return (
     <Section title={t('review.weekAhead')}>
@@ -35,7 +35,7 @@ export function WeekAhead({ days }: { days: DayCount[] }): ReactNode {
                 style={[
                   styles.bar,
                   {
-                    height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / most),
+                    height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / maxCount),
                     backgroundColor: count > 0 ? colors.accent : colors.rule,
                   },
                 ]}

@@ -6,7 +6,7 @@ import { logAndExplain } from '../errors/failure';
 import type { Notice } from '../errors/notice';
 
 export interface Action<Inputs extends unknown[]> {
-  /** Does nothing while an earlier run is under way, so a double tap does the thing once. */
+  /** Does nothing while an earlier run is in progress, so a double tap runs the work once. */
   run: (...inputs: Inputs) => void;
   isBusy: boolean;
   /** For a `Banner`: why the last run failed, or the notice that it resolved with. */

@@ -31,7 +31,7 @@ export async function readCountedSubjects(
   return subjects.map(({ id, name }) => ({ id, name, count: counts.get(id) ?? 0 }));
 }
 
-/** The reasons, followed by the choice that stands for having none. */
+/** The reasons, followed by a "no reason" choice. */
 export function withNoReason(
   reasons: Label[],
   t: Translate,

@@ -1,6 +1,6 @@
 import { chunked, sumOf } from '@/shared/core/lists';
 
-/** The measures of the key's page, in points. */
+/** The dimensions of the answer key's page, in points. */
 const COLUMN_HEIGHT = 575;
 const LINE_HEIGHT = 15;
 export const ENTRY_GAP = 4;
@@ -19,7 +19,7 @@ type KeyPage = KeyColumn[];
 
 /**
  * Lays the answers out in pages of two columns. Each page prints its own number, and the printers
- * cannot count pages for it, so the breaks are settled here from a generous guess at each height.
+ * cannot count pages for it, so page breaks are computed here from a high estimate of each height.
  */
 export function layOutAnswerKey(answers: (string | null)[]): KeyPage[] {
   const entries = answers.map((answer, index) => ({ number: index + 1, answer: answer ?? '—' }));

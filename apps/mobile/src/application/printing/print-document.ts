@@ -1,4 +1,4 @@
-/** What the worksheet and the printed report share: the page style, and the way to the printer. */
+/** What the worksheet and the printed report share: the page style and the print queue. */
 import { html, type Html } from '@ramak/html';
 import { paperColors } from '@ramak/tokens';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';

@@ -15,8 +15,8 @@ const QUESTIONS_PER_PAGE = 2;
 /** A longer title is set smaller, so that it still fits on two lines. */
 const LONG_TITLE = 50;
 
-// Head, body and foot come to 244 mm. Older iPhones print a millimetre larger than it is, and a
-// taller block would spill onto a page of its own there.
+// Header, body and footer total 244 mm. Older iPhones print CSS millimetres too large, so a
+// taller block would overflow onto an extra page there.
 const CSS = `
   .page { display: flex; flex-direction: column; min-height: 244mm; }
   .page + .page { break-before: page; page-break-before: always; }

@@ -26,7 +26,7 @@ export interface RecordedResult {
   after: Schedule;
 }
 
-/** Ink that cannot be stored does not hold the result back: the attempt then comes back without it. */
+/** If the ink cannot be stored, the result is still recorded and the returned attempt has no ink. */
 export function recordResult(
   app: App,
   given: GivenResult,
@@ -54,7 +54,7 @@ async function storeInk(
   }
 }
 
-/** Logs the attempt and moves the schedule, inside the caller's transaction. */
+/** Inserts the attempt and updates the schedule, inside the caller's transaction. */
 export async function applyResult(
   sql: Connection,
   { question, mode, result }: GivenResult,

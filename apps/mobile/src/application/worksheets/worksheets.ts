@@ -64,7 +64,7 @@ export async function createWorksheet(
   return 'created';
 }
 
-/** The quota that the worksheet took is not given back. */
+/** A deleted worksheet still counts against the monthly quota. */
 export async function deleteWorksheet(app: App, { id, filePath }: Worksheet): Promise<void> {
   await app.database.write((sql) => deleteWorksheetRow(sql, id));
   await removeFiles(app, [filePath]);

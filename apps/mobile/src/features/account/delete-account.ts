@@ -4,7 +4,7 @@ import type { App } from '@/application/app';
 import type { Notice } from '@/application/errors/notice';
 import { logAs } from '@/infrastructure/ports/error-log';
 
-/** Deletes the account on the server and signs out. Resolves with what came of it, unless cancelled. */
+/** Deletes the account on the server and signs out. Resolves with a notice, unless cancelled. */
 export async function deleteAccount(app: App): Promise<Notice | null> {
   if (!(await app.network.isOnline())) return NEEDS_INTERNET;
   const { google, apple } = app.signInProviders;
@@ -19,13 +19,13 @@ export async function deleteAccount(app: App): Promise<Notice | null> {
   const result = await app.authApi.deleteAccount(token, request);
   if (result.outcome !== 'ok') return handleApiError(app, result);
 
-  // The account is gone whether or not Google hears of it.
+  // The account is already deleted, so a failure here is only logged.
   if (!isApple) await google?.revokeAccess().catch(logAs(app.errorLog, 'revoke Google access'));
   await endSession(app);
 
-  const isLeftAtApple = isApple && !result.reply.appleRevoked;
+  const isStillLinkedAtApple = isApple && !result.reply.appleRevoked;
   return {
     kind: 'info',
-    messageKey: isLeftAtApple ? 'account.removeAtApple' : 'account.deleted',
+    messageKey: isStillLinkedAtApple ? 'account.removeAtApple' : 'account.deleted',
   };
 }

@@ -5,7 +5,7 @@ import type { App } from '@/application/app';
 import type { Notice } from '@/application/errors/notice';
 import type { AuthProvider } from '@/shared/core/profile';
 
-/** Resolves with the reason if the student is still signed out. A cancel needs none. */
+/** Resolves with a notice if signing in failed, and with `null` after a success or a cancel. */
 export async function signIn(app: App, provider: AuthProvider): Promise<Notice | null> {
   if (!(await app.network.isOnline())) return NEEDS_INTERNET;
 

@@ -20,7 +20,7 @@ export function Checkout(): ReactNode {
   const { t } = useTranslation();
   const price = useQuery({ queryKey: ['price'], queryFn: () => askPrice(app) });
   const amount = price.data?.outcome === 'priced' ? price.data.price : null;
-  const problem = amount !== null || price.isFetching ? null : whyNoPrice(price.data);
+  const problem = amount !== null || price.isFetching ? null : missingPriceKey(price.data);
   const [lastChoice, setLastChoice] = useState<'buy' | 'restore'>('buy');
   const purchase = useAction(
     'buy or restore Pro',
@@ -66,11 +66,11 @@ export function Checkout(): ReactNode {
   );
 }
 
-function whyNoPrice(answer: PriceAnswer | undefined): StringKey {
+function missingPriceKey(answer: PriceAnswer | undefined): StringKey {
   return answer?.outcome === 'offline' ? 'failure.needsInternet' : 'pro.unavailable';
 }
 
-/** Follows the profile rather than a tap, since a parent's approval or a sign-in also brings Pro. */
+/** Watches the profile, since a parent's approval or a sign-in can unlock Pro without a tap. */
 function useLeaveOncePro(): void {
   const { t } = useTranslation();
   const { isPro } = useProfile();

@@ -14,9 +14,9 @@ export function ProScreen(): ReactNode {
   const { t } = useTranslation();
   const { isPro, authUid } = useProfile();
   const leave = useLeave();
-  // Whoever becomes Pro here keeps the checkout, which then leaves the screen.
-  const [cameAsPro] = useState(isPro);
-  const isOwned = cameAsPro && isPro;
+  // The checkout stays mounted after a purchase, because it is what closes this screen.
+  const [wasProOnOpen] = useState(isPro);
+  const isOwned = wasProOnOpen && isPro;
 
   return (
     <Screen

@@ -19,15 +19,15 @@ export async function askPrice(app: App): Promise<PriceAnswer> {
   return (await app.network.isOnline()) ? app.billing.getPrice() : { outcome: 'offline' };
 }
 
-/** Resolves with the reason if the student is still not Pro. A cancel needs none. */
-export async function obtainPro(app: App, way: 'buy' | 'restore'): Promise<Notice | null> {
+/** Resolves with a notice if Pro was not unlocked, and with `null` after a success or a cancel. */
+export async function obtainPro(app: App, method: 'buy' | 'restore'): Promise<Notice | null> {
   // Offline, StoreKit can report a cancel that the student never made.
   if (!(await app.network.isOnline())) return NEEDS_INTERNET;
 
-  const answer = await app.billing[way]();
+  const answer = await app.billing[method]();
   const accountNotice = await refreshEntitlement(app, answer);
   if (app.profile.getState().isPro) return null;
-  // There may well be something to restore in an account that could not be asked.
+  // The account could not be checked, so "nothing to restore" might be wrong.
   if (answer.outcome === 'none' && accountNotice) return accountNotice;
   return BILLING_NOTICES[answer.outcome];
 }

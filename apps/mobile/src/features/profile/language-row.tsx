@@ -9,7 +9,7 @@ import { Banner } from '@/shared/components/status/banner';
 import { LANGUAGES, type Language } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-const OWN_NAMES = { tr: 'Türkçe', en: 'English' };
+const NATIVE_NAMES = { tr: 'Türkçe', en: 'English' };
 
 export function LanguageRow(): ReactNode {
   const app = useApp();
@@ -26,7 +26,7 @@ export function LanguageRow(): ReactNode {
       <LinkRow
         icon="language"
         label={t('profile.language')}
-        value={OWN_NAMES[language]}
+        value={NATIVE_NAMES[language]}
         onPress={sheet.open}
       />
       <Sheet overlay={sheet} title={t('profile.language')}>
@@ -34,7 +34,7 @@ export function LanguageRow(): ReactNode {
           {LANGUAGES.map((code) => (
             <ChoiceRow
               key={code}
-              label={OWN_NAMES[code]}
+              label={NATIVE_NAMES[code]}
               isChosen={code === language}
               onPress={() => choose.run(code)}
             />

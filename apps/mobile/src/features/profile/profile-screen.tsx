@@ -19,7 +19,7 @@ export function ProfileScreen(): ReactNode {
   const { system } = useApp();
   const { t } = useTranslation();
   const { authProvider, isPro } = useProfile();
-  const opens = (href: Href) => () => router.navigate(href);
+  const linkTo = (href: Href) => () => router.navigate(href);
 
   return (
     <Screen>
@@ -30,8 +30,8 @@ export function ProfileScreen(): ReactNode {
 
         <Section title={t('profile.study')}>
           <RowGroup>
-            <LinkRow icon="subject" label={t('labels.subjectList')} onPress={opens('/subjects')} />
-            <LinkRow icon="tag" label={t('labels.reasonList')} onPress={opens('/reasons')} />
+            <LinkRow icon="subject" label={t('labels.subjectList')} onPress={linkTo('/subjects')} />
+            <LinkRow icon="tag" label={t('labels.reasonList')} onPress={linkTo('/reasons')} />
           </RowGroup>
         </Section>
 
@@ -41,8 +41,12 @@ export function ProfileScreen(): ReactNode {
 
         <Section title={t('backup.title')}>
           <RowGroup>
-            <LinkRow icon="upload" label={t('backup.export')} onPress={opens('/backup/export')} />
-            <LinkRow icon="download" label={t('backup.import')} onPress={opens('/backup/import')} />
+            <LinkRow icon="upload" label={t('backup.export')} onPress={linkTo('/backup/export')} />
+            <LinkRow
+              icon="download"
+              label={t('backup.import')}
+              onPress={linkTo('/backup/import')}
+            />
           </RowGroup>
           <Note>{t('profile.onlyCopy')}</Note>
         </Section>
@@ -56,23 +60,23 @@ export function ProfileScreen(): ReactNode {
                   ? t('profile.signedInWith', { provider: PROVIDER_NAMES[authProvider] })
                   : t('account.signIn')
               }
-              onPress={opens('/account')}
+              onPress={linkTo('/account')}
             />
             <LinkRow
               icon="pro"
               label={t('pro.title')}
               value={t(isPro ? 'profile.proOwned' : 'profile.proOffer')}
-              onPress={opens('/pro')}
+              onPress={linkTo('/pro')}
             />
-            <LinkRow icon="privacy" label={t('account.privacy')} onPress={opens('/privacy')} />
+            <LinkRow icon="privacy" label={t('account.privacy')} onPress={linkTo('/privacy')} />
           </RowGroup>
         </Section>
 
         <Section title={t('profile.app')}>
           <RowGroup>
             <LanguageRow />
-            <LinkRow icon="guide" label={t('profile.showGuide')} onPress={opens('/guide')} />
-            <LinkRow icon="warning" label={t('errorLog.title')} onPress={opens('/error-log')} />
+            <LinkRow icon="guide" label={t('profile.showGuide')} onPress={linkTo('/guide')} />
+            <LinkRow icon="warning" label={t('errorLog.title')} onPress={linkTo('/error-log')} />
             <ListRow icon="info" label={t('profile.version')} value={system.appVersion} />
           </RowGroup>
         </Section>

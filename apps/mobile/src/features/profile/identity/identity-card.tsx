@@ -27,7 +27,7 @@ export function IdentityCard(): ReactNode {
       <Touchable label={t('profile.edit')} onPress={sheet.open} pressedStyle={SHRUNK}>
         <LeadCard style={styles.row}>
           <Avatar avatar={avatar} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text
               kind="heading"
               color={displayName === null ? 'textMuted' : 'text'}
@@ -49,5 +49,5 @@ export function IdentityCard(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s16 },
-  words: { flex: 1, gap: space.s4 },
+  text: { flex: 1, gap: space.s4 },
 });

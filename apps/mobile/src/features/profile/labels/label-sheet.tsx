@@ -72,7 +72,7 @@ function LabelForm({
     await overlay.close();
   });
 
-  function retype(text: string): void {
+  function changeName(text: string): void {
     setName(text);
     setError(null);
   }
@@ -85,7 +85,7 @@ function LabelForm({
         limit={limit}
         value={name}
         error={error}
-        onChangeText={retype}
+        onChangeText={changeName}
         onSubmitEditing={save.run}
       />
       <Banner message={save.message} />

@@ -60,10 +60,14 @@ export function ReasonsScreen(): ReactNode {
             <RowGroup>
               {reasonLabels(reasons, language).map(({ id, name, isBuiltIn }) => {
                 const count = counts.get(id) ?? 0;
-                const words = { label: name, value: t('common.questions', { count }) };
-                if (isBuiltIn) return <ListRow key={id} {...words} endIcon="lock" />;
+                const rowText = { label: name, value: t('common.questions', { count }) };
+                if (isBuiltIn) return <ListRow key={id} {...rowText} endIcon="lock" />;
                 return (
-                  <LinkRow key={id} {...words} onPress={() => editing.start({ id, name, count })} />
+                  <LinkRow
+                    key={id}
+                    {...rowText}
+                    onPress={() => editing.start({ id, name, count })}
+                  />
                 );
               })}
             </RowGroup>

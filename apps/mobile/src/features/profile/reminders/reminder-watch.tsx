@@ -19,14 +19,14 @@ interface ReminderReport {
 
 const ReportContext = createContext<ReminderReport | null>(null);
 
-/** How setting the reminders last went, for Profile to explain. */
+/** The outcome of the last attempt to schedule the reminders, which Profile shows. */
 export function useReminderReport(): ReminderReport {
   const report = use(ReportContext);
   if (!report) throw new Error('useReminderReport needs a ReminderWatch above it.');
   return report;
 }
 
-/** Keeps the reminders in step with the profile and the permission, and follows a tap on one. */
+/** Syncs the reminders with the profile and the permission, and opens a tapped one's screen. */
 export function ReminderWatch({ children }: { children: ReactNode }): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ReminderWatch({ children }: { children: ReactNode }): ReactNode 
     syncReminders(app).then(
       ({ isAllowed, wereTurnedOff }) => {
         if (wereTurnedOff) toast(t('profile.remindersTurnedOff'));
-        // The reason why the switches are off stays on show until permission is given.
+        // Keeps showing why the switches are off until permission is given.
         setStatus((before) =>
           wereTurnedOff || (before === 'denied' && !isAllowed) ? 'denied' : 'done',
         );
@@ -56,8 +56,8 @@ export function ReminderWatch({ children }: { children: ReactNode }): ReactNode 
   useForeground(sync);
 
   const onTap = useEffectEvent((kind: ReminderKind) => {
-    const isThereAlready = pathname.startsWith(SCREENS[kind]);
-    if (!isThereAlready) router.navigate(SCREENS[kind]);
+    const isAlreadyOpen = pathname.startsWith(SCREENS[kind]);
+    if (!isAlreadyOpen) router.navigate(SCREENS[kind]);
   });
   useEffect(() => app.notifications.onTap((kind) => onTap(kind)), [app]);
 

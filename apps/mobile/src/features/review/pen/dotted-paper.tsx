@@ -7,7 +7,7 @@ const DOT_SPACING = 20;
 const DOT_SIZE = 2;
 const DASH_LENGTH = 0.1;
 
-/** Dots from `top` to the foot of the page. Each row is one line, dashed down to its round ends. */
+/** Dots from `top` to the bottom of the page. Each row is one line of tiny dashes with round caps. */
 export function DottedPaper({
   scene: { page, fitScale },
   top,

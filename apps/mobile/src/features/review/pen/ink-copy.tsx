@@ -20,7 +20,7 @@ interface InkCopyProps {
   page: Rect;
 }
 
-/** The whole page's ink, unzoomed and alone, to take its picture from. It lies hidden under the paper. */
+/** An unzoomed copy of all the ink, hidden under the paper, from which the PNG is captured. */
 export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
   const { screenshots, errorLog } = useApp();
   const drawing = useRef<Svg>(null);

@@ -42,7 +42,7 @@ export interface InkState {
   undo: () => void;
   redo: () => void;
   clear: () => void;
-  /** Another question's page, with the same pen. */
+  /** Switches to another question's strokes, and keeps the pen's settings. */
   openPage: (strokes: Stroke[]) => void;
 }
 
@@ -66,8 +66,8 @@ export function createInkStore(): InkStore {
 
     function erase(from: Point, to: Point, radius: number): void {
       const { strokes } = get();
-      const swept = strokesErased(strokes, { from, to, radius });
-      if (swept.length > 0) set({ strokes: strokes.filter((stroke) => !swept.includes(stroke)) });
+      const erased = strokesErased(strokes, { from, to, radius });
+      if (erased.length > 0) set({ strokes: strokes.filter((stroke) => !erased.includes(stroke)) });
     }
 
     return {
@@ -78,8 +78,8 @@ export function createInkStore(): InkStore {
       ...BLANK_PAGE,
 
       pickTool(tool) {
-        const isPenAgain = tool === 'pen' && get().tool === 'pen';
-        set({ tool, showsColors: isPenAgain && !get().showsColors });
+        const isPenReselected = tool === 'pen' && get().tool === 'pen';
+        set({ tool, showsColors: isPenReselected && !get().showsColors });
       },
 
       pickColor: (color) => set({ color, showsColors: false }),

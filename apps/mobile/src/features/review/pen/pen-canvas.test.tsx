@@ -159,7 +159,7 @@ test('undoing the last result asks before it drops this question’s ink', async
   expect(strokes()).toHaveLength(1);
 });
 
-test('Show answer lifts the covers', async () => {
+test('Show answer hides the covers', async () => {
   expect(covers()).toHaveLength(1);
 
   await tap('Show answer');

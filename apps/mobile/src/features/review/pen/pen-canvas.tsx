@@ -28,11 +28,11 @@ interface PenCanvasProps {
   ref: Ref<PenCanvasHandle>;
   ink: InkStore;
   photo: ShownPhoto;
-  liftsCovers: boolean;
+  hidesCovers: boolean;
   canvasSize: Size;
 }
 
-export function PenCanvas({ ref, ink, photo, liftsCovers, canvasSize }: PenCanvasProps): ReactNode {
+export function PenCanvas({ ref, ink, photo, hidesCovers, canvasSize }: PenCanvasProps): ReactNode {
   // The page keeps its size when the canvas changes, so that ink stays where it was drawn.
   const [page] = useState(() => workingPage(photo, canvasSize));
   const scene = { canvasSize, page, fitScale: canvasSize.width / page.width };
@@ -65,7 +65,7 @@ export function PenCanvas({ ref, ink, photo, liftsCovers, canvasSize }: PenCanva
       </FadeIn>
       <ShapeLayer viewport={viewport}>
         <DottedPaper scene={scene} top={photo.height} />
-        {!liftsCovers && <Covers photo={photo} />}
+        {!hidesCovers && <Covers photo={photo} />}
         <FinishedStrokes ink={ink} />
       </ShapeLayer>
       {/* A layer of its own, since a change to any shape repaints its whole layer. */}

@@ -21,7 +21,7 @@ import type { InkStore } from './ink-store';
 
 interface PenToolsProps {
   ink: InkStore;
-  /** Floats at the other end of the row. */
+  /** Shown in the same row, opposite the tools. */
   children: ReactNode;
 }
 

@@ -4,7 +4,7 @@ import { scaleToFit, type Rect, type Size } from '@/shared/core/canvas/geometry'
 const PHOTO_INSET = space.s12;
 /** On a tablet, a wider photo would leave no room to write. */
 const MAX_PHOTO_WIDTH = 560;
-/** The floating tools cover this much of the canvas's foot. */
+/** The floating tools cover this much of the bottom of the canvas. */
 const TOOLS_HEIGHT = 76;
 
 /**

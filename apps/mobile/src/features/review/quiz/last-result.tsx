@@ -10,7 +10,7 @@ import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { Quiz, QuizResult } from './quiz-store';
 
-/** What became of the question before this one, and the way to take that back. */
+/** The result of the previous question, with an Undo button. */
 export function LastResult({ quiz, onUndo }: { quiz: Quiz; onUndo: () => void }): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
@@ -29,7 +29,7 @@ export function LastResult({ quiz, onUndo }: { quiz: Quiz; onUndo: () => void })
   return (
     <TextScaleLimit value={textScaleLimits.figure}>
       <DoubleTapGuard step={quiz.position} style={styles.row}>
-        <Text kind="small" color={last.wasInkLost ? 'error' : 'textMuted'} style={styles.words}>
+        <Text kind="small" color={last.wasInkLost ? 'error' : 'textMuted'} style={styles.text}>
           {describe(last)}
         </Text>
         <Button
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.s20,
     paddingRight: space.s8,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   undo: { minHeight: sizes.target },
 });

@@ -158,7 +158,7 @@ describe('ink', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/your ink on 1 question could not be/);
   });
 
-  test('that cannot be captured does not hold the result back', async () => {
+  test('that cannot be captured does not block the result', async () => {
     allowLoggedErrors('capture ink');
     const app = await reviewOf({}, {});
     app.screenshots.ofDrawing.mockReturnValue(new Promise(() => undefined));

@@ -11,14 +11,14 @@ import type { CaptureInk } from '../pen/ink-copy';
 import { createInkStore, type InkStore } from '../pen/ink-store';
 
 export interface QuizResult extends RecordedResult {
-  /** What was written on the page, for an undo to bring back. */
+  /** The ink on the page, so that Undo can restore it. */
   strokes: Stroke[];
   wasInkLost: boolean;
 }
 
 export interface Quiz {
   questionIds: number[];
-  /** Whatever is due, its results then leave the schedule alone. */
+  /** In free study no result changes the schedule, even for a question that is due. */
   isFreeStudy: boolean;
   /** An index into `questionIds`. Past the end, the summary shows. */
   position: number;
@@ -27,7 +27,7 @@ export interface Quiz {
 
   record: (given: GivenResult, captureInk?: CaptureInk) => Promise<void>;
   skip: () => void;
-  /** Takes the last result back and returns to its question, with the writing. */
+  /** Undoes the last result and returns to its question, with its ink. */
   undo: () => Promise<void>;
   retryMissed: () => void;
 }

@@ -96,13 +96,13 @@ export function SolvingScreen({ quiz, questionId }: SolvingScreenProps): ReactNo
                   ref={canvas}
                   ink={ink}
                   photo={shownPhoto(files, current.question)}
-                  liftsCovers={showsAnswer}
+                  hidesCovers={showsAnswer}
                   canvasSize={canvasSize}
                 />
               )
             }
           </Measured>
-          {/* Above an open answer, the tools would lie on the student's working. */}
+          {/* Above an open answer, the tools would cover what the student wrote. */}
           {(hasTwoPanes || !showsAnswer) && (
             <PenTools ink={ink}>
               {!showsAnswer && <AnswerPill onPress={() => setShowsAnswer(true)} />}

@@ -8,7 +8,7 @@ import { haptics } from '@/shared/theme/haptics';
 import type { CaptureInk } from '../pen/ink-copy';
 import type { Quiz } from './quiz-store';
 
-type Move = () => Promise<void> | void;
+type QuestionChange = () => Promise<void> | void;
 
 interface QuizActions {
   mark: (given: GivenResult, captureInk: CaptureInk) => void;
@@ -17,17 +17,17 @@ interface QuizActions {
   message: string | null;
 }
 
-/** The ways to leave a question. They share one action, so only one runs at a time. */
-export function useQuizActions(quiz: Quiz, onMoved: () => void): QuizActions {
+/** Mark, Skip and Undo. They share one action, so only one runs at a time. */
+export function useQuizActions(quiz: Quiz, onQuestionChanged: () => void): QuizActions {
   const { t } = useTranslation();
   const { savesInk } = useProfile();
   const hasInk = useStore(quiz.ink, (state) => state.strokes.length > 0);
   const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
 
-  const action = useAction('record, skip or undo', async (move: Move) => {
-    await move();
+  const action = useAction('record, skip or undo', async (change: QuestionChange) => {
+    await change();
 
-    onMoved();
+    onQuestionChanged();
   });
 
   function mark(given: GivenResult, captureInk: CaptureInk): void {
@@ -39,14 +39,14 @@ export function useQuizActions(quiz: Quiz, onMoved: () => void): QuizActions {
     });
   }
 
-  async function moveUnmarked(move: Move): Promise<void> {
-    if (await guard.mayDiscard()) action.run(move);
+  async function changeWithoutResult(change: QuestionChange): Promise<void> {
+    if (await guard.mayDiscard()) action.run(change);
   }
 
   return {
     mark,
-    skip: () => void moveUnmarked(quiz.skip),
-    undo: () => void moveUnmarked(quiz.undo),
+    skip: () => void changeWithoutResult(quiz.skip),
+    undo: () => void changeWithoutResult(quiz.undo),
     message: action.message,
   };
 }

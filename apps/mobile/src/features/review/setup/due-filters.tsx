@@ -9,7 +9,7 @@ import { toggled } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { ReviewOverview } from './review-overview';
 
-const PORTIONS = [10, 20];
+const QUIZ_SIZES = [10, 20];
 
 interface DueFiltersProps {
   overview: ReviewOverview;
@@ -24,17 +24,17 @@ export function DueFilters({
 }: DueFiltersProps): ReactNode {
   const { t } = useTranslation();
   const { subjectId, reasonIds } = filter;
-  const portions = PORTIONS.filter((portion) => portion < countIn(dueGroups, EVERYTHING_DUE));
+  const quizSizes = QUIZ_SIZES.filter((size) => size < countIn(dueGroups, EVERYTHING_DUE));
   const dueSubjects = subjects.filter(({ id }) =>
     dueGroups.some((group) => group.subjectId === id),
   );
 
   return (
     <>
-      {portions.length > 0 && (
+      {quizSizes.length > 0 && (
         <Section title={t('review.portion')}>
           <ChipWrap>
-            {[null, ...portions].map((limit) => (
+            {[null, ...quizSizes].map((limit) => (
               <Chip
                 key={limit}
                 label={limit === null ? t('review.allDue') : String(limit)}
@@ -45,7 +45,7 @@ export function DueFilters({
           </ChipWrap>
         </Section>
       )}
-      {portions.length > 0 && dueSubjects.length > 1 && (
+      {quizSizes.length > 0 && dueSubjects.length > 1 && (
         <Section title={t('common.subject')}>
           <SubjectFilter
             subjects={dueSubjects}

@@ -20,7 +20,7 @@ const THUMBNAILS = 8;
 export interface ReviewOverview extends Labels {
   /** Everything that is due, whatever the filter. */
   dueGroups: LabelGroup[];
-  /** The head of the filtered queue, as much of it as a worksheet takes. */
+  /** The first questions that match the filter, up to a worksheet's limit. */
   printableIds: number[];
   firstQuestions: Question[];
   weekAhead: DayCount[];

@@ -33,7 +33,7 @@ test('a reason with nothing due is disabled', async () => {
   expect(control('Misread, 0')).toBeDisabled();
 });
 
-test('a short review offers no portions', async () => {
+test('a short review offers no choice of size', async () => {
   await setupWith({});
 
   expect(controls('All due')).toEqual([]);
@@ -58,7 +58,7 @@ test.each([
   expect(screen.getByText(position)).toBeOnTheScreen();
 });
 
-test('a portion still shows the true count', async () => {
+test('a shortened review still shows the true count', async () => {
   await setupAfterIllness();
 
   await tap('10');

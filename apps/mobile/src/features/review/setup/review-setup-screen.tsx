@@ -80,15 +80,15 @@ function CountCard({
   dueCount: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const words = t('review.inThisReview', { count: chosenCount });
+  const caption = t('review.inThisReview', { count: chosenCount });
   return (
     <LeadCard hasWorkWaiting>
-      <View accessible aria-label={`${chosenCount} ${words}`} aria-live="polite">
+      <View accessible aria-label={`${chosenCount} ${caption}`} aria-live="polite">
         <Text kind="figure">{chosenCount}</Text>
         <Note>
           {chosenCount < dueCount
-            ? `${words} · ${t('review.dueInAll', { count: dueCount })}`
-            : words}
+            ? `${caption} · ${t('review.dueInAll', { count: dueCount })}`
+            : caption}
         </Note>
       </View>
     </LeadCard>

@@ -25,25 +25,25 @@ export function WorksheetRow({ worksheet, onOpenMenu }: WorksheetRowProps): Reac
   const today = useToday();
   const { id, title, createdAt, questionCount, markedCount } = worksheet;
 
-  const facts = [
+  const details = [
     describeDay(dayOf(createdAt), today, language),
     t('common.questions', { count: questionCount }),
   ];
-  if (markedCount > 0) facts.push(t('worksheets.markedCount', { count: markedCount }));
+  if (markedCount > 0) details.push(t('worksheets.markedCount', { count: markedCount }));
 
   return (
     <View style={[cardSurface(colors), styles.card]}>
       <Touchable
-        label={[title, ...facts].join(', ')}
+        label={[title, ...details].join(', ')}
         onPress={() => router.navigate({ pathname: '/worksheet/[id]', params: { id } })}
         style={styles.link}
       >
         <PageDrawing width={40} />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text kind="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <Note>{facts.join(' · ')}</Note>
+          <Note>{details.join(' · ')}</Note>
         </View>
       </Touchable>
       <RoundButton icon="more" label={t('worksheets.optionsFor', { title })} onPress={onOpenMenu} />
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     padding: space.s12,
     paddingRight: 0,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   title: { fontSize: 18, lineHeight: 24 },
 });

@@ -14,7 +14,7 @@ import { modeOn } from '@/shared/core/schedule';
 import type { WorksheetEntry } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-/** In the order that the solving screen has them. */
+/** In the same order as on the solving screen. */
 const CHOICES: Result[] = ['unsolved', 'solved'];
 
 interface EntryCardProps {
