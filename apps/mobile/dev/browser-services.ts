@@ -4,10 +4,10 @@ import { camera } from '@/infrastructure/device/photos/camera';
 import { createPhotoProcessor } from '@/infrastructure/device/photos/photo-processor';
 import { screenshots } from '@/infrastructure/device/photos/screenshots';
 import { documentPicker } from '@/infrastructure/device/storage/document-picker';
-import { openConnection } from '@/infrastructure/device/storage/sqlite';
 import { createErrorLog } from '@/infrastructure/device/system/error-log';
 import { system } from '@/infrastructure/device/system/system';
 import type { HostServices } from './host-services';
+import { moveBrowserDatabase, openBrowserConnection } from './stand-ins/database';
 import { gallery, sharing } from './stand-ins/downloads';
 import { openBrowserFiles } from './stand-ins/files';
 import { notifications } from './stand-ins/notifications';
@@ -30,7 +30,8 @@ export async function createServices(): Promise<HostServices> {
   return {
     system: { ...system, openSettings },
     errorLog: createErrorLog(files),
-    openConnection,
+    openConnection: openBrowserConnection,
+    moveDatabase: (path) => moveBrowserDatabase(files, path),
     files,
     camera,
     photoPicker,

@@ -1,6 +1,6 @@
 import type { App } from '@/application/app';
-import { deleteKeptBackup } from '@/application/backup/kept-backup';
-import { FILE_EXTENSIONS, removeFiles } from '@/application/files/stored-files';
+import { listFolders, removeFiles } from '@/application/files/stored-files';
+import { FOLDERS_IN_USE } from '@/application/launch/lost-archive';
 
 /** Leaves the app as a fresh install would find it. It must be launched again afterwards. */
 export async function eraseApp(app: App): Promise<void> {
@@ -13,8 +13,5 @@ export async function eraseApp(app: App): Promise<void> {
     for (const { name } of tables) await sql.execAsync(`DROP TABLE ${name}`);
     await sql.execAsync('PRAGMA user_version = 0');
   });
-  for (const folder of Object.keys(FILE_EXTENSIONS)) {
-    await removeFiles(app, await app.files.list(folder));
-  }
-  await deleteKeptBackup(app);
+  await removeFiles(app, await listFolders(app.files, [...FOLDERS_IN_USE, 'transit', 'drafts']));
 }

@@ -15,6 +15,8 @@ export interface App extends Services {
   entitlementQueue: SerialQueue;
   /** Begins the name of every file that this launch stores. */
   launchId: string;
+  /** This launch found the files of an archive without its database. */
+  hasLostArchive: boolean;
 }
 
 export const AppContext = createContext<App | null>(null);

@@ -7,7 +7,7 @@ import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
 import { createFakeOnlineServices } from './online-services';
 import { createFakePhotoPicker, createFakePhotoProcessor, pictureBytes } from './photos';
-import { openSqlite } from './sqlite';
+import { createFakeDatabaseFile, openSqlite } from './sqlite';
 
 const PDF_BYTES = 200_000;
 
@@ -36,7 +36,7 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     clock: createFakeClock(now),
     errorLog: createFakeErrorLog(),
     system: { language, appVersion: '1.0.0', openSettings: jest.fn(async () => undefined) },
-    openConnection: async () => connection,
+    ...createFakeDatabaseFile(connection, faults, files),
     files,
     camera: createFakeCamera(files),
     photoPicker: createFakePhotoPicker(files),

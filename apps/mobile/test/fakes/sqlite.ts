@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import { createFaults } from './faults';
 
-/** Real SQLite in memory, behind the three calls that the app makes of expo-sqlite. */
+/** Real SQLite in memory, behind the calls that the app makes of expo-sqlite. */
 export async function openSqlite(faults = createFaults(), fileBytes = null) {
   const database = new (await initSqlJs()).Database(fileBytes);
 
@@ -32,5 +32,31 @@ export async function openSqlite(faults = createFaults(), fileBytes = null) {
       return getAll('SELECT last_insert_rowid() AS lastInsertRowId, changes() AS changes')[0];
     },
     getAllAsync: async (statement, values) => getAll(statement, values),
+    closeAsync: async () => undefined,
+
+    // For tests and the other fakes.
+    fileBytes: () => database.export(),
+  };
+}
+
+/** The database's file, which outlives a launch. */
+export function createFakeDatabaseFile(firstConnection, faults, files) {
+  let connection = firstConnection;
+  let bytesAtLaunch = null;
+
+  async function reopen(bytes) {
+    bytesAtLaunch = bytes;
+    connection = await openSqlite(faults, bytes);
+  }
+
+  return {
+    openConnection: async () => connection,
+    async moveDatabase(path) {
+      await files.write(path, bytesAtLaunch);
+      await reopen(null);
+    },
+
+    // For tests. `change` is given the file's bytes, and returns others or `null`.
+    replaceDatabaseFile: (change) => reopen(change(connection.fileBytes())),
   };
 }

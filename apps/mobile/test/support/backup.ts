@@ -1,5 +1,7 @@
-import { exportBackup } from '@/application/backup/export-backup';
+import { packBackup } from '@/application/backup/export-backup';
+import { withoutEntries } from '@/application/backup/format/read-backup';
 import { importBackup, receiveBackup, releaseBackup } from '@/application/backup/import-backup';
+import { keepBackup } from '@/application/backup/kept-backup';
 import { createJob } from '@/shared/core/async/job';
 import { unzip, zipOf } from './zips';
 
@@ -8,18 +10,26 @@ export const MANIFEST = 'ramak-backup.json';
 const PATH_COLUMN = /_path$/;
 
 export async function exportZip(app, job = createJob()) {
-  const { path } = await exportBackup(app, job);
-  return app.files.read(path);
+  const { path } = await packBackup(app, job);
+  return app.files.read(await keepBackup(app, path, app.clock.now()));
 }
 
 export function asPicked(app, zip) {
   return { uri: app.files.addToCache(zip), size: zip.length };
 }
 
+/** Imports as a student who agrees to go on without damaged files. */
 export async function importZip(app, zip, job = createJob()) {
   const backup = await receiveBackup(app, asPicked(app, zip), job);
-  await importBackup(app, backup, job).finally(() => releaseBackup(app, backup));
-  return backup;
+  try {
+    const outcome = await importBackup(app, backup, job);
+    if (outcome === 'imported') return backup;
+    const rest = withoutEntries(backup, outcome.damaged);
+    await importBackup(app, rest, job);
+    return rest;
+  } finally {
+    await releaseBackup(app, backup);
+  }
 }
 
 /** A job that the student cancels when it reaches its nth file. */
@@ -34,6 +44,14 @@ export async function edited(zip, edit) {
   const manifest = JSON.parse(contents[MANIFEST]);
   edit(manifest);
   return zipOf({ ...contents, [MANIFEST]: JSON.stringify(manifest) });
+}
+
+/** The same backup with one bit flipped in each of these entries. */
+export async function withFlippedBits(zip, names) {
+  const contents = await unzip(zip);
+  const damaged = zip.slice();
+  for (const name of names) damaged[Buffer.from(zip).indexOf(contents[name])] ^= 1;
+  return damaged;
 }
 
 /** Every column of every table, with each file's bytes in place of its path. */

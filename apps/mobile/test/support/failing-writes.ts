@@ -11,7 +11,8 @@ async function everyRow({ database }) {
   return Promise.all(tables.map(({ name }) => database.getAllAsync(`SELECT * FROM ${name}`, [])));
 }
 
-async function archivePaths({ files }) {
+/** The stored files, apart from those that were set aside. */
+export async function archivePaths({ files }) {
   return (await Promise.all(ARCHIVE_FOLDERS.map(files.list))).flat().sort();
 }
 

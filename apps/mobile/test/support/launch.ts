@@ -1,4 +1,4 @@
-import { sweepFiles } from '@/application/files/stored-files';
+import { sweepFiles } from '@/application/files/strays';
 import { startApp } from '@/application/launch/start-app';
 import { updateProfile } from '@/application/profile/profile';
 import { createFakeServices } from '../fakes/services';

@@ -4,7 +4,7 @@ import { cancelledAt, exportZip, MANIFEST } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';
 import { anApp, relaunch } from '@test/support/launch';
 import { unzip } from '@test/support/zips';
-import { exportBackup } from './export-backup';
+import { packBackup } from './export-backup';
 import { findKeptBackup } from './kept-backup';
 
 const FIRST_ZIP = 'backups/ramak-2027-03-01-100000.zip';
@@ -60,7 +60,7 @@ test('each photo is on disk before the next is read', async () => {
     return read(path);
   };
 
-  await exportBackup(app, createJob());
+  await packBackup(app, createJob());
 
   expect(photosWritten).toEqual([0, 1, 2]);
 });

@@ -3,23 +3,21 @@ import type { Job } from '@/shared/core/async/job';
 import type { App } from '../app';
 import { failWith } from '../errors/failure';
 import { withNewFiles } from '../files/stored-files';
-import { openBackup } from './format/read-backup';
+import { openBackup, type Backup } from './format/read-backup';
 import { writeBackup } from './format/write-backup';
-import { keepBackup } from './kept-backup';
 
-/** The previous zip stays until the new one has been written and read back. */
-export function exportBackup(app: App, job: Job): Promise<{ path: string; missingCount: number }> {
+/** Writes a zip and reads it back. It then waits for `keepBackup` or `releaseBackup`. */
+export function packBackup(app: App, job: Job): Promise<Backup> {
   return withNewFiles(app, async (newPath) => {
-    const now = app.clock.now();
+    const exportedAt = app.clock.now().toISOString();
     const archive = await app.database.readTogether(readWholeArchive);
-    const draftPath = newPath('transit');
+    const path = newPath('transit');
 
-    await writeBackup(app.files, draftPath, { archive, exportedAt: now.toISOString() }, job);
+    const { readErrors } = await writeBackup(app.files, path, { archive, exportedAt }, job);
+    for (const error of readErrors) app.errorLog.record('read file for backup', error);
     // The reader's own sentences are about a file that the student chose.
-    const { missingCount } = await openBackup(app.files, draftPath).catch(
-      failWith('backup.notExported'),
-    );
+    const backup = await openBackup(app.files, path).catch(failWith('backup.notExported'));
     await job.checkpoint();
-    return { path: await keepBackup(app, draftPath, now), missingCount };
+    return backup;
   });
 }

@@ -6,7 +6,11 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { Instant } from '@/shared/core/days';
 import type { App } from '../app';
+import { Failure } from '../errors/failure';
 import { removeFiles } from '../files/stored-files';
+import { openBackup, type Backup } from './format/read-backup';
+
+export const BACKUP_FOLDER = 'backups';
 
 const BACKUP_PATH = /^backups\/ramak-(\d{4}-\d{2}-\d{2})-(\d{6})\.zip$/;
 
@@ -14,11 +18,13 @@ export interface KeptBackup {
   path: string;
   exportedAt: Instant;
   size: number;
+  /** `null` if the zip cannot be opened. */
+  contents: Backup | null;
 }
 
 /** Newest first. */
 async function listBackups(app: App): Promise<string[]> {
-  const paths = await app.files.list('backups');
+  const paths = await app.files.list(BACKUP_FOLDER);
   return paths
     .filter((path) => BACKUP_PATH.test(path))
     .sort()
@@ -31,12 +37,21 @@ export async function findKeptBackup(app: App): Promise<KeptBackup | null> {
 
   const size = await app.files.sizeOf(path);
   const exportedAt = parseISO(path.replace(BACKUP_PATH, '$1T$2')).toISOString();
-  return size === null ? null : { path, exportedAt, size };
+  return size === null ? null : { path, exportedAt, size, contents: await readContents(app, path) };
+}
+
+async function readContents(app: App, path: string): Promise<Backup | null> {
+  try {
+    return await openBackup(app.files, path);
+  } catch (error) {
+    if (!(error instanceof Failure)) app.errorLog.record('open kept backup', error);
+    return null;
+  }
 }
 
 /** Keeps a finished zip in place of the one before it, and returns its new path. */
 export async function keepBackup(app: App, zipPath: string, exportedAt: Date): Promise<string> {
-  const path = `backups/ramak-${lightFormat(exportedAt, 'yyyy-MM-dd-HHmmss')}.zip`;
+  const path = `${BACKUP_FOLDER}/ramak-${lightFormat(exportedAt, 'yyyy-MM-dd-HHmmss')}.zip`;
   const replaced = (await listBackups(app)).filter((other) => other !== path);
   await app.files.move(zipPath, path);
   await removeFiles(app, replaced);

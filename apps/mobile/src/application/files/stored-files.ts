@@ -1,14 +1,17 @@
 /**
  * Files and rows stay in step by order alone. A new file is written under a fresh name before a
  * row points to it, and an old file is removed only after its row is gone. So a failure can leave
- * a file too many, which the next launch sweeps, and never a row without its file.
+ * a file too many, which the next launch sets aside, and never a row without its file.
  */
-import { listReferencedPaths } from '@/infrastructure/database/file-references';
+import type { ArchiveFolder } from '@/infrastructure/database/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
+import type { Files } from '@/infrastructure/ports/files';
 import type { App } from '../app';
 
 /** `transit` holds a backup while it is written or read. No row ever points there. */
 export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf', transit: 'zip' };
+
+export const ARCHIVE_FOLDERS: ArchiveFolder[] = ['photos', 'ink', 'worksheets'];
 
 export type Folder = keyof typeof FILE_EXTENSIONS;
 export type NewPath = (folder: Folder) => string;
@@ -47,12 +50,6 @@ export async function discardFiles(app: App, uris: string[]): Promise<void> {
   for (const uri of uris) await app.files.discard(uri).catch(logAs(app.errorLog, 'discard file'));
 }
 
-/** Removes what earlier launches left behind. This launch's files may still be awaiting their rows. */
-export async function sweepFiles(app: App): Promise<void> {
-  const stored = await Promise.all(Object.keys(FILE_EXTENSIONS).map(app.files.list));
-  const referenced = new Set(await app.database.readTogether(listReferencedPaths));
-  const strays = stored
-    .flat()
-    .filter((path) => !referenced.has(path) && !path.includes(app.launchId));
-  await removeFiles(app, strays);
+export async function listFolders(files: Files, folders: string[]): Promise<string[]> {
+  return (await Promise.all(folders.map(files.list))).flat();
 }

@@ -1,29 +1,31 @@
 import { createStore } from 'zustand';
 import { createDatabase } from '@/infrastructure/database/database';
-import { migrate } from '@/infrastructure/database/migrate';
-import { addProfileIfMissing, readProfile } from '@/infrastructure/database/profile';
+import { readProfile } from '@/infrastructure/database/profile';
 import type { Services } from '@/infrastructure/ports/services';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf } from '@/shared/core/days';
 import type { App } from '../app';
-import { Failure } from '../errors/failure';
+import { sweepFiles } from '../files/strays';
+import { isArchiveLost } from './lost-archive';
+import { openDatabase } from './open-database';
 
 /** Opens and migrates the database, and loads the profile. */
 export async function startApp(services: Services): Promise<App> {
-  const connection = await services.openConnection();
-  if ((await migrate(connection, services.errorLog)) === 'tooNew')
-    throw new Failure('failure.newerDatabase');
-
-  await addProfileIfMissing(connection, services.system.language);
-  const profile = await readProfile(connection);
   const now = services.clock.now();
+  const launchId = now.getTime().toString(36) + Math.random().toString(36).slice(2, 8);
+  const connection = await openDatabase(services, launchId);
+  const profile = await readProfile(connection);
 
-  return {
+  const app: App = {
     ...services,
     database: createDatabase(connection, services.errorLog),
     profile: createStore(() => profile),
     today: createStore(() => dayOf(now)),
     entitlementQueue: createSerialQueue(),
-    launchId: now.getTime().toString(36) + Math.random().toString(36).slice(2, 8),
+    launchId,
+    hasLostArchive: await isArchiveLost(connection, services.files),
   };
+  // The recovery screen counts the strays, so it cannot wait for the usual sweep.
+  if (app.hasLostArchive) await sweepFiles(app);
+  return app;
 }

@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app';
 import { sweepBackups } from '../backup/kept-backup';
-import { sweepFiles } from '../files/stored-files';
+import { sweepFiles } from '../files/strays';
 
 /** Long enough for the first screen to be drawn before the folders are listed. */
 export const SWEEP_DELAY_MS = 2000;
 
-/** Clears up after earlier launches. A failure costs only space, and the next launch tries again. */
+/** Clears up after earlier launches, and checkpoints the database whenever the app is left. */
 export function useHousekeeping(): void {
   const app = useApp();
 
@@ -20,5 +21,13 @@ export function useHousekeeping(): void {
     app.sharing.clearCopies().catch(logAs(app.errorLog, 'clean up shared copies'));
     const timer = setTimeout(sweep, SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
+  }, [app]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background')
+        app.database.checkpoint().catch(logAs(app.errorLog, 'checkpoint'));
+    });
+    return () => subscription.remove();
   }, [app]);
 }

@@ -18,10 +18,7 @@ const enqueue = createSerialQueue();
 export function changeReminders(app: App, changes: ReminderChanges): Promise<'done' | 'denied'> {
   return enqueue(async () => {
     const before = app.profile.getState();
-    if (changes.reminderOn === true || changes.weeklyReminderOn === true) {
-      await nameChannel(app);
-      if (!(await app.notifications.askPermission())) return 'denied';
-    }
+    if (!(await askPermissionFor(app, changes))) return 'denied';
 
     try {
       await schedule(app, { ...before, ...changes });
@@ -32,6 +29,13 @@ export function changeReminders(app: App, changes: ReminderChanges): Promise<'do
       throw error;
     }
   });
+}
+
+/** Asks for permission if these changes turn a reminder on. Resolves with `false` if it is refused. */
+export async function askPermissionFor(app: App, changes: ReminderChanges): Promise<boolean> {
+  if (changes.reminderOn !== true && changes.weeklyReminderOn !== true) return true;
+  await nameChannel(app);
+  return app.notifications.askPermission();
 }
 
 /** Makes the system's reminders match the profile, and turns them off if permission has gone. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { COUNTED } from '@/application/backup/dialogs/wording';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { countWholeArchive } from '@/infrastructure/database/whole-archive';
 import { LeadCard } from '@/shared/components/display/card';
@@ -6,7 +7,6 @@ import { Figures } from '@/shared/components/display/figures';
 import { Text } from '@/shared/components/display/text';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { COUNTED } from './wording';
 
 /** What the phone holds now, over a note on what the screen will do with it. */
 export function ArchiveCard({ note }: { note: string }): ReactNode {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
-import { seedQuestion, seedQuestions } from '@test/support/archive';
+import { seedQuestions } from '@test/support/archive';
 import { doubleTap, tap, wait } from '@test/support/student';
 
 const KEPT_ZIP = 'backups/ramak-2027-02-14-091500.zip';
@@ -70,17 +70,6 @@ test('after an export the student is asked to keep a copy off the phone', async 
   await tap('Export backup');
 
   expect(screen.getByText(/Keep a copy off the phone/)).toBeOnTheScreen();
-});
-
-test('the student is told how many photos were already missing', async () => {
-  const app = await anApp();
-  await seedQuestion(app);
-  for (const { photo } of await seedQuestions(app, 2)) await app.files.remove(photo.path);
-  await renderApp(app, '/backup/export');
-
-  await tap('Export backup');
-
-  expect(screen.getByText(/^2 photos or files were already missing/)).toBeOnTheScreen();
 });
 
 test('a failed export says so', async () => {

@@ -1,10 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
-import { exportBackup } from '@/application/backup/export-backup';
-import { findKeptBackup } from '@/application/backup/kept-backup';
+import { useImportToHome } from '@/application/backup/dialogs/use-import-to-home';
+import { backupProgress } from '@/application/backup/dialogs/wording';
+import { packBackup } from '@/application/backup/export-backup';
+import { releaseBackup } from '@/application/backup/import-backup';
+import { findKeptBackup, keepBackup } from '@/application/backup/kept-backup';
+import { useKeptBackup } from '@/application/backup/use-kept-backup';
 import { useAction } from '@/application/hooks/use-action';
 import { Button } from '@/shared/components/controls/button';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -13,16 +17,18 @@ import { Banner } from '@/shared/components/status/banner';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveCard } from './archive-card';
+import { exportQuestion } from './export-question';
 import { KeptBackupRows, NoKeptBackup } from './kept-backup-rows';
-import { backupProgress } from './wording';
+import { StrayRows } from './stray-rows';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const showToast = useToast();
   const progress = useProgress();
-  const kept = useQuery({ queryKey: ['kept backup'], queryFn: () => findKeptBackup(app) });
-  const [missingCount, setMissingCount] = useState(0);
+  const confirm = useConfirm();
+  const kept = useKeptBackup();
+  const importing = useImportToHome();
 
   const share = useAction(
     'share backup',
@@ -31,27 +37,40 @@ export function ExportScreen(): ReactNode {
     'failure.notShared',
   );
 
+  /** Resolves with the path of the new backup, or with `null` after a cancel. */
+  async function packAndKeep(): Promise<string | null> {
+    const packed = await progress.runCancellable(
+      backupProgress('backup.exporting', t),
+      async (job) => ({
+        previous: await findKeptBackup(app),
+        backup: await packBackup(app, job),
+      }),
+    );
+    if (packed === 'cancelled') return null;
+
+    const { backup, previous } = packed;
+    try {
+      const question = exportQuestion(backup, previous?.contents ?? null, t);
+      if (question && !(await confirm(question))) return null;
+      return await keepBackup(app, backup.path, new Date(backup.exportedAt));
+    } finally {
+      await releaseBackup(app, backup);
+    }
+  }
+
   const exporting = useAction(
     'export backup',
     async () => {
-      const outcome = await progress.runCancellable(backupProgress('backup.exporting', t), (job) =>
-        exportBackup(app, job),
-      );
-      if (outcome === 'cancelled') {
+      const path = await packAndKeep();
+      if (path === null) {
         showToast(t('backup.exportCancelled'));
         return;
       }
-      setMissingCount(outcome.missingCount);
       void kept.refetch();
-      share.run(outcome.path);
+      share.run(path);
     },
     'backup.notExported',
   );
-
-  function forgetBackup(): void {
-    setMissingCount(0);
-    void kept.refetch();
-  }
 
   return (
     <Screen
@@ -59,10 +78,7 @@ export function ExportScreen(): ReactNode {
       actions={<Button icon="upload" label={t('backup.export')} onPress={exporting.run} />}
     >
       <Column>
-        <Banner message={exporting.message ?? share.message} />
-        {missingCount > 0 && (
-          <Banner kind="info" message={t('backup.missingOnPhone', { count: missingCount })} />
-        )}
+        <Banner message={exporting.message ?? share.message ?? importing.message} />
         <ArchiveCard note={t('backup.exportNote')} />
         <Loaded query={kept} skeleton={[64, 72]}>
           {(backup) =>
@@ -70,13 +86,15 @@ export function ExportScreen(): ReactNode {
               <KeptBackupRows
                 backup={backup}
                 onShare={() => share.run(backup.path)}
-                onDeleted={forgetBackup}
+                onRestore={() => importing.restore(backup)}
+                onDeleted={() => void kept.refetch()}
               />
             ) : (
               <NoKeptBackup />
             )
           }
         </Loaded>
+        <StrayRows />
       </Column>
     </Screen>
   );

@@ -63,7 +63,7 @@ test('the question says how many photos the backup lacks', async () => {
 
   await chooseBackupOf(oldPhone);
 
-  expect(screen.getByText(/^1 photo or file was already missing/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 photo or file is missing/)).toBeOnTheScreen();
 });
 
 test('answering no leaves only the old photos on the phone', async () => {
@@ -116,6 +116,7 @@ test('the reminders follow the backup at once', async () => {
 test('a selection begun in the old archive is ended', async () => {
   await openToPick(await exportZip(await aFullPhone()), { route: '/archive' });
   await tap('Select');
+  await tap(/^Select all/);
   await tap('Profile');
   await tap(/^Import backup/);
   await tap('Choose backup file');

@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
+import { describeContents, formatMoment, formatSize } from '@/application/backup/dialogs/wording';
 import { deleteKeptBackup, type KeptBackup } from '@/application/backup/kept-backup';
 import { useAction } from '@/application/hooks/use-action';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { formatMoment, formatSize } from './wording';
 
 interface KeptBackupRowsProps {
   backup: KeptBackup;
   onShare: () => void;
+  onRestore: () => void;
   onDeleted: () => void;
 }
 
-export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsProps): ReactNode {
+export function KeptBackupRows({
+  backup,
+  onShare,
+  onRestore,
+  onDeleted,
+}: KeptBackupRowsProps): ReactNode {
   const app = useApp();
   const { t, language } = useTranslation();
   const confirm = useConfirm();
@@ -46,6 +52,12 @@ export function KeptBackupRows({ backup, onShare, onDeleted }: KeptBackupRowsPro
           value={formatSize(backup.size, language)}
         />
         <ListRow icon="share" label={t('backup.shareAgain')} onPress={onShare} />
+        <ListRow
+          icon="download"
+          label={t('backup.restore')}
+          value={describeContents(backup, t)}
+          onPress={onRestore}
+        />
         <ListRow icon="delete" label={t('common.delete')} isDestructive onPress={deleting.run} />
       </RowGroup>
     </>

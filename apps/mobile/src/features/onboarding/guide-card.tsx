@@ -41,7 +41,7 @@ export function GuideCard({ topic }: { topic: (typeof GUIDE_TOPICS)[number] }): 
 const styles = StyleSheet.create({
   card: { marginVertical: 'auto', gap: space.s16 },
   stage: {
-    height: 248,
+    height: 232,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s12,

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useApp } from '@/application/app';
+import { useImportToHome } from '@/application/backup/dialogs/use-import-to-home';
 import { useAction } from '@/application/hooks/use-action';
 import { updateProfile } from '@/application/profile/profile';
 import { Button } from '@/shared/components/controls/button';
@@ -26,6 +27,7 @@ export function GuideScreen(): ReactNode {
   const [page, setPage] = useState(0);
   const isLast = page === GUIDE_TOPICS.length - 1;
 
+  const importing = useImportToHome();
   const setLanguage = useAction('change language', (next: Language) =>
     updateProfile(app, { language: next }),
   );
@@ -66,10 +68,17 @@ export function GuideScreen(): ReactNode {
       actions={
         <>
           <PageDots page={page} />
-          <Banner message={finish.message ?? setLanguage.message} />
+          <Banner message={finish.message ?? setLanguage.message ?? importing.message} />
           <Button
             label={t(isLast ? 'common.done' : 'guide.next')}
             onPress={isLast ? finish.run : showNext}
+          />
+          <Button
+            kind="plain"
+            icon="download"
+            label={t('common.haveBackup')}
+            isBusy={importing.isBusy}
+            onPress={importing.chooseFile}
           />
         </>
       }

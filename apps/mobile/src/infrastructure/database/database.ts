@@ -10,6 +10,8 @@ export interface Database extends SqlReader {
   readTogether: <Value>(work: (sql: SqlReader) => Promise<Value>) => Promise<Value>;
   /** Runs in one transaction: all of it is stored, or none. */
   write: <Value>(work: Transaction<Value>) => Promise<Value>;
+  /** Copies the WAL into the main file. One bad bit in the WAL would drop every write after it. */
+  checkpoint: () => Promise<void>;
   /** Calls the listener after every write. Returns an unsubscribe function. */
   onChange: (listener: () => void) => () => void;
 }
@@ -27,6 +29,7 @@ export function createDatabase(connection: Connection, errorLog: ErrorLog): Data
       for (const listener of listeners) listener();
       return value;
     },
+    checkpoint: () => enqueue(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

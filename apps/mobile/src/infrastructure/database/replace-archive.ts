@@ -19,7 +19,8 @@ export async function replaceArchive(sql: Connection, archive: WholeArchive): Pr
   await insertLabels(sql, archive);
   await insertQuestions(sql, archive);
   await insertWorksheets(sql, archive);
-  await writeProfile(sql, archive.profile);
+  // Whoever has an archive needs neither the guide nor the recovery screen.
+  await writeProfile(sql, { ...archive.profile, onboardingSeen: true });
 }
 
 async function insertLabels(sql: Connection, { subjects, reasons }: WholeArchive): Promise<void> {

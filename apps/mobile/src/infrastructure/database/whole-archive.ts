@@ -73,3 +73,16 @@ export function countWholeArchive(sql: SqlReader): Promise<ArchiveCounts> {
        (SELECT COUNT(*) FROM worksheets) AS worksheets`,
   );
 }
+
+/** Whether the student has entered nothing yet. A question always has a subject. */
+export async function isArchiveBlank(sql: SqlReader): Promise<boolean> {
+  const rows = await sql.getAllAsync(
+    `SELECT 1 FROM subjects
+     UNION ALL SELECT 1 FROM worksheets
+     UNION ALL SELECT 1 FROM error_reasons WHERE NOT is_built_in
+     UNION ALL SELECT 1 FROM profile WHERE display_name IS NOT NULL OR avatar_type = 'photo'
+     LIMIT 1`,
+    [],
+  );
+  return rows.length === 0;
+}

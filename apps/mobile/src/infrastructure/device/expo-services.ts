@@ -9,7 +9,7 @@ import { screenshots } from './photos/screenshots';
 import { documentPicker } from './storage/document-picker';
 import { files } from './storage/files';
 import { sharing } from './storage/sharing';
-import { openConnection } from './storage/sqlite';
+import { moveDatabase, openConnection } from './storage/sqlite';
 import { createErrorLog } from './system/error-log';
 import { notifications } from './system/notifications';
 import { clock, system } from './system/system';
@@ -23,6 +23,7 @@ export const expoServices = {
   errorLog,
   system,
   openConnection,
+  moveDatabase,
   files,
   camera,
   photoPicker,

@@ -13,3 +13,7 @@ export interface Connection extends SqlReader {
     values: SqlValue[],
   ): Promise<{ lastInsertRowId: number; changes: number }>;
 }
+
+export interface ClosableConnection extends Connection {
+  closeAsync(): Promise<void>;
+}

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { AuthApi } from './auth-api';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
-import type { Connection } from './connection';
+import type { ClosableConnection } from './connection';
 import type { ErrorLog } from './error-log';
 import type { Files } from './files';
 import type { Network } from './network';
@@ -26,7 +26,9 @@ export interface Services extends OnlineServices {
   clock: Clock;
   errorLog: ErrorLog;
   system: System;
-  openConnection: () => Promise<Connection>;
+  openConnection: () => Promise<ClosableConnection>;
+  /** Moves the closed database to a path among `files`. The next connection starts an empty one. */
+  moveDatabase: (path: string) => Promise<void>;
   files: Files;
   camera: Camera;
   photoPicker: PhotoPicker;

@@ -14,8 +14,6 @@ const headSchema = z.object({ format: z.literal(FORMAT), version: z.int().positi
 
 const manifestSchema = z.object({
   exportedAt: z.iso.datetime(),
-  /** Paths that rows point to, whose files the exporting phone had already lost. */
-  missingFiles: z.array(z.string()),
   archive: archiveSchema,
 });
 

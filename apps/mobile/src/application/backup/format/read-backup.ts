@@ -2,7 +2,7 @@ import { Failure } from '@/application/errors/failure';
 import type { NewPath } from '@/application/files/stored-files';
 import { filePathsOf } from '@/infrastructure/database/file-references';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
-import type { Files } from '@/infrastructure/ports/files';
+import type { Bytes, Files } from '@/infrastructure/ports/files';
 import type { Job } from '@/shared/core/async/job';
 import type { Instant } from '@/shared/core/days';
 import { sumOf } from '@/shared/core/lists';
@@ -13,12 +13,12 @@ import { requireWithinLimits } from './limits';
 import { decodeManifest, MANIFEST_NAME } from './manifest';
 import { renameFiles } from './rename-files';
 
-/** A backup whose rows are sound and whose zip lists every file that it should. */
+/** A backup whose rows are sound. */
 export interface Backup {
   path: string;
   exportedAt: Instant;
   archive: WholeArchive;
-  /** How many files the exporting phone had already lost. */
+  /** How many of the files that its rows name are absent, empty or known to be damaged. */
   missingCount: number;
   unpackedBytes: number;
   zip: ZipFile;
@@ -33,32 +33,53 @@ export async function openBackup(files: Files, path: string): Promise<Backup> {
   const manifestEntry = findManifest(listed);
   requireWithinLimits(listed.map(({ size }) => size));
 
-  const { exportedAt, archive, missingFiles } = decodeManifest(await readEntry(zip, manifestEntry));
+  const { exportedAt, archive } = decodeManifest(await readEntry(zip, manifestEntry));
   const entries = entriesBeside(manifestEntry, listed);
   const wanted = filePathsOf(archive);
   const absent = wanted.filter((name) => !entries.has(name));
-  const excused = new Set(missingFiles);
-  if (!absent.every((name) => excused.has(name))) throw new Failure('backup.incomplete');
 
   const unpackedBytes = sumOf(wanted.map((name) => entries.get(name)?.size ?? 0));
   return { path, exportedAt, archive, missingCount: absent.length, unpackedBytes, zip, entries };
 }
 
-/** Stores a backup's files under fresh paths, and returns its rows pointing to those. */
+/**
+ * Stores a backup's files under fresh paths. Returns its rows pointing to those, and the names of
+ * the entries that proved damaged.
+ */
 export async function unpackBackup(
   files: Files,
   backup: Backup,
   newPath: NewPath,
   job: Job,
-): Promise<WholeArchive> {
+): Promise<{ archive: WholeArchive; damaged: string[] }> {
   const { renamed, renames } = renameFiles(backup.archive, newPath);
+  const damaged: string[] = [];
   for (const [index, { from, to }] of renames.entries()) {
     job.report({ done: index + 1, total: renames.length });
     await job.checkpoint();
     const entry = backup.entries.get(from);
-    if (entry) await files.write(to, await readEntry(backup.zip, entry));
+    if (!entry) continue;
+    const content = await readUnlessDamaged(backup.zip, entry);
+    if (content) await files.write(to, content);
+    else damaged.push(from);
   }
-  return renamed;
+  return { archive: renamed, damaged };
+}
+
+/** The same backup, with these entries counted as missing. */
+export function withoutEntries(backup: Backup, names: string[]): Backup {
+  const entries = new Map(backup.entries);
+  for (const name of names) entries.delete(name);
+  return { ...backup, entries, missingCount: backup.missingCount + names.length };
+}
+
+async function readUnlessDamaged(zip: ZipFile, entry: ZipEntry): Promise<Bytes | null> {
+  try {
+    return await readEntry(zip, entry);
+  } catch (error) {
+    if (error instanceof Failure && error.messageKey === 'backup.damaged') return null;
+    throw error;
+  }
 }
 
 /** A backup that was unpacked and zipped again may lie inside a folder. */
@@ -71,8 +92,9 @@ function findManifest(entries: ZipEntry[]): ZipEntry {
   return manifest;
 }
 
+/** An empty entry is no photo, so it counts as absent. */
 function entriesBeside(manifest: ZipEntry, entries: ZipEntry[]): Map<string, ZipEntry> {
   const folder = manifest.name.slice(0, -MANIFEST_NAME.length);
-  const inFolder = entries.filter(({ name }) => name.startsWith(folder));
+  const inFolder = entries.filter(({ name, size }) => name.startsWith(folder) && size > 0);
   return new Map(inFolder.map((entry) => [entry.name.slice(folder.length), entry]));
 }

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import JSZip from 'jszip';
-import { Failure } from '@/application/errors/failure';
+import { Failure, failWith } from '@/application/errors/failure';
 import type { Bytes } from '@/infrastructure/ports/files';
 import { joinBytes } from './join-bytes';
 import type { ZipEntry } from './list-entries';
@@ -13,6 +13,13 @@ import {
   writeField,
 } from './records';
 import type { ZipFile } from './zip-file';
+
+declare module 'jszip' {
+  interface JSZipObject {
+    /** jszip documents this method, and its types leave it out. */
+    internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array>;
+  }
+}
 
 const ENCRYPTED_FLAG = 1;
 const METHODS = { stored: 0, deflated: 8 };
@@ -30,12 +37,10 @@ export async function readEntry(zip: ZipFile, entry: ZipEntry): Promise<Bytes> {
     readField(header, LOCAL_HEADER.extraLength);
   const packed = await zip.read(entry.headerOffset, headerLength + entry.packedSize);
 
-  const unpacked = await unpackOnlyEntry(zipOfOne(entry, packed));
-  // If damage makes an entry's name look like a folder's, jszip empties it without complaint.
-  if (unpacked?.byteLength !== entry.size) throw new Failure('backup.damaged');
-
+  const content = await unpackOnlyEntry(zipOfOne(entry, packed), entry.size).catch(
+    failWith('backup.damaged'),
+  );
   // jszip's own check goes a byte at a time, and this library sixteen. Its result is signed.
-  const content = new Uint8Array(unpacked);
   if (CRC32.buf(content) >>> 0 !== entry.crc) throw new Failure('backup.damaged');
   return content;
 }
@@ -56,11 +61,27 @@ function zipOfOne(entry: ZipEntry, packed: Bytes): Bytes {
   return joinBytes([packed, directory, end]);
 }
 
-async function unpackOnlyEntry(bytes: Bytes): Promise<ArrayBuffer | undefined> {
-  try {
-    const { files } = await JSZip.loadAsync(bytes);
-    return await Object.values(files)[0]?.async('arraybuffer');
-  } catch (cause) {
-    throw new Failure('backup.damaged', { cause });
-  }
+/** Stops once the output passes `size`. By itself, jszip would inflate all of it and then compare. */
+async function unpackOnlyEntry(zip: Bytes, size: number): Promise<Bytes> {
+  const [file] = Object.values((await JSZip.loadAsync(zip)).files);
+  if (!file) throw new Error('The zip has no entry.');
+  const stream = file.internalStream('uint8array');
+  const chunks: Uint8Array[] = [];
+  let length = 0;
+
+  await new Promise<void>((resolve, reject) => {
+    stream.on('data', (chunk) => {
+      length += chunk.length;
+      if (length <= size) {
+        chunks.push(chunk);
+      } else {
+        stream.pause();
+        resolve();
+      }
+    });
+    stream.on('error', reject).on('end', resolve).resume();
+  });
+  // It can also fall short: jszip empties an entry whose damaged name looks like a folder's.
+  if (length !== size) throw new Error('The entry is not of its stated size.');
+  return joinBytes(chunks);
 }

@@ -11,7 +11,7 @@ function fileAt(path: string): File {
   return new File(archiveFolder(), path);
 }
 
-function newFileAt(path: string): File {
+export function newFileAt(path: string): File {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

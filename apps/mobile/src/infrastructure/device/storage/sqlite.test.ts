@@ -1,10 +1,32 @@
+import { File } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { openConnection } from './sqlite';
+import { files } from './files';
+import { moveDatabase, openConnection } from './sqlite';
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.fn(),
+  defaultDatabaseDirectory: '/data/files/SQLite',
+}));
 
 test('the database gets a connection of its own', async () => {
   await openConnection();
 
   expect(openDatabaseAsync).toHaveBeenCalledWith('ramak.db', { useNewConnection: true });
+});
+
+test.each([
+  ['alone', ['']],
+  ['with-wal', ['', '-shm', '-wal']],
+])('a database moves with the files that it has beside it (%s)', async (folder, suffixes) => {
+  const originals = suffixes.map(
+    (suffix) => new File(`file:///data/files/SQLite/ramak.db${suffix}`),
+  );
+  for (const file of originals) file.create({ intermediates: true });
+
+  await moveDatabase(`${folder}/a.db`);
+
+  expect((await files.list(folder)).sort()).toEqual(
+    suffixes.map((suffix) => `${folder}/a.db${suffix}`),
+  );
+  expect(originals.filter((file) => file.exists)).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { MEGABYTE } from '@/application/backup/format/limits';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
 import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
 import { clockTimeOf } from '@/shared/core/clock-time';
@@ -6,6 +5,8 @@ import { dayOf, type Instant } from '@/shared/core/days';
 import type { Language } from '@/shared/core/profile';
 import { formatDay } from '@/shared/i18n/dates';
 import type { StringKey, Translate } from '@/shared/i18n/translate';
+import { MEGABYTE } from '../format/limits';
+import type { KeptBackup } from '../kept-backup';
 
 /** What the screens count, in the order that they show it. Each has a string of its name. */
 export const COUNTED: (keyof ArchiveCounts)[] = ['questions', 'attempts', 'worksheets'];
@@ -23,4 +24,9 @@ export function formatSize(bytes: number, language: Language): string {
 
 export function backupProgress(title: StringKey, t: Translate): ProgressOptions {
   return { icon: 'archive', title: t(title), message: t('backup.keepOpen') };
+}
+
+export function describeContents({ contents }: KeptBackup, t: Translate): string {
+  if (!contents) return t('backup.cannotOpen');
+  return t('common.questions', { count: contents.archive.questions.length });
 }

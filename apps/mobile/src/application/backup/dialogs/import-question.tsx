@@ -1,7 +1,6 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Backup } from '@/application/backup/format/read-backup';
 import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
 import type { ConfirmOptions } from '@/shared/components/dialogs/confirm-dialog';
 import { Text } from '@/shared/components/display/text';
@@ -10,6 +9,7 @@ import { translators } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
+import type { Backup } from '../format/read-backup';
 import { COUNTED, formatMoment } from './wording';
 
 interface Comparison {
@@ -18,15 +18,17 @@ interface Comparison {
 }
 
 /** What the student is asked before a backup takes the place of the archive. */
-export function replaceWarning(
-  { backup, current }: Comparison,
+export function importQuestion(
+  { backup, current, isBlank }: Comparison & { isBlank: boolean },
   language: Language,
 ): ConfirmOptions {
   const t = translators[language];
+  const kind = isBlank ? 'load' : 'replace';
   return {
-    title: t('backup.replaceTitle'),
-    message: t('backup.replaceMessage', { date: formatMoment(backup.exportedAt, language) }),
-    confirmLabel: t('backup.replace'),
+    title: t(`backup.${kind}Title`),
+    message: t(`backup.${kind}Message`, { date: formatMoment(backup.exportedAt, language) }),
+    confirmLabel: t(`backup.${kind}`),
+    isHarmless: isBlank,
     details: (
       <>
         <CountTable backup={backup} current={current} />

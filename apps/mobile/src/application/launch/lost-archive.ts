@@ -1,0 +1,21 @@
+import { readProfile } from '@/infrastructure/database/profile';
+import { isArchiveBlank } from '@/infrastructure/database/whole-archive';
+import type { SqlReader } from '@/infrastructure/ports/connection';
+import type { Files } from '@/infrastructure/ports/files';
+import { BACKUP_FOLDER } from '../backup/kept-backup';
+import { ARCHIVE_FOLDERS, listFolders } from '../files/stored-files';
+import { STRAY_FOLDER } from '../files/strays';
+import { DAMAGED_FOLDER } from './open-database';
+
+/** A fresh install has no file in any of these. */
+export const FOLDERS_IN_USE = [...ARCHIVE_FOLDERS, STRAY_FOLDER, BACKUP_FOLDER, DAMAGED_FOLDER];
+
+/**
+ * Whether a new database lies among the files of an older one. Every way out of the recovery screen
+ * marks the guide as seen when it commits, so until then each launch finds the same answer.
+ */
+export async function isArchiveLost(sql: SqlReader, files: Files): Promise<boolean> {
+  const { onboardingSeen } = await readProfile(sql);
+  if (onboardingSeen || !(await isArchiveBlank(sql))) return false;
+  return (await listFolders(files, FOLDERS_IN_USE)).length > 0;
+}

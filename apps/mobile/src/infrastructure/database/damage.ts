@@ -1,0 +1,24 @@
+import type { SqlReader } from '../ports/connection';
+import { getRow } from './database';
+
+/** SQLite's own words. On Android, expo-sqlite garbles the error's number. */
+const DAMAGE_MESSAGES = [
+  'file is not a database',
+  'unsupported file format',
+  'database disk image is malformed',
+  'malformed database schema',
+];
+
+class DamagedPages extends Error {}
+
+/** Reads every page, since a damaged one would otherwise fail only the screens that need it. */
+export async function requireSoundPages(sql: SqlReader): Promise<void> {
+  const row = await getRow<{ quick_check: string }>(sql, 'PRAGMA quick_check(1)');
+  if (row.quick_check !== 'ok') throw new DamagedPages(row.quick_check);
+}
+
+/** False for a failure that may pass, such as a full disk or a locked file. */
+export function isDamage(error: unknown): boolean {
+  if (error instanceof DamagedPages) return true;
+  return DAMAGE_MESSAGES.some((message) => String(error).includes(message));
+}
