@@ -8,6 +8,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app';
 
+/** The `meta` of a query that is read again after every write. */
+export const FOLLOWS_DATABASE = { followsDatabase: true };
+
 const DATABASE_QUERIES: QueryFilters = { predicate: ({ meta }) => meta?.followsDatabase === true };
 
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
@@ -30,7 +33,7 @@ export function createQueryClient(errorLog: ErrorLog): QueryClient {
   });
 }
 
-async function refreshDatabaseQueries(client: QueryClient): Promise<void> {
+export async function refreshDatabaseQueries(client: QueryClient): Promise<void> {
   // Invalidating does not restart a first read, which may have seen rows from before the write.
   await client.cancelQueries(DATABASE_QUERIES);
   await client.invalidateQueries(DATABASE_QUERIES);

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useIsFocused } from 'expo-router';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { useApp } from '../app';
+import { FOLLOWS_DATABASE } from './query-provider';
 
 interface Options {
   /** For a filter: the old inputs' data stays, flagged by `isPlaceholderData`, until the new is read. */
@@ -26,6 +27,6 @@ export function useDatabaseQuery<Inputs extends unknown[], Data>(
     queryFn: () => read(database, ...inputs),
     enabled: isFocused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    meta: { followsDatabase: true },
+    meta: FOLLOWS_DATABASE,
   });
 }

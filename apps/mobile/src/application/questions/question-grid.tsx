@@ -1,18 +1,19 @@
 import { space } from '@ramak/tokens';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
-import { searchQuestions, type QuestionFilter } from '@/infrastructure/database/question-search';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { SectionList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { QuestionFilter } from '@/infrastructure/database/question-search';
 import { Loaded } from '@/shared/components/status/loaded';
-import { chunked } from '@/shared/core/lists';
 import type { Question } from '@/shared/core/question';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
-import { useDatabaseQuery } from '../queries/use-database-query';
+import { GridRow, HALF_GAP, SampleRow } from './grid-row';
+import { useMatchCount, useQuestionsAround } from './use-questions-around';
 
-const FIRST_PAGE_SIZE = 48;
+const ESTIMATED_ROW_HEIGHT = 208;
 
 interface QuestionGridProps {
-  /** Must keep its identity between renders. */
+  /** A new object scrolls the grid to the top, so it must keep its identity between renders. */
   filter: QuestionFilter;
   header: ReactElement;
   /** Stays at the top once the header has scrolled away. */
@@ -21,7 +22,10 @@ interface QuestionGridProps {
   renderTile: (question: Question) => ReactNode;
 }
 
-/** The questions that pass a filter, newest first, read as far as the student has scrolled. */
+/**
+ * The questions that pass a filter, newest first. The list has rows of one height for all of
+ * them, with blank tiles for those that are not loaded, so loading or dropping a page moves nothing.
+ */
 export function QuestionGrid({
   filter,
   header,
@@ -31,33 +35,64 @@ export function QuestionGrid({
 }: QuestionGridProps): ReactNode {
   const colors = useColors();
   const { gutter, gridColumns } = useLayout();
+  const list = useRef<SectionList<number>>(null);
+  useScrollToTop(list);
 
-  // Each page is as long as all before it, and they are read as one. So a change anywhere shows
-  // at once, and scrolling to the end reads no more than twice the list.
-  const [extent, setExtent] = useState({ filter, limit: FIRST_PAGE_SIZE });
-  const limit = extent.filter === filter ? extent.limit : FIRST_PAGE_SIZE;
-  const query = useDatabaseQuery('questions', searchQuestions, [filter, limit], {
-    keepsPreviousData: true,
-  });
-  const questions = query.data ?? [];
+  const [headerHeight, measureHeader] = useHeight(0);
+  const [pinnedHeight, measurePinned] = useHeight(0);
+  const [rowHeight, measureRow] = useHeight(ESTIMATED_ROW_HEIGHT);
 
-  function readMore(): void {
-    if (questions.length === limit) setExtent({ filter, limit: 2 * limit });
+  const [view, setView] = useState({ filter, topRow: 0 });
+  if (view.filter !== filter) setView({ filter, topRow: 0 });
+  useEffect(() => {
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filter]);
+
+  const countQuery = useMatchCount(filter);
+  const count = countQuery.data ?? 0;
+  const query = useQuestionsAround(view.topRow * gridColumns, count, filter);
+  const rowCount = query.isError ? 0 : Math.ceil(count / gridColumns);
+  const rows = useMemo(() => Array.from({ length: rowCount }, (_, row) => row), [rowCount]);
+
+  function questionsIn(row: number): (Question | undefined)[] {
+    const { questions = [], start = 0 } = query.data ?? {};
+    const first = row * gridColumns;
+    const length = Math.min(gridColumns, count - first);
+    return Array.from({ length }, (_, column) => questions[first + column - start]);
+  }
+
+  /** The list counts the pinned header as its first item, and an empty footer as its last. */
+  function layoutOf(index: number): { index: number; offset: number; length: number } {
+    if (index === 0) return { index, offset: headerHeight, length: pinnedHeight };
+    const offset = headerHeight + pinnedHeight + (index - 1) * rowHeight;
+    return { index, offset, length: index > rowCount ? 0 : rowHeight };
   }
 
   return (
     <SectionList
-      sections={[{ data: query.isError ? [] : chunked(questions, gridColumns) }]}
+      ref={list}
+      sections={[{ data: rows }]}
+      keyExtractor={(_, index) => String(index)}
+      getItemLayout={(_, index) => layoutOf(index)}
       initialNumToRender={6}
       windowSize={7}
       stickySectionHeadersEnabled
       keyboardShouldPersistTaps="handled"
-      onEndReached={readMore}
+      onViewableItemsChanged={({ viewableItems }) => {
+        // The pinned header is reported too, without an index.
+        const [topRow] = viewableItems.flatMap(({ index }) => index ?? []);
+        if (topRow !== undefined && topRow !== view.topRow) setView({ filter, topRow });
+      }}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <View onLayout={measureHeader} style={styles.header}>
+          {header}
+          <SampleRow onLayout={measureRow} />
+        </View>
+      }
       renderSectionHeader={() => (
         <View
+          onLayout={measurePinned}
           style={[
             styles.pinned,
             { backgroundColor: colors.page, marginHorizontal: -gutter, paddingHorizontal: gutter },
@@ -67,31 +102,32 @@ export function QuestionGrid({
         </View>
       )}
       renderItem={({ item: row }) => (
-        <View style={styles.row}>
-          {row.map((question) => (
-            <View key={question.id} style={[styles.cell, { width: `${100 / gridColumns}%` }]}>
-              {renderTile(question)}
-            </View>
-          ))}
-        </View>
+        <GridRow questions={questionsIn(row)} height={rowHeight} renderTile={renderTile} />
       )}
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
-        <Loaded query={query} skeleton={[180, 180]}>
-          {(found) => found.length === 0 && whenEmpty}
+        <Loaded<unknown> query={query.isError ? query : countQuery} skeleton={[180, 180]}>
+          {() => count === 0 && whenEmpty}
         </Loaded>
       }
     />
   );
 }
 
-const HALF_GAP = space.s12 / 2;
+function useHeight(initial: number): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(initial);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen measures 0, and rows of that height would lose the scroll position.
+    if (layout.height > 0) setHeight(Math.ceil(layout.height));
+  }
+
+  return [height, measure];
+}
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: space.s12 },
-  header: { gap: space.s12, marginBottom: space.s4 },
+  content: { flexGrow: 1, paddingBottom: space.s12 },
+  header: { gap: space.s12, paddingTop: space.s12, paddingBottom: space.s4 },
   pinned: { paddingVertical: HALF_GAP },
-  row: { flexDirection: 'row', marginHorizontal: -HALF_GAP },
-  cell: { padding: HALF_GAP },
   footer: { flexGrow: 1 },
 });

@@ -1,13 +1,13 @@
 import { corners, paperColors, space } from '@ramak/tokens';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { Badge } from '@/shared/components/display/badge';
 import { cardSurface } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
 import { Photo } from '@/shared/components/photos/photo';
-import type { Question } from '@/shared/core/question';
+import type { Question, Stage } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useApp } from '../app';
@@ -21,7 +21,7 @@ interface QuestionTileProps {
   onLongPress?: () => void;
 }
 
-export function QuestionTile({
+export const QuestionTile = memo(function QuestionTile({
   question,
   subject,
   picking,
@@ -72,6 +72,22 @@ export function QuestionTile({
       )}
     </Touchable>
   );
+});
+
+const TWO_EMPTY_LINES = ' \n ';
+
+/** Stands in for a question that is not loaded. It needs as much room as any tile of its stage. */
+export function BlankTile({ stage = 'wrong' }: { stage?: Stage }): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={[cardSurface(colors), styles.tile]}>
+      <View style={[styles.photo, { backgroundColor: colors.well }]} />
+      <Text kind="small">{TWO_EMPTY_LINES}</Text>
+      <View style={styles.invisible}>
+        <Badge kind={stage} />
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -79,12 +95,14 @@ const styles = StyleSheet.create({
   picked: { padding: space.s8 - 1 },
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: space.s8 },
   caption: { flexGrow: 1 },
+  invisible: { opacity: 0 },
   disc: {
     position: 'absolute',
     top: space.s4,
     right: space.s4,
     minWidth: 26,
     minHeight: 26,
+    paddingHorizontal: space.s4,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

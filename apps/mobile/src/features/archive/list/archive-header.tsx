@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withNoReason } from '@/application/labels/read-labels';
 import { useSelection } from '@/application/questions/selection';
+import { useMatchCount } from '@/application/questions/use-questions-around';
 import type { QuestionFilter } from '@/infrastructure/database/question-search';
 import { Button } from '@/shared/components/controls/button';
 import { Chip } from '@/shared/components/controls/chip';
@@ -30,6 +31,7 @@ export function ArchiveHeader({
 }: FilterProps & { total: number | undefined }): ReactNode {
   const { t } = useTranslation();
   const { isSelecting, picked, start, stop } = useSelection((selection) => selection);
+  const { data: matchCount } = useMatchCount(filter);
   const [showsSearch, setShowsSearch] = useState(false);
   const [showsFilters, setShowsFilters] = useState(false);
   const isFiltering =
@@ -40,7 +42,7 @@ export function ArchiveHeader({
     onChange({ ...filter, search: '' });
   }
 
-  const count = total === undefined ? ' ' : t('common.questions', { count: total });
+  const count = matchCount === undefined ? ' ' : t('common.questions', { count: matchCount });
   if (!total) return <ScreenTitle overline={count} title={t('common.archive')} />;
 
   return (

@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { SectionList } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
 import { covers } from '@test/support/canvas';
-import { ANY_TILE } from '@test/support/journeys';
-import { controlNames, settle, tap, type } from '@test/support/student';
+import { addQuestion, ANY_TILE } from '@test/support/journeys';
+import { controlNames, tap, type } from '@test/support/student';
 
 const MATH = { subject: 'Math' };
 const PHYSICS = { subject: 'Physics', topic: 'Optics', stage: 'closed' };
@@ -14,6 +13,7 @@ async function archiveOf(...questions) {
   const app = await anApp();
   for (const fields of questions) await seedQuestion(app, fields);
   await renderApp(app, '/archive');
+  return app;
 }
 
 function tiles() {
@@ -32,22 +32,38 @@ test('a thumbnail shows the covers of its photo', async () => {
   expect(covers()[0].props).toMatchObject({ x: 600, y: 450, width: 300, height: 90 });
 });
 
-test('reaching the end of the list reads further', async () => {
-  await archiveOf(...Array(70).fill(MATH));
-  const list = screen.UNSAFE_getByType(SectionList);
-  const countRead = () => list.props.sections[0].data.flat().length;
-  expect(countRead()).toBe(48);
-
-  fireEvent(list, 'endReached');
-  await settle();
-
-  expect(countRead()).toBe(70);
-});
-
 test('a subject chip filters the archive', async () => {
   await archiveOf(MATH, PHYSICS);
 
   await tap('Math');
+
+  expect(tiles()).toEqual(['Math, Wrong']);
+});
+
+test('the header counts the results', async () => {
+  await archiveOf(MATH, MATH, PHYSICS);
+
+  await tap('Math');
+
+  expect(screen.getByText('2 QUESTIONS')).toBeOnTheScreen();
+});
+
+test('a leftover filter does not hide a question just added', async () => {
+  const app = await archiveOf(PHYSICS);
+  await tap('Physics');
+
+  await tap('Home');
+  await addQuestion(app);
+  await tap('Archive');
+
+  expect(tiles()).toContain('Math, Wrong');
+});
+
+test('a filter outlasts deleting the newest question', async () => {
+  await archiveOf(PHYSICS, MATH, MATH);
+  await tap('Math');
+
+  for (const name of ['Math, Wrong', 'Delete', 'Delete question']) await tap(name);
 
   expect(tiles()).toEqual(['Math, Wrong']);
 });

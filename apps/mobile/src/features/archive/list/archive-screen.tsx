@@ -1,39 +1,29 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { readLabels, type Labels } from '@/application/labels/read-labels';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { useSelection } from '@/application/questions/selection';
 import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
-import { countQuestions } from '@/infrastructure/database/questions';
-import type { SqlReader } from '@/infrastructure/ports/connection';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Screen } from '@/shared/components/layout/screen';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { NotLoaded } from '@/shared/components/status/loaded';
 import { nameOf } from '@/shared/core/labels';
-import type { Language } from '@/shared/core/profile';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ArchiveHeader } from './archive-header';
+import { readArchiveOverview } from './archive-overview';
 import { SelectableTile } from './selectable-tile';
 import { SelectionActions } from './selection-actions';
 import { useArchiveFilter } from './use-archive-filter';
 
-async function readOverview(
-  sql: SqlReader,
-  language: Language,
-): Promise<Labels & { total: number }> {
-  return { ...(await readLabels(sql, language)), total: await countQuestions(sql) };
-}
-
 export function ArchiveScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const overview = useDatabaseQuery('archive overview', readOverview, [language], {
+  const overview = useDatabaseQuery('archive overview', readArchiveOverview, [language], {
     keepsPreviousData: true,
   });
-  const { subjects = [], reasons = [], total } = overview.data ?? {};
-  const [filter, setFilter] = useArchiveFilter({ subjects, reasons });
+  const { subjects = [], reasons = [], total, newestId = 0 } = overview.data ?? {};
+  const [filter, setFilter] = useArchiveFilter({ subjects, reasons }, newestId);
   const isSelecting = useSelection((selection) => selection.isSelecting) && Boolean(total);
   useBackStopsSelecting(isSelecting);
   useLeavingEndsEmptySelection();

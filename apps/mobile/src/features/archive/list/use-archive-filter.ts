@@ -7,12 +7,22 @@ function isDeleted(id: number | null, labels: Label[]): boolean {
   return id !== null && nameOf(labels, id) === null;
 }
 
-/** A filter on a subject or reason that has since been deleted lapses, as no chip could end it. */
-export function useArchiveFilter({
-  subjects,
-  reasons,
-}: Labels): [QuestionFilter, (filter: QuestionFilter) => void] {
+/**
+ * The filter ends when a question is added, which it might hide, and when its subject or reason is
+ * deleted, since no chip could end it then.
+ */
+export function useArchiveFilter(
+  { subjects, reasons }: Labels,
+  newestId: number,
+): [QuestionFilter, (filter: QuestionFilter) => void] {
   const [filter, setFilter] = useState(EVERY_QUESTION);
+  const [previousNewestId, setPreviousNewestId] = useState(newestId);
+  if (newestId !== previousNewestId) {
+    setPreviousNewestId(newestId);
+    // A new object, so that the grid scrolls up to the new question even if nothing was filtered.
+    if (newestId > previousNewestId) setFilter({ ...EVERY_QUESTION });
+  }
+
   const hasLapsed =
     isDeleted(filter.subjectId, subjects) || filter.reasonIds.some((id) => isDeleted(id, reasons));
   return [hasLapsed ? EVERY_QUESTION : filter, setFilter];
