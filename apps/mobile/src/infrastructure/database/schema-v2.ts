@@ -33,6 +33,9 @@ const STATEMENTS = `
     content TEXT NOT NULL,
     PRIMARY KEY (draft_kind, id)
   ) STRICT;
+
+  -- attempts_by_time serves the same queries.
+  DROP INDEX misses_by_time;
 `;
 
 export async function migrateToVersion2(sql: Connection): Promise<void> {
