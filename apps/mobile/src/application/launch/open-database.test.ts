@@ -46,3 +46,9 @@ test('a database from a newer release is not taken for damage', async () => {
 
   expect(app.files.paths()).toEqual([]);
 });
+
+test('constraints hold again after the check for damage', async () => {
+  const { connection } = await anApp();
+
+  await expect(connection.execAsync("UPDATE profile SET language = 'de'")).rejects.toThrow('CHECK');
+});

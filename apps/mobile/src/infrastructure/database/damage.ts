@@ -1,4 +1,4 @@
-import type { SqlReader } from '../ports/connection';
+import type { Connection } from '../ports/connection';
 import { getRow } from './database';
 
 /** SQLite's own words. On Android, expo-sqlite garbles the error's number. */
@@ -12,8 +12,11 @@ const DAMAGE_MESSAGES = [
 class DamagedPages extends Error {}
 
 /** Reads every page, since a damaged one would otherwise fail only the screens that need it. */
-export async function requireSoundPages(sql: SqlReader): Promise<void> {
+export async function requireSoundPages(sql: Connection): Promise<void> {
+  // Testing every row's CHECK constraints again would take three quarters of the time.
+  await sql.execAsync('PRAGMA ignore_check_constraints = ON');
   const row = await getRow<{ quick_check: string }>(sql, 'PRAGMA quick_check(1)');
+  await sql.execAsync('PRAGMA ignore_check_constraints = OFF');
   if (row.quick_check !== 'ok') throw new DamagedPages(row.quick_check);
 }
 
