@@ -13,5 +13,5 @@ export async function eraseApp(app: App): Promise<void> {
     for (const { name } of tables) await sql.execAsync(`DROP TABLE ${name}`);
     await sql.execAsync('PRAGMA user_version = 0');
   });
-  await removeFiles(app, await listFolders(app.files, [...FOLDERS_IN_USE, 'transit', 'drafts']));
+  await removeFiles(app, await listFolders(app.files, [...FOLDERS_IN_USE, 'transit']));
 }

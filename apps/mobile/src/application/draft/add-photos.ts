@@ -117,6 +117,6 @@ async function copyAsPage(
   store: DraftStore,
   { uri, fileName }: OriginalPhoto,
 ): Promise<DraftPage> {
-  const path = await copyIntoDraft(app, store.kind, uri);
+  const path = await copyIntoDraft(app, store.kind, 'original', uri);
   return { ...newDraftPage(store.newId(), path), fileName };
 }

@@ -2,11 +2,12 @@
  * A draft's files are copied out of the cache, which the system may empty. They are deleted only
  * when a draft is saved or discarded, so a stored draft never names a file that is gone.
  */
+import { findDraftFields } from '@/infrastructure/database/drafts';
 import type { DraftKind } from '@/shared/core/draft';
 import type { App } from '../app';
 import { removeFiles } from '../files/stored-files';
 
-const DRAFT_FOLDER = 'drafts';
+export const DRAFT_FOLDER = 'drafts';
 
 let filesNamed = 0;
 
@@ -15,11 +16,23 @@ function prefixOf(kind: DraftKind): string {
 }
 
 /** Resolves with the path of the copy. Decoders go by a file's content, so any format can be `.jpg`. */
-export async function copyIntoDraft(app: App, kind: DraftKind, uri: string): Promise<string> {
+export async function copyIntoDraft(
+  app: App,
+  kind: DraftKind,
+  role: 'original' | 'prepared',
+  uri: string,
+): Promise<string> {
   filesNamed += 1;
-  const path = `${prefixOf(kind)}${app.launchId}-${filesNamed}.jpg`;
+  const path = `${prefixOf(kind)}${role}-${app.launchId}-${filesNamed}.jpg`;
   await app.files.copyIn(uri, path);
   return path;
+}
+
+/** The originals of new questions whose draft is gone, as it is when the database was lost. */
+export async function listLostOriginals({ database, files }: App): Promise<string[]> {
+  if (await findDraftFields(database, 'new')) return [];
+  const paths = await files.list(DRAFT_FOLDER);
+  return paths.filter((path) => path.startsWith(`${prefixOf('new')}original-`));
 }
 
 /** Also removes whatever an earlier draft of this kind left behind. */

@@ -31,7 +31,7 @@ export async function cropPhotos(
       const picture = pictures[index];
       if (!picture) throw new Error('A frame was not cropped.');
       const { uri, ...size } = picture;
-      const path = await copyIntoDraft(app, store.kind, uri);
+      const path = await copyIntoDraft(app, store.kind, 'prepared', uri);
       ready.push({ ...photo, status: 'ready', picture: { path, ...size } });
     }
     return ready;

@@ -5,7 +5,7 @@ import { insertWorksheet } from '@/infrastructure/database/worksheets';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Job } from '@/shared/core/async/job';
-import { WHOLE_PHOTO, type Size } from '@/shared/core/canvas/geometry';
+import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { dayOf, type Instant } from '@/shared/core/days';
 import type { QuestionPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
@@ -13,7 +13,7 @@ import { translators } from '@/shared/i18n/translate';
 import type { App } from '../app';
 import { writeWithProfile } from '../profile/profile';
 import { removeDuplicateStrays } from './duplicate-strays';
-import { discardFiles, removeFiles, withNewFiles, type Folder } from './stored-files';
+import { discardFiles, removeFiles, withNewFiles } from './stored-files';
 import { listStrays } from './strays';
 
 /**
@@ -27,55 +27,56 @@ export async function bringBackStrays(
   await removeDuplicateStrays(app, job);
   const strays = await listStrays(app);
 
-  const photos: QuestionPhoto[] = [];
-  for (const [index, path] of strays.photos.entries()) {
-    job.report({ done: index + 1, total: strays.photos.length });
-    await job.checkpoint();
-    const size = await measure(app, path);
-    if (size) photos.push({ ...size, path, covers: [] });
-  }
+  const readable = await withNewFiles(app, async (newPath) => {
+    const photosByStray = new Map<string, QuestionPhoto>();
+    for (const [index, stray] of strays.photos.entries()) {
+      job.report({ done: index + 1, total: strays.photos.length });
+      await job.checkpoint();
+      const photo = await storePhoto(app, stray, newPath('photos'));
+      if (photo) photosByStray.set(stray, photo);
+    }
 
-  await storeCopies(app, photos, strays.worksheets, job);
-  await removeFiles(app, [...photos.map(({ path }) => path), ...strays.worksheets]);
-  return { questionCount: photos.length, unreadableCount: strays.photos.length - photos.length };
+    const pdfPaths: string[] = [];
+    for (const stray of strays.worksheets) {
+      const path = newPath('worksheets');
+      await app.files.copyIn(app.files.uriOf(stray), path);
+      pdfPaths.push(path);
+    }
+
+    await job.checkpoint();
+    await insertRows(app, [...photosByStray.values()], pdfPaths);
+    return [...photosByStray.keys()];
+  });
+
+  await removeFiles(app, [...readable, ...strays.worksheets]);
+  return {
+    questionCount: readable.length,
+    unreadableCount: strays.photos.length - readable.length,
+  };
 }
 
-async function measure(app: App, path: string): Promise<Size | null> {
+/** A stray may be a draft's full-size original, so it is resized like any new photo. */
+async function storePhoto(app: App, stray: string, path: string): Promise<QuestionPhoto | null> {
   const pictures = await app.photoProcessor
-    .crop(app.files.uriOf(path), 0, [WHOLE_PHOTO])
+    .crop(app.files.uriOf(stray), 0, [WHOLE_PHOTO])
     .catch(logAs(app.errorLog, 'read stray photo'));
   const picture = pictures?.[0];
   if (!picture) return null;
-  await discardFiles(app, [picture.uri]);
-  return { width: picture.width, height: picture.height };
+  await app.files.copyIn(picture.uri, path).finally(() => discardFiles(app, [picture.uri]));
+  return { path, width: picture.width, height: picture.height, covers: [] };
 }
 
-function storeCopies(app: App, photos: QuestionPhoto[], pdfs: string[], job: Job): Promise<void> {
+function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {
   const t = translators[app.profile.getState().language];
   const now = app.clock.now().toISOString();
 
-  return withNewFiles(app, async (newPath) => {
-    async function copy(stray: string, folder: Folder): Promise<string> {
-      await job.checkpoint();
-      const path = newPath(folder);
-      await app.files.copyIn(app.files.uriOf(stray), path);
-      return path;
+  return writeWithProfile(app, async (sql) => {
+    await insertBareQuestions(sql, t('recovery.subject'), photos, now);
+    for (const [index, filePath] of pdfPaths.entries()) {
+      const title = t('recovery.worksheet', { number: index + 1 });
+      await insertWorksheet(sql, { title, filePath, questionIds: [], createdAt: now });
     }
-
-    const storedPhotos: QuestionPhoto[] = [];
-    const storedPdfs: string[] = [];
-    for (const photo of photos)
-      storedPhotos.push({ ...photo, path: await copy(photo.path, 'photos') });
-    for (const pdf of pdfs) storedPdfs.push(await copy(pdf, 'worksheets'));
-
-    await writeWithProfile(app, async (sql) => {
-      await insertBareQuestions(sql, t('recovery.subject'), storedPhotos, now);
-      for (const [index, filePath] of storedPdfs.entries()) {
-        const title = t('recovery.worksheet', { number: index + 1 });
-        await insertWorksheet(sql, { title, filePath, questionIds: [], createdAt: now });
-      }
-      await writeProfile(sql, { onboardingSeen: true });
-    });
+    await writeProfile(sql, { onboardingSeen: true });
   });
 }
 

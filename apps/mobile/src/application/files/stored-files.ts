@@ -6,6 +6,7 @@
 import type { ArchiveFolder } from '@/infrastructure/database/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
+import { createJob } from '@/shared/core/async/job';
 import type { App } from '../app';
 
 /** `transit` holds a backup while it is written or read. No row ever points there. */
@@ -42,7 +43,12 @@ export async function withNewFiles<Value>(
 
 /** Removes files that no row points to. One that will not go is left for the next sweep. */
 export async function removeFiles(app: App, paths: string[]): Promise<void> {
-  for (const path of paths) await app.files.remove(path).catch(logAs(app.errorLog, 'remove file'));
+  // Expo deletes on the JavaScript thread, so thousands of files would freeze the screen.
+  const job = createJob();
+  for (const path of paths) {
+    await app.files.remove(path).catch(logAs(app.errorLog, 'remove file'));
+    await job.checkpoint();
+  }
 }
 
 /** Removes temporary files. One that will not go is in the cache, which the system empties. */

@@ -1,4 +1,5 @@
 import { createJob } from '@/shared/core/async/job';
+import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft';
 import { allowLoggedErrors } from '@test/fakes/error-log';
 import { pictureBytes, readPicture, UNREADABLE } from '@test/fakes/photos';
 import {
@@ -14,6 +15,10 @@ import { failEachWrite } from '@test/support/failing-writes';
 import { anApp, relaunch } from '@test/support/launch';
 import { relaunchWithDatabase, removed } from '@test/support/lost-database';
 import { storedWorksheets } from '@test/support/worksheets';
+import { pickDraftPhotos } from '../draft/add-photos';
+import { closeDraft } from '../draft/close-draft';
+import { createDraftStore } from '../draft/draft-store';
+import { prepareWaitingPhotos } from '../draft/prepare-photos';
 import { deleteQuestions } from '../questions/save-questions';
 import { bringBackStrays } from './bring-back-strays';
 import { withNewFiles } from './stored-files';
@@ -26,11 +31,36 @@ async function questionPictureNames(app) {
   return (await storedQuestions(app)).map(({ photo }) => pictureNameAt(app, photo.path));
 }
 
+async function aPhoneWithADraft() {
+  const app = await anApp();
+  const store = createDraftStore(app, EMPTY_DRAFT);
+  app.photoPicker.willPick({ name: 'unsaved' });
+  await pickDraftPhotos(app, store, NEW_QUESTIONS);
+  await prepareWaitingPhotos(app, store);
+  await closeDraft(app, store);
+  return app;
+}
+
 describe('a launch', () => {
   test('without the database keeps every file', async () => {
     const app = await relaunchWithDatabase(removed, await aFullPhone());
 
     expect(await app.files.list('strays')).toHaveLength(6);
+  });
+
+  test('without the database keeps the originals of a draft', async () => {
+    const app = await aPhoneWithADraft();
+
+    const next = await relaunchWithDatabase(removed, app);
+    await bringBack(next);
+
+    expect(await questionPictureNames(next)).toEqual(['unsaved']);
+  });
+
+  test('leaves the files of a waiting draft in their place', async () => {
+    const app = await relaunch(await aPhoneWithADraft());
+
+    expect(await app.files.list('strays')).toEqual([]);
   });
 
   test('leaves every kind of file that a row names in its place', async () => {

@@ -5,6 +5,7 @@
 import { listReferencedPaths, type ArchiveFolder } from '@/infrastructure/database/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
+import { listLostOriginals } from '../draft/draft-files';
 import { ARCHIVE_FOLDERS, FILE_EXTENSIONS, listFolders, removeFiles } from './stored-files';
 
 export const STRAY_FOLDER = 'strays';
@@ -17,7 +18,10 @@ export async function sweepFiles(app: App): Promise<void> {
   // This launch's files may still be awaiting their rows.
   const isOld = (path: string): boolean => !path.includes(app.launchId);
   const referenced = new Set(await app.database.readTogether(listReferencedPaths));
-  const stored = await listFolders(app.files, ARCHIVE_FOLDERS);
+  const stored = [
+    ...(await listFolders(app.files, ARCHIVE_FOLDERS)),
+    ...(await listLostOriginals(app)),
+  ];
   const aside = new Set(await app.files.list(STRAY_FOLDER));
 
   for (const path of stored.filter(isOld)) {

@@ -3,12 +3,19 @@ import { isArchiveBlank } from '@/infrastructure/database/whole-archive';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Files } from '@/infrastructure/ports/files';
 import { BACKUP_FOLDER } from '../backup/kept-backup';
+import { DRAFT_FOLDER } from '../draft/draft-files';
 import { ARCHIVE_FOLDERS, listFolders } from '../files/stored-files';
 import { STRAY_FOLDER } from '../files/strays';
 import { DAMAGED_FOLDER } from './open-database';
 
 /** A fresh install has no file in any of these. */
-export const FOLDERS_IN_USE = [...ARCHIVE_FOLDERS, STRAY_FOLDER, BACKUP_FOLDER, DAMAGED_FOLDER];
+export const FOLDERS_IN_USE = [
+  ...ARCHIVE_FOLDERS,
+  DRAFT_FOLDER,
+  STRAY_FOLDER,
+  BACKUP_FOLDER,
+  DAMAGED_FOLDER,
+];
 
 /**
  * Whether a new database lies among the files of an older one. Every way out of the recovery screen

@@ -1,7 +1,7 @@
 import type { Attempt, Question } from '@/shared/core/question';
 import type { SqlReader } from '../ports/connection';
 import { selectAttempts } from './attempts';
-import { inList } from './conditions';
+import { allOf, inList, type Condition } from './conditions';
 import { readProfile } from './profile';
 import { selectQuestions } from './question-rows';
 import { listWorksheetRows, type WholeArchive, type WorksheetRow } from './whole-archive';
@@ -71,10 +71,13 @@ export function filePathsOf({
   return paths;
 }
 
+/** Most attempts have no ink, and so no file. */
+const HAS_INK: Condition = { text: 'ink_page IS NOT NULL', values: [] };
+
 export async function listReferencedPaths(sql: SqlReader): Promise<string[]> {
   return filePathsOf({
     questions: await selectQuestions(sql, ''),
-    attempts: await selectAttempts(sql, 'WHERE ink_page IS NOT NULL'),
+    attempts: await selectAttempts(sql, `WHERE ${HAS_INK.text}`),
     worksheets: await listWorksheetRows(sql),
     profile: await readProfile(sql),
   });
@@ -83,7 +86,7 @@ export async function listReferencedPaths(sql: SqlReader): Promise<string[]> {
 /** The files of these questions and of their attempts. */
 export async function listQuestionPaths(sql: SqlReader, ids: number[]): Promise<string[]> {
   const questions = inList('id', ids);
-  const attempts = inList('question_id', ids);
+  const attempts = allOf(HAS_INK, inList('question_id', ids));
   return filePathsOf({
     questions: await selectQuestions(sql, `WHERE ${questions.text}`, questions.values),
     attempts: await selectAttempts(sql, `WHERE ${attempts.text}`, attempts.values),

@@ -25,10 +25,9 @@ export function WorksheetRow({ worksheet, onOpenMenu }: WorksheetRowProps): Reac
   const today = useToday();
   const { id, title, createdAt, questionCount, markedCount } = worksheet;
 
-  const details = [
-    describeDay(dayOf(createdAt), today, language),
-    t('common.questions', { count: questionCount }),
-  ];
+  const details = [describeDay(dayOf(createdAt), today, language)];
+  // Nothing is known of the questions in a PDF that was recovered without its rows.
+  if (questionCount > 0) details.push(t('common.questions', { count: questionCount }));
   if (markedCount > 0) details.push(t('worksheets.markedCount', { count: markedCount }));
 
   return (
