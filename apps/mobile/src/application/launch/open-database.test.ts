@@ -1,7 +1,13 @@
+import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft';
 import { everythingIn } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';
 import { anApp, relaunch } from '@test/support/launch';
 import { headerDamaged, pageDamaged, relaunchWithDatabase } from '@test/support/lost-database';
+import { pickDraftPhotos } from '../draft/add-photos';
+import { closeDraft } from '../draft/close-draft';
+import { createDraftStore } from '../draft/draft-store';
+import { readDraft } from '../draft/open-draft';
+import { prepareWaitingPhotos } from '../draft/prepare-photos';
 
 test('a damaged database is set aside as it was', async () => {
   const app = await anApp();
@@ -23,6 +29,20 @@ test('damage to an index alone loses nothing', async () => {
   expect(await next.database.getAllAsync('PRAGMA quick_check', [])).toEqual([
     { quick_check: 'ok' },
   ]);
+});
+
+test('damage to an index alone keeps the waiting draft', async () => {
+  const app = await anApp();
+  const store = createDraftStore(app, EMPTY_DRAFT);
+  app.photoPicker.willPick({});
+  await pickDraftPhotos(app, store, NEW_QUESTIONS);
+  await prepareWaitingPhotos(app, store);
+  await closeDraft(app, store);
+  const before = await readDraft(app.database, null);
+
+  const next = await relaunchWithDatabase(await pageDamaged(app, 'questions_by_stage'), app);
+
+  expect(await readDraft(next.database, null)).toEqual(before);
 });
 
 test.each([

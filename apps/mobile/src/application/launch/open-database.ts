@@ -1,5 +1,6 @@
 import { isDamage, requireSoundPages } from '@/infrastructure/database/damage';
-import { inTransaction } from '@/infrastructure/database/database';
+import { inTransaction, type Transaction } from '@/infrastructure/database/database';
+import { findDraft, insertDraft } from '@/infrastructure/database/drafts';
 import { migrate } from '@/infrastructure/database/migrate';
 import { addProfileIfMissing } from '@/infrastructure/database/profile';
 import { replaceArchive } from '@/infrastructure/database/replace-archive';
@@ -39,15 +40,18 @@ async function replaceDamaged(
 ): Promise<Connection> {
   const logFailure = logAs(services.errorLog, 'rescue rows');
   const archive = await readWholeArchive(damaged).catch(logFailure);
+  const draft = await findDraft(damaged, 'new').catch(logFailure);
   await damaged.closeAsync();
   await services.moveDatabase(asidePath);
 
   const connection = await services.openConnection();
   await prepare(services, connection);
-  if (archive) {
-    await inTransaction(connection, services.errorLog, (sql) => replaceArchive(sql, archive)).catch(
-      logFailure,
-    );
-  }
+  if (!archive) return connection;
+
+  // In two transactions, so that a draft which is refused does not cost the archive.
+  const carryOver = (write: Transaction<void>): Promise<void> =>
+    inTransaction(connection, services.errorLog, write).catch(logFailure);
+  await carryOver((sql) => replaceArchive(sql, archive));
+  if (draft) await carryOver((sql) => insertDraft(sql, draft));
   return connection;
 }

@@ -59,6 +59,13 @@ export async function countDraftQuestions(sql: SqlReader): Promise<number> {
   return (await findDraftFields(sql, 'new'))?.questionIds.length ?? 0;
 }
 
+export async function insertDraft(sql: Connection, { fields, records }: Draft): Promise<void> {
+  const kind = draftKindOf(fields.editedId);
+  await upsertDraft(sql, fields);
+  await updateDraftOrder(sql, kind, fields.questionIds);
+  await upsertDraftRecords(sql, kind, records);
+}
+
 /** Writes every field but the order of the questions, which is long and seldom changes. */
 export async function upsertDraft(
   sql: Connection,
