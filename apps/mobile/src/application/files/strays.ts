@@ -18,10 +18,7 @@ export async function sweepFiles(app: App): Promise<void> {
   // This launch's files may still be awaiting their rows.
   const isOld = (path: string): boolean => !path.includes(app.launchId);
   const referenced = new Set(await app.database.readTogether(listReferencedPaths));
-  const stored = [
-    ...(await listFolders(app.files, ARCHIVE_FOLDERS)),
-    ...(await listLostOriginals(app)),
-  ];
+  const stored = await listFolders(app.files, ARCHIVE_FOLDERS);
   const aside = new Set(await app.files.list(STRAY_FOLDER));
 
   for (const path of stored.filter(isOld)) {
@@ -31,6 +28,11 @@ export async function sweepFiles(app: App): Promise<void> {
     if (aside.has(asidePathOf(path))) await move(app, asidePathOf(path), path);
   }
   await removeFiles(app, (await app.files.list('transit')).filter(isOld));
+}
+
+/** Runs before the form can open, because a new draft would delete these with its own files. */
+export async function setLostOriginalsAside(app: App): Promise<void> {
+  for (const path of await listLostOriginals(app)) await move(app, path, asidePathOf(path));
 }
 
 /** Each list is in the order in which its files were stored. */

@@ -1,11 +1,12 @@
 import { createStore } from 'zustand';
 import { createDatabase } from '@/infrastructure/database/database';
 import { readProfile } from '@/infrastructure/database/profile';
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { Services } from '@/infrastructure/ports/services';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf } from '@/shared/core/days';
 import type { App } from '../app';
-import { sweepFiles } from '../files/strays';
+import { setLostOriginalsAside, sweepFiles } from '../files/strays';
 import { isArchiveLost } from './lost-archive';
 import { openDatabase } from './open-database';
 
@@ -25,6 +26,7 @@ export async function startApp(services: Services): Promise<App> {
     launchId,
     hasLostArchive: await isArchiveLost(connection, services.files),
   };
+  await setLostOriginalsAside(app).catch(logAs(app.errorLog, 'set lost originals aside'));
   // The recovery screen counts the strays, so it cannot wait for the usual sweep.
   if (app.hasLostArchive) await sweepFiles(app);
   return app;
