@@ -31,8 +31,12 @@ export async function copyIntoDraft(
 /** The originals of new questions whose draft is gone, as it is when the database was lost. */
 export async function listLostOriginals({ database, files }: App): Promise<string[]> {
   if (await findDraftFields(database, 'new')) return [];
-  const paths = await files.list(DRAFT_FOLDER);
-  return paths.filter((path) => path.startsWith(`${prefixOf('new')}original-`));
+  return (await files.list(DRAFT_FOLDER)).filter(isDraftOriginal);
+}
+
+/** Goes by the file's name, which it keeps when it is set aside. */
+export function isDraftOriginal(path: string): boolean {
+  return path.includes('/new-original-');
 }
 
 /** Also removes whatever an earlier draft of this kind left behind. */

@@ -4,6 +4,7 @@ import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import { insertWorksheet } from '@/infrastructure/database/worksheets';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
+import type { Picture } from '@/infrastructure/ports/photos';
 import type { Job } from '@/shared/core/async/job';
 import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { dayOf, type Instant } from '@/shared/core/days';
@@ -11,6 +12,7 @@ import type { QuestionPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { translators } from '@/shared/i18n/translate';
 import type { App } from '../app';
+import { isDraftOriginal } from '../draft/draft-files';
 import { writeWithProfile } from '../profile/profile';
 import { removeDuplicateStrays } from './duplicate-strays';
 import { discardFiles, removeFiles, withNewFiles } from './stored-files';
@@ -24,6 +26,7 @@ export async function bringBackStrays(
   app: App,
   job: Job,
 ): Promise<{ questionCount: number; unreadableCount: number }> {
+  await resizeDraftOriginals(app, job);
   await removeDuplicateStrays(app, job);
   const strays = await listStrays(app);
 
@@ -55,15 +58,38 @@ export async function bringBackStrays(
   };
 }
 
-/** A stray may be a draft's full-size original, so it is resized like any new photo. */
+/** Each gives way to a stray of the stored size. After a kill, the same name is written again. */
+async function resizeDraftOriginals(app: App, job: Job): Promise<void> {
+  const { photos } = await listStrays(app);
+  for (const original of photos.filter(isDraftOriginal)) {
+    await job.checkpoint();
+    const picture = await decode(app, original);
+    if (!picture) continue;
+
+    await withNewFiles(app, async (newPath) => {
+      const path = newPath('transit');
+      await app.files.copyIn(picture.uri, path).finally(() => discardFiles(app, [picture.uri]));
+      await app.files.move(path, original.replace('original', 'resized'));
+    });
+    await app.files.remove(original);
+  }
+}
+
+/** The copy is exact, so a stray that a kill leaves behind is later removed as a duplicate. */
 async function storePhoto(app: App, stray: string, path: string): Promise<QuestionPhoto | null> {
+  const picture = await decode(app, stray);
+  if (!picture) return null;
+  await discardFiles(app, [picture.uri]);
+  await app.files.copyIn(app.files.uriOf(stray), path);
+  return { path, width: picture.width, height: picture.height, covers: [] };
+}
+
+/** Resolves with a temporary copy of the stored size, unless the photo is unreadable. */
+async function decode(app: App, stray: string): Promise<Picture | undefined> {
   const pictures = await app.photoProcessor
     .crop(app.files.uriOf(stray), 0, [WHOLE_PHOTO])
     .catch(logAs(app.errorLog, 'read stray photo'));
-  const picture = pictures?.[0];
-  if (!picture) return null;
-  await app.files.copyIn(picture.uri, path).finally(() => discardFiles(app, [picture.uri]));
-  return { path, width: picture.width, height: picture.height, covers: [] };
+  return pictures?.[0];
 }
 
 function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {

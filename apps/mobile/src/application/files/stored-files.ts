@@ -9,7 +9,7 @@ import type { Files } from '@/infrastructure/ports/files';
 import { createJob } from '@/shared/core/async/job';
 import type { App } from '../app';
 
-/** `transit` holds a backup while it is written or read. No row ever points there. */
+/** `transit` holds a file, such as a backup, while it is written or read. No row points there. */
 export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf', transit: 'zip' };
 
 export const ARCHIVE_FOLDERS: ArchiveFolder[] = ['photos', 'ink', 'worksheets'];
