@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { failOnUnexpectedErrors } from '../fakes/error-log';
 
 // React records a stack trace for each element that it creates, and Jest makes each 100 frames long.
+// Keep at least 10: jest-expo reads the stack to find a native module's mock.
 Error.stackTraceLimit = 10;
 
 // The app does not call Reanimated, but the router's test library would load all of it.
