@@ -83,10 +83,12 @@ export function hasUnsavedWork({
   editedId,
   isTouched,
   isClosed,
+  addingCount,
   questionIds,
   topic,
 }: DraftState): boolean {
   if (isClosed) return false;
+  if (addingCount > 0) return true;
   return editedId === null ? questionIds.length > 0 || topic !== '' : isTouched;
 }
 

@@ -1,4 +1,5 @@
 import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft';
+import { createFakeServices } from '@test/fakes/services';
 import { everythingIn } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';
 import { anApp, relaunch } from '@test/support/launch';
@@ -8,6 +9,7 @@ import { closeDraft } from '../draft/close-draft';
 import { createDraftStore } from '../draft/draft-store';
 import { readDraft } from '../draft/open-draft';
 import { prepareWaitingPhotos } from '../draft/prepare-photos';
+import { startApp } from './start-app';
 
 test('a damaged database is set aside as it was', async () => {
   const app = await anApp();
@@ -71,4 +73,14 @@ test('constraints hold again after the check for damage', async () => {
   const { connection } = await anApp();
 
   await expect(connection.execAsync("UPDATE profile SET language = 'de'")).rejects.toThrow('CHECK');
+});
+
+test('a launch that fails closes its connection, so that Try again can open another', async () => {
+  const services = await createFakeServices();
+  const connection = { ...(await services.openConnection()), closeAsync: jest.fn() };
+  services.faults.failWrite(1);
+
+  await expect(startApp({ ...services, openConnection: async () => connection })).rejects.toThrow();
+
+  expect(connection.closeAsync).toHaveBeenCalled();
 });

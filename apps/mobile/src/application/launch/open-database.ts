@@ -19,7 +19,10 @@ export async function openDatabase(services: Services, launchId: string): Promis
     await prepare(services, connection);
     return connection;
   } catch (error) {
-    if (!isDamage(error)) throw error;
+    if (!isDamage(error)) {
+      await connection.closeAsync();
+      throw error;
+    }
     services.errorLog.record('open the database', error);
     return replaceDamaged(services, connection, `${DAMAGED_FOLDER}/${launchId}.db`);
   }

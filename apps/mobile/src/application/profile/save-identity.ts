@@ -1,6 +1,6 @@
 import type { ProfileChanges } from '@/infrastructure/database/profile';
 import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
-import { tidyOrNull } from '@/shared/core/text';
+import { normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
 import { discardFiles, removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
 import { updateProfile } from './profile';
@@ -27,7 +27,7 @@ export async function saveIdentity(
 
   await withNewFiles(app, async (newPath) => {
     const avatarChanges = avatar && (await storeAvatar(app, avatar, newPath));
-    await updateProfile(app, { displayName: tidyOrNull(name), ...avatarChanges });
+    await updateProfile(app, { displayName: normalizeOrNull(name), ...avatarChanges });
   });
   if (avatar && before.avatarType === 'photo') await removeFiles(app, [before.avatarValue]);
 }

@@ -12,7 +12,7 @@ import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import { dayOf } from '@/shared/core/days';
 import type { QuestionContent, QuestionPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
-import { tidyOrNull } from '@/shared/core/text';
+import { normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
 import { Failure, failWith } from '../errors/failure';
 import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
@@ -108,9 +108,9 @@ async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Pro
   }
 
   return {
-    topic: tidyOrNull(entry.topic),
+    topic: normalizeOrNull(entry.topic),
     errorReasonId: entry.errorReasonId,
-    correctAnswer: tidyOrNull(entry.answer),
+    correctAnswer: normalizeOrNull(entry.answer),
     photo: { ...entry.photo, path: await store(entry.photoFile) },
     solutionPhotoPath: entry.solutionFile && (await store(entry.solutionFile)),
   };

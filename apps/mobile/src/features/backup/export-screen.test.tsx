@@ -81,7 +81,7 @@ test('a failed export says so', async () => {
   expect(screen.getByText(/The backup could not be written/)).toBeOnTheScreen();
 });
 
-test('a share sheet that fails leaves the new zip on show', async () => {
+test('a share sheet that fails leaves the new zip on screen', async () => {
   const app = await openWithKeptZip();
   app.sharing.share.mockRejectedValue(new InjectedFault('Failed to share the file'));
 

@@ -1,5 +1,5 @@
 import type { ErrorReason, LabelCounts } from '@/shared/core/labels';
-import { tidy } from '@/shared/core/text';
+import { normalizeText } from '@/shared/core/text';
 import type { Connection, SqlReader } from '../ports/connection';
 
 interface ReasonRow extends Omit<ErrorReason, 'isBuiltIn'> {
@@ -19,7 +19,7 @@ export async function listReasons(sql: SqlReader): Promise<ErrorReason[]> {
 export async function insertReason(sql: Connection, label: string): Promise<number> {
   const { lastInsertRowId } = await sql.runAsync(
     'INSERT INTO error_reasons (label_tr, label_en, is_built_in) VALUES (?1, ?1, 0)',
-    [tidy(label)],
+    [normalizeText(label)],
   );
   return lastInsertRowId;
 }
@@ -27,7 +27,7 @@ export async function insertReason(sql: Connection, label: string): Promise<numb
 export async function updateReasonLabel(sql: Connection, id: number, label: string): Promise<void> {
   await sql.runAsync(
     'UPDATE error_reasons SET label_tr = ?1, label_en = ?1 WHERE id = ?2 AND NOT is_built_in',
-    [tidy(label), id],
+    [normalizeText(label), id],
   );
 }
 

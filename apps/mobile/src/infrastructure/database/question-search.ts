@@ -1,7 +1,7 @@
 import type { Day } from '@/shared/core/days';
 import type { LabelFilter, Subject } from '@/shared/core/labels';
 import type { Question, Stage } from '@/shared/core/question';
-import { nameKey, searchKey, tidy } from '@/shared/core/text';
+import { nameKey, normalizeText, searchKey } from '@/shared/core/text';
 import type { SqlReader } from '../ports/connection';
 import { allOf, ALWAYS, anyOf, inList, inSubject, oneOf, type Condition } from './conditions';
 import { getRow } from './database';
@@ -60,7 +60,7 @@ async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Co
     filter.week === null ? ALWAYS : touchedInWeek(filter.week),
     filter.isOftenMissed ? OFTEN_MISSED : ALWAYS,
   );
-  const keys = tidy(filter.search).split(' ').map(searchKey).filter(Boolean);
+  const keys = normalizeText(filter.search).split(' ').map(searchKey).filter(Boolean);
   if (keys.length === 0) return filtered;
 
   const subjects = await listSubjects(sql);

@@ -1,6 +1,6 @@
 import type { Instant } from '@/shared/core/days';
 import type { LabelCounts, Subject } from '@/shared/core/labels';
-import { nameKey, tidy } from '@/shared/core/text';
+import { nameKey, normalizeText } from '@/shared/core/text';
 import type { Connection, SqlReader } from '../ports/connection';
 
 export function listSubjects(sql: SqlReader): Promise<Subject[]> {
@@ -24,14 +24,14 @@ export async function findOrAddSubject(
 
   const { lastInsertRowId } = await sql.runAsync(
     'INSERT INTO subjects (name, name_key, created_at) VALUES (?, ?, ?)',
-    [tidy(name), nameKey(name), now],
+    [normalizeText(name), nameKey(name), now],
   );
   return lastInsertRowId;
 }
 
 export async function updateSubjectName(sql: Connection, id: number, name: string): Promise<void> {
   await sql.runAsync('UPDATE subjects SET name = ?, name_key = ? WHERE id = ?', [
-    tidy(name),
+    normalizeText(name),
     nameKey(name),
     id,
   ]);

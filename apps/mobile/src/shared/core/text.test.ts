@@ -1,4 +1,11 @@
-import { findNameProblem, isTooLong, nameKey, searchKey, tidy, tidyOrNull } from './text';
+import {
+  findNameProblem,
+  isTooLong,
+  nameKey,
+  normalizeOrNull,
+  normalizeText,
+  searchKey,
+} from './text';
 
 test.each(['FİZİK', 'FIZIK', 'fızık', '  Fizik '])('"%s" is the same name as "fizik"', (name) => {
   expect(nameKey(name)).toBe('fizik');
@@ -17,11 +24,11 @@ test('search treats the curly apostrophe of an iPhone as a straight one', () => 
 });
 
 test('pasted line breaks and invisible characters are tidied away', () => {
-  expect(tidy('\u200BLimit\r\n ve\u00A0süreklilik\t')).toBe('Limit ve süreklilik');
+  expect(normalizeText('\u200BLimit\r\n ve\u00A0süreklilik\t')).toBe('Limit ve süreklilik');
 });
 
 test('blank optional text becomes null', () => {
-  expect(tidyOrNull('   ')).toBeNull();
+  expect(normalizeOrNull('   ')).toBeNull();
 });
 
 test('a limit counts code points, not UTF-16 units', () => {

@@ -13,7 +13,7 @@ export function lengthOf(text: string): number {
 }
 
 /** Text as it is stored: composed, on one line, without stray spaces or control characters. */
-export function tidy(typed: string): string {
+export function normalizeText(typed: string): string {
   return typed
     .normalize('NFC')
     .replace(/[\u00AD\u200B\u200E\u200F]/g, '')
@@ -21,18 +21,18 @@ export function tidy(typed: string): string {
     .trim();
 }
 
-export function tidyOrNull(typed: string): string | null {
-  const text = tidy(typed);
+export function normalizeOrNull(typed: string): string | null {
+  const text = normalizeText(typed);
   return text === '' ? null : text;
 }
 
 export function isTooLong(typed: string, limit: number): boolean {
-  return lengthOf(tidy(typed)) > limit;
+  return lengthOf(normalizeText(typed)) > limit;
 }
 
 /** Two names are the same when their keys are. I, ı, İ and i count as one letter. */
 export function nameKey(name: string): string {
-  return tidy(name).replace(/[Iİı]/g, 'i').toLowerCase();
+  return normalizeText(name).replace(/[Iİı]/g, 'i').toLowerCase();
 }
 
 /**
@@ -56,7 +56,7 @@ export function findNameProblem(
   limit: number,
   taken: string[] = [],
 ): NameProblem | null {
-  if (tidy(typed) === '') return 'blank';
+  if (normalizeText(typed) === '') return 'blank';
   if (isTooLong(typed, limit)) return 'tooLong';
   if (taken.some((name) => nameKey(name) === nameKey(typed))) return 'taken';
   return null;

@@ -182,3 +182,14 @@ describe('while a draft waits', () => {
     expect(await continueAndSave()).toMatchObject([{ subjectId }, { subjectId }]);
   });
 });
+
+test('closing the form while its first photos are being copied asks first', async () => {
+  const app = await anApp();
+  jest.spyOn(app.files, 'copyIn').mockReturnValue(new Promise(() => undefined));
+  await renderApp(app);
+  await pickPhotos(app, {});
+
+  await tap('Close');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});

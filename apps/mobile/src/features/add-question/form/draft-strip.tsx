@@ -1,7 +1,7 @@
 import { corners } from '@ramak/tokens';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
+import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
@@ -57,7 +57,7 @@ const Thumbnail = memo(function Thumbnail({
     <Touchable
       label={t('draft.question', { number })}
       onPress={() => openEditor(store, question)}
-      pressedStyle={SHRUNK}
+      pressedStyle={PRESSED_SCALE}
     >
       <DraftPicture photoId={question.photoId} style={THUMBNAIL} />
     </Touchable>

@@ -6,7 +6,7 @@ import { useAction } from '@/application/hooks/use-action';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { TextField } from '@/shared/components/controls/text-field';
-import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
+import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Card } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
@@ -14,7 +14,7 @@ import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { coversWithin } from '@/shared/core/canvas/regions';
 import { hasProblem, isFilledIn, type DraftQuestion } from '@/shared/core/draft';
 import type { Label } from '@/shared/core/labels';
-import { TEXT_LIMITS, tidy } from '@/shared/core/text';
+import { normalizeText, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraftPhoto, useDraftQuestion, useDraftStore } from '../draft/draft-context';
 import { DraftPicture, PhotoProblemBanner } from './draft-picture';
@@ -104,7 +104,7 @@ export const QuestionCard = memo(function QuestionCard({
           label={t('common.questionPhoto')}
           disabled={!page.preview}
           onPress={() => openEditor(store, question)}
-          pressedStyle={SHRUNK}
+          pressedStyle={PRESSED_SCALE}
         >
           <DraftPicture photoId={photo.id} style={styles.picture} />
         </Touchable>
@@ -147,7 +147,7 @@ function RemoveButton({
 function AnswerField({ question: { id, answer } }: { question: DraftQuestion }): ReactNode {
   const { t } = useTranslation();
   const store = useDraftStore();
-  const chosen = tidy(answer).toUpperCase();
+  const chosen = normalizeText(answer).toUpperCase();
   const setAnswer = (text: string): void => changeQuestion(store, id, { answer: text });
 
   return (

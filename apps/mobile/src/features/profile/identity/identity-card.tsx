@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
-import { SHRUNK, Touchable } from '@/shared/components/controls/touchable';
+import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
 import { Badge } from '@/shared/components/display/badge';
 import { LeadCard } from '@/shared/components/display/card';
 import { Icon } from '@/shared/components/display/icon';
@@ -24,7 +24,7 @@ export function IdentityCard(): ReactNode {
 
   return (
     <>
-      <Touchable label={t('profile.edit')} onPress={sheet.open} pressedStyle={SHRUNK}>
+      <Touchable label={t('profile.edit')} onPress={sheet.open} pressedStyle={PRESSED_SCALE}>
         <LeadCard style={styles.row}>
           <Avatar avatar={avatar} />
           <View style={styles.text}>

@@ -20,7 +20,7 @@ import { useToast } from '@/shared/components/overlays/toast';
 import { ThumbnailStrip } from '@/shared/components/photos/thumbnail-strip';
 import { Banner } from '@/shared/components/status/banner';
 import type { Question } from '@/shared/core/question';
-import { findNameProblem, TEXT_LIMITS, tidy } from '@/shared/core/text';
+import { findNameProblem, normalizeText, TEXT_LIMITS } from '@/shared/core/text';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
@@ -55,7 +55,7 @@ export function WorksheetForm({
       finalMessage: t('worksheets.printing'),
     };
     return progress.run(options, (job) =>
-      createWorksheet(app, { title: tidy(title), questions }, job),
+      createWorksheet(app, { title: normalizeText(title), questions }, job),
     );
   }
 

@@ -5,7 +5,7 @@ import { useColors } from '@/shared/theme/colors';
 import { Icon } from '../display/icon';
 import type { IconName } from '../display/icon-names';
 import { Text } from '../display/text';
-import { SHRUNK, Touchable } from './touchable';
+import { PRESSED_SCALE, Touchable } from './touchable';
 
 export type ButtonKind = 'solid' | 'soft' | 'outline' | 'plain' | 'destructive';
 
@@ -67,7 +67,7 @@ export function Button({
         look.border && { borderWidth: 1, borderColor: colors[look.border] },
         style,
       ]}
-      pressedStyle={[SHRUNK, { backgroundColor: colors[look.pressedFill ?? 'well'] }]}
+      pressedStyle={[PRESSED_SCALE, { backgroundColor: colors[look.pressedFill ?? 'well'] }]}
     >
       {isBusy && (
         <View aria-hidden>

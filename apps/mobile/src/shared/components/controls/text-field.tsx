@@ -1,7 +1,7 @@
 import { corners, sizes, space, textScaleLimits, typeScale } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { lengthOf, tidy } from '@/shared/core/text';
+import { lengthOf, normalizeText } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { Icon } from '../display/icon';
@@ -20,7 +20,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, value, limit, error, ...rest }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
-  const length = lengthOf(tidy(value));
+  const length = lengthOf(normalizeText(value));
   const message = length > limit ? t('common.tooLong', { limit }) : error;
 
   const counter = length >= limit * COUNTER_THRESHOLD && (

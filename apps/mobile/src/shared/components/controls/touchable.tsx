@@ -4,7 +4,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { useColors } from '@/shared/theme/colors';
 
 /** The pressed style for a control whose content covers its background. */
-export const SHRUNK: ViewStyle = { transform: [{ scale: pressedScale }] };
+export const PRESSED_SCALE: ViewStyle = { transform: [{ scale: pressedScale }] };
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */

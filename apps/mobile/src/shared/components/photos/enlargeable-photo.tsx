@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ShownPhoto } from '@/shared/core/question';
-import { SHRUNK, Touchable } from '../controls/touchable';
+import { PRESSED_SCALE, Touchable } from '../controls/touchable';
 import { useOverlay } from '../overlays/use-overlay';
 import { Photo } from './photo';
 import { PhotoViewer } from './photo-viewer';
@@ -16,7 +16,7 @@ export function EnlargeablePhoto({ label, photo, style }: EnlargeablePhotoProps)
   const viewer = useOverlay();
   return (
     <>
-      <Touchable label={label} onPress={viewer.open} pressedStyle={SHRUNK}>
+      <Touchable label={label} onPress={viewer.open} pressedStyle={PRESSED_SCALE}>
         <Photo photo={photo} style={style} />
       </Touchable>
       <PhotoViewer overlay={viewer} title={label} photo={photo} />
