@@ -8,6 +8,7 @@ import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { dayOf, daysBetween } from '@/shared/core/days';
 import type { Language } from '@/shared/core/profile';
+import { AS_TAKEN } from '@/shared/core/question';
 import { afterAttempt, firstSchedule, modeOn } from '@/shared/core/schedule';
 import { SAMPLE_PHOTO_SIZE, samplePhotos, sampleQuestions, type SampleQuestion } from './questions';
 
@@ -48,8 +49,11 @@ async function insertWithHistory(
     topic: sample.topic[language],
     errorReasonId: sample.reasonId,
     correctAnswer: sample.answer,
-    photo: { path, ...SAMPLE_PHOTO_SIZE, covers: [] },
-    solutionPhotoPath: null,
+    photo: { path, ...SAMPLE_PHOTO_SIZE, covers: [], ...AS_TAKEN, textHeight: null },
+    solutionPhoto: null,
+    source: null,
+    note: null,
+    isToAsk: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   });
@@ -58,7 +62,15 @@ async function insertWithHistory(
     if (schedule.dueDate) now = addDays(now, daysBetween(dayOf(now), schedule.dueDate));
     const mode = modeOn(schedule, dayOf(now));
     schedule = afterAttempt(schedule, mode, result, now);
-    await insertAttempt(sql, { questionId, at: now.toISOString(), result, mode, ink: null });
+    await insertAttempt(sql, {
+      questionId,
+      at: now.toISOString(),
+      result,
+      mode,
+      letter: null,
+      seconds: null,
+      ink: null,
+    });
     await updateSchedule(sql, questionId, schedule, now.toISOString());
   }
 }

@@ -15,17 +15,36 @@ export async function seedFile(app, folder, extension) {
   return path;
 }
 
+async function seedScannedFile(app, look) {
+  const path = await seedFile(app, 'photos', 'jpg');
+  const originalPath = look === 'original' ? null : await seedFile(app, 'photos', 'jpg');
+  return { path, look, originalPath };
+}
+
 /** Stores a question with its photo. It is due at `NOW` unless the fields say otherwise. */
 export async function seedQuestion(
   app,
-  { subject = 'Math', covers = [], hasSolution, ...fields } = {},
+  {
+    subject = 'Math',
+    covers = [],
+    look = 'original',
+    textHeight = null,
+    hasSolution,
+    ...fields
+  } = {},
 ) {
-  const photo = { path: await seedFile(app, 'photos', 'jpg'), width: 1200, height: 900, covers };
-  const solutionPhotoPath = hasSolution ? await seedFile(app, 'photos', 'jpg') : null;
+  const photo = {
+    ...(await seedScannedFile(app, look)),
+    width: 1200,
+    height: 900,
+    covers,
+    textHeight,
+  };
+  const solutionPhoto = hasSolution ? await seedScannedFile(app, look) : null;
 
   return app.database.write(async (sql) => {
     const subjectId = await findOrAddSubject(sql, subject, instant(NOW));
-    const question = aQuestion({ subjectId, photo, solutionPhotoPath, ...fields });
+    const question = aQuestion({ subjectId, photo, solutionPhoto, ...fields });
     return { ...question, id: await insertQuestion(sql, question) };
   });
 }
@@ -45,6 +64,8 @@ export async function seedAttempt(app, question, { hasInk, ...fields } = {}) {
     at: instant(NOW),
     result: 'unsolved',
     mode: 'review',
+    letter: null,
+    seconds: null,
     ink,
     ...fields,
   };

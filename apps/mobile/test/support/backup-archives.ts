@@ -1,7 +1,7 @@
 import { updateProfile } from '@/application/profile/profile';
 import { insertReason } from '@/infrastructure/database/error-reasons';
 import { deleteQuestionRows } from '@/infrastructure/database/questions';
-import { MODES, RESULTS, STAGES } from '@/shared/core/question';
+import { LETTERS, LOOKS, MODES, RESULTS, STAGES } from '@/shared/core/question';
 import { seedAttempt, seedFile, seedQuestion } from './archive';
 import { instant, NOW } from './builders';
 import { anApp } from './launch';
@@ -72,6 +72,11 @@ async function seedRandomQuestion(app, { below, pick }, errorReasonId) {
     errorReasonId,
     covers: Array(below(3)).fill(COVER),
     hasSolution: pick([true, false]),
+    look: pick(LOOKS),
+    textHeight: pick([null, 31.5]),
+    source: pick(TEXTS),
+    note: pick([...TEXTS, 'İki\nsatır']),
+    isToAsk: pick([true, false]),
     stage,
     intervalStep: below(3),
     dueDate: stage === 'check' ? null : pick(['2027-03-01', '2028-02-29']),
@@ -81,7 +86,13 @@ async function seedRandomQuestion(app, { below, pick }, errorReasonId) {
     updatedAt: moment(),
   });
   for (let left = below(4); left > 0; left -= 1) {
-    const attempt = { at: moment(), result: pick(RESULTS), mode: pick(MODES) };
+    const attempt = {
+      at: moment(),
+      result: pick(RESULTS),
+      mode: pick(MODES),
+      letter: pick([null, ...LETTERS]),
+      seconds: pick([null, 0, 102]),
+    };
     await seedAttempt(app, question, { ...attempt, hasInk: pick([true, false]) });
   }
   return question.id;

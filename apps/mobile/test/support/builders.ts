@@ -1,3 +1,5 @@
+import { AS_TAKEN } from '@/shared/core/question';
+
 /** A local time, such as `at('2027-03-01 10:00')`. */
 export function at(localTime) {
   return new Date(localTime.replace(' ', 'T'));
@@ -19,9 +21,19 @@ export function aQuestion(fields = {}) {
     subjectId: 1,
     topic: null,
     errorReasonId: null,
-    photo: { path: 'photos/question.jpg', width: 1200, height: 900, covers: [] },
+    photo: {
+      path: 'photos/question.jpg',
+      width: 1200,
+      height: 900,
+      covers: [],
+      ...AS_TAKEN,
+      textHeight: null,
+    },
     correctAnswer: null,
-    solutionPhotoPath: null,
+    solutionPhoto: null,
+    source: null,
+    note: null,
+    isToAsk: false,
     stage: 'wrong',
     intervalStep: 0,
     dueDate: '2027-03-01',

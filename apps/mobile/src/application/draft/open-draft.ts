@@ -58,9 +58,10 @@ function draftOf(question: Question, subject: string): Draft {
     return add({ ...newDraftPhoto(newId(), pageId), status: 'saved' });
   }
 
-  const { covers, ...preview } = question.photo;
+  const { path, width, height, covers } = question.photo;
+  const preview = { path, width, height };
   const photoId = addSavedPhoto(preview.path, { covers, preview });
-  const solutionId = question.solutionPhotoPath ? addSavedPhoto(question.solutionPhotoPath) : null;
+  const solutionId = question.solutionPhoto ? addSavedPhoto(question.solutionPhoto.path) : null;
   const answer = question.correctAnswer ?? '';
   const questionId = add({ ...newDraftQuestion(newId(), photoId), solutionId, answer });
 

@@ -8,7 +8,7 @@ import type { Picture } from '@/infrastructure/ports/photos';
 import type { Job } from '@/shared/core/async/job';
 import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { dayOf, type Instant } from '@/shared/core/days';
-import type { QuestionPhoto } from '@/shared/core/question';
+import { AS_TAKEN, type StoredPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { translators } from '@/shared/i18n/translate';
 import type { App } from '../app';
@@ -31,7 +31,7 @@ export async function bringBackStrays(
   const strays = await listStrays(app);
 
   const readable = await withNewFiles(app, async (newPath) => {
-    const photosByStray = new Map<string, QuestionPhoto>();
+    const photosByStray = new Map<string, StoredPhoto>();
     for (const [index, stray] of strays.photos.entries()) {
       job.report({ done: index + 1, total: strays.photos.length });
       await job.checkpoint();
@@ -76,7 +76,7 @@ async function resizeDraftOriginals(app: App, job: Job): Promise<void> {
 }
 
 /** The copy is exact, so a stray that a kill leaves behind is later removed as a duplicate. */
-async function storePhoto(app: App, stray: string, path: string): Promise<QuestionPhoto | null> {
+async function storePhoto(app: App, stray: string, path: string): Promise<StoredPhoto | null> {
   const picture = await decode(app, stray);
   if (!picture) return null;
   await discardFiles(app, [picture.uri]);
@@ -92,7 +92,7 @@ async function decode(app: App, stray: string): Promise<Picture | undefined> {
   return pictures?.[0];
 }
 
-function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {
+function insertRows(app: App, photos: StoredPhoto[], pdfPaths: string[]): Promise<void> {
   const t = translators[app.profile.getState().language];
   const now = app.clock.now().toISOString();
 
@@ -109,7 +109,7 @@ function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Prom
 async function insertBareQuestions(
   sql: Connection,
   subject: string,
-  photos: QuestionPhoto[],
+  photos: StoredPhoto[],
   now: Instant,
 ): Promise<void> {
   if (photos.length === 0) return;
@@ -118,10 +118,14 @@ async function insertBareQuestions(
     topic: null,
     errorReasonId: null,
     correctAnswer: null,
-    solutionPhotoPath: null,
+    solutionPhoto: null,
+    source: null,
+    note: null,
+    isToAsk: false,
     ...firstSchedule(dayOf(now)),
     createdAt: now,
     updatedAt: now,
   };
-  for (const photo of photos) await insertQuestion(sql, { ...question, photo });
+  for (const photo of photos)
+    await insertQuestion(sql, { ...question, photo: { ...photo, ...AS_TAKEN, textHeight: null } });
 }

@@ -10,7 +10,7 @@ import {
 } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import { dayOf } from '@/shared/core/days';
-import type { QuestionContent, QuestionPhoto } from '@/shared/core/question';
+import { AS_TAKEN, type QuestionContent, type StoredPhoto } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
@@ -25,7 +25,7 @@ export interface QuestionEntry {
   topic: string;
   errorReasonId: number | null;
   answer: string;
-  photo: Omit<QuestionPhoto, 'path'>;
+  photo: Omit<StoredPhoto, 'path'>;
   photoFile: PhotoFile;
   solutionFile: PhotoFile | null;
 }
@@ -47,7 +47,7 @@ export function addQuestions(
     for (const entry of entries) stored.push(await storeEntry(app, entry, newPath));
 
     const now = app.clock.now().toISOString();
-    const start = { ...firstSchedule(dayOf(now)), createdAt: now, updatedAt: now };
+    const start = { ...firstSchedule(dayOf(now)), isToAsk: false, createdAt: now, updatedAt: now };
     await app.database.write(async (sql) => {
       const subjectId = await findOrAddSubject(sql, subject, now);
       for (const content of stored) await insertQuestion(sql, { ...content, subjectId, ...start });
@@ -111,7 +111,9 @@ async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Pro
     topic: normalizeOrNull(entry.topic),
     errorReasonId: entry.errorReasonId,
     correctAnswer: normalizeOrNull(entry.answer),
-    photo: { ...entry.photo, path: await store(entry.photoFile) },
-    solutionPhotoPath: entry.solutionFile && (await store(entry.solutionFile)),
+    source: null,
+    note: null,
+    photo: { ...entry.photo, ...AS_TAKEN, textHeight: null, path: await store(entry.photoFile) },
+    solutionPhoto: entry.solutionFile && { ...AS_TAKEN, path: await store(entry.solutionFile) },
   };
 }

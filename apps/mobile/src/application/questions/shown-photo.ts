@@ -1,10 +1,10 @@
 import type { Files } from '@/infrastructure/ports/files';
-import type { Question, ShownPhoto } from '@/shared/core/question';
+import type { Question, ShownPhoto, StoredPhoto } from '@/shared/core/question';
 
-export function shownPhoto(files: Files, { photo }: Pick<Question, 'photo'>): ShownPhoto {
+export function shownPhoto(files: Files, { photo }: { photo: StoredPhoto }): ShownPhoto {
   return { ...photo, uri: files.uriOf(photo.path) };
 }
 
-export function solutionUri(files: Files, { solutionPhotoPath }: Question): string | null {
-  return solutionPhotoPath && files.uriOf(solutionPhotoPath);
+export function solutionUri(files: Files, { solutionPhoto }: Question): string | null {
+  return solutionPhoto && files.uriOf(solutionPhoto.path);
 }

@@ -2,7 +2,15 @@ import { deleteAttempt, insertAttempt } from '@/infrastructure/database/attempts
 import { findQuestion, updateSchedule } from '@/infrastructure/database/questions';
 import type { Connection, SqlReader } from '@/infrastructure/ports/connection';
 import type { Rect } from '@/shared/core/canvas/geometry';
-import type { Attempt, Mode, Question, Result, SavedInk, Schedule } from '@/shared/core/question';
+import type {
+  Attempt,
+  Letter,
+  Mode,
+  Question,
+  Result,
+  SavedInk,
+  Schedule,
+} from '@/shared/core/question';
 import { afterAttempt, isSameSchedule } from '@/shared/core/schedule';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
@@ -13,6 +21,8 @@ export interface GivenResult {
   question: Question;
   mode: Mode;
   result: Result;
+  letter?: Letter;
+  seconds?: number;
 }
 
 export interface InkPicture {
@@ -57,13 +67,21 @@ async function storeInk(
 /** Inserts the attempt and updates the schedule, inside the caller's transaction. */
 export async function applyResult(
   sql: Connection,
-  { question, mode, result }: GivenResult,
+  { question, mode, result, letter, seconds }: GivenResult,
   now: Date,
   ink: SavedInk | null = null,
 ): Promise<RecordedResult> {
   const before = await findUnchanged(sql, question.id, question);
   const after = afterAttempt(before, mode, result, now);
-  const attempt = { questionId: question.id, at: now.toISOString(), result, mode, ink };
+  const attempt = {
+    questionId: question.id,
+    at: now.toISOString(),
+    result,
+    mode,
+    letter: letter ?? null,
+    seconds: seconds ?? null,
+    ink,
+  };
 
   const id = await insertAttempt(sql, attempt);
   if (mode !== 'free') await updateSchedule(sql, question.id, after, attempt.at);

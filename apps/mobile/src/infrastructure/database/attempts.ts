@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
-import type { Attempt, Question, QuestionPhoto } from '@/shared/core/question';
+import type { Attempt, Question, StoredPhoto } from '@/shared/core/question';
 import type { Connection, SqlReader, SqlValue } from '../ports/connection';
 import { placeholdersFor } from './question-rows';
 
@@ -14,13 +14,15 @@ interface AttemptRow extends Omit<Attempt, 'ink'> {
 const inkPhotoSchema = z.object({ width: z.number(), height: z.number(), covers: rectListSchema });
 
 export const ATTEMPT_COLUMNS =
-  'question_id, at, result, mode, ink_path, ink_page, ink_photo_path, ink_photo';
+  'question_id, at, result, mode, letter, seconds, ink_path, ink_page, ink_photo_path, ink_photo';
 
 export function attemptValues({
   questionId,
   at,
   result,
   mode,
+  letter,
+  seconds,
   ink,
 }: Omit<Attempt, 'id'>): SqlValue[] {
   return [
@@ -28,13 +30,15 @@ export function attemptValues({
     at,
     result,
     mode,
+    letter,
+    seconds,
     ink && ink.path,
     ink && JSON.stringify(ink.page),
     ...inkPhotoValues(ink?.photo ?? null),
   ];
 }
 
-function inkPhotoValues(photo: QuestionPhoto | null): SqlValue[] {
+function inkPhotoValues(photo: StoredPhoto | null): SqlValue[] {
   if (!photo) return [null, null];
   const { path, width, height, covers } = photo;
   return [path, JSON.stringify({ width, height, covers })];
@@ -59,8 +63,8 @@ export async function selectAttempts(
   values: SqlValue[] = [],
 ): Promise<Attempt[]> {
   const rows = await sql.getAllAsync<AttemptRow>(
-    `SELECT id, question_id AS questionId, at, result, mode, ink_path AS path, ink_page AS page,
-       ink_photo_path AS photoPath, ink_photo AS photo
+    `SELECT id, question_id AS questionId, at, result, mode, letter, seconds,
+       ink_path AS path, ink_page AS page, ink_photo_path AS photoPath, ink_photo AS photo
      FROM attempts ${clauses}`,
     values,
   );

@@ -1,4 +1,4 @@
-import type { Attempt, Question } from '@/shared/core/question';
+import type { Attempt, Question, ScannedFile } from '@/shared/core/question';
 import type { SqlReader } from '../ports/connection';
 import { selectAttempts } from './attempts';
 import { allOf, inList, type Condition } from './conditions';
@@ -19,8 +19,8 @@ type ChangePath = (path: string, folder: ArchiveFolder) => string;
 const withPaths = {
   question: (question: Question, change: ChangePath): Question => ({
     ...question,
-    photo: { ...question.photo, path: change(question.photo.path, 'photos') },
-    solutionPhotoPath: question.solutionPhotoPath && change(question.solutionPhotoPath, 'photos'),
+    photo: withScannedPaths(question.photo, change),
+    solutionPhoto: question.solutionPhoto && withScannedPaths(question.solutionPhoto, change),
   }),
   attempt: ({ ink, ...attempt }: Attempt, change: ChangePath): Attempt => ({
     ...attempt,
@@ -39,6 +39,14 @@ const withPaths = {
       ? { ...profile, avatarValue: change(profile.avatarValue, 'photos') }
       : profile,
 };
+
+function withScannedPaths<Photo extends ScannedFile>(photo: Photo, change: ChangePath): Photo {
+  return {
+    ...photo,
+    path: change(photo.path, 'photos'),
+    originalPath: photo.originalPath && change(photo.originalPath, 'photos'),
+  };
+}
 
 /** The same rows, with the path of every file passed through `change`. */
 export function mapFilePaths(rows: RowsWithFiles, change: ChangePath): RowsWithFiles {

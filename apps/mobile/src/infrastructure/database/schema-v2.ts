@@ -5,6 +5,23 @@ const STATEMENTS = `
   -- An answer is searched apart from the other words.
   ALTER TABLE questions ADD COLUMN answer_search_key TEXT NOT NULL DEFAULT '';
 
+  ALTER TABLE questions ADD COLUMN source TEXT CHECK (length(source) BETWEEN 1 AND 60);
+  ALTER TABLE questions ADD COLUMN source_key TEXT;
+  ALTER TABLE questions ADD COLUMN note TEXT CHECK (length(note) BETWEEN 1 AND 500);
+  ALTER TABLE questions ADD COLUMN is_to_ask INTEGER NOT NULL DEFAULT 0;
+
+  -- A cleaned photo keeps the uncleaned picture beside it.
+  ALTER TABLE questions ADD COLUMN photo_look TEXT NOT NULL DEFAULT 'original'
+    CHECK (photo_look IN ('original', 'clean', 'noMarks'));
+  ALTER TABLE questions ADD COLUMN photo_original_path TEXT;
+  ALTER TABLE questions ADD COLUMN text_height REAL;
+  ALTER TABLE questions ADD COLUMN solution_look TEXT NOT NULL DEFAULT 'original'
+    CHECK (solution_look IN ('original', 'clean', 'noMarks'));
+  ALTER TABLE questions ADD COLUMN solution_original_path TEXT;
+
+  ALTER TABLE attempts ADD COLUMN letter TEXT CHECK (letter IN ('A', 'B', 'C', 'D', 'E'));
+  ALTER TABLE attempts ADD COLUMN seconds INTEGER CHECK (seconds >= 0);
+
   -- The photo under saved ink, once its question has another: its file, then its size and covers.
   ALTER TABLE attempts ADD COLUMN ink_photo_path TEXT;
   ALTER TABLE attempts ADD COLUMN ink_photo TEXT

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { WHOLE_PHOTO } from './canvas/geometry';
 import { rectListSchema, rectSchema } from './canvas/geometry-schemas';
 import { coversWithin } from './canvas/regions';
-import type { QuestionPhoto } from './question';
+import type { StoredPhoto } from './question';
 
 /** More than the questions of a whole exam. */
 export const MAX_DRAFT_QUESTIONS = 200;
@@ -129,7 +129,7 @@ export function isFilledIn({ answer, solutionId, reasonId }: DraftQuestion): boo
 }
 
 /** A question's photo as it will be stored, or `null` if it has not been prepared. */
-export function pictureOf(photo: DraftPhoto, page: DraftPage): QuestionPhoto | null {
+export function pictureOf(photo: DraftPhoto, page: DraftPage): StoredPhoto | null {
   if (photo.status === 'ready')
     return { ...photo.picture, covers: coversWithin(photo.frame, page.covers) };
   if (photo.status === 'saved' && page.preview) return { ...page.preview, covers: page.covers };

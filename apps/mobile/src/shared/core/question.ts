@@ -8,6 +8,9 @@ export type Stage = (typeof STAGES)[number];
 export const RESULTS = ['solved', 'unsolved'] as const;
 export type Result = (typeof RESULTS)[number];
 
+export const LETTERS = ['A', 'B', 'C', 'D', 'E'] as const;
+export type Letter = (typeof LETTERS)[number];
+
 export const MODES = ['review', 'free', 'check'] as const;
 export type Mode = (typeof MODES)[number];
 
@@ -20,11 +23,27 @@ export interface Schedule {
   checkedAt: Instant | null;
 }
 
-export interface QuestionPhoto extends Size {
+export interface StoredPhoto extends Size {
   /** Relative to the document folder, which moves when iOS updates the app. */
   path: string;
   /** White patches over old marks. They are drawn on top, and the file stays as it was taken. */
   covers: Region[];
+}
+
+export const LOOKS = ['original', 'clean', 'noMarks'] as const;
+export type Look = (typeof LOOKS)[number];
+
+/** A photo in one of the looks. */
+export interface ScannedFile {
+  path: string;
+  look: Look;
+  /** The same picture before cleaning, at the same size. `null` when the look is `original`. */
+  originalPath: string | null;
+}
+
+export interface QuestionPhoto extends StoredPhoto, ScannedFile {
+  /** The font size of the question's print in the photo's pixels, or `null` if it is not known. */
+  textHeight: number | null;
 }
 
 /** A photo that can be drawn, with the covers that lie on it. */
@@ -40,11 +59,17 @@ export interface QuestionContent {
   errorReasonId: number | null;
   photo: QuestionPhoto;
   correctAnswer: string | null;
-  solutionPhotoPath: string | null;
+  solutionPhoto: ScannedFile | null;
+  /** Where the question came from, such as a mock exam. */
+  source: string | null;
+  /** What to remember next time. It shows with the answer, never before it. */
+  note: string | null;
 }
 
 export interface Question extends QuestionContent, Schedule {
   id: number;
+  /** The student means to ask a teacher about it. */
+  isToAsk: boolean;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -55,7 +80,7 @@ export interface SavedInk {
   /** Where that page lies, in pixels from the top left corner of the photo. */
   page: Rect;
   /** The photo that it was drawn on, or `null` while that is still the question's own. */
-  photo: QuestionPhoto | null;
+  photo: StoredPhoto | null;
 }
 
 export interface Attempt {
@@ -65,6 +90,10 @@ export interface Attempt {
   result: Result;
   mode: Mode;
   ink: SavedInk | null;
+  /** The option that the student chose, if she answered before she saw the answer. */
+  letter: Letter | null;
+  /** The time that she spent on it, or `null` for work on paper. */
+  seconds: number | null;
 }
 
 export type StageCounts = Record<Stage, number>;
@@ -84,3 +113,6 @@ export function progressOf(counts: StageCounts): Progress {
     total: sumOf(Object.values(counts)),
   };
 }
+
+/** For a photo that is stored as it was taken, as all of release 1's are. */
+export const AS_TAKEN = { look: 'original', originalPath: null } as const;

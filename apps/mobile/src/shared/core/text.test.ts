@@ -2,6 +2,7 @@ import {
   findNameProblem,
   isTooLong,
   nameKey,
+  normalizeLines,
   normalizeOrNull,
   normalizeText,
   searchKey,
@@ -42,4 +43,10 @@ test.each([
   ['Fizik', null],
 ])('the problem with the name "%s" is %s', (name, problem) => {
   expect(findNameProblem(name, 40, ['Kimya'])).toBe(problem);
+});
+
+test('a note keeps its lines, however they were typed', () => {
+  expect(normalizeLines(' Önce  türev al\r\n\r\n\r\nSonra eşitle \n')).toBe(
+    'Önce türev al\n\nSonra eşitle',
+  );
 });

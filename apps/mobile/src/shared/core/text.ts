@@ -4,6 +4,8 @@ export const TEXT_LIMITS = {
   reason: 40,
   topic: 60,
   answer: 200,
+  source: 60,
+  note: 500,
   worksheetTitle: 80,
   displayName: 80,
 };
@@ -24,6 +26,15 @@ export function normalizeText(typed: string): string {
 export function normalizeOrNull(typed: string): string | null {
   const text = normalizeText(typed);
   return text === '' ? null : text;
+}
+
+/** A note as it is stored. It keeps its lines, with at most one empty line between them. */
+export function normalizeLines(typed: string): string {
+  const lines = typed.split(/\r\n?|\n/).map(normalizeText);
+  return lines
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }
 
 export function isTooLong(typed: string, limit: number): boolean {

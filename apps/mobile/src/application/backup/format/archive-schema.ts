@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
 import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
 import { LANGUAGES } from '@/shared/core/profile';
-import { MODES, RESULTS, STAGES } from '@/shared/core/question';
+import { LETTERS, LOOKS, MODES, RESULTS, STAGES } from '@/shared/core/question';
 import { lengthOf, nameKey, TEXT_LIMITS } from '@/shared/core/text';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 
@@ -23,7 +23,8 @@ function textUpTo(limit: number): z.ZodString {
 
 const photo = z.object({ path, width: pixels, height: pixels, covers: rectListSchema });
 
-// A field with a default is one that version 1 does not have.
+const scannedFile = z.object({ path, look: z.enum(LOOKS), originalPath: path.nullable() });
+
 const profile = z.object({
   avatarType: z.enum(['emoji', 'photo']),
   avatarValue: z.string().min(1),
@@ -32,7 +33,7 @@ const profile = z.object({
   reminderOn: z.boolean(),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   weeklyReminderOn: z.boolean(),
-  savesInk: z.boolean().default(false),
+  savesInk: z.boolean(),
 });
 
 const subject = z.object({ id, name: textUpTo(TEXT_LIMITS.subject), createdAt: instant });
@@ -52,9 +53,16 @@ const question = z
     subjectId: id,
     topic: textUpTo(TEXT_LIMITS.topic).nullable(),
     errorReasonId: id.nullable(),
-    photo,
+    photo: z.object({
+      ...photo.shape,
+      ...scannedFile.shape,
+      textHeight: z.number().positive().nullable(),
+    }),
     correctAnswer: textUpTo(TEXT_LIMITS.answer).nullable(),
-    solutionPhotoPath: path.nullable(),
+    solutionPhoto: scannedFile.nullable(),
+    source: textUpTo(TEXT_LIMITS.source).nullable(),
+    note: textUpTo(TEXT_LIMITS.note).nullable(),
+    isToAsk: z.boolean(),
     stage: z.enum(STAGES),
     intervalStep: z.int().min(0).max(LAST_INTERVAL_STEP),
     dueDate: z.iso.date().nullable(),
@@ -71,7 +79,9 @@ const attempt = z.object({
   at: instant,
   result: z.enum(RESULTS),
   mode: z.enum(MODES),
-  ink: z.object({ path, page: rectSchema, photo: photo.nullable().default(null) }).nullable(),
+  letter: z.enum(LETTERS).nullable(),
+  seconds: z.int32().nonnegative().nullable(),
+  ink: z.object({ path, page: rectSchema, photo: photo.nullable() }).nullable(),
 });
 
 const worksheet = z.object({

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Failure } from '@/application/errors/failure';
 import type { Bytes } from '@/infrastructure/ports/files';
 import { archiveSchema, hasBrokenLinks } from './archive-schema';
+import { version1ToVersion2 } from './version-1';
 
 export const MANIFEST_NAME = 'ramak-backup.json';
 
@@ -16,6 +17,8 @@ const manifestSchema = z.object({
   exportedAt: z.iso.datetime(),
   archive: archiveSchema,
 });
+
+const version1Schema = manifestSchema.extend({ archive: version1ToVersion2.pipe(archiveSchema) });
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
@@ -31,7 +34,8 @@ export function decodeManifest(bytes: Bytes): Manifest {
   if (!head.success) throw new Failure('backup.foreign');
   if (head.data.version > VERSION) throw new Failure('backup.newer');
 
-  const manifest = manifestSchema.safeParse(json);
+  const schema = head.data.version === 1 ? version1Schema : manifestSchema;
+  const manifest = schema.safeParse(json);
   if (!manifest.success) {
     const place = manifest.error.issues[0]?.path.join('.') ?? MANIFEST_NAME;
     throw new Failure('backup.badRows', { values: { place } });

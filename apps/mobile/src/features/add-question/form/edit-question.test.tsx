@@ -45,7 +45,7 @@ test('a cancelled edit keeps the photo that it removed', async () => {
   await tap('Close');
   await tap('Discard');
 
-  expect(app.files.paths()).toContain(question.solutionPhotoPath);
+  expect(app.files.paths()).toContain(question.solutionPhoto.path);
 });
 
 test('a replaced photo is deleted', async () => {

@@ -143,8 +143,8 @@ describe('fields', () => {
     await tap('Gallery');
     await tap('Save 2 questions');
 
-    const [, { solutionPhotoPath }] = await storedQuestions(app);
-    expect(readPicture(app.files, app.files.uriOf(solutionPhotoPath)).name).toBe('solution');
+    const [, { solutionPhoto }] = await storedQuestions(app);
+    expect(readPicture(app.files, app.files.uriOf(solutionPhoto.path)).name).toBe('solution');
   });
 });
 

@@ -70,13 +70,13 @@ describe('the solution photo', () => {
     await tap('Replace solution photo');
     await pick({ name: 'new solution' });
 
-    expect(pictureAt(app, (await save()).solutionPhotoPath).name).toBe('new solution');
+    expect(pictureAt(app, (await save()).solutionPhoto.path).name).toBe('new solution');
   });
 
   test('stays if the new file is unreadable', async () => {
     await tap('Replace solution photo');
     await pick(UNREADABLE);
 
-    expect((await save()).solutionPhotoPath).toBe(question.solutionPhotoPath);
+    expect((await save()).solutionPhoto.path).toBe(question.solutionPhoto.path);
   });
 });

@@ -71,7 +71,11 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
       />
       {showsAnswer && (
         <Card>
-          <Answer answer={question.correctAnswer} solutionUri={solutionUri(files, question)} />
+          <Answer
+            answer={question.correctAnswer}
+            note={question.note}
+            solutionUri={solutionUri(files, question)}
+          />
         </Card>
       )}
       <Section title={t('archive.attempts')}>

@@ -41,7 +41,11 @@ export function AnswerPanel({ question, onHide }: AnswerPanelProps): ReactNode {
       contentContainerStyle={styles.content}
     >
       <View style={styles.answer}>
-        <Answer answer={question.correctAnswer} solutionUri={solutionUri(files, question)} />
+        <Answer
+          answer={question.correctAnswer}
+          note={question.note}
+          solutionUri={solutionUri(files, question)}
+        />
       </View>
       <View style={styles.hide}>
         <RoundButton icon="close" label={t('common.hideAnswer')} onPress={onHide} />

@@ -10,21 +10,43 @@ const SHORT_ANSWER = 20;
 
 interface AnswerProps {
   answer: string | null;
+  note: string | null;
   solutionUri: string | null;
 }
 
-export function Answer({ answer, solutionUri }: AnswerProps): ReactNode {
+export function Answer({ answer, note, solutionUri }: AnswerProps): ReactNode {
   const { t } = useTranslation();
-  if (answer === null && solutionUri === null)
+  if (answer === null && note === null && solutionUri === null)
     return <Text color="textMuted">{t('common.noAnswer')}</Text>;
 
   return (
     <View style={styles.answer}>
+      {answer !== null && (
+        <Part title={t('common.correctAnswer')}>
+          <AnswerText answer={answer} />
+        </Part>
+      )}
+      {note !== null && (
+        <Part title={t('common.note')}>
+          <Text>{note}</Text>
+        </Part>
+      )}
+      {solutionUri !== null && (
+        <Part title={t('common.solutionPhoto')}>
+          <SolutionPhoto uri={solutionUri} />
+        </Part>
+      )}
+    </View>
+  );
+}
+
+function Part({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.part}>
       <Text kind="overline" color="textHint">
-        {t(answer === null ? 'common.solutionPhoto' : 'common.correctAnswer')}
+        {title}
       </Text>
-      {answer !== null && <AnswerText answer={answer} />}
-      {solutionUri !== null && <SolutionPhoto uri={solutionUri} />}
+      {children}
     </View>
   );
 }
@@ -49,6 +71,7 @@ function SolutionPhoto({ uri }: { uri: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  answer: { gap: space.s4 },
+  answer: { gap: space.s12 },
+  part: { gap: space.s4 },
   photo: { height: 112, marginTop: space.s4 },
 });
