@@ -57,6 +57,20 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+/** Subjects take these in turn. Each has a contrast of 3 or more on the cards of both themes. */
+export const subjectColors = [
+  '#4F7FB8',
+  '#BE6A4A',
+  '#3E8E6B',
+  '#9A6BB5',
+  '#A07F26',
+  '#2F8A9A',
+  '#C05F82',
+  '#748A35',
+  '#7678C4',
+  '#927868',
+] as const;
+
 /** Photos, ink and print look the same in both themes. */
 export const paperColors = {
   photoGround: '#FFFFFF',

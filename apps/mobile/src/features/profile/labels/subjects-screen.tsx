@@ -6,6 +6,7 @@ import { deleteEmptySubject, mergeSubject, saveSubject } from '@/application/lab
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { Button } from '@/shared/components/controls/button';
 import { ChoiceRow, LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Text } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -54,6 +55,7 @@ export function SubjectsScreen(): ReactNode {
                   <LinkRow
                     key={subject.id}
                     label={subject.name}
+                    marker={<SubjectDot subjectId={subject.id} />}
                     value={t('common.questions', { count: subject.count })}
                     onPress={() => editing.start(subject)}
                   />
@@ -125,6 +127,7 @@ function MoveQuestionsSheet({ overlay, subject, subjects }: MoveQuestionsSheetPr
             <ChoiceRow
               key={id}
               label={name}
+              marker={<SubjectDot subjectId={id} />}
               isChosen={id === targetSubjectId}
               onPress={() => setTargetSubjectId(id)}
             />

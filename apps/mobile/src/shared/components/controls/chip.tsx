@@ -14,10 +14,20 @@ interface ChipProps {
   isOn?: boolean;
   count?: number;
   icon?: IconName;
+  /** Stands before the label, as a subject's dot does. */
+  marker?: ReactNode;
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, isOn, count, icon, disabled }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isOn,
+  count,
+  icon,
+  marker,
+  disabled,
+}: ChipProps): ReactNode {
   const colors = useColors();
   const shownIcon = isOn ? 'tick' : icon;
 
@@ -36,6 +46,7 @@ export function Chip({ label, onPress, isOn, count, icon, disabled }: ChipProps)
       ]}
     >
       {shownIcon && <Icon name={shownIcon} color="accent" size={sizes.smallIcon} />}
+      {marker}
       <Text kind="small" color={isOn ? 'accent' : 'text'} style={styles.label}>
         {label}
       </Text>

@@ -12,6 +12,8 @@ import { Touchable } from './touchable';
 interface RowText {
   label: string;
   icon?: IconName;
+  /** Stands before the label, as a subject's dot does. */
+  marker?: ReactNode;
   /** A second line under the label. */
   detail?: string;
   /** Shown at the right, or under the label in large text. */
@@ -114,6 +116,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 function RowContent({
   label,
   icon,
+  marker,
   detail,
   value,
   isDestructive,
@@ -135,6 +138,7 @@ function RowContent({
           <Icon name={icon} color={isDestructive ? 'error' : 'accent'} size={18} />
         </View>
       )}
+      {marker}
       <View style={styles.text}>
         <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
         {detail !== undefined && <Note>{detail}</Note>}

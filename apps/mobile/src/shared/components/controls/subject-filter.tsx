@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { SubjectDot } from '../display/subject-dot';
 import { HorizontalList } from '../layout/horizontal-list';
 import { Chip } from './chip';
 
@@ -24,6 +25,7 @@ export function SubjectFilter({ subjects, subjectId, onChange }: SubjectFilterPr
         <Chip
           key={id}
           label={name}
+          marker={<SubjectDot subjectId={id} />}
           isOn={id === subjectId}
           onPress={() => onChange(id === subjectId ? null : id)}
         />
