@@ -3,10 +3,10 @@ import {
   countMatches,
   searchQuestions,
   type Cursor,
-  type QuestionFilter,
 } from '@/infrastructure/database/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Question } from '@/shared/core/question';
+import type { QuestionFilter } from '@/shared/core/question-filter';
 import { FOLLOWS_DATABASE } from '../queries/query-provider';
 
 export const PAGE_SIZE = 48;

@@ -6,7 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { countMatches, type QuestionFilter } from '@/infrastructure/database/question-search';
+import { countMatches } from '@/infrastructure/database/question-search';
+import type { QuestionFilter } from '@/shared/core/question-filter';
 import { useApp } from '../app';
 import { useDatabaseQuery } from '../queries/use-database-query';
 import { PAGE_SIZE, questionPagesOptions, type LoadedQuestions } from './question-pages';

@@ -6,7 +6,6 @@ import { headlineFigures } from '@/application/calendar/week-figures';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { QuestionTile } from '@/application/questions/question-tile';
-import { EVERY_QUESTION } from '@/infrastructure/database/question-search';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
@@ -18,8 +17,9 @@ import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Loaded } from '@/shared/components/status/loaded';
-import { DAYS_IN_WEEK, daysAfter, mondayOf } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysAfter, mondayOf, weekFrom } from '@/shared/core/days';
 import { nameOf } from '@/shared/core/labels';
+import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ShareSheet } from './share/share-sheet';
 import { TallyRows } from './tally-rows';
@@ -34,7 +34,7 @@ export function ReportScreen(): ReactNode {
 
   const monday = daysAfter(mondayOf(today), -weeksBack * DAYS_IN_WEEK);
   const filter = useMemo(
-    () => ({ ...EVERY_QUESTION, week: monday, subjectId }),
+    () => ({ ...EVERY_QUESTION, period: weekFrom(monday), subjectId }),
     [monday, subjectId],
   );
   const query = useDatabaseQuery(

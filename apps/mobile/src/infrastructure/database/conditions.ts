@@ -1,3 +1,4 @@
+import { daysAfter, startOf, type Period } from '@/shared/core/days';
 import type { SqlValue } from '../ports/connection';
 
 /** A piece of a WHERE clause, with the values for its placeholders. */
@@ -37,4 +38,21 @@ export function inSubject(subjectId: number | null): Condition {
 /** The ids go in as one JSON value, because SQLite binds at most 32,766 values to a statement. */
 export function inList(column: string, ids: number[]): Condition {
   return { text: `${column} IN (SELECT value FROM json_each(?))`, values: [JSON.stringify(ids)] };
+}
+
+export function inPeriod(column: 'at' | 'created_at', { first, last }: Period): Condition {
+  return {
+    text: `${column} >= ? AND ${column} < ?`,
+    values: [first, daysAfter(last, 1)].map((day) => startOf(day).toISOString()),
+  };
+}
+
+export function addedOrAttemptedIn(period: Period): Condition {
+  const added = inPeriod('created_at', period);
+  const attempted = inPeriod('at', period);
+  return {
+    text: `id IN (SELECT id FROM questions WHERE ${added.text}
+      UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})`,
+    values: [...added.values, ...attempted.values],
+  };
 }

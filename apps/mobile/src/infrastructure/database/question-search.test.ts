@@ -1,7 +1,8 @@
+import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { seedAttempt, seedQuestion } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
 import { anApp } from '@test/support/launch';
-import { EVERY_QUESTION, searchQuestions } from './question-search';
+import { searchQuestions } from './question-search';
 
 let app;
 
@@ -15,6 +16,9 @@ beforeAll(async () => {
   const missedTwice = await seedQuestion(app, {
     subject: 'Fizik',
     topic: 'Işık',
+    source: 'TYT deneme 12',
+    note: 'Önce\nnormali çiz',
+    isToAsk: true,
     errorReasonId: REASONS.time,
   });
   const missedThrice = await seedQuestion(app, {
@@ -31,6 +35,8 @@ beforeAll(async () => {
 test.each([
   ['', ['Dizi', 'Yüzde', 'Işık']],
   ['isik', ['Işık']],
+  ['deneme', ['Işık']],
+  ['normal', ['Işık']],
   ['FİZİK', ['Işık']],
   [' math  yuzde ', ['Yüzde']],
   ['%', ['Yüzde']],
@@ -45,6 +51,10 @@ test.each([
   [{ stages: ['closed', 'check'] }, ['Yüzde']],
   [{ reasonIds: [REASONS.time, null] }, ['Yüzde', 'Işık']],
   [{ isOftenMissed: true }, ['Yüzde']],
+  [{ wasMissedLastTime: true }, ['Yüzde']],
+  [{ topics: ['ışık', 'DİZİ'] }, ['Dizi', 'Işık']],
+  [{ sources: ['tyt DENEME 12'] }, ['Işık']],
+  [{ isToAsk: true }, ['Işık']],
 ])('the filter %j finds %j', async (filter, topics) => {
   expect(await topicsFound(filter)).toEqual(topics);
 });

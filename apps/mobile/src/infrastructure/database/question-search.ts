@@ -1,39 +1,37 @@
-import type { Day } from '@/shared/core/days';
-import type { LabelFilter, Subject } from '@/shared/core/labels';
-import type { Question, Stage } from '@/shared/core/question';
+import type { Subject } from '@/shared/core/labels';
+import type { Question } from '@/shared/core/question';
+import type { QuestionFilter } from '@/shared/core/question-filter';
 import { nameKey, normalizeText, searchKey } from '@/shared/core/text';
 import type { SqlReader } from '../ports/connection';
-import { allOf, ALWAYS, anyOf, inList, inSubject, oneOf, type Condition } from './conditions';
+import {
+  addedOrAttemptedIn,
+  allOf,
+  ALWAYS,
+  anyOf,
+  inList,
+  inSubject,
+  oneOf,
+  type Condition,
+} from './conditions';
 import { getRow } from './database';
 import { placeholdersFor, selectQuestions } from './question-rows';
 import { selectQuestionKeys, type QuestionKey } from './questions';
 import { listSubjects } from './subjects';
-import { touchedInWeek } from './weekly-report';
 
-const OFTEN = 3;
-
-/** A question must pass every part. An empty list or a `null` lets all through. */
-export interface QuestionFilter extends LabelFilter {
-  search: string;
-  stages: Stage[];
-  isOftenMissed: boolean;
-  /** The Monday of a week in which the question was added or attempted. */
-  week: Day | null;
-}
-
-export const EVERY_QUESTION: QuestionFilter = {
-  search: '',
-  subjectId: null,
-  stages: [],
-  reasonIds: [],
-  isOftenMissed: false,
-  week: null,
-};
+const MIN_MISSES_FOR_OFTEN = 3;
 
 const OFTEN_MISSED: Condition = {
   text: "(SELECT COUNT(*) FROM attempts WHERE question_id = questions.id AND result = 'unsolved') >= ?",
-  values: [OFTEN],
+  values: [MIN_MISSES_FOR_OFTEN],
 };
+
+const MISSED_LAST_TIME: Condition = {
+  text: `(SELECT result FROM attempts WHERE question_id = questions.id ORDER BY id DESC LIMIT 1)
+    = 'unsolved'`,
+  values: [],
+};
+
+const TO_ASK: Condition = { text: 'is_to_ask', values: [] };
 
 /** `instr` has no wildcards, so % and _ are plain text. */
 function inLabels(key: string, subjects: Subject[]): Condition {
@@ -57,7 +55,14 @@ async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Co
     inSubject(filter.subjectId),
     oneOf('stage', filter.stages),
     oneOf('error_reason_id', filter.reasonIds),
-    filter.week === null ? ALWAYS : touchedInWeek(filter.week),
+    oneOf(
+      'topic_key',
+      filter.topics.map((topic) => topic && nameKey(topic)),
+    ),
+    oneOf('source_key', filter.sources.map(nameKey)),
+    filter.period ? addedOrAttemptedIn(filter.period) : ALWAYS,
+    filter.wasMissedLastTime ? MISSED_LAST_TIME : ALWAYS,
+    filter.isToAsk ? TO_ASK : ALWAYS,
     filter.isOftenMissed ? OFTEN_MISSED : ALWAYS,
   );
   const keys = normalizeText(filter.search).split(' ').map(searchKey).filter(Boolean);

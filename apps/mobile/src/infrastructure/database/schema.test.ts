@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { startApp } from '@/application/launch/start-app';
+import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { createFaults } from '@test/fakes/faults';
 import { createFakeServices } from '@test/fakes/services';
 import { openSqlite } from '@test/fakes/sqlite';
 import { anApp } from '@test/support/launch';
 import { listReferencedPaths } from './file-references';
-import { EVERY_QUESTION, searchQuestionIds } from './question-search';
+import { searchQuestionIds } from './question-search';
 
 const VERSION_1 = readFileSync('test/fixtures/database-v1.db');
 

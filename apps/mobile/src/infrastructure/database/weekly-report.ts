@@ -1,7 +1,7 @@
-import { DAYS_IN_WEEK, daysAfter, startOf, type Day } from '@/shared/core/days';
+import { weekFrom, type Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { SqlReader } from '../ports/connection';
-import { allOf, inSubject, type Condition } from './conditions';
+import { addedOrAttemptedIn, allOf, inPeriod, inSubject } from './conditions';
 import { getRow } from './database';
 
 export interface ReportScope {
@@ -25,37 +25,18 @@ export interface Tally {
 
 const MAX_TOPICS = 5;
 
-function inWeek(column: 'at' | 'created_at', monday: Day): Condition {
-  const bounds = [monday, daysAfter(monday, DAYS_IN_WEEK)];
-  return {
-    text: `${column} >= ? AND ${column} < ?`,
-    values: bounds.map((day) => startOf(day).toISOString()),
-  };
-}
-
-/** The questions that were added or attempted in the week. */
-export function touchedInWeek(monday: Day): Condition {
-  const added = inWeek('created_at', monday);
-  const attempted = inWeek('at', monday);
-  return {
-    text: `id IN (SELECT id FROM questions WHERE ${added.text}
-                  UNION ALL SELECT question_id FROM attempts WHERE ${attempted.text})`,
-    values: [...added.values, ...attempted.values],
-  };
-}
-
 export async function readWeekFigures(
   sql: SqlReader,
   { monday, subjectId }: ReportScope,
 ): Promise<WeekFigures> {
-  const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
+  const added = allOf(inPeriod('created_at', weekFrom(monday)), inSubject(subjectId));
   const questions = await getRow<Pick<WeekFigures, 'added'>>(
     sql,
     `SELECT COUNT(*) AS added FROM questions WHERE ${added.text}`,
     added.values,
   );
 
-  const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
+  const attempted = allOf(inPeriod('at', weekFrom(monday)), inSubject(subjectId));
   const attempts = await getRow<Omit<WeekFigures, 'added'>>(
     sql,
     `SELECT COUNT(*) FILTER (WHERE mode <> 'free') AS reviews,
@@ -68,7 +49,7 @@ export async function readWeekFigures(
 }
 
 export function countWeekByGroup(sql: SqlReader, monday: Day): Promise<LabelGroup[]> {
-  const touched = touchedInWeek(monday);
+  const touched = addedOrAttemptedIn(weekFrom(monday));
   return sql.getAllAsync<LabelGroup>(
     `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
      FROM questions WHERE ${touched.text} GROUP BY subject_id, error_reason_id`,
@@ -81,8 +62,8 @@ export function listMostMissedTopics(
   sql: SqlReader,
   { monday, subjectId }: ReportScope,
 ): Promise<Tally[]> {
-  const added = allOf(inWeek('created_at', monday), inSubject(subjectId));
-  const attempted = allOf(inWeek('at', monday), inSubject(subjectId));
+  const added = allOf(inPeriod('created_at', weekFrom(monday)), inSubject(subjectId));
+  const attempted = allOf(inPeriod('at', weekFrom(monday)), inSubject(subjectId));
   return sql.getAllAsync<Tally>(
     `SELECT topic AS name, COUNT(*) AS count FROM (
        SELECT topic, topic_key FROM questions WHERE ${added.text}

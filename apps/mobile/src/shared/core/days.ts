@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { addMonths } from 'date-fns/addMonths';
 
 /** A date on the student's own calendar, as `YYYY-MM-DD`. Days sort as text. */
 export type Day = string;
@@ -41,4 +41,14 @@ export function monthOf(day: Day): Month {
 
 export function firstOfNextMonth(day: Day): Day {
   return dayOf(addMonths(startOf(`${monthOf(day)}-01`), 1));
+}
+
+/** A run of days, both ends included. */
+export interface Period {
+  first: Day;
+  last: Day;
+}
+
+export function weekFrom(monday: Day): Period {
+  return { first: monday, last: daysAfter(monday, DAYS_IN_WEEK - 1) };
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
+import { quizHref } from '@/application/questions/links';
 import { Button } from '@/shared/components/controls/button';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
@@ -52,9 +53,7 @@ export function QuestionScreen(): ReactNode {
             <Button
               icon="pen"
               label={t('archive.solveNow')}
-              onPress={() =>
-                router.navigate({ pathname: '/review/quiz', params: { question: question.id } })
-              }
+              onPress={() => router.navigate(quizHref([question.id], 'set'))}
             />
           </>
         )

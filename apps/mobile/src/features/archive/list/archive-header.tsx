@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { withNoReason } from '@/application/labels/read-labels';
 import { useSelection } from '@/application/questions/selection';
 import { useMatchCount } from '@/application/questions/use-questions-around';
-import type { QuestionFilter } from '@/infrastructure/database/question-search';
 import { Button } from '@/shared/components/controls/button';
 import { Chip } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -14,6 +13,7 @@ import { ScreenTitle } from '@/shared/components/layout/screen-title';
 import type { Label } from '@/shared/core/labels';
 import { toggled } from '@/shared/core/lists';
 import { STAGES } from '@/shared/core/question';
+import type { QuestionFilter } from '@/shared/core/question-filter';
 import { TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 

@@ -1,6 +1,7 @@
-import { countMatchesAmong, type QuestionFilter } from '@/infrastructure/database/question-search';
+import { countMatchesAmong } from '@/infrastructure/database/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { sumOf } from '@/shared/core/lists';
+import type { QuestionFilter } from '@/shared/core/question-filter';
 import type { Translate } from '@/shared/i18n/translate';
 
 /** A line for each subject with its count, and one for the questions that the filter hides. */

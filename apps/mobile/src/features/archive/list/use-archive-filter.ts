@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Labels } from '@/application/labels/read-labels';
-import { EVERY_QUESTION, type QuestionFilter } from '@/infrastructure/database/question-search';
 import { nameOf, type Label } from '@/shared/core/labels';
+import { EVERY_QUESTION, type QuestionFilter } from '@/shared/core/question-filter';
 
 function isDeleted(id: number | null, labels: Label[]): boolean {
   return id !== null && nameOf(labels, id) === null;

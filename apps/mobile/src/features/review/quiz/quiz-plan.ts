@@ -1,15 +1,12 @@
 import type { Href } from 'expo-router';
+import { QUIZ_KINDS, type QuizKind } from '@/application/questions/links';
 import { listDueIds, type DueFilter } from '@/infrastructure/database/due-questions';
-import { EVERY_QUESTION, searchQuestionIds } from '@/infrastructure/database/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { parseId, parseIds } from '@/shared/core/route-params';
 
 /** Which questions a quiz goes through. */
-export type QuizPlan =
-  | { kind: 'due'; filter: DueFilter }
-  | { kind: 'subject'; subjectId: number }
-  | { kind: 'question'; questionId: number };
+export type QuizPlan = { kind: 'due'; filter: DueFilter } | { kind: QuizKind; ids: number[] };
 
 const NO_REASON = 'none';
 
@@ -21,16 +18,9 @@ export function dueQuizHref({ subjectId, reasonIds, limit }: DueFilter): Href {
   };
 }
 
-export function freeQuizHref(subjectId: number): Href {
-  return { pathname: '/review/quiz', params: { study: subjectId } };
-}
-
 export function parsePlan(params: Record<string, unknown>): QuizPlan {
-  const questionId = parseId(params.question);
-  if (questionId !== null) return { kind: 'question', questionId };
-
-  const subjectId = parseId(params.study);
-  if (subjectId !== null) return { kind: 'subject', subjectId };
+  const kind = QUIZ_KINDS.find((known) => known === params.kind);
+  if (kind) return { kind, ids: parseIds(params.questions) };
 
   const filter = {
     subjectId: parseId(params.subject),
@@ -50,7 +40,5 @@ export async function listPlannedIds(
   plan: QuizPlan,
   today: Day,
 ): Promise<number[]> {
-  if (plan.kind === 'question') return [plan.questionId];
-  if (plan.kind === 'due') return listDueIds(sql, today, plan.filter);
-  return searchQuestionIds(sql, { ...EVERY_QUESTION, subjectId: plan.subjectId });
+  return plan.kind === 'due' ? listDueIds(sql, today, plan.filter) : plan.ids;
 }

@@ -22,7 +22,12 @@ export function QuizScreen(): ReactNode {
 
   if (!query.data) return <LoadingScreen query={query} />;
   if (query.data.length === 0) return <Redirect href="/review" />;
-  return <RunningQuiz questionIds={query.data} isFreeStudy={plan.kind === 'subject'} />;
+  return (
+    <RunningQuiz
+      questionIds={query.data}
+      isFreeStudy={plan.kind === 'free' || plan.kind === 'exam'}
+    />
+  );
 }
 
 function RunningQuiz({
