@@ -7,6 +7,7 @@ import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
 import { createFakeOnlineServices } from './online-services';
 import { createFakePhotoPicker, createFakePhotoProcessor, pictureBytes } from './photos';
+import { createFakeScanner } from './scanner';
 import { createFakeDatabaseFile, openSqlite } from './sqlite';
 
 const PDF_BYTES = 200_000;
@@ -41,6 +42,7 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     camera: createFakeCamera(files),
     photoPicker: createFakePhotoPicker(files),
     photoProcessor: createFakePhotoProcessor(files),
+    scanner: createFakeScanner(files),
     screenshots: {
       ofDrawing: jest.fn(async () => btoa('ink')),
       ofView: jest.fn(async () => files.addToCache(pictureBytes())),
