@@ -72,23 +72,51 @@ function questionOf({
   };
 }
 
-export const CONTENT_COLUMNS = `subject_id, error_reason_id, topic, topic_key, source, source_key,
-  correct_answer, note, search_key, answer_search_key,
-  photo_path, photo_width, photo_height, covers, photo_look, photo_original_path, text_height,
-  solution_photo_path, solution_look, solution_original_path`;
+export type LabelFields = Pick<
+  QuestionContent,
+  'subjectId' | 'errorReasonId' | 'topic' | 'source' | 'note'
+>;
 
-export function contentValues(content: QuestionContent): SqlValue[] {
-  const { topic, source, correctAnswer, note, photo, solutionPhoto } = content;
+/** What the filter and the search find a question by, with the keys that they compare. */
+export const LABEL_COLUMNS = [
+  'subject_id',
+  'error_reason_id',
+  'topic',
+  'topic_key',
+  'source',
+  'source_key',
+  'note',
+  'search_key',
+];
+
+export function labelValues({
+  subjectId,
+  errorReasonId,
+  topic,
+  source,
+  note,
+}: LabelFields): SqlValue[] {
   return [
-    content.subjectId,
-    content.errorReasonId,
+    subjectId,
+    errorReasonId,
     topic,
     topic && nameKey(topic),
     source,
     source && nameKey(source),
-    correctAnswer,
     note,
     searchKey([topic, source, note].join(' ')),
+  ];
+}
+
+export const CONTENT_COLUMNS = `${LABEL_COLUMNS.join(', ')}, correct_answer, answer_search_key,
+  photo_path, photo_width, photo_height, covers, photo_look, photo_original_path, text_height,
+  solution_photo_path, solution_look, solution_original_path`;
+
+export function contentValues(content: QuestionContent): SqlValue[] {
+  const { correctAnswer, photo, solutionPhoto } = content;
+  return [
+    ...labelValues(content),
+    correctAnswer,
     searchKey(correctAnswer ?? ''),
     photo.path,
     photo.width,

@@ -168,3 +168,12 @@ export async function listTopics(sql: SqlReader, subjectName: string): Promise<s
   );
   return rows.map(({ topic }) => topic);
 }
+
+/** The sources in use, latest first. */
+export async function listSources(sql: SqlReader): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ source: string }>(
+    'SELECT source FROM questions WHERE source IS NOT NULL GROUP BY source_key ORDER BY MAX(id) DESC',
+    [],
+  );
+  return rows.map(({ source }) => source);
+}

@@ -12,12 +12,15 @@ import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
   contentValues,
+  LABEL_COLUMNS,
+  labelValues,
   placeholdersFor,
   QUESTION_COLUMNS,
   questionValues,
   SCHEDULE_COLUMNS,
   scheduleValues,
   selectQuestions,
+  type LabelFields,
 } from './question-rows';
 
 export async function insertQuestion(
@@ -101,6 +104,33 @@ export async function updateSubjectOfQuestions(
     now,
     ...where.values,
   ]);
+}
+
+/** A label that is left out stays as it is, and `null` removes it. Text must be normalized. */
+export type LabelChanges = Partial<Omit<LabelFields, 'note'>>;
+
+/** One statement writes all the rows, since each statement is a round trip to native code. */
+export async function updateLabels(
+  sql: Connection,
+  ids: number[],
+  changes: LabelChanges,
+  now: Instant,
+): Promise<void> {
+  const where = inList('id', ids);
+  const questions = await sql.getAllAsync<LabelFields & { id: number }>(
+    `SELECT id, subject_id AS subjectId, error_reason_id AS errorReasonId, topic, source, note
+     FROM questions WHERE ${where.text}`,
+    where.values,
+  );
+  const valuesById = Object.fromEntries(
+    questions.map((question) => [question.id, labelValues({ ...question, ...changes })]),
+  );
+  const assignments = LABEL_COLUMNS.map((column, index) => `${column} = value ->> ${index}`);
+  await sql.runAsync(
+    `UPDATE questions SET ${assignments.join(', ')}, updated_at = ?
+     FROM json_each(?) WHERE questions.id = CAST(key AS INTEGER)`,
+    [now, JSON.stringify(valuesById)],
+  );
 }
 
 /** Their attempts go with them. */
