@@ -118,7 +118,10 @@ async function seedWorksheet(app, title, entries) {
     );
     for (const [index, [questionId, mark]] of entries.entries()) {
       const values = [lastInsertRowId, index + 1, questionId, mark];
-      await sql.runAsync('INSERT INTO worksheet_entries VALUES (?, ?, ?, ?)', values);
+      await sql.runAsync(
+        'INSERT INTO worksheet_entries (worksheet_id, number, question_id, mark) VALUES (?, ?, ?, ?)',
+        values,
+      );
     }
   });
 }

@@ -119,6 +119,7 @@ test.each([
   ['attempts', 'questionId'],
   ['worksheetEntries', 'worksheetId'],
   ['worksheetEntries', 'questionId'],
+  ['worksheetEntries', 'attemptId'],
 ])('a row of %s whose %s points nowhere is refused', async (table, key) => {
   const file = await edited(zip, ({ archive }) => (archive[table][0][key] = 99));
 

@@ -94,10 +94,19 @@ export async function undoResult(
 ): Promise<void> {
   await app.database.write(async (sql) => {
     await findUnchanged(sql, before.id, after);
-    await updateSchedule(sql, before.id, before, before.updatedAt);
-    await deleteAttempt(sql, attempt.id);
+    await revertResult(sql, attempt.id, before);
   });
   if (attempt.ink) await removeFiles(app, [attempt.ink.path]);
+}
+
+/** Removes the attempt and puts the schedule back, inside the caller's transaction. */
+export async function revertResult(
+  sql: Connection,
+  attemptId: number,
+  before: Question,
+): Promise<void> {
+  await updateSchedule(sql, before.id, before, before.updatedAt);
+  await deleteAttempt(sql, attemptId);
 }
 
 async function findUnchanged(sql: SqlReader, id: number, expected: Schedule): Promise<Question> {

@@ -4,6 +4,7 @@ import { ATTEMPT_COLUMNS, attemptValues } from './attempts';
 import { writeProfile } from './profile';
 import { placeholdersFor, QUESTION_COLUMNS, questionValues } from './question-rows';
 import type { WholeArchive } from './whole-archive';
+import { MARK_COLUMNS, markValues } from './worksheet-entries';
 
 /** Every statement is a round trip to native code, and SQLite binds at most 32,766 values to one. */
 const ROWS_PER_INSERT = 200;
@@ -65,8 +66,13 @@ async function insertWorksheets(
   );
   await insertRows(
     sql,
-    'worksheet_entries (worksheet_id, number, question_id, mark)',
-    worksheetEntries.map((row) => [row.worksheetId, row.number, row.questionId, row.mark]),
+    `worksheet_entries (worksheet_id, number, question_id, ${MARK_COLUMNS})`,
+    worksheetEntries.map((row) => [
+      row.worksheetId,
+      row.number,
+      row.questionId,
+      ...markValues(row),
+    ]),
   );
 }
 

@@ -28,6 +28,14 @@ const STATEMENTS = `
     CHECK ((ink_photo IS NULL) = (ink_photo_path IS NULL));
 
   ALTER TABLE profile ADD COLUMN saves_ink INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE profile ADD COLUMN worksheet_layout TEXT NOT NULL DEFAULT 'twoPerPage'
+    CHECK (worksheet_layout IN ('twoPerPage', 'booklet'));
+
+  -- What it takes to undo a mark: its attempt, and the question's schedule before it as JSON.
+  ALTER TABLE worksheet_entries ADD COLUMN attempt_id INTEGER
+    REFERENCES attempts ON DELETE SET NULL;
+  ALTER TABLE worksheet_entries ADD COLUMN schedule_before TEXT;
+  CREATE INDEX worksheet_entries_by_attempt ON worksheet_entries (attempt_id);
 
   -- Questions being entered, and one being edited. A draft follows a renamed subject and a deleted
   -- reason through its references. It is not part of a backup.

@@ -1,6 +1,6 @@
 import type { ErrorReason, Subject } from '@/shared/core/labels';
 import type { Preferences } from '@/shared/core/profile';
-import type { Attempt, Question, Result } from '@/shared/core/question';
+import type { Attempt, Question } from '@/shared/core/question';
 import type { Worksheet } from '@/shared/core/worksheet';
 import type { SqlReader } from '../ports/connection';
 import { selectAttempts } from './attempts';
@@ -9,15 +9,9 @@ import { listReasons } from './error-reasons';
 import { readProfile } from './profile';
 import { selectQuestions } from './question-rows';
 import { listSubjects } from './subjects';
+import { selectEntryRows, type WorksheetEntryRow } from './worksheet-entries';
 
 export type WorksheetRow = Pick<Worksheet, 'id' | 'title' | 'filePath' | 'createdAt'>;
-
-interface WorksheetEntryRow {
-  worksheetId: number;
-  number: number;
-  questionId: number | null;
-  mark: Result | null;
-}
 
 /** Every row that a backup carries. Pro, sign-in, the quota and the guide belong to the phone. */
 export interface WholeArchive {
@@ -44,17 +38,14 @@ export async function readWholeArchive(sql: SqlReader): Promise<WholeArchive> {
       reminderTime: profile.reminderTime,
       weeklyReminderOn: profile.weeklyReminderOn,
       savesInk: profile.savesInk,
+      worksheetLayout: profile.worksheetLayout,
     },
     subjects: await listSubjects(sql),
     reasons: await listReasons(sql),
     questions: await selectQuestions(sql, 'ORDER BY id'),
     attempts: await selectAttempts(sql, 'ORDER BY id'),
     worksheets: await listWorksheetRows(sql),
-    worksheetEntries: await sql.getAllAsync<WorksheetEntryRow>(
-      `SELECT worksheet_id AS worksheetId, number, question_id AS questionId, mark
-       FROM worksheet_entries ORDER BY worksheet_id, number`,
-      [],
-    ),
+    worksheetEntries: await selectEntryRows(sql, 'ORDER BY worksheet_id, number'),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { ClockTime } from './clock-time';
+import type { WorksheetLayout } from './worksheet';
 
 export const LANGUAGES = ['tr', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -16,6 +17,7 @@ export interface Preferences {
   reminderTime: ClockTime;
   weeklyReminderOn: boolean;
   savesInk: boolean;
+  worksheetLayout: WorksheetLayout;
   onboardingSeen: boolean;
 }
 

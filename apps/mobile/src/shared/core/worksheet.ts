@@ -4,6 +4,9 @@ import type { Question, Result } from './question';
 export const MAX_WORKSHEET_QUESTIONS = 60;
 export const FREE_WORKSHEETS_A_MONTH = 3;
 
+export const WORKSHEET_LAYOUTS = ['twoPerPage', 'booklet'] as const;
+export type WorksheetLayout = (typeof WORKSHEET_LAYOUTS)[number];
+
 export interface Worksheet {
   id: number;
   title: string;

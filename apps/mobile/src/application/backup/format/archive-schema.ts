@@ -2,17 +2,20 @@ import { z } from 'zod';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
 import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
 import { LANGUAGES } from '@/shared/core/profile';
-import { LETTERS, LOOKS, MODES, RESULTS, STAGES } from '@/shared/core/question';
+import { LETTERS, LOOKS, MODES, RESULTS } from '@/shared/core/question';
+import {
+  hasDueDateUnlessChecked,
+  instantSchema,
+  scheduleSchema,
+} from '@/shared/core/schedule-schema';
 import { lengthOf, nameKey, TEXT_LIMITS } from '@/shared/core/text';
-import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
+import { MAX_WORKSHEET_QUESTIONS, WORKSHEET_LAYOUTS } from '@/shared/core/worksheet';
 
 const LAST_BUILT_IN_REASON_ID = 5;
-const LAST_INTERVAL_STEP = 3;
 
 const id = z.int32().positive();
 const pixels = z.int32().positive();
 const path = z.string().min(1);
-const instant = z.iso.datetime({ precision: z.TimePrecision.Millisecond });
 
 function textUpTo(limit: number): z.ZodString {
   return z
@@ -34,9 +37,10 @@ const profile = z.object({
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   weeklyReminderOn: z.boolean(),
   savesInk: z.boolean(),
+  worksheetLayout: z.enum(WORKSHEET_LAYOUTS),
 });
 
-const subject = z.object({ id, name: textUpTo(TEXT_LIMITS.subject), createdAt: instant });
+const subject = z.object({ id, name: textUpTo(TEXT_LIMITS.subject), createdAt: instantSchema });
 
 const reason = z
   .object({
@@ -63,20 +67,16 @@ const question = z
     source: textUpTo(TEXT_LIMITS.source).nullable(),
     note: textUpTo(TEXT_LIMITS.note).nullable(),
     isToAsk: z.boolean(),
-    stage: z.enum(STAGES),
-    intervalStep: z.int().min(0).max(LAST_INTERVAL_STEP),
-    dueDate: z.iso.date().nullable(),
-    closedAt: instant.nullable(),
-    checkedAt: instant.nullable(),
-    createdAt: instant,
-    updatedAt: instant,
+    ...scheduleSchema.shape,
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
   })
-  .refine(({ stage, dueDate }) => stage === 'check' || dueDate !== null);
+  .refine(hasDueDateUnlessChecked);
 
 const attempt = z.object({
   id,
   questionId: id,
-  at: instant,
+  at: instantSchema,
   result: z.enum(RESULTS),
   mode: z.enum(MODES),
   letter: z.enum(LETTERS).nullable(),
@@ -88,7 +88,7 @@ const worksheet = z.object({
   id,
   title: textUpTo(TEXT_LIMITS.worksheetTitle),
   filePath: path,
-  createdAt: instant,
+  createdAt: instantSchema,
 });
 
 const worksheetEntry = z.object({
@@ -96,6 +96,8 @@ const worksheetEntry = z.object({
   number: z.int().min(1).max(MAX_WORKSHEET_QUESTIONS),
   questionId: id.nullable(),
   mark: z.enum(RESULTS).nullable(),
+  attemptId: id.nullable(),
+  scheduleBefore: scheduleSchema.nullable(),
 });
 
 export const archiveSchema: z.ZodType<WholeArchive> = z
@@ -128,6 +130,7 @@ export function hasBrokenLinks(archive: WholeArchive): boolean {
     { links: attempts.map((row) => row.questionId), targets: questions },
     { links: worksheetEntries.map((row) => row.worksheetId), targets: worksheets },
     { links: worksheetEntries.map((row) => row.questionId), targets: questions },
+    { links: worksheetEntries.map((row) => row.attemptId), targets: attempts },
   ];
   return relations.some(({ links, targets }) => {
     const targetIds = new Set(idsOf(targets));

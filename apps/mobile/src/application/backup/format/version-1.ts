@@ -24,11 +24,17 @@ const attempt = z
 const profile = z.looseObject({}).transform((fields) => ({
   ...fields,
   savesInk: false,
+  worksheetLayout: 'twoPerPage',
 }));
+
+const worksheetEntry = z
+  .looseObject({})
+  .transform((fields) => ({ ...fields, attemptId: null, scheduleBefore: null }));
 
 /** Gives the rows of a version 1 backup the shape of version 2, whose schema then checks them. */
 export const version1ToVersion2: z.ZodType = z.looseObject({
   profile,
   questions: z.array(question),
   attempts: z.array(attempt),
+  worksheetEntries: z.array(worksheetEntry),
 });

@@ -43,6 +43,7 @@ export const iconNames = {
   seal: ['checkmark.seal', 'verified'],
   search: ['magnifyingglass', 'search'],
   share: ['square.and.arrow.up', 'share'],
+  shuffle: ['shuffle', 'shuffle'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
   skip: ['forward.end', 'skip_next'],
   split: ['rectangle.split.1x2', 'splitscreen'],
