@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useEntitlementWatch } from '@/application/account/use-entitlement-watch';
 import { useMidnightWatch } from '@/application/calendar/today';
 import { useHousekeeping } from '@/application/launch/use-housekeeping';
+import { MODAL_ROUTES } from '@/shared/components/navigation/modal-routes';
 import { useColors } from '@/shared/theme/colors';
 
 export { ScreenErrorBoundary as ErrorBoundary } from '@/application/errors/screen-error-boundary';
@@ -24,14 +25,9 @@ export default function RootLayout(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
       <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="guide" options={fullScreen} />
-      <Stack.Screen name="draft" options={fullScreen} />
-      <Stack.Screen name="review/quiz" options={fullScreen} />
-      <Stack.Screen name="worksheet/new" options={fullScreen} />
-      <Stack.Screen name="pro" options={fullScreen} />
-      {/* These can follow the paywall, and after a modal iOS would make them page sheets. */}
-      <Stack.Screen name="account" options={fullScreen} />
-      <Stack.Screen name="privacy" options={fullScreen} />
+      {MODAL_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={fullScreen} />
+      ))}
     </Stack>
   );
 }
