@@ -15,7 +15,7 @@ import { openPersistedValue } from './stand-ins/persisted-value';
 import { photoPicker } from './stand-ins/photo-picker';
 import { printer } from './stand-ins/printer';
 import { createFakeSessionToken } from './stand-ins/session-token';
-import { PdfViewer, TimeWheel } from './stand-ins/views';
+import { DayWheel, PdfViewer, TimeWheel } from './stand-ins/views';
 import './stand-ins/focus.css';
 
 export const bundlerHost = window.location.hostname;
@@ -44,6 +44,7 @@ export async function createServices(): Promise<HostServices> {
     documentPicker,
     notifications,
     timePicker: { kind: 'wheel', Wheel: TimeWheel },
+    dayPicker: { kind: 'wheel', Wheel: DayWheel },
     network,
     sessionToken: createFakeSessionToken(
       await openPersistedValue(files, 'token', z.string().nullable(), null),

@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import type { PdfViewerProps } from '@/infrastructure/ports/pdf';
-import type { TimeWheelProps } from '@/infrastructure/ports/system';
+import type { WheelProps } from '@/infrastructure/ports/system';
+import type { ClockTime } from '@/shared/core/clock-time';
+import type { Day } from '@/shared/core/days';
 import { useScheme } from '@/shared/theme/colors';
 
 export function PdfViewer({ uri, onLoad }: PdfViewerProps): ReactNode {
@@ -8,12 +10,24 @@ export function PdfViewer({ uri, onLoad }: PdfViewerProps): ReactNode {
   return <iframe title="PDF" src={`${uri}#toolbar=0&view=FitH`} style={{ flex: 1, border: 0 }} />;
 }
 
-export function TimeWheel({ time, onChange }: TimeWheelProps): ReactNode {
+export function TimeWheel(props: WheelProps<ClockTime>): ReactNode {
+  return <Wheel type="time" {...props} />;
+}
+
+export function DayWheel(props: WheelProps<Day>): ReactNode {
+  return <Wheel type="date" {...props} />;
+}
+
+function Wheel({
+  type,
+  value,
+  onChange,
+}: WheelProps<string> & { type: 'time' | 'date' }): ReactNode {
   return (
     <input
-      type="time"
-      defaultValue={time}
-      onChange={({ target }) => onChange(target.value || time)}
+      type={type}
+      defaultValue={value}
+      onChange={({ target }) => onChange(target.value || value)}
       style={{
         colorScheme: useScheme(),
         fontSize: 28,

@@ -17,10 +17,10 @@ function createFakeClock(start) {
   return { now: () => time, set: (localTime) => (time = at(localTime)) };
 }
 
-function createFakeTimePicker() {
+function createFakePicker(wheelLabel) {
   if (Platform.OS === 'android') return { kind: 'dialog', ask: jest.fn(async () => null) };
-  const Wheel = ({ time, onChange }) => (
-    <TextInput aria-label="Time wheel" value={time} onChangeText={onChange} />
+  const Wheel = ({ value, onChange }) => (
+    <TextInput aria-label={wheelLabel} value={value} onChangeText={onChange} />
   );
   return { kind: 'wheel', Wheel };
 }
@@ -56,7 +56,8 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     gallery: { saveImage: jest.fn(async () => 'saved') },
     documentPicker: { pickZip: jest.fn(async () => null) },
     notifications: createFakeNotifications(),
-    timePicker: createFakeTimePicker(),
+    timePicker: createFakePicker('Time wheel'),
+    dayPicker: createFakePicker('Day wheel'),
     ...createFakeOnlineServices(),
   };
 }

@@ -10,6 +10,7 @@ import { documentPicker } from './storage/document-picker';
 import { files } from './storage/files';
 import { sharing } from './storage/sharing';
 import { moveDatabase, openConnection } from './storage/sqlite';
+import { dayPicker } from './system/day-picker';
 import { createErrorLog } from './system/error-log';
 import { notifications } from './system/notifications';
 import { clock, system } from './system/system';
@@ -35,6 +36,7 @@ export const expoServices = {
   documentPicker,
   notifications,
   timePicker,
+  dayPicker,
   network,
   sessionToken: createSessionToken(errorLog),
 };

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { ClockTime } from '@/shared/core/clock-time';
+import type { Day } from '@/shared/core/days';
 import type { AuthApi } from './auth-api';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
@@ -12,7 +14,7 @@ import type { PhotoPicker, PhotoProcessor } from './photos';
 import type { Screenshots } from './screenshots';
 import type { DocumentPicker, Gallery, Sharing } from './sharing';
 import type { SessionToken, SignInProviders } from './sign-in';
-import type { Clock, System, TimePicker } from './system';
+import type { Clock, Picker, System } from './system';
 
 /** The services that use the network. Everything else works offline. */
 export interface OnlineServices {
@@ -40,7 +42,9 @@ export interface Services extends OnlineServices {
   gallery: Gallery;
   documentPicker: DocumentPicker;
   notifications: Notifications;
-  timePicker: TimePicker;
+  timePicker: Picker<ClockTime>;
+  /** Offers today and the days after it. */
+  dayPicker: Picker<Day>;
   network: Network;
   sessionToken: SessionToken;
 }

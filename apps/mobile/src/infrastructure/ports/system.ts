@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { ClockTime } from '@/shared/core/clock-time';
 import type { Language } from '@/shared/core/profile';
 
 export interface Clock {
@@ -13,12 +12,12 @@ export interface System {
   openSettings: () => Promise<void>;
 }
 
-export interface TimeWheelProps {
-  time: ClockTime;
-  onChange: (time: ClockTime) => void;
+export interface WheelProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
 }
 
 /** Android's picker is a dialog of its own, and iOS's a view for the app to place. */
-export type TimePicker =
-  | { kind: 'dialog'; ask: (time: ClockTime) => Promise<ClockTime | null> }
-  | { kind: 'wheel'; Wheel: ComponentType<TimeWheelProps> };
+export type Picker<Value> =
+  | { kind: 'dialog'; ask: (value: Value) => Promise<Value | null> }
+  | { kind: 'wheel'; Wheel: ComponentType<WheelProps<Value>> };

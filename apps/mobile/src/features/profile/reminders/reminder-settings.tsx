@@ -82,7 +82,7 @@ export function ReminderSettings(): ReactNode {
           title={t('profile.time')}
           action={<Button label={t('common.save')} onPress={saveWheelTime} />}
         >
-          <timePicker.Wheel time={wheelTime} onChange={setWheelTime} />
+          <timePicker.Wheel value={wheelTime} onChange={setWheelTime} />
         </Sheet>
       )}
     </>

@@ -24,7 +24,7 @@ test('a dismissed dialog answers with nothing', async () => {
 });
 
 test('the wheel shows the given time', () => {
-  render(<TimeWheel time="19:30" />);
+  render(<TimeWheel value="19:30" />);
 
   expect(screen.root.props.value.toTimeString()).toMatch(/^19:30/);
 });
