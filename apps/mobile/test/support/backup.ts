@@ -54,11 +54,11 @@ export async function withFlippedBits(zip, names) {
   return damaged;
 }
 
-/** Every column of every table, with each file's bytes in place of its path. */
+/** Every column of every table but `notices`, with each file's bytes in place of its path. */
 export async function everythingIn(app) {
   const select = (statement) => app.database.getAllAsync(statement, []);
   const tables = await select(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name <> 'notices'",
   );
   const everything = {};
   for (const { name } of tables) {

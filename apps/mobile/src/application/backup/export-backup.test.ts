@@ -44,6 +44,7 @@ test('a backup carries only the student’s own part of the profile', async () =
     reminderTime: '19:00',
     weeklyReminderOn: false,
     savesInk: false,
+    examDate: null,
     worksheetLayout: 'twoPerPage',
   });
 });

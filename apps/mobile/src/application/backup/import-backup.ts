@@ -1,4 +1,6 @@
 import { filePathsOf, listReferencedPaths } from '@/infrastructure/database/file-references';
+import { writeNoticeState } from '@/infrastructure/database/notices';
+import { findNewestQuestionId } from '@/infrastructure/database/questions';
 import { replaceArchive } from '@/infrastructure/database/replace-archive';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
@@ -11,6 +13,7 @@ import { discardFiles, removeFiles, withNewFiles } from '../files/stored-files';
 import { writeWithProfile } from '../profile/profile';
 import { requireFreeSpace } from './format/limits';
 import { openBackup, unpackBackup, type Backup } from './format/read-backup';
+import { BACKUP_FOLDER } from './kept-backup';
 
 /** Checks a copy of the chosen file, which stays until `releaseBackup` is called. */
 export function receiveBackup(app: App, picked: PickedFile, job: Job): Promise<Backup> {
@@ -56,6 +59,10 @@ export async function importBackup(
     }
     await writeWithProfile(app, async (sql) => {
       await replaceArchive(sql, archive);
+      const isKeptBackup = backup.path.startsWith(`${BACKUP_FOLDER}/`);
+      await writeNoticeState(sql, {
+        lastImportedId: isKeptBackup ? 0 : await findNewestQuestionId(sql),
+      });
       // Cancel holds good right up to the commit.
       await job.checkpoint();
     });

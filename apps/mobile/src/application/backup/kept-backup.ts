@@ -4,6 +4,7 @@
  */
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { writeNoticeState } from '@/infrastructure/database/notices';
 import type { Instant } from '@/shared/core/days';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
@@ -31,12 +32,22 @@ async function listBackups(app: App): Promise<string[]> {
     .reverse();
 }
 
+function exportTimeOf(path: string): Instant {
+  return parseISO(path.replace(BACKUP_PATH, '$1T$2')).toISOString();
+}
+
+/** When the kept backup was exported. It does not open the zip. */
+export async function findKeptBackupTime(app: App): Promise<Instant | null> {
+  const [path] = await listBackups(app);
+  return path === undefined ? null : exportTimeOf(path);
+}
+
 export async function findKeptBackup(app: App): Promise<KeptBackup | null> {
   const [path] = await listBackups(app);
   if (path === undefined) return null;
 
   const size = await app.files.sizeOf(path);
-  const exportedAt = parseISO(path.replace(BACKUP_PATH, '$1T$2')).toISOString();
+  const exportedAt = exportTimeOf(path);
   return size === null ? null : { path, exportedAt, size, contents: await readContents(app, path) };
 }
 
@@ -59,6 +70,7 @@ export async function keepBackup(app: App, zipPath: string, exportedAt: Date): P
 }
 
 export async function deleteKeptBackup(app: App): Promise<void> {
+  await app.database.write((sql) => writeNoticeState(sql, { hasDeletedBackup: true }));
   await Promise.all((await listBackups(app)).map(app.files.remove));
 }
 

@@ -19,7 +19,8 @@ export async function readProfile(sql: SqlReader): Promise<Profile> {
     `SELECT avatar_type AS avatarType, avatar_value AS avatarValue, display_name AS displayName,
        language, reminder_on AS reminderOn, reminder_time AS reminderTime,
        weekly_reminder_on AS weeklyReminderOn, onboarding_seen AS onboardingSeen,
-       saves_ink AS savesInk, auth_uid AS authUid, auth_provider AS authProvider,
+       saves_ink AS savesInk, exam_date AS examDate,
+       auth_uid AS authUid, auth_provider AS authProvider,
        worksheet_layout AS worksheetLayout,
        store_state = 'owned' OR account_pro AS isPro
      FROM profile, entitlement`,
@@ -39,7 +40,7 @@ export async function writeProfile(sql: Connection, changes: ProfileChanges): Pr
   await sql.runAsync(
     `UPDATE profile SET avatar_type = ?, avatar_value = ?, display_name = ?, language = ?,
        reminder_on = ?, reminder_time = ?, weekly_reminder_on = ?, onboarding_seen = ?,
-       saves_ink = ?, auth_uid = ?, auth_provider = ?, worksheet_layout = ?`,
+       saves_ink = ?, exam_date = ?, auth_uid = ?, auth_provider = ?, worksheet_layout = ?`,
     [
       profile.avatarType,
       profile.avatarValue,
@@ -50,6 +51,7 @@ export async function writeProfile(sql: Connection, changes: ProfileChanges): Pr
       Number(profile.weeklyReminderOn),
       Number(profile.onboardingSeen),
       Number(profile.savesInk),
+      profile.examDate,
       profile.authUid,
       profile.authProvider,
       profile.worksheetLayout,

@@ -28,6 +28,18 @@ const STATEMENTS = `
     CHECK ((ink_photo IS NULL) = (ink_photo_path IS NULL));
 
   ALTER TABLE profile ADD COLUMN saves_ink INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE profile ADD COLUMN exam_date TEXT;
+
+  -- What Home's notices remember. It is not part of a backup.
+  CREATE TABLE notices (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    has_chosen_reminders INTEGER NOT NULL DEFAULT 0,
+    backup_put_off_on TEXT,
+    has_deleted_backup INTEGER NOT NULL DEFAULT 0,
+    last_imported_id INTEGER NOT NULL DEFAULT 0
+  ) STRICT;
+
+  INSERT INTO notices (id) VALUES (1);
   ALTER TABLE profile ADD COLUMN worksheet_layout TEXT NOT NULL DEFAULT 'twoPerPage'
     CHECK (worksheet_layout IN ('twoPerPage', 'booklet'));
 
@@ -58,6 +70,10 @@ const STATEMENTS = `
     content TEXT NOT NULL,
     PRIMARY KEY (draft_kind, id)
   ) STRICT;
+
+  -- Holds all that Progress and Home count by topic.
+  CREATE INDEX questions_by_topic
+    ON questions (topic_key, subject_id, stage, error_reason_id, topic);
 
   -- attempts_by_time serves the same queries.
   DROP INDEX misses_by_time;

@@ -38,6 +38,7 @@ export async function readWholeArchive(sql: SqlReader): Promise<WholeArchive> {
       reminderTime: profile.reminderTime,
       weeklyReminderOn: profile.weeklyReminderOn,
       savesInk: profile.savesInk,
+      examDate: profile.examDate,
       worksheetLayout: profile.worksheetLayout,
     },
     subjects: await listSubjects(sql),

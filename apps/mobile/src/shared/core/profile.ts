@@ -1,4 +1,5 @@
 import type { ClockTime } from './clock-time';
+import type { Day } from './days';
 import type { WorksheetLayout } from './worksheet';
 
 export const LANGUAGES = ['tr', 'en'] as const;
@@ -17,6 +18,7 @@ export interface Preferences {
   reminderTime: ClockTime;
   weeklyReminderOn: boolean;
   savesInk: boolean;
+  examDate: Day | null;
   worksheetLayout: WorksheetLayout;
   onboardingSeen: boolean;
 }

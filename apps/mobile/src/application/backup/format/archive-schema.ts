@@ -37,6 +37,7 @@ const profile = z.object({
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   weeklyReminderOn: z.boolean(),
   savesInk: z.boolean(),
+  examDate: z.iso.date().nullable(),
   worksheetLayout: z.enum(WORKSHEET_LAYOUTS),
 });
 

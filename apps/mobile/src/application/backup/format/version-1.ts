@@ -24,6 +24,7 @@ const attempt = z
 const profile = z.looseObject({}).transform((fields) => ({
   ...fields,
   savesInk: false,
+  examDate: null,
   worksheetLayout: 'twoPerPage',
 }));
 
