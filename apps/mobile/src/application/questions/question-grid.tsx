@@ -8,6 +8,7 @@ import type { QuestionFilter } from '@/shared/core/question-filter';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
 import { GridRow, HALF_GAP, SampleRow } from './grid-row';
+import { QuestionListContext } from './question-tile';
 import { useMatchCount, useQuestionsAround } from './use-questions-around';
 
 const ESTIMATED_ROW_HEIGHT = 208;
@@ -48,6 +49,7 @@ export function QuestionGrid({
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [filter]);
 
+  const questionList = useMemo(() => ({ filter }), [filter]);
   const countQuery = useMatchCount(filter);
   const count = countQuery.data ?? 0;
   const query = useQuestionsAround(view.topRow * gridColumns, count, filter);
@@ -69,48 +71,54 @@ export function QuestionGrid({
   }
 
   return (
-    <SectionList
-      ref={list}
-      sections={[{ data: rows }]}
-      keyExtractor={(_, index) => String(index)}
-      getItemLayout={(_, index) => layoutOf(index)}
-      initialNumToRender={6}
-      windowSize={7}
-      stickySectionHeadersEnabled
-      keyboardShouldPersistTaps="handled"
-      onViewableItemsChanged={({ viewableItems }) => {
-        // The pinned header is reported too, without an index.
-        const [topRow] = viewableItems.flatMap(({ index }) => index ?? []);
-        if (topRow !== undefined && topRow !== view.topRow) setView({ filter, topRow });
-      }}
-      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-      ListHeaderComponent={
-        <View onLayout={measureHeader} style={styles.header}>
-          {header}
-          <SampleRow onLayout={measureRow} />
-        </View>
-      }
-      renderSectionHeader={() => (
-        <View
-          onLayout={measurePinned}
-          style={[
-            styles.pinned,
-            { backgroundColor: colors.page, marginHorizontal: -gutter, paddingHorizontal: gutter },
-          ]}
-        >
-          {pinned}
-        </View>
-      )}
-      renderItem={({ item: row }) => (
-        <GridRow questions={questionsIn(row)} height={rowHeight} renderTile={renderTile} />
-      )}
-      ListFooterComponentStyle={styles.footer}
-      ListFooterComponent={
-        <Loaded<unknown> query={query.isError ? query : countQuery} skeleton={[180, 180]}>
-          {() => count === 0 && whenEmpty}
-        </Loaded>
-      }
-    />
+    <QuestionListContext value={questionList}>
+      <SectionList
+        ref={list}
+        sections={[{ data: rows }]}
+        keyExtractor={(_, index) => String(index)}
+        getItemLayout={(_, index) => layoutOf(index)}
+        initialNumToRender={6}
+        windowSize={7}
+        stickySectionHeadersEnabled
+        keyboardShouldPersistTaps="handled"
+        onViewableItemsChanged={({ viewableItems }) => {
+          // The pinned header is reported too, without an index.
+          const [topRow] = viewableItems.flatMap(({ index }) => index ?? []);
+          if (topRow !== undefined && topRow !== view.topRow) setView({ filter, topRow });
+        }}
+        contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+        ListHeaderComponent={
+          <View onLayout={measureHeader} style={styles.header}>
+            {header}
+            <SampleRow onLayout={measureRow} />
+          </View>
+        }
+        renderSectionHeader={() => (
+          <View
+            onLayout={measurePinned}
+            style={[
+              styles.pinned,
+              {
+                backgroundColor: colors.page,
+                marginHorizontal: -gutter,
+                paddingHorizontal: gutter,
+              },
+            ]}
+          >
+            {pinned}
+          </View>
+        )}
+        renderItem={({ item: row }) => (
+          <GridRow questions={questionsIn(row)} height={rowHeight} renderTile={renderTile} />
+        )}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          <Loaded<unknown> query={query.isError ? query : countQuery} skeleton={[180, 180]}>
+            {() => count === 0 && whenEmpty}
+          </Loaded>
+        }
+      />
+    </QuestionListContext>
   );
 }
 

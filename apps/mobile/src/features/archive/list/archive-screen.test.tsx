@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
 import { covers } from '@test/support/canvas';
 import { addQuestion, ANY_TILE } from '@test/support/journeys';
-import { controlNames, tap, type } from '@test/support/student';
+import { control, controlNames, tap, type } from '@test/support/student';
 
 const MATH = { subject: 'Math' };
 const PHYSICS = { subject: 'Physics', topic: 'Optics', stage: 'closed' };
@@ -30,6 +30,21 @@ test('a thumbnail shows the covers of its photo', async () => {
   await archiveOf({ covers: [{ x: 0.5, y: 0.5, width: 0.25, height: 0.1 }] });
 
   expect(covers()[0].props).toMatchObject({ x: 600, y: 450, width: 300, height: 90 });
+});
+
+test.each(['Physics', 'Optics', 'Mock 12', '28 Feb'])('a tile shows %s', async (text) => {
+  await archiveOf({ ...PHYSICS, source: 'Mock 12' });
+
+  expect(within(control(ANY_TILE)).getByText(text)).toBeOnTheScreen();
+});
+
+test('a tile opens its question within the filtered list', async () => {
+  await archiveOf(MATH, PHYSICS);
+  await tap('Physics');
+
+  await tap(ANY_TILE);
+
+  expect(JSON.parse(screen.getSearchParams().list)).toMatchObject({ filter: { subjectId: 2 } });
 });
 
 test('a subject chip filters the archive', async () => {
