@@ -5,12 +5,14 @@ import type { Services } from '@/infrastructure/ports/services';
 import type { SerialQueue } from '@/shared/core/async/serial-queue';
 import type { Day } from '@/shared/core/days';
 import type { Profile } from '@/shared/core/profile';
+import type { Selection } from './questions/selection';
 
 /** The running app: the services that it was handed, its open database and its app-wide state. */
 export interface App extends Services {
   database: Database;
   profile: StoreApi<Profile>;
   today: StoreApi<Day>;
+  selection: StoreApi<Selection>;
   /** Runs the refreshes of Pro one at a time. */
   entitlementQueue: SerialQueue;
   /** Begins the name of every file that this launch stores. */

@@ -74,6 +74,8 @@ export async function importBackup(
 
 /** The import has been committed, so this can neither be cancelled nor make it fail. */
 async function clearUp(app: App, oldPaths: string[]): Promise<void> {
+  // The imported questions reuse the ids of the selected ones.
+  app.selection.getState().stop();
   await removeFiles(app, oldPaths);
   await removeDuplicateStrays(app, createJob()).catch(logAs(app.errorLog, 'remove duplicates'));
 }

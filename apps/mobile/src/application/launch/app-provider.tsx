@@ -7,28 +7,25 @@ import { LanguageContext } from '@/shared/i18n/use-translation';
 import { SystemScheme } from '@/shared/theme/system-scheme';
 import { AppContext, type App } from '../app';
 import { QueryProvider } from '../queries/query-provider';
-import { createSelectionStore, keepSelectionValid, SelectionContext } from '../questions/selection';
+import { keepSelectionValid } from '../questions/selection';
 
 export function AppProvider({ app, children }: { app: App; children: ReactNode }): ReactNode {
   const language = useStore(app.profile, (profile) => profile.language);
-  const [selection] = useState(createSelectionStore);
-  useEffect(() => keepSelectionValid(selection, app), [selection, app]);
+  useEffect(() => keepSelectionValid(app), [app]);
   const [dialogQueue] = useState(createDialogQueue);
 
   return (
     <AppContext value={app}>
       <QueryProvider>
-        <SelectionContext value={selection}>
-          <LanguageContext value={language}>
-            <DialogQueueContext value={dialogQueue}>
-              <ToastProvider>
-                <GestureHandlerRootView>
-                  <SystemScheme>{children}</SystemScheme>
-                </GestureHandlerRootView>
-              </ToastProvider>
-            </DialogQueueContext>
-          </LanguageContext>
-        </SelectionContext>
+        <LanguageContext value={language}>
+          <DialogQueueContext value={dialogQueue}>
+            <ToastProvider>
+              <GestureHandlerRootView>
+                <SystemScheme>{children}</SystemScheme>
+              </GestureHandlerRootView>
+            </ToastProvider>
+          </DialogQueueContext>
+        </LanguageContext>
       </QueryProvider>
     </AppContext>
   );

@@ -7,6 +7,7 @@ import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf } from '@/shared/core/days';
 import type { App } from '../app';
 import { setLostOriginalsAside, sweepFiles } from '../files/strays';
+import { createSelectionStore } from '../questions/selection';
 import { isArchiveLost } from './lost-archive';
 import { openDatabase } from './open-database';
 
@@ -22,6 +23,7 @@ export async function startApp(services: Services): Promise<App> {
     database: createDatabase(connection, services.errorLog),
     profile: createStore(() => profile),
     today: createStore(() => dayOf(now)),
+    selection: createSelectionStore(),
     entitlementQueue: createSerialQueue(),
     launchId,
     hasLostArchive: await isArchiveLost(connection, services.files),

@@ -15,7 +15,7 @@ import {
 } from './conditions';
 import { getRow } from './database';
 import { placeholdersFor, selectQuestions } from './question-rows';
-import { selectQuestionKeys, type QuestionKey } from './questions';
+import { selectQuestionIds } from './questions';
 import { listSubjects } from './subjects';
 
 const MIN_MISSES_FOR_OFTEN = 3;
@@ -108,16 +108,9 @@ export async function searchQuestions(
 }
 
 /** Newest first. */
-export async function searchQuestionKeys(
-  sql: SqlReader,
-  filter: QuestionFilter,
-): Promise<QuestionKey[]> {
-  return selectQuestionKeys(sql, await whereClauseOf(sql, filter));
-}
-
-/** Newest first. */
 export async function searchQuestionIds(sql: SqlReader, filter: QuestionFilter): Promise<number[]> {
-  return (await searchQuestionKeys(sql, filter)).map(({ id }) => id);
+  const where = await whereClauseOf(sql, filter);
+  return selectQuestionIds(sql, `WHERE ${where.text} ORDER BY id DESC`, where.values);
 }
 
 /** How many questions pass the filter: all of them, or only those newer than an id. */

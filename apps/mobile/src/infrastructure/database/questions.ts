@@ -6,8 +6,8 @@ import type {
   Stage,
   StageCounts,
 } from '@/shared/core/question';
-import type { Connection, SqlReader } from '../ports/connection';
-import { inList, type Condition } from './conditions';
+import type { Connection, SqlReader, SqlValue } from '../ports/connection';
+import { inList } from './conditions';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
@@ -48,22 +48,27 @@ export async function findQuestions(sql: SqlReader, ids: number[]): Promise<Ques
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** An import reuses ids but gives every photo a new path, so it takes both to identify a question. */
-export interface QuestionKey {
-  id: number;
-  photoPath: string;
-}
-
-/** Newest first. */
-export function selectQuestionKeys(sql: SqlReader, where: Condition): Promise<QuestionKey[]> {
-  return sql.getAllAsync<QuestionKey>(
-    `SELECT id, photo_path AS photoPath FROM questions WHERE ${where.text} ORDER BY id DESC`,
-    where.values,
+/** `clauses` is what follows `FROM questions`. The ids come as one text, far cheaper than a row each. */
+export async function selectQuestionIds(
+  sql: SqlReader,
+  clauses: string,
+  values: SqlValue[],
+): Promise<number[]> {
+  const { ids } = await getRow<{ ids: string | null }>(
+    sql,
+    `SELECT group_concat(id) AS ids FROM (SELECT id FROM questions ${clauses})`,
+    values,
   );
+  return ids?.split(',').map(Number) ?? [];
 }
 
-export function findQuestionKeys(sql: SqlReader, ids: number[]): Promise<QuestionKey[]> {
-  return selectQuestionKeys(sql, inList('id', ids));
+/** Those of `ids` that no question has. */
+export async function findDeletedIds(sql: SqlReader, ids: number[]): Promise<number[]> {
+  const rows = await sql.getAllAsync<{ value: number }>(
+    'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT id FROM questions)',
+    [JSON.stringify(ids)],
+  );
+  return rows.map(({ value }) => value);
 }
 
 export async function updateContent(

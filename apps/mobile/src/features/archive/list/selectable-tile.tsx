@@ -14,14 +14,14 @@ export const SelectableTile = memo(function SelectableTile({
   subject,
 }: SelectableTileProps): ReactNode {
   const isSelecting = useSelection((selection) => selection.isSelecting);
-  const number = useSelection((selection) => selection.picked.get(question.id)?.number ?? 0);
+  const number = useSelection((selection) => selection.picked.get(question.id) ?? 0);
   const unpick = useSelection((selection) => selection.unpick);
   const pick = useSelection((selection) => selection.pick);
 
   function toggle(): void {
     haptics.picked();
     if (number > 0) unpick([question.id]);
-    else pick([{ id: question.id, photoPath: question.photo.path }]);
+    else pick([question.id]);
   }
 
   return (

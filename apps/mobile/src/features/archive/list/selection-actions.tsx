@@ -6,7 +6,7 @@ import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { deleteQuestions, moveQuestions } from '@/application/questions/save-questions';
 import { useSelection } from '@/application/questions/selection';
-import { searchQuestionKeys } from '@/infrastructure/database/question-search';
+import { searchQuestionIds } from '@/infrastructure/database/question-search';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -57,7 +57,7 @@ export function SelectionActions({ filter, subjects }: SelectionActionsProps): R
   const selectAll = useAction(
     'select all',
     async () => {
-      const newestFirst = await searchQuestionKeys(app.database, filter);
+      const newestFirst = await searchQuestionIds(app.database, filter);
       // A worksheet takes the newest questions, and prints them in the order that they were added.
       pick(chunked(newestFirst, MAX_WORKSHEET_QUESTIONS).flatMap((sheet) => sheet.toReversed()));
       haptics.picked();

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { deleteQuestions } from '@/application/questions/save-questions';
+import { deleteQuestions, editQuestion } from '@/application/questions/save-questions';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion } from '@test/support/archive';
 import { exportZip, importZip } from '@test/support/backup';
+import { anEntry } from '@test/support/entries';
 import { ANY_TILE } from '@test/support/journeys';
 import { control, controlNames, controls, front, settle, tap } from '@test/support/student';
 import { printedAnswerKey } from '@test/support/worksheets';
@@ -144,6 +145,16 @@ test('a question deleted elsewhere leaves the selection', async () => {
   await tap('Options');
 
   expect(front().getByText('1 question')).toBeOnTheScreen();
+});
+
+test('a question keeps its number when its photo is replaced', async () => {
+  const app = await selectingIn(MATH, PHYSICS);
+  await tap('Select all');
+
+  await act(() => editQuestion(app, 1, 'Math', anEntry(app)));
+  await settle();
+
+  expect(within(control(/^Math.*Wrong$/)).getByText('1')).toBeOnTheScreen();
 });
 
 test('an import ends the selection, although its ids exist again', async () => {
