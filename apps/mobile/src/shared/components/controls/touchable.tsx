@@ -1,10 +1,13 @@
 import { disabledOpacity, pressedScale } from '@ramak/tokens';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/shared/theme/colors';
 
 /** The pressed style for a control whose content covers its background. */
 export const PRESSED_SCALE: ViewStyle = { transform: [{ scale: pressedScale }] };
+
+/** Is told of a press on any control inside. */
+export const PressListener = createContext<(() => void) | null>(null);
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
@@ -20,9 +23,11 @@ export function Touchable({
   style,
   pressedStyle,
   disabled,
+  onPress,
   ...rest
 }: TouchableProps): ReactNode {
   const colors = useColors();
+  const onAnyPress = use(PressListener);
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
 
   return (
@@ -30,6 +35,10 @@ export function Touchable({
       role="button"
       aria-label={label}
       disabled={disabled}
+      onPress={(event) => {
+        onAnyPress?.();
+        onPress?.(event);
+      }}
       onFocus={() => setHasKeyboardFocus(true)}
       onBlur={() => setHasKeyboardFocus(false)}
       style={({ pressed }) => [

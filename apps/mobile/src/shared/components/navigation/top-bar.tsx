@@ -18,12 +18,23 @@ export const BAR_ROW: ViewStyle = {
 interface TopBarProps {
   title: string;
   subtitle?: string;
+  /** Stands before the title, as a subject's dot does. */
+  marker?: ReactNode;
+  /** Follows the subtitle. */
+  subtitleMarker?: ReactNode;
   /** A modal screen closes; a pushed one goes back. */
   exit?: 'back' | 'close';
   action?: ReactNode;
 }
 
-export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps): ReactNode {
+export function TopBar({
+  title,
+  subtitle,
+  marker,
+  subtitleMarker,
+  exit = 'back',
+  action,
+}: TopBarProps): ReactNode {
   const { t } = useTranslation();
   const leave = useLeave();
   // To centre the title, the exit button is as wide as the action. It shrinks for a long title.
@@ -36,13 +47,19 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
           <RoundButton icon={exit} label={t(`common.${exit}`)} onPress={leave} />
         </View>
         <View style={styles.text}>
-          <Text kind="heading" role="heading" numberOfLines={2} isCentered>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text kind="tag" color="textHint" numberOfLines={1} isCentered>
-              {subtitle}
+          <View style={styles.line}>
+            {marker}
+            <Text kind="heading" role="heading" numberOfLines={2} isCentered style={styles.words}>
+              {title}
             </Text>
+          </View>
+          {subtitle !== undefined && (
+            <View style={styles.line}>
+              <Text kind="tag" color="textHint" numberOfLines={1} style={styles.words}>
+                {subtitle}
+              </Text>
+              {subtitleMarker}
+            </View>
           )}
         </View>
         <View
@@ -59,5 +76,7 @@ export function TopBar({ title, subtitle, exit = 'back', action }: TopBarProps):
 const styles = StyleSheet.create({
   exit: { flexShrink: 1000, minWidth: sizes.target },
   text: { flexShrink: 1, padding: space.s4 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  words: { flexShrink: 1 },
   action: { minWidth: sizes.target },
 });

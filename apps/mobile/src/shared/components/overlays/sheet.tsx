@@ -18,12 +18,14 @@ interface SheetProps {
   title: string;
   /** Pinned under the scrolling content. */
   action?: ReactNode;
+  /** Replaces plain closing when the student dismisses the sheet. It must close the overlay itself. */
+  onClose?: () => void;
   /** Mounted only while the sheet shows, so a form inside starts afresh each time. */
   children: ReactNode;
 }
 
-export function Sheet({ overlay, ...panel }: SheetProps): ReactNode {
-  const close = (): void => void overlay.close();
+export function Sheet({ overlay, onClose, ...panel }: SheetProps): ReactNode {
+  const close = onClose ?? ((): void => void overlay.close());
   return (
     <OverlayFrame
       overlay={overlay}

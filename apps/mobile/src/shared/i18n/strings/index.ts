@@ -12,6 +12,7 @@ export { home } from './home';
 export { labels } from './labels';
 export { pro } from './pro';
 export { profile } from './profile';
+export { question } from './question';
 export { recovery } from './recovery';
 export { report } from './report';
 export { review } from './review';
