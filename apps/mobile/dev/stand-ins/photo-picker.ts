@@ -25,5 +25,6 @@ export const photoPicker: PhotoPicker = {
       input.click();
     });
   },
+  shoot: async () => (await photoPicker.pick(1))[0] ?? null,
   recover: () => Promise.resolve([]),
 };

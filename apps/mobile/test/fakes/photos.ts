@@ -24,6 +24,7 @@ export function createFakePhotoPicker(files) {
 
   return {
     pick,
+    shoot: jest.fn(async () => cached([{ name: 'shot' }])[0]),
     recover,
     willPick: (...pictures) => pick.mockResolvedValueOnce(cached(pictures)),
     willRecover: (...pictures) => recover.mockResolvedValueOnce(cached(pictures)),

@@ -14,6 +14,8 @@ export interface OriginalPhoto {
 export interface PhotoPicker {
   /** The chosen photos in the order of choosing; none after a cancel. */
   pick: (limit: number) => Promise<OriginalPhoto[]>;
+  /** One photo from the system's camera, or `null` after a cancel. It needs the camera permission. */
+  shoot: () => Promise<OriginalPhoto | null>;
   /** A pick that finished after Android had closed the app behind the picker. It is given once. */
   recover: () => Promise<OriginalPhoto[]>;
 }

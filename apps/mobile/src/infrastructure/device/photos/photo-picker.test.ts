@@ -1,8 +1,13 @@
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 import { photoPicker } from './photo-picker';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
 }));
 
@@ -57,4 +62,16 @@ test('a pending error is a failure', async () => {
   getPendingResultAsync.mockResolvedValue({ code: 'E_READ', message: 'Unreadable' });
 
   await expect(photoPicker.recover()).rejects.toThrow('Unreadable');
+});
+
+test('the system’s camera gives its one photo', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///shot' }] });
+
+  expect(await photoPicker.shoot()).toEqual({ uri: 'file:///shot', fileName: null });
+});
+
+test('a cancelled camera gives no photo', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await photoPicker.shoot()).toBeNull();
 });

@@ -9,8 +9,8 @@ function photosOf(result: ImagePicker.ImagePickerResult): OriginalPhoto[] {
   return result.assets.map(({ uri, fileName }) => ({ uri, fileName: fileName ?? null }));
 }
 
-/** The system's picker needs no permission. */
 export const photoPicker: PhotoPicker = {
+  // The system's picker needs no permission.
   async pick(limit) {
     const result = await ImagePicker.launchImageLibraryAsync({
       mediaTypes: 'images',
@@ -19,6 +19,11 @@ export const photoPicker: PhotoPicker = {
       selectionLimit: Math.min(limit, MAX_PHOTOS_PER_PICK),
     });
     return photosOf(result);
+  },
+
+  async shoot() {
+    const result = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+    return photosOf(result)[0] ?? null;
   },
 
   async recover() {
