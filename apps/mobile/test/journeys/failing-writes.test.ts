@@ -33,8 +33,8 @@ const INK = { pngBase64: btoa('ink'), page: { x: 0, y: 0, width: 10, height: 20 
 const solved = (question) => ({ number: question.id, question, mode: 'review', result: 'solved' });
 
 const changes = {
-  'adding questions': (app) => addQuestions(app, 'Physics', [anEntry(app), anEntry(app)]),
-  'editing a question': (app) => editQuestion(app, 1, 'Physics', anEntry(app)),
+  'adding questions': (app) => addQuestions(app, [anEntry(app), anEntry(app)]),
+  'editing a question': (app) => editQuestion(app, 1, anEntry(app)),
   'deleting questions': (app) => deleteQuestions(app, [1, 2]),
   'recording a result': (app, [question]) => recordResult(app, solved(question), INK),
   'undoing a result': (app, _, recorded) => undoResult(app, recorded),

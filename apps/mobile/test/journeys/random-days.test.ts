@@ -37,14 +37,20 @@ function someLabels(random) {
 
 async function add({ app, notebook, random, day }) {
   const labels = someLabels(random);
-  await addQuestions(app, labels.subject, [anEntry(app, { errorReasonId: labels.reasonId })]);
+  await addQuestions(app, [
+    anEntry(app, { subject: labels.subject, errorReasonId: labels.reasonId }),
+  ]);
   notebook.add(day, labels);
 }
 
 async function edit({ app, notebook, random }) {
   const id = random.pick(notebook.ids());
   const labels = someLabels(random);
-  await editQuestion(app, id, labels.subject, anEntry(app, { errorReasonId: labels.reasonId }));
+  await editQuestion(
+    app,
+    id,
+    anEntry(app, { subject: labels.subject, errorReasonId: labels.reasonId }),
+  );
   notebook.edit(id, labels);
 }
 

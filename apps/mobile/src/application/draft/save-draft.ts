@@ -37,12 +37,12 @@ export async function saveDraft(app: App, store: DraftStore, job: Job): Promise<
   const [first] = entries;
   if (!first) throw new Failure('draft.unreadable');
 
-  const { editedId, subject } = store.state.getState();
+  const { editedId } = store.state.getState();
   const deleteDraft: Transaction<void> = (sql) => deleteDraftRow(sql, store.kind);
   await endDraft(app, store, () =>
     editedId === null
-      ? addQuestions(app, subject, entries, deleteDraft)
-      : editQuestion(app, editedId, subject, first, deleteDraft),
+      ? addQuestions(app, entries, deleteDraft)
+      : editQuestion(app, editedId, first, deleteDraft),
   );
   return entries.length;
 }
@@ -82,12 +82,18 @@ function entryOf(
   if (!picture) return null;
 
   return {
+    subject: shared.subject,
     topic: shared.topic,
+    source: '',
+    note: '',
     errorReasonId: reasonId === 'shared' ? shared.reasonId : reasonId,
     answer,
-    photo: picture,
-    photoFile: fileOf(app, store, photoId),
-    solutionFile: solutionId === null ? null : fileOf(app, store, solutionId),
+    photo: { ...picture, textHeight: null },
+    photoFiles: { look: 'original', originalFile: null, file: fileOf(app, store, photoId) },
+    solutionFiles:
+      solutionId === null
+        ? null
+        : { look: 'original', originalFile: null, file: fileOf(app, store, solutionId) },
   };
 }
 

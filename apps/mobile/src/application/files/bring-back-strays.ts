@@ -6,21 +6,22 @@ import type { Connection } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Picture } from '@/infrastructure/ports/photos';
 import type { Job } from '@/shared/core/async/job';
-import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
+import { WHOLE_PHOTO, type Size } from '@/shared/core/canvas/geometry';
+import { pairFiles, type Cleaning } from '@/shared/core/cleaned-files';
 import { dayOf, type Instant } from '@/shared/core/days';
-import { AS_TAKEN, type StoredPhoto } from '@/shared/core/question';
+import type { QuestionPhoto, ScannedFile } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { translators } from '@/shared/i18n/translate';
 import type { App } from '../app';
 import { isDraftOriginal } from '../draft/draft-files';
 import { writeWithProfile } from '../profile/profile';
 import { removeDuplicateStrays } from './duplicate-strays';
-import { discardFiles, removeFiles, withNewFiles } from './stored-files';
+import { discardFiles, removeFiles, withNewFiles, type NewPath } from './stored-files';
 import { listStrays } from './strays';
 
 /**
- * Makes a question of each stray photo, and a worksheet of each stray PDF. Ink stays aside, since
- * nothing says which photo it was drawn on, and so does a photo that cannot be decoded.
+ * Makes a question of each stray photo with its cleaned twin, and a worksheet of each stray PDF. Ink
+ * stays aside, since nothing says which photo it was drawn on, and so does a photo that cannot be decoded.
  */
 export async function bringBackStrays(
   app: App,
@@ -30,13 +31,19 @@ export async function bringBackStrays(
   await removeDuplicateStrays(app, job);
   const strays = await listStrays(app);
 
-  const readable = await withNewFiles(app, async (newPath) => {
-    const photosByStray = new Map<string, StoredPhoto>();
-    for (const [index, stray] of strays.photos.entries()) {
-      job.report({ done: index + 1, total: strays.photos.length });
+  const sizes = await measurePhotos(app, strays.photos, job);
+  const questionCount = await withNewFiles(app, async (newPath) => {
+    const photos: QuestionPhoto[] = [];
+    for (const stray of pairFiles([...sizes.keys()])) {
       await job.checkpoint();
-      const photo = await storePhoto(app, stray, newPath('photos'));
-      if (photo) photosByStray.set(stray, photo);
+      const size = sizes.get(stray.path);
+      if (size)
+        photos.push({
+          ...(await storePhoto(app, stray, newPath)),
+          ...size,
+          covers: [],
+          textHeight: null,
+        });
     }
 
     const pdfPaths: string[] = [];
@@ -47,14 +54,14 @@ export async function bringBackStrays(
     }
 
     await job.checkpoint();
-    await insertRows(app, [...photosByStray.values()], pdfPaths);
-    return [...photosByStray.keys()];
+    await insertRows(app, photos, pdfPaths);
+    return photos.length;
   });
 
-  await removeFiles(app, [...readable, ...strays.worksheets]);
+  await removeFiles(app, [...sizes.keys(), ...strays.worksheets]);
   return {
-    questionCount: readable.length,
-    unreadableCount: strays.photos.length - readable.length,
+    questionCount,
+    unreadableCount: strays.photos.length - sizes.size,
   };
 }
 
@@ -75,13 +82,34 @@ async function resizeDraftOriginals(app: App, job: Job): Promise<void> {
   }
 }
 
-/** The copy is exact, so a stray that a kill leaves behind is later removed as a duplicate. */
-async function storePhoto(app: App, stray: string, path: string): Promise<StoredPhoto | null> {
-  const picture = await decode(app, stray);
-  if (!picture) return null;
-  await discardFiles(app, [picture.uri]);
-  await app.files.copyIn(app.files.uriOf(stray), path);
-  return { path, width: picture.width, height: picture.height, covers: [] };
+/** The size of each photo that can be decoded. */
+async function measurePhotos(app: App, strays: string[], job: Job): Promise<Map<string, Size>> {
+  const sizes = new Map<string, Size>();
+  for (const [index, stray] of strays.entries()) {
+    job.report({ done: index + 1, total: strays.length });
+    await job.checkpoint();
+    const picture = await decode(app, stray);
+    if (!picture) continue;
+    const { uri, ...size } = picture;
+    await discardFiles(app, [uri]);
+    sizes.set(stray, size);
+  }
+  return sizes;
+}
+
+/** The copies are exact, so a stray that a kill leaves behind is later removed as a duplicate. */
+async function storePhoto(app: App, stray: ScannedFile, newPath: NewPath): Promise<ScannedFile> {
+  async function copy(from: string, cleaning?: Cleaning): Promise<string> {
+    const path = newPath('photos', cleaning);
+    await app.files.copyIn(app.files.uriOf(from), path);
+    return path;
+  }
+
+  const cleaning = {
+    look: stray.look,
+    originalPath: stray.originalPath && (await copy(stray.originalPath)),
+  };
+  return { ...cleaning, path: await copy(stray.path, cleaning) };
 }
 
 /** Resolves with a temporary copy of the stored size, unless the photo is unreadable. */
@@ -92,7 +120,7 @@ async function decode(app: App, stray: string): Promise<Picture | undefined> {
   return pictures?.[0];
 }
 
-function insertRows(app: App, photos: StoredPhoto[], pdfPaths: string[]): Promise<void> {
+function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {
   const t = translators[app.profile.getState().language];
   const now = app.clock.now().toISOString();
 
@@ -109,7 +137,7 @@ function insertRows(app: App, photos: StoredPhoto[], pdfPaths: string[]): Promis
 async function insertBareQuestions(
   sql: Connection,
   subject: string,
-  photos: StoredPhoto[],
+  photos: QuestionPhoto[],
   now: Instant,
 ): Promise<void> {
   if (photos.length === 0) return;
@@ -126,6 +154,5 @@ async function insertBareQuestions(
     createdAt: now,
     updatedAt: now,
   };
-  for (const photo of photos)
-    await insertQuestion(sql, { ...question, photo: { ...photo, ...AS_TAKEN, textHeight: null } });
+  for (const photo of photos) await insertQuestion(sql, { ...question, photo });
 }

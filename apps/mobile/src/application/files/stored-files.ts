@@ -7,6 +7,8 @@ import type { ArchiveFolder } from '@/infrastructure/database/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
 import { createJob } from '@/shared/core/async/job';
+import { cleanedNameEnding, type Cleaning } from '@/shared/core/cleaned-files';
+import { AS_TAKEN } from '@/shared/core/question';
 import type { App } from '../app';
 
 /** `transit` holds a file, such as a backup, while it is written or read. No row points there. */
@@ -15,7 +17,7 @@ export const FILE_EXTENSIONS = { photos: 'jpg', ink: 'png', worksheets: 'pdf', t
 export const ARCHIVE_FOLDERS: ArchiveFolder[] = ['photos', 'ink', 'worksheets'];
 
 export type Folder = keyof typeof FILE_EXTENSIONS;
-export type NewPath = (folder: Folder) => string;
+export type NewPath = (folder: Folder, cleaning?: Cleaning) => string;
 
 let filesNamed = 0;
 
@@ -26,9 +28,10 @@ export async function withNewFiles<Value>(
 ): Promise<Value> {
   const paths: string[] = [];
 
-  function newPath(folder: Folder): string {
+  function newPath(folder: Folder, cleaning: Cleaning = AS_TAKEN): string {
     filesNamed += 1;
-    const path = `${folder}/${app.launchId}-${filesNamed}.${FILE_EXTENSIONS[folder]}`;
+    const ending = cleanedNameEnding(cleaning) ?? `.${FILE_EXTENSIONS[folder]}`;
+    const path = `${folder}/${app.launchId}-${filesNamed}${ending}`;
     paths.push(path);
     return path;
   }

@@ -10,7 +10,7 @@ describe('replacing a photo', () => {
     const app = await anApp();
     const question = await seedQuestion(app, { covers: [COVER] });
     await seedAttempt(app, question, { hasInk: true });
-    await editQuestion(app, question.id, 'Math', anEntry(app));
+    await editQuestion(app, question.id, anEntry(app));
     return { app, oldPhoto: question.photo };
   }
 
@@ -25,7 +25,7 @@ describe('replacing a photo', () => {
   test('keeps the old file for as long as ink lies on it', async () => {
     const { app, oldPhoto } = await replaceInkedPhoto();
 
-    await editQuestion(app, 1, 'Math', anEntry(app));
+    await editQuestion(app, 1, anEntry(app));
 
     expect(app.files.paths()).toContain(oldPhoto.path);
   });
@@ -42,7 +42,7 @@ describe('replacing a photo', () => {
     const app = await anApp();
     const question = await seedQuestion(app);
 
-    await editQuestion(app, question.id, 'Math', anEntry(app));
+    await editQuestion(app, question.id, anEntry(app));
 
     expect(app.files.paths()).not.toContain(question.photo.path);
   });

@@ -9,10 +9,11 @@ import {
   updateSubjectOfQuestions,
 } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { uncleanedPathOf, type Cleaning } from '@/shared/core/cleaned-files';
 import { dayOf } from '@/shared/core/days';
-import { AS_TAKEN, type QuestionContent, type StoredPhoto } from '@/shared/core/question';
+import type { Look, QuestionContent, QuestionPhoto, ScannedFile } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
-import { normalizeOrNull } from '@/shared/core/text';
+import { normalizeLines, normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
 import { Failure, failWith } from '../errors/failure';
 import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
@@ -20,25 +21,32 @@ import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
 /** A new photo to copy in, or one that the archive has already. */
 export type PhotoFile = { uri: string } | { path: string };
 
+export interface PhotoFiles {
+  look: Look;
+  file: PhotoFile;
+  /** The same picture uncleaned. `null` when the look is `original`. */
+  originalFile: PhotoFile | null;
+}
+
 /** A question as the student entered it. */
 export interface QuestionEntry {
+  /** It is created if it is new. */
+  subject: string;
   topic: string;
   errorReasonId: number | null;
   answer: string;
-  photo: Omit<StoredPhoto, 'path'>;
-  photoFile: PhotoFile;
-  solutionFile: PhotoFile | null;
+  source: string;
+  note: string;
+  photo: Omit<QuestionPhoto, keyof ScannedFile>;
+  photoFiles: PhotoFiles;
+  solutionFiles: PhotoFiles | null;
 }
 
-type StoredEntry = Omit<QuestionContent, 'subjectId'>;
+type StoredEntry = Omit<QuestionContent, 'subjectId'> & { subject: string };
 
-/**
- * Stores all of the questions or none. The subject is created if it is new. `alsoWrite` runs in the
- * same transaction.
- */
+/** Stores all of the questions or none. `alsoWrite` runs in the same transaction. */
 export function addQuestions(
   app: App,
-  subject: string,
   entries: QuestionEntry[],
   alsoWrite?: Transaction<void>,
 ): Promise<void> {
@@ -49,8 +57,10 @@ export function addQuestions(
     const now = app.clock.now().toISOString();
     const start = { ...firstSchedule(dayOf(now)), isToAsk: false, createdAt: now, updatedAt: now };
     await app.database.write(async (sql) => {
-      const subjectId = await findOrAddSubject(sql, subject, now);
-      for (const content of stored) await insertQuestion(sql, { ...content, subjectId, ...start });
+      for (const { subject, ...content } of stored) {
+        const subjectId = await findOrAddSubject(sql, subject, now);
+        await insertQuestion(sql, { ...content, subjectId, ...start });
+      }
       await alsoWrite?.(sql);
     });
   });
@@ -60,12 +70,11 @@ export function addQuestions(
 export async function editQuestion(
   app: App,
   id: number,
-  subject: string,
   entry: QuestionEntry,
   alsoWrite?: Transaction<void>,
 ): Promise<void> {
   const replacedPaths = await withNewFiles(app, async (newPath) => {
-    const content = await storeEntry(app, entry, newPath);
+    const { subject, ...content } = await storeEntry(app, entry, newPath);
     const now = app.clock.now().toISOString();
 
     return app.database.write(async (sql) => {
@@ -73,7 +82,9 @@ export async function editQuestion(
       if (!before) throw new Failure('failure.questionGone');
       const pathsBefore = await listQuestionPaths(sql, [id]);
 
-      if (content.photo.path !== before.photo.path) await keepPhotoWithInk(sql, before);
+      // Ink lines up with every look of the picture that it was drawn on.
+      if (uncleanedPathOf(content.photo) !== uncleanedPathOf(before.photo))
+        await keepPhotoWithInk(sql, before);
       const subjectId = await findOrAddSubject(sql, subject, now);
       await updateContent(sql, id, { ...content, subjectId }, now);
       await alsoWrite?.(sql);
@@ -100,20 +111,26 @@ export async function deleteQuestions(app: App, ids: number[]): Promise<void> {
 }
 
 async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Promise<StoredEntry> {
-  async function store(file: PhotoFile): Promise<string> {
+  async function store(file: PhotoFile, cleaning?: Cleaning): Promise<string> {
     if ('path' in file) return file.path;
-    const path = newPath('photos');
+    const path = newPath('photos', cleaning);
     await app.files.copyIn(file.uri, path).catch(failWith('failure.photoNotStored'));
     return path;
   }
 
+  async function storeBoth({ look, file, originalFile }: PhotoFiles): Promise<ScannedFile> {
+    const cleaning = { look, originalPath: originalFile && (await store(originalFile)) };
+    return { ...cleaning, path: await store(file, cleaning) };
+  }
+
   return {
+    subject: entry.subject,
     topic: normalizeOrNull(entry.topic),
     errorReasonId: entry.errorReasonId,
     correctAnswer: normalizeOrNull(entry.answer),
-    source: null,
-    note: null,
-    photo: { ...entry.photo, ...AS_TAKEN, textHeight: null, path: await store(entry.photoFile) },
-    solutionPhoto: entry.solutionFile && { ...AS_TAKEN, path: await store(entry.solutionFile) },
+    source: normalizeOrNull(entry.source),
+    note: normalizeLines(entry.note) || null,
+    photo: { ...entry.photo, ...(await storeBoth(entry.photoFiles)) },
+    solutionPhoto: entry.solutionFiles && (await storeBoth(entry.solutionFiles)),
   };
 }

@@ -1,3 +1,4 @@
+import type { Cleaning } from '@/shared/core/cleaned-files';
 import type { Attempt, Question, ScannedFile } from '@/shared/core/question';
 import type { SqlReader } from '../ports/connection';
 import { selectAttempts } from './attempts';
@@ -10,7 +11,7 @@ import { listWorksheetRows, type WholeArchive, type WorksheetRow } from './whole
 export type ArchiveFolder = 'photos' | 'ink' | 'worksheets';
 
 type RowsWithFiles = Pick<WholeArchive, 'profile' | 'questions' | 'attempts' | 'worksheets'>;
-type ChangePath = (path: string, folder: ArchiveFolder) => string;
+type ChangePath = (path: string, folder: ArchiveFolder, cleaning?: Cleaning) => string;
 
 /**
  * The only list of the columns that hold files. Deleting, backing up and the search for stray files
@@ -41,11 +42,9 @@ const withPaths = {
 };
 
 function withScannedPaths<Photo extends ScannedFile>(photo: Photo, change: ChangePath): Photo {
-  return {
-    ...photo,
-    path: change(photo.path, 'photos'),
-    originalPath: photo.originalPath && change(photo.originalPath, 'photos'),
-  };
+  const originalPath = photo.originalPath && change(photo.originalPath, 'photos');
+  const path = change(photo.path, 'photos', { look: photo.look, originalPath });
+  return { ...photo, path, originalPath };
 }
 
 /** The same rows, with the path of every file passed through `change`. */

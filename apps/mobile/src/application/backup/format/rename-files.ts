@@ -1,6 +1,7 @@
 import type { NewPath } from '@/application/files/stored-files';
 import { mapFilePaths, type ArchiveFolder } from '@/infrastructure/database/file-references';
 import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import type { Cleaning } from '@/shared/core/cleaned-files';
 
 export interface Rename {
   from: string;
@@ -17,8 +18,8 @@ export function renameFiles(
 ): { renamed: WholeArchive; renames: Rename[] } {
   const renames: Rename[] = [];
 
-  function rename(from: string, folder: ArchiveFolder): string {
-    const to = newPath(folder);
+  function rename(from: string, folder: ArchiveFolder, cleaning?: Cleaning): string {
+    const to = newPath(folder, cleaning);
     renames.push({ from, to });
     return to;
   }
