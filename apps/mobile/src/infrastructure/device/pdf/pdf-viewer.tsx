@@ -9,6 +9,13 @@ const FIT_WIDTH = 0;
 
 export function PdfViewer({ uri, onLoad, onPageChange, onFailure }: PdfViewerProps): ReactNode {
   const colors = useColors();
+
+  function showPage(page: number, pageCount: number): void {
+    // On Android, `onLoadComplete` does not always arrive.
+    onLoad();
+    onPageChange({ page, pageCount });
+  }
+
   return (
     <Pdf
       source={{ uri }}
@@ -17,7 +24,7 @@ export function PdfViewer({ uri, onLoad, onPageChange, onFailure }: PdfViewerPro
       trustAllCerts={false}
       renderActivityIndicator={() => <View />}
       onLoadComplete={onLoad}
-      onPageChanged={(page, pageCount) => onPageChange({ page, pageCount })}
+      onPageChanged={showPage}
       onError={onFailure}
       style={{ flex: 1, backgroundColor: colors.well }}
     />
