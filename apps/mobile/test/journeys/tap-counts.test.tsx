@@ -90,18 +90,18 @@ test('a worksheet of one subject’s 60 open questions takes at most 10 taps', a
   expect(taps).toBeLessThanOrEqual(10);
 });
 
-test('marking 20 printed questions takes at most 25 taps', async () => {
-  await makeWorksheet(app, await seedQuestions(app, 20));
+test('marking 30 printed questions with 5 misses takes at most 8 taps', async () => {
+  await makeWorksheet(app, await seedQuestions(app, 30));
   await renderApp(app);
 
   const taps = await countTaps(async () => {
     await tap('PDFs');
-    await tap('Options for Practice');
-    await tap('Mark results');
-    await tapEach('Solved');
-    await tap('Save 20 results');
+    await tap(/^Mark results/);
+    for (const number of [2, 9, 10, 21, 30]) await tap(`Question ${number}: Not solved`);
+    await tap('Mark the other 25 solved');
   });
 
-  expect(await storedAttempts(app)).toHaveLength(20);
-  expect(taps).toBeLessThanOrEqual(25);
+  const results = (await storedAttempts(app)).map(({ result }) => result);
+  expect(results).toEqual([...Array(5).fill('unsolved'), ...Array(25).fill('solved')]);
+  expect(taps).toBeLessThanOrEqual(8);
 });

@@ -1,5 +1,5 @@
 import { aProApp } from '@test/support/accounts';
-import { seedQuestion, seedQuestions, storedAttempts } from '@test/support/archive';
+import { seedQuestion, seedQuestions } from '@test/support/archive';
 import { anApp } from '@test/support/launch';
 import {
   makeWorksheet,
@@ -8,7 +8,7 @@ import {
   spendFreeWorksheets,
   storedWorksheets,
 } from '@test/support/worksheets';
-import { deleteWorksheet, markWorksheet, readFreeWorksheetsLeft } from './worksheets';
+import { deleteWorksheet, readFreeWorksheetsLeft } from './worksheets';
 
 const freeLeft = (app) => readFreeWorksheetsLeft(app.database, '2027-03-01');
 
@@ -88,15 +88,4 @@ describe('printing', () => {
 
     expect(printedHtml(app).length).toBeLessThan(12 * 1024 * 1024);
   });
-});
-
-test('a worksheet entry cannot be marked twice', async () => {
-  const app = await anApp();
-  const question = await seedQuestion(app, { dueDate: '2027-03-09' });
-  await makeWorksheet(app, [question]);
-  const marks = [{ number: 1, question, mode: 'free', result: 'solved' }];
-
-  await Promise.allSettled([markWorksheet(app, 1, marks), markWorksheet(app, 1, marks)]);
-
-  expect(await storedAttempts(app)).toHaveLength(1);
 });

@@ -1,7 +1,6 @@
 import {
   deleteWorksheetRow,
   insertWorksheet,
-  markEntry,
   readQuotaUsed,
   spendQuota,
 } from '@/infrastructure/database/worksheets';
@@ -16,7 +15,6 @@ import { discardFiles, removeFiles, withNewFiles } from '../files/stored-files';
 import { makePrintCopies } from '../printing/print-copies';
 import { printDocument } from '../printing/print-document';
 import { worksheetDocument } from '../printing/worksheet-document';
-import { applyResult, type GivenResult } from '../results/record-result';
 
 /** Android can report success for a blank PDF, which is smaller than this. */
 const MIN_PDF_BYTES = 5000;
@@ -24,10 +22,6 @@ const MIN_PDF_BYTES = 5000;
 export interface WorksheetRequest {
   title: string;
   questions: Question[];
-}
-
-export interface WorksheetMark extends GivenResult {
-  number: number;
 }
 
 export async function readFreeWorksheetsLeft(sql: SqlReader, today: Day): Promise<number> {
@@ -68,19 +62,4 @@ export async function createWorksheet(
 export async function deleteWorksheet(app: App, { id, filePath }: Worksheet): Promise<void> {
   await app.database.write((sql) => deleteWorksheetRow(sql, id));
   await removeFiles(app, [filePath]);
-}
-
-/** Records work done on paper: all of the marks, or none. */
-export function markWorksheet(
-  app: App,
-  worksheetId: number,
-  marks: WorksheetMark[],
-): Promise<void> {
-  return app.database.write(async (sql) => {
-    for (const mark of marks) {
-      const isFirstMark = await markEntry(sql, worksheetId, mark.number, mark.result);
-      if (!isFirstMark) throw new Failure('failure.questionChanged');
-      await applyResult(sql, mark, app.clock.now());
-    }
-  });
 }

@@ -1,6 +1,8 @@
 import type { Result, Schedule } from '@/shared/core/question';
 import { scheduleSchema } from '@/shared/core/schedule-schema';
-import type { SqlReader, SqlValue } from '../ports/connection';
+import type { WorksheetEntry } from '@/shared/core/worksheet';
+import type { Connection, SqlReader, SqlValue } from '../ports/connection';
+import { findQuestions } from './questions';
 
 /** A mark with what it takes to undo it. Marks from release 1 have no attempt or schedule. */
 interface StoredMark {
@@ -41,4 +43,46 @@ export async function selectEntryRows(
     ...fields,
     scheduleBefore: schedule === null ? null : scheduleSchema.parse(JSON.parse(schedule)),
   }));
+}
+
+export async function listWorksheetEntries(
+  sql: SqlReader,
+  worksheetId: number,
+): Promise<WorksheetEntry[]> {
+  const rows = await selectEntryRows(sql, 'WHERE worksheet_id = ? ORDER BY number', [worksheetId]);
+  const questionIds = rows.flatMap(({ questionId }) => questionId ?? []);
+  const questions = await findQuestions(sql, questionIds);
+  const latestAttemptIds = await listLatestAttemptIds(sql, questionIds);
+
+  return rows.map(({ number, questionId, mark, attemptId, scheduleBefore }) => {
+    const isLatest = attemptId !== null && latestAttemptIds.includes(attemptId);
+    return {
+      number,
+      mark,
+      question: questions.find(({ id }) => id === questionId) ?? null,
+      undo: isLatest && scheduleBefore ? { attemptId, scheduleBefore } : null,
+    };
+  });
+}
+
+async function listLatestAttemptIds(sql: SqlReader, questionIds: number[]): Promise<number[]> {
+  const rows = await sql.getAllAsync<{ id: number }>(
+    `SELECT MAX(id) AS id FROM attempts
+     WHERE question_id IN (SELECT value FROM json_each(?)) GROUP BY question_id`,
+    [JSON.stringify(questionIds)],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function updateMark(
+  sql: Connection,
+  worksheetId: number,
+  number: number,
+  mark: StoredMark,
+): Promise<void> {
+  await sql.runAsync(
+    `UPDATE worksheet_entries SET (${MARK_COLUMNS}) = (?, ?, ?)
+     WHERE worksheet_id = ? AND number = ?`,
+    [...markValues(mark), worksheetId, number],
+  );
 }

@@ -1,12 +1,11 @@
 import type { Instant, Month } from '@/shared/core/days';
-import type { Result } from '@/shared/core/question';
-import type { Worksheet, WorksheetEntry } from '@/shared/core/worksheet';
+import type { Worksheet } from '@/shared/core/worksheet';
 import type { Connection, SqlReader } from '../ports/connection';
-import { findQuestions } from './questions';
 
 const SELECT_WORKSHEETS = `
   SELECT id, title, file_path AS filePath, created_at AS createdAt,
-    COUNT(number) AS questionCount, COUNT(mark) AS markedCount
+    COUNT(number) AS questionCount, COUNT(mark) AS markedCount,
+    COUNT(COALESCE(mark, question_id)) AS markableCount
   FROM worksheets LEFT JOIN worksheet_entries ON worksheet_id = id`;
 
 interface NewWorksheet {
@@ -46,39 +45,6 @@ export async function findWorksheet(sql: SqlReader, id: number | null): Promise<
 
 export async function deleteWorksheetRow(sql: Connection, id: number): Promise<void> {
   await sql.runAsync('DELETE FROM worksheets WHERE id = ?', [id]);
-}
-
-export async function listEntries(sql: SqlReader, worksheetId: number): Promise<WorksheetEntry[]> {
-  const rows = await sql.getAllAsync<{
-    number: number;
-    questionId: number | null;
-    mark: Result | null;
-  }>(
-    `SELECT number, question_id AS questionId, mark
-     FROM worksheet_entries WHERE worksheet_id = ? ORDER BY number`,
-    [worksheetId],
-  );
-  const questionIds = rows.flatMap(({ questionId }) => questionId ?? []);
-  const questions = await findQuestions(sql, questionIds);
-  return rows.map(({ number, questionId, mark }) => ({
-    number,
-    mark,
-    question: questions.find(({ id }) => id === questionId) ?? null,
-  }));
-}
-
-/** Returns false, and changes nothing, if the entry has a mark already. */
-export async function markEntry(
-  sql: Connection,
-  worksheetId: number,
-  number: number,
-  mark: Result,
-): Promise<boolean> {
-  const { changes } = await sql.runAsync(
-    'UPDATE worksheet_entries SET mark = ? WHERE worksheet_id = ? AND number = ? AND mark IS NULL',
-    [mark, worksheetId, number],
-  );
-  return changes === 1;
 }
 
 export async function readQuotaUsed(sql: SqlReader, month: Month): Promise<number> {

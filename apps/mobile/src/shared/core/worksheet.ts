@@ -1,5 +1,5 @@
 import type { Instant } from './days';
-import type { Question, Result } from './question';
+import type { Question, Result, Schedule } from './question';
 
 export const MAX_WORKSHEET_QUESTIONS = 60;
 export const FREE_WORKSHEETS_A_MONTH = 3;
@@ -14,6 +14,8 @@ export interface Worksheet {
   createdAt: Instant;
   questionCount: number;
   markedCount: number;
+  /** Leaves out the questions that were deleted before they had a mark. */
+  markableCount: number;
 }
 
 export interface WorksheetEntry {
@@ -22,6 +24,16 @@ export interface WorksheetEntry {
   /** `null` once the question has been deleted. */
   question: Question | null;
   mark: Result | null;
+  /** Set while the mark can be taken back, which is until the question has a later result. */
+  undo: { attemptId: number; scheduleBefore: Schedule } | null;
+}
+
+export function isUnmarked({ question, mark }: WorksheetEntry): boolean {
+  return question !== null && mark === null;
+}
+
+export function hasFinalMark({ mark, undo }: WorksheetEntry): boolean {
+  return mark !== null && undo === null;
 }
 
 export function freeWorksheetsLeft(madeThisMonth: number): number {

@@ -55,7 +55,7 @@ export function WorksheetListScreen(): ReactNode {
           <WorksheetRow worksheet={item} onOpenMenu={() => openMenu(item)} />
         )}
         ListEmptyComponent={
-          <Loaded query={query} skeleton={[82, 82, 82]}>
+          <Loaded query={query} skeleton={[132, 132, 132]}>
             {() => (
               <EmptyMessage
                 icon="document"

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { Failure } from '@/application/errors/failure';
@@ -72,25 +72,17 @@ interface WorksheetMenuProps {
 export function WorksheetMenu({ worksheet, actions, offersOpen }: WorksheetMenuProps): ReactNode {
   const { t } = useTranslation();
   const { menu } = actions;
-  const goTo = (href: Href): void => menu.closeThen(() => router.navigate(href));
+  const open = (): void =>
+    menu.closeThen(() =>
+      router.navigate({ pathname: '/worksheet/[id]', params: { id: worksheet.id } }),
+    );
   const share = (): void => menu.closeThen(() => actions.share(worksheet));
   const remove = (): void => menu.closeThen(() => actions.remove(worksheet));
 
   return (
     <Sheet overlay={menu} title={worksheet.title}>
       <RowGroup>
-        {offersOpen && (
-          <ListRow
-            icon="document"
-            label={t('worksheets.open')}
-            onPress={() => goTo({ pathname: '/worksheet/[id]', params: { id: worksheet.id } })}
-          />
-        )}
-        <ListRow
-          icon="marks"
-          label={t('worksheets.mark')}
-          onPress={() => goTo({ pathname: '/worksheet/[id]/mark', params: { id: worksheet.id } })}
-        />
+        {offersOpen && <ListRow icon="document" label={t('worksheets.open')} onPress={open} />}
         <ListRow icon="share" label={t('common.share')} onPress={share} />
         {/* Saving to Files is one of the share sheet's targets. */}
         <ListRow icon="folder" label={t('worksheets.saveToFiles')} onPress={share} />

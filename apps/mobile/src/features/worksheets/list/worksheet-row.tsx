@@ -13,6 +13,7 @@ import type { Worksheet } from '@/shared/core/worksheet';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
+import { MarkingLink } from './marking-link';
 
 interface WorksheetRowProps {
   worksheet: Worksheet;
@@ -23,40 +24,47 @@ export function WorksheetRow({ worksheet, onOpenMenu }: WorksheetRowProps): Reac
   const { t, language } = useTranslation();
   const colors = useColors();
   const today = useToday();
-  const { id, title, createdAt, questionCount, markedCount } = worksheet;
+  const { id, title, createdAt, questionCount, markableCount } = worksheet;
 
   const details = [describeDay(dayOf(createdAt), today, language)];
   // Nothing is known of the questions in a PDF that was recovered without its rows.
   if (questionCount > 0) details.push(t('common.questions', { count: questionCount }));
-  if (markedCount > 0) details.push(t('worksheets.markedCount', { count: markedCount }));
 
   return (
     <View style={[cardSurface(colors), styles.card]}>
-      <Touchable
-        label={[title, ...details].join(', ')}
-        onPress={() => router.navigate({ pathname: '/worksheet/[id]', params: { id } })}
-        style={styles.link}
-      >
-        <PageDrawing width={40} />
-        <View style={styles.text}>
-          <Text kind="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <Note>{details.join(' · ')}</Note>
-        </View>
-      </Touchable>
-      <RoundButton icon="more" label={t('worksheets.optionsFor', { title })} onPress={onOpenMenu} />
+      <View style={styles.top}>
+        <Touchable
+          label={[title, ...details].join(', ')}
+          onPress={() => router.navigate({ pathname: '/worksheet/[id]', params: { id } })}
+          style={styles.link}
+        >
+          <PageDrawing width={40} />
+          <View style={styles.text}>
+            <Text kind="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Note>{details.join(' · ')}</Note>
+          </View>
+        </Touchable>
+        <RoundButton
+          icon="more"
+          label={t('worksheets.optionsFor', { title })}
+          onPress={onOpenMenu}
+        />
+      </View>
+      {markableCount > 0 && (
+        <MarkingLink
+          worksheet={worksheet}
+          style={{ borderTopWidth: 1, borderTopColor: colors.rule }}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    overflow: 'hidden',
-    paddingRight: space.s4,
-  },
+  card: { overflow: 'hidden' },
+  top: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s4 },
   link: {
     flex: 1,
     flexDirection: 'row',

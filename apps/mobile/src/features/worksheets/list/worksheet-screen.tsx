@@ -4,10 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useApp, type App } from '@/application/app';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { findWorksheet } from '@/infrastructure/database/worksheets';
 import { A4_POINTS, type PagePosition } from '@/infrastructure/ports/pdf';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
+import { cardSurface } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -19,6 +21,7 @@ import { parseId } from '@/shared/core/route-params';
 import type { Worksheet } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { raisedSurface, useColors } from '@/shared/theme/colors';
+import { MarkingLink } from './marking-link';
 import { useWorksheetActions, WorksheetMenu } from './worksheet-menu';
 
 interface OpenedWorksheet extends Worksheet {
@@ -59,6 +62,7 @@ export function WorksheetScreen(): ReactNode {
       actions={
         <>
           <Banner message={actions.message} />
+          <MarkingCard id={id} />
           {isReadable && (
             <Button
               icon="share"
@@ -94,6 +98,14 @@ export function WorksheetScreen(): ReactNode {
       {worksheet && <WorksheetMenu worksheet={worksheet} actions={actions} />}
     </Screen>
   );
+}
+
+/** It reads the worksheet for itself, since the marks change while the viewer stays open. */
+function MarkingCard({ id }: { id: number | null }): ReactNode {
+  const colors = useColors();
+  const { data: worksheet } = useDatabaseQuery('worksheet marks', findWorksheet, [id]);
+  if (!worksheet || worksheet.markableCount === 0) return null;
+  return <MarkingLink worksheet={worksheet} style={cardSurface(colors)} />;
 }
 
 function Pages({ uri, onFailure }: { uri: string; onFailure: () => void }): ReactNode {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { deleteQuestions } from '@/application/questions/save-questions';
+import { markEntry } from '@/application/worksheets/marks';
 import { anApp, renderApp } from '@test/support/app';
-import { seedQuestion, storedQuestions } from '@test/support/archive';
-import { controls, tap } from '@test/support/student';
+import { seedAttempt, seedQuestion, storedAttempts } from '@test/support/archive';
+import { control, front, tap } from '@test/support/student';
 import { makeWorksheet } from '@test/support/worksheets';
 
 let app;
@@ -11,40 +12,69 @@ const openMarking = () => renderApp(app, '/worksheet/1/mark');
 
 beforeEach(async () => {
   app = await anApp();
-  const due = await seedQuestion(app, { dueDate: '2027-03-01' });
-  const notDue = await seedQuestion(app, { dueDate: '2027-03-05' });
+  const due = await seedQuestion(app, { correctAnswer: 'C', note: 'Mind the sign' });
+  const notDue = await seedQuestion(app, { dueDate: '2027-03-05', hasSolution: true });
   await makeWorksheet(app, [due, notDue]);
 });
 
-test('each row says beforehand what it counts as', async () => {
+test('All solved marks every question', async () => {
   await openMarking();
 
-  expect(screen.getAllByText(/^Counts as/).map(({ props }) => props.children)).toEqual([
-    'Counts as a review',
-    'Counts as practice',
-  ]);
+  await tap('All solved');
+
+  expect(screen.getByText('2 of 2 marked')).toBeOnTheScreen();
 });
 
-test('saving moves only the question that was due', async () => {
+test('a tap on a filled bubble takes the mark back', async () => {
   await openMarking();
-  await tap('Solved', 0);
-  await tap('Solved', 1);
+  await tap('Question 1: Not solved');
 
-  await tap('Save 2 results');
+  await tap('Question 1: Not solved');
 
-  expect(await storedQuestions(app)).toMatchObject([{ stage: 'closed' }, { stage: 'wrong' }]);
+  expect(await storedAttempts(app)).toEqual([]);
 });
 
-test('a saved mark cannot be given again', async () => {
+test('all the marks can be taken back at once', async () => {
   await openMarking();
-  await tap('Not solved', 0);
-  await tap('Save 1 result');
-  screen.unmount();
+  await tap('All solved');
+
+  await tap('Take back the marks');
+  await tap('Take back');
+
+  expect(screen.getByText('0 of 2 marked')).toBeOnTheScreen();
+});
+
+test('the bubbles of a final mark are disabled', async () => {
+  await markEntry(app, 1, 1, 'unsolved');
+  await seedAttempt(app, { id: 1 });
 
   await openMarking();
 
-  expect(screen.getByText('Recorded: Not solved')).toBeOnTheScreen();
-  expect(controls('Solved')).toHaveLength(1);
+  expect(control('Question 1: Solved')).toBeDisabled();
+});
+
+test('a row opens its question with the note', async () => {
+  await openMarking();
+
+  await tap('Question 1, C');
+
+  expect(front().getByText('Mind the sign')).toBeOnTheScreen();
+});
+
+test('a question with only a solution photo leads to that photo', async () => {
+  await openMarking();
+
+  await tap('Question 2, See the solution');
+
+  expect(control('Solution photo')).toBeOnTheScreen();
+});
+
+test('an opened question says what its mark will count as', async () => {
+  await openMarking();
+
+  await tap(/^Question 2,/);
+
+  expect(front().getByText('Counts as practice')).toBeOnTheScreen();
 });
 
 test('a question deleted since is shown as such', async () => {
@@ -52,5 +82,15 @@ test('a question deleted since is shown as such', async () => {
 
   await openMarking();
 
-  expect(screen.getByText('This question has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Question deleted')).toBeOnTheScreen();
+});
+
+test('the viewer shows the new progress on the way back from marking', async () => {
+  await renderApp(app, '/worksheet/1');
+  await tap(/^Mark results/);
+  await tap('Question 1: Solved');
+
+  await tap('Back');
+
+  expect(control('Mark results, Practice, 1 of 2 marked')).toBeOnTheScreen();
 });

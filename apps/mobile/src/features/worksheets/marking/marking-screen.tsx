@@ -1,28 +1,30 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app';
-import { useToday } from '@/application/calendar/today';
 import { useAction } from '@/application/hooks/use-action';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { markWorksheet } from '@/application/worksheets/worksheets';
-import { findWorksheet, listEntries } from '@/infrastructure/database/worksheets';
+import { markRestSolved, takeBackMarks } from '@/application/worksheets/marks';
+import { listWorksheetEntries } from '@/infrastructure/database/worksheet-entries';
+import { findWorksheet } from '@/infrastructure/database/worksheets';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
+import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
+import { RowGroup } from '@/shared/components/controls/list-row';
+import { RoundButton } from '@/shared/components/controls/round-button';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
-import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
-import { useToast } from '@/shared/components/overlays/toast';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
-import type { Result } from '@/shared/core/question';
 import { parseId } from '@/shared/core/route-params';
-import { modeOn } from '@/shared/core/schedule';
 import type { Worksheet, WorksheetEntry } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
-import { EntryCard } from './entry-card';
+import { EntryRow } from './entry-row';
+import { EntrySheet } from './entry-sheet';
 
 interface Marking {
   worksheet: Worksheet;
@@ -31,7 +33,7 @@ interface Marking {
 
 async function readMarking(sql: SqlReader, id: number | null): Promise<Marking | null> {
   const worksheet = await findWorksheet(sql, id);
-  return worksheet && { worksheet, entries: await listEntries(sql, worksheet.id) };
+  return worksheet && { worksheet, entries: await listWorksheetEntries(sql, worksheet.id) };
 }
 
 export function MarkingScreen(): ReactNode {
@@ -40,68 +42,93 @@ export function MarkingScreen(): ReactNode {
 
   if (query.data === undefined) return <LoadingScreen query={query} />;
   if (query.data === null) return <Redirect href="/pdfs" />;
-  return <MarkingForm {...query.data} />;
+  return <MarkingList {...query.data} />;
 }
 
-function MarkingForm({ worksheet, entries }: Marking): ReactNode {
+/** There is no Save: each mark is stored as it is given, and can be taken back. */
+function MarkingList({ worksheet, entries }: Marking): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
-  const today = useToday();
-  const toast = useToast();
   const leave = useLeave();
-  const [results, setResults] = useState<Record<number, Result | null>>({});
+  const confirm = useConfirm();
+  const sheet = useOverlay();
+  const [openedNumber, setOpenedNumber] = useState<number | null>(null);
 
-  const marks = entries.flatMap(({ number, question, mark }) => {
-    const result = results[number];
-    if (!question || !result || mark) return [];
-    return { number, question, result, mode: modeOn(question, today) };
+  const { id, markedCount: done, markableCount: total } = worksheet;
+  const opened = entries.find(({ number }) => number === openedNumber);
+  const undoableCount = entries.filter(({ undo }) => undo !== null).length;
+
+  const open = useCallback(
+    (number: number) => {
+      setOpenedNumber(number);
+      sheet.open();
+    },
+    [sheet],
+  );
+
+  const markRest = useAction('mark worksheet', async () => {
+    await markRestSolved(app, id);
+    haptics.succeeded();
   });
 
-  const setResult = useCallback((number: number, result: Result | null) => {
-    setResults((current) => ({ ...current, [number]: result }));
-  }, []);
-
-  const guard = useLeaveGuard(marks.length > 0, t('worksheets.leaveMessage'));
-
-  const save = useAction('mark worksheet', async () => {
-    await markWorksheet(app, worksheet.id, marks);
-    haptics.succeeded();
-    toast(t('worksheets.marksSaved'));
-    guard.allowLeaving();
-    leave();
+  const takeBack = useAction('take back marks', async () => {
+    const isConfirmed = await confirm({
+      title: t('worksheets.takeBackTitle', { count: undoableCount }),
+      message: t('worksheets.takeBackMessage'),
+      confirmLabel: t('worksheets.takeBackConfirm'),
+    });
+    if (isConfirmed) await takeBackMarks(app, id);
   });
 
   return (
     <Screen
-      topBar={<TopBar title={t('worksheets.mark')} subtitle={worksheet.title} />}
+      topBar={
+        <TopBar
+          title={t('worksheets.mark')}
+          subtitle={worksheet.title}
+          action={
+            <RoundButton
+              icon="undo"
+              label={t('worksheets.takeBack')}
+              disabled={undoableCount === 0}
+              onPress={takeBack.run}
+            />
+          }
+        />
+      }
       actions={
         <>
-          <Banner message={save.message} />
-          <Button
-            label={
-              marks.length > 0
-                ? t('worksheets.saveMarks', { count: marks.length })
-                : t('common.save')
-            }
-            disabled={marks.length === 0}
-            isBusy={save.isBusy}
-            onPress={save.run}
-          />
+          <Banner message={markRest.message ?? takeBack.message} />
+          <Note isCentered>{t('worksheets.markedCount', { done, total })}</Note>
+          <DoubleTapGuard step={Number(done === total)}>
+            {done === total ? (
+              <Button label={t('common.done')} onPress={leave} />
+            ) : (
+              <Button
+                icon="tick"
+                label={
+                  done === 0
+                    ? t('worksheets.allSolved')
+                    : t('worksheets.restSolved', { count: total - done })
+                }
+                isBusy={markRest.isBusy}
+                onPress={markRest.run}
+              />
+            )}
+          </DoubleTapGuard>
         </>
       }
     >
       <Column>
         <Note>{t('worksheets.markHint')}</Note>
-        {entries.map((entry) => (
-          <EntryCard
-            key={entry.number}
-            entry={entry}
-            today={today}
-            result={results[entry.number] ?? null}
-            onChange={setResult}
-          />
-        ))}
+        <RowGroup>
+          {entries.map((entry) => (
+            <EntryRow key={entry.number} worksheetId={id} entry={entry} onOpen={open} />
+          ))}
+        </RowGroup>
+        <Note>{t('worksheets.countsAs')}</Note>
       </Column>
+      {opened && <EntrySheet overlay={sheet} entry={opened} />}
     </Screen>
   );
 }
