@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Image } from 'react-native';
 import { failOnUnexpectedErrors } from '../fakes/error-log';
 
 // React records a stack trace for each element that it creates, and Jest makes each 100 frames long.
@@ -13,6 +13,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./moda
 
 // On Android each symbol waits for its font, and then renders again outside any test's control.
 jest.mock('expo-symbols', () => ({ SymbolView: 'SymbolView' }));
+
+// jest-expo's image loader takes callbacks, and React Native now expects a promise from it.
+Image.getSize = (_, onSize) => onSize(1200, 900);
 
 AppState.listeners = new Set();
 AppState.addEventListener = (_, listener) => {
