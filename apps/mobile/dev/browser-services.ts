@@ -1,15 +1,21 @@
+import wasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { Asset } from 'expo-asset';
 import { z } from 'zod';
 import { network } from '@/infrastructure/device/account/network';
 import { camera } from '@/infrastructure/device/photos/camera';
+import { convertPhoto } from '@/infrastructure/device/photos/convert-photo';
 import { createPhotoProcessor } from '@/infrastructure/device/photos/photo-processor';
 import { screenshots } from '@/infrastructure/device/photos/screenshots';
 import { documentPicker } from '@/infrastructure/device/storage/document-picker';
 import { createErrorLog } from '@/infrastructure/device/system/error-log';
 import { system } from '@/infrastructure/device/system/system';
+import { createScanner } from '@/infrastructure/scanner/scanner';
 import type { HostServices } from './host-services';
 import { moveBrowserDatabase, openBrowserConnection } from './stand-ins/database';
 import { gallery, sharing } from './stand-ins/downloads';
-import { openBrowserFiles } from './stand-ins/files';
+import { withPrinting } from './stand-ins/error-log';
+import { openBrowserFiles, photoCache } from './stand-ins/files';
+import { startGraphics } from './stand-ins/graphics';
 import { notifications } from './stand-ins/notifications';
 import { openPersistedValue } from './stand-ins/persisted-value';
 import { photoPicker } from './stand-ins/photo-picker';
@@ -27,15 +33,23 @@ function openSettings(): Promise<void> {
 
 export async function createServices(): Promise<HostServices> {
   const files = await openBrowserFiles();
+  const errorLog = createErrorLog(files);
+  const graphics = await startGraphics(Asset.fromModule(wasm).uri);
   return {
     system: { ...system, openSettings },
-    errorLog: createErrorLog(files),
+    errorLog,
     openConnection: openBrowserConnection,
     moveDatabase: (path) => moveBrowserDatabase(files, path),
     files,
     camera,
     photoPicker,
     photoProcessor: createPhotoProcessor(files),
+    scanner: createScanner({
+      graphics,
+      cache: photoCache,
+      convertPhoto,
+      errorLog: withPrinting(errorLog),
+    }),
     screenshots,
     printer,
     PdfViewer,

@@ -1,4 +1,5 @@
 import type { Bytes, Files, FileWriter } from '@/infrastructure/ports/files';
+import type { PhotoCache } from '@/infrastructure/scanner/engine';
 
 const MISSING_FILE_URI = 'data:,';
 
@@ -14,6 +15,16 @@ export function fileNameAt(uri: string): string | undefined {
 async function bytesOf(content: Blob | Response): Promise<Bytes> {
   return new Uint8Array(await content.arrayBuffer());
 }
+
+export const photoCache: PhotoCache = {
+  read: async (uri) => bytesOf(await fetch(uri)),
+  writeJpeg: (bytes) =>
+    Promise.resolve(URL.createObjectURL(new Blob([bytes.slice()], { type: 'image/jpeg' }))),
+  discard(uri) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
+};
 
 /** Files in the browser's private file system, each under its whole path as one name. */
 export async function openBrowserFiles(): Promise<Files> {
@@ -64,10 +75,7 @@ export async function openBrowserFiles(): Promise<Files> {
   return {
     uriOf: (path) => uris.get(path) ?? MISSING_FILE_URI,
     copyIn,
-    discard(uri) {
-      URL.revokeObjectURL(uri);
-      return Promise.resolve();
-    },
+    discard: photoCache.discard,
     read,
     readPart: async (path, offset, length) =>
       bytesOf((await fileAt(path)).slice(offset, offset + length)),

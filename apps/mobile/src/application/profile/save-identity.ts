@@ -1,5 +1,4 @@
 import type { ProfileChanges } from '@/infrastructure/database/profile';
-import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
 import { discardFiles, removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
@@ -11,10 +10,7 @@ export type AvatarChoice = { emoji: string } | { uri: string };
 export async function pickAvatarPhoto(app: App): Promise<AvatarChoice | null> {
   const [original] = await app.photoPicker.pick(1);
   if (original === undefined) return null;
-  const [picture] = await app.photoProcessor
-    .crop(original.uri, 0, [WHOLE_PHOTO])
-    .finally(() => discardFiles(app, [original.uri]));
-  return picture ?? null;
+  return app.scanner.resize(original.uri).finally(() => discardFiles(app, [original.uri]));
 }
 
 /** With no new avatar, the present one stays. */

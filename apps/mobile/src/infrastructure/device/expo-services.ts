@@ -1,8 +1,12 @@
+import * as graphics from '@shopify/react-native-skia';
+import { createScanner } from '../scanner/scanner';
 import { network } from './account/network';
 import { createSessionToken } from './account/session-token';
 import { printer } from './pdf/printer';
 import { camera } from './photos/camera';
+import { convertPhoto } from './photos/convert-photo';
 import { gallery } from './photos/gallery';
+import { photoCache } from './photos/photo-cache';
 import { photoPicker } from './photos/photo-picker';
 import { createPhotoProcessor } from './photos/photo-processor';
 import { screenshots } from './photos/screenshots';
@@ -29,6 +33,7 @@ export const expoServices = {
   camera,
   photoPicker,
   photoProcessor: createPhotoProcessor(files),
+  scanner: createScanner({ graphics, cache: photoCache, convertPhoto, errorLog }),
   screenshots,
   printer,
   sharing,

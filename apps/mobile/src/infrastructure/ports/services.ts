@@ -11,6 +11,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewerProps, Printer } from './pdf';
 import type { PhotoPicker, PhotoProcessor } from './photos';
+import type { Scanner } from './scanner';
 import type { Screenshots } from './screenshots';
 import type { DocumentPicker, Gallery, Sharing } from './sharing';
 import type { SessionToken, SignInProviders } from './sign-in';
@@ -35,6 +36,7 @@ export interface Services extends OnlineServices {
   camera: Camera;
   photoPicker: PhotoPicker;
   photoProcessor: PhotoProcessor;
+  scanner: Scanner;
   screenshots: Screenshots;
   printer: Printer;
   PdfViewer: ComponentType<PdfViewerProps>;

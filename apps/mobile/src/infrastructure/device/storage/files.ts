@@ -17,11 +17,20 @@ export function newFileAt(path: string): File {
   return file;
 }
 
-function openEmpty(path: string): FileHandle {
-  const file = newFileAt(path);
+function openEmpty(file: File): FileHandle {
   // iOS opens only a file that exists.
   file.create({ overwrite: true });
   return file.open(FileMode.WriteOnly);
+}
+
+/** On Android `File.write` ignores a short write, so a disk that fills would cut the file unseen. */
+export function writeWhole(file: File, bytes: Uint8Array): void {
+  const handle = openEmpty(file);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
 }
 
 function deleteIfThere(file: File): void {
@@ -45,17 +54,9 @@ export const files: Files = {
       handle.close();
     }
   },
-  async write(path, bytes) {
-    // On Android `File.write` ignores a short write, so a disk that fills would cut the file unseen.
-    const handle = openEmpty(path);
-    try {
-      handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
-  },
+  write: async (path, bytes) => writeWhole(newFileAt(path), bytes),
   async openWriter(path) {
-    const handle = openEmpty(path);
+    const handle = openEmpty(newFileAt(path));
     return { append: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
   move: async (path, toPath) => fileAt(path).move(newFileAt(toPath), { overwrite: true }),

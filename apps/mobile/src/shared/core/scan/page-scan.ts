@@ -3,10 +3,17 @@
  * *page* is that photo turned and straightened. Frames and covers are regions of the page.
  */
 import { z } from 'zod';
-import { turnedSize, type Region, type Size } from '../canvas/geometry';
+import { regionOn, turnedSize, WHOLE_PHOTO, type Region, type Size } from '../canvas/geometry';
 import { rectSchema } from '../canvas/geometry-schemas';
 import { regionBetween } from '../canvas/regions';
-import { chain, inverseOf, transformRect, turning, type Transform } from './transform';
+import {
+  chain,
+  inverseOf,
+  toFractionsOf,
+  transformRect,
+  turning,
+  type Transform,
+} from './transform';
 
 const entry = z.number();
 
@@ -55,6 +62,17 @@ export function scanAsTaken(photo: Size, quarterTurns: number): PageScan {
     frames: [],
     textHeight: null,
     lighting: null,
+  };
+}
+
+/** `straightening` acts on fractions of the page, which grows so that no corner is cut off. */
+export function straightened(scan: PageScan, straightening: Transform): PageScan {
+  const bounds = transformRect(straightening, WHOLE_PHOTO);
+  const { width, height } = regionOn(scan.size, bounds);
+  return {
+    ...scan,
+    size: { width: Math.round(width), height: Math.round(height) },
+    transform: chain(scan.transform, straightening, toFractionsOf(bounds)),
   };
 }
 

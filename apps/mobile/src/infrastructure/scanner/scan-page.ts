@@ -1,0 +1,66 @@
+import { WHOLE_PHOTO, type Size } from '@/shared/core/canvas/geometry';
+import { readPage } from '@/shared/core/scan/frames/read-page';
+import { scanAsTaken, straightened, type PageScan } from '@/shared/core/scan/page-scan';
+import { shrunkToArea } from '@/shared/core/scan/pixels';
+import { findStraightening } from '@/shared/core/scan/print/straighten';
+import { layOutStack } from '@/shared/core/scan/stack-layout';
+import type { ScanOptions } from '../ports/scanner';
+import { drawPart, type DrawnPart } from './draw-page';
+import { yieldToScreen } from './engine';
+import { readPaper } from './read-paper';
+import type { Bitmap, Workspace } from './workspace';
+
+/** The frames are found in a copy at least this large, if the photo is. */
+const MIN_FRAMING_PIXELS = 1_500_000;
+
+type PageOptions = Omit<ScanOptions, 'look'>;
+
+export interface DrawnPage extends DrawnPart {
+  scan: PageScan;
+}
+
+export async function scanPage(
+  workspace: Workspace,
+  photo: Bitmap,
+  options: PageOptions,
+): Promise<DrawnPage> {
+  const page = await drawPage(workspace, photo, await scanPaper(workspace, photo, options));
+  if (options.content === 'solution') return page;
+
+  // The preview serves, unless the photo is so long that its print has become too small there.
+  const size = shrunkToArea(page.scan.size, MIN_FRAMING_PIXELS);
+  const { original, cleaned } =
+    size.width <= page.original.width ? page : await drawPage(workspace, photo, page.scan, size);
+  const scan = readPage(page.scan, (cleaned ?? workspace.copy(original, original)).read());
+  await yieldToScreen();
+  return { ...page, scan };
+}
+
+/** The whole page, at stored size unless another is given. */
+export async function drawPage(
+  workspace: Workspace,
+  photo: Bitmap,
+  scan: PageScan,
+  size?: Size,
+): Promise<DrawnPage> {
+  const whole = { scan, frame: WHOLE_PHOTO };
+  return {
+    scan,
+    ...(await drawPart(workspace, photo, whole, size ?? layOutStack([whole]), 'clean')),
+  };
+}
+
+/** A scan that can be drawn, but has no frames or text height yet. */
+export async function scanPaper(
+  workspace: Workspace,
+  photo: Bitmap,
+  { quarterTurns, shouldStraighten }: PageOptions,
+): Promise<PageScan> {
+  const turned = scanAsTaken(photo, quarterTurns);
+  const paper = await readPaper(workspace, photo, quarterTurns);
+  if (!paper) return { ...turned, kind: 'screenshot' };
+
+  const lit = { ...turned, lighting: paper.lighting };
+  const straightening = shouldStraighten && paper.print && findStraightening(paper.print);
+  return straightening ? straightened(lit, straightening) : lit;
+}

@@ -1,0 +1,32 @@
+import type { Point } from '../../canvas/geometry';
+
+/** A rectangle of pixels by its edges. `right` and `bottom` lie just outside it. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export function widthOf({ left, right }: Box): number {
+  return right - left;
+}
+
+export function heightOf({ top, bottom }: Box): number {
+  return bottom - top;
+}
+
+export function centerOf({ left, top, right, bottom }: Box): Point {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+export function boxAround(boxes: Box[]): Box {
+  const around = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { left, top, right, bottom } of boxes) {
+    if (left < around.left) around.left = left;
+    if (top < around.top) around.top = top;
+    if (right > around.right) around.right = right;
+    if (bottom > around.bottom) around.bottom = bottom;
+  }
+  return around;
+}

@@ -1,0 +1,84 @@
+import type { Point } from '@/shared/core/canvas/geometry';
+import { WHITE, type Pixels } from '../pixels';
+import { mean, median, stepsBetween } from '../statistics';
+import { toFractionsOf, transformPoint } from '../transform';
+import { countInk, findBlobs, type Ink, type InkBlob } from './blobs';
+import { centerOf, heightOf, widthOf, type Box } from './box';
+import { findTextLines, type TextLine } from './text-lines';
+
+/** Ink is darker than this share of the way from black to white. */
+const INK_SHARE = 0.68;
+
+/** Anything shorter is a speck or a dot. */
+const MIN_LETTER_HEIGHT_PX = 4;
+/** Most letters have two strokes side by side for part of their height. */
+const MIN_LETTER_RUNS_PER_ROW = 1.3;
+const MAX_WORD_ASPECT = 8;
+
+/** From the baseline to the top of capitals, digits and tall letters, in common typefaces. */
+const ASCENT_EM = 0.73;
+/** Long enough to hold a tall letter, and short enough for a slight tilt not to matter. */
+const PIECE_WIDTH_EM = 3;
+/** Rows under the baseline hold only tails, with less than this share of the fullest row's ink. */
+const MAX_TAIL_SHARE = 0.4;
+/** Pieces within this share of the median are averaged. The rest are headings or handwriting. */
+const ASCENT_TOLERANCE = 0.15;
+const MIN_PIECES = 2;
+
+/** Shorter lines may be labels inside a figure. */
+const MIN_SENTENCE_WIDTH_EM = 10;
+
+export interface Print {
+  ink: Ink;
+  blobs: InkBlob[];
+  lines: TextLine[];
+  /** The font size of the body text in pixels. The analysis measures everything in it. */
+  em: number;
+}
+
+/** The text in a picture, or `null` if it has no lines that run across it. */
+export function findPrint(pixels: Pixels, blackPoint = 0): Print | null {
+  const ink = { ...pixels, level: WHITE * (blackPoint + INK_SHARE * (1 - blackPoint)) };
+  const blobs = findBlobs(ink);
+  const letterHeights = blobs.filter(isLetterOrWord).map(heightOf);
+  if (letterHeights.length === 0) return null;
+
+  const roughEm = median(letterHeights) / ASCENT_EM;
+  const ascents = findTextLines(blobs, roughEm)
+    .flatMap((line) => piecesOf(line, PIECE_WIDTH_EM * roughEm))
+    .map((piece) => ascentOf(ink, piece));
+  if (ascents.length < MIN_PIECES) return null;
+
+  const usual = median(ascents);
+  const body = ascents.filter((ascent) => Math.abs(ascent - usual) <= ASCENT_TOLERANCE * usual);
+  const em = mean(body) / ASCENT_EM;
+  return { ink, blobs, lines: findTextLines(blobs, em), em };
+}
+
+/** The middle of each long line, in fractions of the picture. */
+export function placesOfText({ ink, lines, em }: Print): Point[] {
+  return lines
+    .filter((line) => widthOf(line) >= MIN_SENTENCE_WIDTH_EM * em)
+    .map((line) => transformPoint(toFractionsOf(ink), centerOf(line)));
+}
+
+function isLetterOrWord(blob: InkBlob): boolean {
+  const height = heightOf(blob);
+  return (
+    height >= MIN_LETTER_HEIGHT_PX &&
+    widthOf(blob) <= MAX_WORD_ASPECT * height &&
+    blob.runs.length >= MIN_LETTER_RUNS_PER_ROW * height
+  );
+}
+
+function piecesOf({ left, top, right, bottom }: Box, width: number): Box[] {
+  const starts = stepsBetween(left, right - width, width);
+  return starts.map((start) => ({ left: start, top, right: start + width, bottom }));
+}
+
+function ascentOf(ink: Ink, { left, top, right, bottom }: Box): number {
+  const counts = stepsBetween(top, bottom - 1, 1).map((y) => countInk(ink, y, left, right));
+  const fullest = Math.max(...counts);
+  const baseline = counts.findLastIndex((count) => count > MAX_TAIL_SHARE * fullest) + 1;
+  return baseline - counts.findIndex((count) => count > 0);
+}

@@ -1,0 +1,67 @@
+import { sumOf } from '../../lists';
+import { bestOf, fitTrend, stepsBetween, trendAt, type Sample, type Trend } from '../statistics';
+import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
+
+/** How far from a margin a line may start. */
+const MARGIN_TOLERANCE_EM = 0.4;
+/** A line's vote is its length, up to this. */
+const MAX_VOTE_EM = 10;
+/** Lines that span less height than this say little about a lean. */
+const MIN_LEAN_SPAN_EM = 1;
+
+/** A straight edge at which lines start. */
+export interface Margin {
+  /** Its x at each y. */
+  edge: Trend;
+  lines: Box[];
+  /** The sum of its lines' votes, in em. */
+  votes: number;
+}
+
+/** The edge at which the most text starts. `maxLean` is in pixels across for each pixel down. */
+export function findMargin(lines: Box[], em: number, maxLean: number): Margin | null {
+  if (lines.length === 0) return null;
+  const tolerance = MARGIN_TOLERANCE_EM * em;
+  const voteOf = (line: Box): number => Math.min(widthOf(line) / em, MAX_VOTE_EM);
+  const startOf = (line: Box): Sample => ({
+    at: centerOf(line).y,
+    value: line.left,
+    weight: voteOf(line),
+  });
+
+  const starts = lines.map(startOf);
+  const leans = stepsBetween(0, maxLean, tolerance / heightOf(boxAround(lines)));
+  const edges = leans
+    .flatMap((lean) => [lean, -lean])
+    .map((lean) => bestEdge(starts, lean, tolerance));
+  const rough = bestOf(edges, ({ votes }) => votes);
+  if (!rough) return null;
+
+  const aligned = lines.filter((line) => Math.abs(indentOf(line, rough)) <= tolerance);
+  const pull = { base: 0, rate: MAX_VOTE_EM * (MIN_LEAN_SPAN_EM * em) ** 2 };
+  return {
+    edge: fitTrend(aligned.map(startOf), pull),
+    lines: aligned,
+    votes: sumOf(aligned.map(voteOf)),
+  };
+}
+
+/** How far right of an edge a box starts. */
+export function indentOf(box: Box, edge: Trend): number {
+  return box.left - trendAt(edge, centerOf(box).y);
+}
+
+/** Each start votes for the two nearest of the edges that lean by `rate` and lie `spacing` apart. */
+function bestEdge(starts: Sample[], rate: number, spacing: number): Trend & { votes: number } {
+  const votesByPlace = new Map<number, number>();
+  let best = { base: 0, rate, votes: 0 };
+  for (const { at, value, weight } of starts) {
+    const before = Math.floor((value - rate * at) / spacing);
+    for (let place = before; place <= before + 1; place += 1) {
+      const votes = (votesByPlace.get(place) ?? 0) + weight;
+      votesByPlace.set(place, votes);
+      if (votes > best.votes) best = { base: place * spacing, rate, votes };
+    }
+  }
+  return best;
+}
