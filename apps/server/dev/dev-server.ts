@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createServer } from '../src/server';
-import { readSettings, settingsSchema } from '../src/settings';
+import { commonSettings, readSettings } from '../src/settings';
 import { issueIdToken, standInVendors } from './stand-in-vendors';
 
 const idTokenRequest = z.object({ provider: z.enum(['google', 'apple']), nonce: z.string() });
@@ -14,10 +14,10 @@ export async function createDevServer(
   previewOrigins: string[],
 ): Promise<FastifyInstance> {
   const settings = {
-    ...readSettings(settingsSchema.pick({ DATABASE_URL: true }), environment),
+    ...readSettings(commonSettings.pick({ DATABASE_URL: true }), environment),
     TRUSTED_PROXY_HOPS: 0,
     SUPPORT_EMAIL: 'support@ramak.test',
-    GOOGLE_WEB_CLIENT_ID: 'unset',
+    google: null,
   };
   const server = await createServer(settings, standInVendors, { logger: { level: 'warn' } });
 

@@ -15,9 +15,15 @@ const { privateKey, publicKey } = await generateKeyPair('RS256');
 
 export const standInVendors: Vendors = {
   verifyIdentity: { google: verifierFor('google'), apple: verifierFor('apple') },
-  // The app's fake store signs nothing: its proof is the purchase's id.
-  verifyPurchase: (proof) => Promise.resolve(proof.store === 'apple' ? proof.jws : proof.json),
   revokeAppleSignIn: () => Promise.resolve(),
+  // The app's fake store signs nothing: its proof and its refund notification are the purchase's id.
+  appStore: {
+    verifyPurchase: (purchaseId) =>
+      Promise.resolve({ store: 'apple', purchaseId, purchasedAt: new Date(0) }),
+    readRefund: (purchaseId) =>
+      Promise.resolve({ store: 'apple', purchaseId, revokedAt: new Date(), signedAt: new Date() }),
+  },
+  playStore: null,
 };
 
 export function issueIdToken(provider: Provider, nonce: string): Promise<string> {

@@ -7,6 +7,7 @@ const STATUSES: Record<ErrorCode, number> = {
   invalid_session: 401,
   not_found: 404,
   linked_elsewhere: 409,
+  moved_recently: 409,
   too_large: 413,
   invalid_proof: 422,
   rate_limited: 429,
@@ -25,6 +26,13 @@ export class ApiError extends Error {
     this.code = code;
     this.statusCode = STATUSES[code];
   }
+}
+
+/** For a promise's `catch`: ends the request with this code. */
+export function refuseAs(code: ErrorCode): (cause: unknown) => never {
+  return (cause) => {
+    throw new ApiError(code, { cause });
+  };
 }
 
 export function sendError(

@@ -2,24 +2,27 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/account-routes';
+import { requireSession } from './accounts/authenticate';
+import { signInRoutes } from './accounts/sign-in-routes';
+import { startBackgroundWork } from './background-work';
 import { openDatabase } from './database/database';
 import { migrate } from './database/migrate';
-import { sweepHourly } from './database/sweep';
 import { ApiError, sendError } from './errors';
-import { pageRoutes, type PageSettings } from './pages/page-routes';
+import { notFoundPage } from './pages/home-page';
+import { pageRoutes, sendPage, type PageSettings } from './pages/page-routes';
 import { purchaseRoutes } from './purchases/purchase-routes';
+import { appleNotificationRoute } from './purchases/refund-feeds';
+import { RATE_LIMITS, type RateLimits } from './rate-limits';
 import type { Settings } from './settings';
 import type { Vendors } from './vendors';
 
 const BODY_LIMIT_BYTES = 32 * 1024;
 const UPLOAD_LIMIT_MS = 30_000;
-const REQUESTS_PER_MINUTE = 120;
 
 type ServerSettings = PageSettings & Pick<Settings, 'DATABASE_URL' | 'TRUSTED_PROXY_HOPS'>;
 
 interface ServerOptions {
-  /** From one address, counted by each copy of the server. */
-  requestsPerMinute?: number;
+  rateLimits?: RateLimits;
   logger?: FastifyServerOptions['logger'];
 }
 
@@ -27,7 +30,7 @@ interface ServerOptions {
 export async function createServer(
   settings: ServerSettings,
   vendors: Vendors,
-  { requestsPerMinute = REQUESTS_PER_MINUTE, logger = true }: ServerOptions = {},
+  { rateLimits = RATE_LIMITS, logger = true }: ServerOptions = {},
 ): Promise<FastifyInstance> {
   const server = Fastify({
     logger,
@@ -37,31 +40,48 @@ export async function createServer(
     requestTimeout: UPLOAD_LIMIT_MS,
     // Counting hops is sound only while nothing but the proxy can reach the port.
     trustProxy: (_address, hop) => hop < settings.TRUSTED_PROXY_HOPS,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   });
 
   await migrate(settings.DATABASE_URL, server.log);
   const database = openDatabase(settings.DATABASE_URL, server.log);
-  const stopSweeping = sweepHourly(database, server.log);
+  const services = { database, vendors };
+  const stopBackgroundWork = startBackgroundWork(services, server.log);
   server.addHook('onClose', async () => {
-    await stopSweeping();
+    await stopBackgroundWork();
     await database.close();
   });
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
-  await server.register(rateLimit, { max: requestsPerMinute, timeWindow: '1 minute' });
-  server.setNotFoundHandler({ preHandler: server.rateLimit() }, () => {
-    throw new ApiError('not_found');
+  await server.register(rateLimit, {
+    global: false,
+    max: rateLimits.perAddress,
+    timeWindow: '1 minute',
   });
 
-  server.get('/health', async () => {
-    await database.query('SELECT 1');
-    return { status: 'ok' };
+  await server.register(async (open) => {
+    open.addHook('onRequest', server.rateLimit());
+    open.get('/health', async () => {
+      await database.query('SELECT 1');
+      return { status: 'ok' };
+    });
+    await open.register(signInRoutes, services);
+    await open.register(appleNotificationRoute, services);
+    await open.register(pageRoutes, { settings });
   });
-  await server.register(accountRoutes, { database, vendors });
-  await server.register(purchaseRoutes, { database, vendors });
-  await server.register(pageRoutes, { settings });
+
+  await server.register(async (signedIn) => {
+    requireSession(signedIn, database, rateLimits);
+    await signedIn.register(accountRoutes, services);
+    await signedIn.register(purchaseRoutes, services);
+  });
+
+  server.setNotFoundHandler({ preHandler: server.rateLimit() }, (request, reply) => {
+    if (!request.headers.accept?.includes('text/html')) throw new ApiError('not_found');
+    return sendPage(reply.code(404), notFoundPage, settings);
+  });
   return server;
 }

@@ -36,7 +36,7 @@ async function assertDeletedUnrevoked(answer) {
   assert.equal(await database.count('users'), 0);
 }
 
-test('deleting an account leaves no row behind', async (t) => {
+test('deleting an account leaves no row about the student', async (t) => {
   const server = await startServer(t);
   const token = await server.newSession();
   await server.post('/purchases', aGoogleProof(), token);

@@ -20,30 +20,48 @@ const GOOGLE_SCRIPT = `
 const browser = await launchChromium();
 after(() => browser.close());
 
-/** Opens the page as a student who has an account. */
-async function openPage(t, serveGoogle = (route) => route.fulfill({ body: GOOGLE_SCRIPT })) {
+const serveScript = (route) => route.fulfill({ body: GOOGLE_SCRIPT });
+
+/** Opens the page as a student who has an account, unless `claims` name someone else. */
+async function openPage(t, { serveGoogle = serveScript, claims, path = '/delete-account' } = {}) {
   const page = await browser.newPage();
   t.after(() => page.close());
   const server = await startServer(t);
   await server.signIn();
 
   await page.route(GOOGLE_SCRIPT_URL, serveGoogle);
-  await page.exposeFunction('issueIdToken', providers.google.idToken);
-  await page.goto(`${await server.listen()}/delete-account?lang=en`);
+  await page.exposeFunction('issueIdToken', (request) =>
+    providers.google.idToken({ ...request, ...claims }),
+  );
+  await page.goto(`${await server.listen()}${path}?lang=en`);
   return page;
 }
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 const noticeOn = (page) => page.locator('.notice:visible').innerText();
 
-test('confirming on the page deletes the account', async (t) => {
-  const page = await openPage(t);
+for (const path of ['/delete-account', '/delete-account/']) {
+  test(`confirming on ${path} deletes the account`, async (t) => {
+    const page = await openPage(t, { path });
+
+    await press(page, 'Continue with Google');
+    await press(page, 'Delete account');
+
+    assert.match(await noticeOn(page), /^Done/);
+    assert.equal(await database.count('users'), 0);
+  });
+}
+
+test('a Google account that never used Ramak is told so by name', async (t) => {
+  const page = await openPage(t, {
+    claims: { sub: 'cagri', name: 'Çağrı Şen', email: 'cagri@school.test' },
+  });
 
   await press(page, 'Continue with Google');
   await press(page, 'Delete account');
 
-  assert.match(await noticeOn(page), /^Done/);
-  assert.equal(await database.count('users'), 0);
+  assert.match(await noticeOn(page), /^No Ramak account was found/);
+  assert.ok(await page.getByText('Çağrı Şen · cagri@school.test').isVisible());
 });
 
 test('backing out keeps the account', async (t) => {
@@ -67,7 +85,7 @@ test('a refused deletion is not shown as done', async (t) => {
 });
 
 test("the page says so when Google's button cannot load", async (t) => {
-  const page = await openPage(t, (route) => route.abort());
+  const page = await openPage(t, { serveGoogle: (route) => route.abort() });
 
   assert.match(await noticeOn(page), /^That did not go through/);
 });

@@ -48,6 +48,16 @@ test("the fake store's purchase is linked under its id", async (t) => {
   ]);
 });
 
+test("the fake store's refund ends the account's Pro", async (t) => {
+  const server = await startDevServer(t);
+  const headers = { authorization: `Bearer ${(await signIn(server, 'google')).token}` };
+  await post(server, '/purchases', { store: 'apple', jws: 'purchase-1' }, headers);
+
+  await post(server, '/notifications/apple', { signedPayload: 'purchase-1' });
+
+  assert.equal((await signIn(server, 'google')).isPro, false);
+});
+
 test('the preview may read replies', async (t) => {
   assert.equal(await originAllowedFor(await startDevServer(t), PREVIEW), PREVIEW);
 });

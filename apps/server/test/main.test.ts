@@ -10,7 +10,7 @@ import { ENVIRONMENT } from './support/environment';
 import { startDatabaseProxy } from './support/loopback';
 import { database } from './support/test-server';
 
-/** Runs what `npm start` runs. */
+/** Runs what `npm start` runs. Play's settings are left out, or it would call the real Google. */
 function launch(t, environment) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: join(import.meta.dirname, '..'),

@@ -7,6 +7,8 @@ for (const [url, browserLanguage, heading] of [
   ['/privacy', 'de', 'Privacy policy'],
   ['/privacy?lang=en', 'tr', 'Privacy policy'],
   ['/privacy?lang=xx', 'tr', 'Gizlilik politikası'],
+  ['/privacy/', 'tr', 'Gizlilik politikası'],
+  ['/', 'en', 'Learn from your mistakes'],
   ['/delete-account', 'en-GB', 'Delete your account'],
   ['/delete-account?lang=tr', 'en-GB', 'Hesabını sil'],
 ]) {
@@ -16,6 +18,26 @@ for (const [url, browserLanguage, heading] of [
     const { body } = await fastify.inject({ url, headers: { 'accept-language': browserLanguage } });
 
     assert.equal(body.match(/<h1>(.*)<\/h1>/)[1], heading);
+  });
+}
+
+test('a browser gets a page for an unknown address', async (t) => {
+  const { fastify } = await startServer(t);
+
+  const response = await fastify.inject({ url: '/gizlilik', headers: { accept: 'text/html,*/*' } });
+
+  assert.equal(response.statusCode, 404);
+  assert.match(response.body, /<h1>Sayfa bulunamadı/);
+});
+
+for (const url of ['/', '/privacy', '/privacy/?from=a/b', '/a/b/c']) {
+  test(`${url} finds its stylesheet under a proxy's path`, async (t) => {
+    const { fastify } = await startServer(t);
+
+    const { body } = await fastify.inject({ url, headers: { accept: 'text/html' } });
+
+    const [, href] = body.match(/rel="stylesheet" href="(.*?)"/);
+    assert.equal(new URL(href, `https://ramak.test/api${url}`).pathname, '/api/assets/pages.css');
   });
 }
 

@@ -60,6 +60,8 @@ test('/me needs a session', async (t) => {
 for (const [path, body] of [
   ['/purchases', aGoogleProof()],
   ['/purchases/release', { store: 'google', purchaseId: 'play-token' }],
+  ['/purchases/move', aGoogleProof()],
+  ['/me/name', { displayName: 'Ayşe' }],
   ['/me/delete', {}],
 ]) {
   test(`${path} needs a session`, async (t) => {

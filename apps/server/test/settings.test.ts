@@ -1,13 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readSettings, settingsSchema } from '../src/settings';
-import { appleDeveloperKeys, ENVIRONMENT, playKeys } from './support/environment';
+import {
+  appleDeveloperKeys,
+  ENVIRONMENT,
+  PLAY_ENVIRONMENT,
+  playKeys,
+  without,
+} from './support/environment';
 
-const REQUIRED = { ...ENVIRONMENT, DATABASE_URL: 'postgres://database.test/ramak' };
+const GIVEN = {
+  ...ENVIRONMENT,
+  ...PLAY_ENVIRONMENT,
+  DATABASE_URL: 'postgres://database.test/ramak',
+};
+const REQUIRED = Object.keys(GIVEN).filter((name) => name !== 'GOOGLE_IOS_CLIENT_ID');
 
-const read = (changes) => readSettings(settingsSchema, { ...REQUIRED, ...changes });
+const read = (changes) => readSettings(settingsSchema, { ...GIVEN, ...changes });
 
-for (const name of Object.keys(REQUIRED)) {
+for (const name of REQUIRED) {
   test(`a missing ${name} is named`, () => {
     assert.throws(() => read({ [name]: undefined }), { message: `${name} is not set.` });
   });
@@ -21,6 +32,7 @@ for (const [name, value, expected] of [
   ['APPLE_ENVIRONMENT', 'Xcode', 'Production or Sandbox'],
   ['APPLE_PRIVATE_KEY', 'AuthKey.p8', 'the text of a Sign in with Apple .p8 file'],
   ['PLAY_LICENSE_KEY', 'abcd', 'the base64 licence key from Play Console'],
+  ['PLAY_SERVICE_ACCOUNT_KEY', 'key.json', "the private_key of a service account's key file"],
 ]) {
   test(`${name}=${value} is explained`, () => {
     assert.throws(() => read({ [name]: value }), { message: `${name} must be ${expected}.` });
@@ -29,7 +41,17 @@ for (const [name, value, expected] of [
 
 test('every bad setting is reported at once', () => {
   assert.throws(() => read({ APPLE_TEAM_ID: '', PRO_PRODUCT_ID: '' }), {
-    message: 'APPLE_TEAM_ID is not set.\nPRO_PRODUCT_ID is not set.',
+    message: 'PRO_PRODUCT_ID is not set.\nAPPLE_TEAM_ID is not set.',
+  });
+});
+
+test('a server without either store says where to start', () => {
+  assert.throws(() => read(without('Apple', 'Play')), /APPLE_BUNDLE_ID or ANDROID_PACKAGE/);
+});
+
+test("Play's settings from release 1 are told what the refund feed needs", () => {
+  assert.throws(() => read({ PLAY_SERVICE_ACCOUNT_EMAIL: '', PLAY_SERVICE_ACCOUNT_KEY: '' }), {
+    message: 'PLAY_SERVICE_ACCOUNT_EMAIL is not set.\nPLAY_SERVICE_ACCOUNT_KEY is not set.',
   });
 });
 
@@ -44,7 +66,7 @@ test("Apple's key may be given on one line", () => {
 
   const settings = read({ APPLE_PRIVATE_KEY: oneLine });
 
-  assert.ok(settings.APPLE_PRIVATE_KEY.equals(appleDeveloperKeys.privateKey));
+  assert.ok(settings.apple.APPLE_PRIVATE_KEY.equals(appleDeveloperKeys.privateKey));
 });
 
 test('a blank optional setting takes its default', () => {

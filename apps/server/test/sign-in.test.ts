@@ -79,3 +79,15 @@ for (const [rule, displayName, stored] of [
     assert.equal(body.displayName, stored);
   });
 }
+
+test('a typed name is cleaned like any other', async (t) => {
+  const server = await startServer(t);
+
+  const { body } = await server.post(
+    '/me/name',
+    { displayName: '\0Ayşe\nNur ' },
+    await server.newSession(),
+  );
+
+  assert.equal(body.displayName, 'Ayşe Nur');
+});

@@ -7,6 +7,7 @@ const HOUR_MS = 60 * 60 * 1000;
 for (const [table, addRow] of [
   ['nonces', (server) => server.newNonce()],
   ['sessions', (server) => server.newSession()],
+  ['deletion_receipts', async (server) => server.post('/me/delete', {}, await server.newSession())],
 ]) {
   test(`the hourly sweep leaves only live ${table}`, async (t) => {
     t.mock.timers.enable({ apis: ['setInterval'] });

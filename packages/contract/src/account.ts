@@ -15,6 +15,8 @@ export type AppleSignInRequest = z.infer<typeof appleSignInRequest>;
 export const accountReply = z.object({
   uid: z.string().min(1),
   displayName: z.string().nullable(),
+  /** Present once the student has typed a name. The provider's then no longer replaces it. */
+  isNameTyped: z.literal(true).optional(),
   isPro: z.boolean(),
 });
 export type AccountReply = z.infer<typeof accountReply>;
@@ -22,9 +24,15 @@ export type AccountReply = z.infer<typeof accountReply>;
 export const signInReply = accountReply.extend({ token: z.string().min(1) });
 export type SignInReply = z.infer<typeof signInReply>;
 
+export const nameRequest = accountReply.pick({ displayName: true });
+export type NameRequest = z.infer<typeof nameRequest>;
+
 /** `appleCode` is the authorization code of a fresh Apple sign-in, which revoking needs. */
 export const deleteAccountRequest = z.object({ appleCode: z.string().min(1).optional() });
 export type DeleteAccountRequest = z.infer<typeof deleteAccountRequest>;
 
 export const deleteAccountReply = z.object({ appleRevoked: z.boolean() });
 export type DeleteAccountReply = z.infer<typeof deleteAccountReply>;
+
+export const deletionReply = z.object({ isDeleted: z.boolean() });
+export type DeletionReply = z.infer<typeof deletionReply>;

@@ -8,6 +8,7 @@ export const refusalReply = z.object({
     'invalid_session',
     'not_found',
     'linked_elsewhere',
+    'moved_recently',
     'too_large',
     'invalid_proof',
     'rate_limited',

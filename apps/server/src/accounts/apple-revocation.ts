@@ -1,6 +1,6 @@
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
-import type { Settings } from '../settings';
+import type { AppleSettings } from '../settings';
 import { APPLE_ISSUER } from './identity';
 
 const CALL_LIMIT_MS = 3000;
@@ -13,7 +13,7 @@ const tokenReply = z.object({ id_token: z.string(), refresh_token: z.string() })
  */
 export type RevokeAppleSignIn = (authorizationCode: string, subject: string) => Promise<void>;
 
-export function createAppleRevoker(authUrl: string, settings: Settings): RevokeAppleSignIn {
+export function createAppleRevoker(authUrl: string, settings: AppleSettings): RevokeAppleSignIn {
   async function post(path: string, fields: Record<string, string>): Promise<Response> {
     const response = await fetch(authUrl + path, {
       method: 'POST',
@@ -37,7 +37,7 @@ export function createAppleRevoker(authUrl: string, settings: Settings): RevokeA
   };
 }
 
-function signClientSecret(settings: Settings): Promise<string> {
+function signClientSecret(settings: AppleSettings): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: 'ES256', kid: settings.APPLE_KEY_ID })
     .setIssuer(settings.APPLE_TEAM_ID)

@@ -12,8 +12,10 @@ const identityClaims = z.object({
   name: z.string().optional(),
 });
 
+export type IdentityClaims = z.infer<typeof identityClaims>;
+
 /** Rejects with `invalid_token` or `provider_unavailable`. */
-export type VerifyIdentity = (idToken: string) => Promise<z.infer<typeof identityClaims>>;
+export type VerifyIdentity = (idToken: string) => Promise<IdentityClaims>;
 
 interface TokenSource {
   keys: JWTVerifyGetKey;

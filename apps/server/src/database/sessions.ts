@@ -28,11 +28,10 @@ export async function startSession(database: Database, uid: string): Promise<str
 /** Finds the user of an unexpired session, and extends the session. */
 export async function resumeSession(database: Database, token: string): Promise<User | null> {
   const hash = hashOf(token);
-  const [row] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [hash]);
-  if (!row) return null;
+  const [user] = await database.query<User & { needsRenewal: boolean }>(FIND_SESSION, [hash]);
+  if (!user) return null;
 
-  const { needsRenewal, ...user } = row;
-  if (needsRenewal) {
+  if (user.needsRenewal) {
     await database.query('UPDATE sessions SET expires_at = now() + $2 WHERE token_hash = $1', [
       hash,
       LIFETIME,
@@ -43,6 +42,14 @@ export async function resumeSession(database: Database, token: string): Promise<
 
 export async function endSession(database: Database, token: string): Promise<void> {
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashOf(token)]);
+}
+
+/** Whether the session ended because its account was deleted. */
+export async function hasDeletionReceipt(database: Database, token: string): Promise<boolean> {
+  const receipts = await database.query('SELECT FROM deletion_receipts WHERE token_hash = $1', [
+    hashOf(token),
+  ]);
+  return receipts.length > 0;
 }
 
 function hashOf(token: string): Buffer {

@@ -1,9 +1,9 @@
-import { html } from '@ramak/html';
-import { listItem, topicSection, type Language, type Page } from './layout';
+import { html, type Html } from '@ramak/html';
+import { listItem, topicSection, type Page, type Visit } from './layout';
 
 const en = {
   title: 'Delete your account',
-  summary: 'You can delete your Ramak account in the app, or here if you signed in with Google.',
+  summary: 'You can delete your Ramak account at any time.',
   inApp: 'In the app',
   appSteps: ['Open Profile, then Account.', 'Tap Delete account and confirm.'],
   here: 'Without the app',
@@ -12,7 +12,10 @@ const en = {
   delete: 'Delete account',
   keep: 'Keep account',
   deleting: 'Deleting…',
-  deleted: 'Done. Ramak no longer holds anything about this Google account.',
+  deleted: 'Done. The Ramak account of this Google account was deleted.',
+  notFound:
+    'No Ramak account was found for this Google account, so nothing was deleted. You may have used another one, or signed in with Apple.',
+  chooseAnother: 'Choose another account',
   failed: 'That did not go through. Check your connection and try again.',
   retry: 'Try again',
   topics: [
@@ -36,7 +39,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Hesabını sil',
-  summary: 'Ramak hesabını uygulamadan, Google ile giriş yaptıysan buradan da silebilirsin.',
+  summary: 'Ramak hesabını istediğin zaman silebilirsin.',
   inApp: 'Uygulamadan',
   appSteps: ['Profil’i, ardından Hesap’ı aç.', 'Hesabı sil’e dokun ve onayla.'],
   here: 'Uygulama olmadan',
@@ -45,7 +48,10 @@ const tr: typeof en = {
   delete: 'Hesabı sil',
   keep: 'Vazgeç',
   deleting: 'Siliniyor…',
-  deleted: 'Tamamlandı. Ramak’ta bu Google hesabına ait hiçbir bilgi kalmadı.',
+  deleted: 'Tamamlandı. Bu Google hesabına bağlı Ramak hesabı silindi.',
+  notFound:
+    'Bu Google hesabına bağlı bir Ramak hesabı bulunamadı, hiçbir şey silinmedi. Başka bir Google hesabıyla ya da Apple ile giriş yapmış olabilirsin.',
+  chooseAnother: 'Başka hesap seç',
   failed: 'İşlem tamamlanamadı. Bağlantını kontrol edip tekrar dene.',
   retry: 'Tekrar dene',
   topics: [
@@ -67,10 +73,8 @@ const tr: typeof en = {
   ],
 };
 
-/** Its script shows one `data-step` at a time. */
-export function deleteAccountPage(language: Language, googleClientId: string): Page {
-  const text = { en, tr }[language];
-  const startOver = `?lang=${language}`;
+export function deleteAccountPage(visit: Visit, googleClientId: string | undefined): Page {
+  const text = { en, tr }[visit.language];
 
   return {
     title: text.title,
@@ -82,28 +86,43 @@ export function deleteAccountPage(language: Language, googleClientId: string): P
           ${text.appSteps.map(listItem)}
         </ol>
       </section>
-      <section class="card" aria-live="polite">
-        <h2>${text.here}</h2>
-        <div data-step="sign-in">
-          <p>${text.signIn}</p>
-          <div id="google-button" class="actions" data-client-id="${googleClientId}"></div>
-        </div>
-        <div data-step="confirm" hidden>
-          <p>${text.confirm}</p>
-          <div class="actions">
-            <a class="button" href="${startOver}">${text.keep}</a>
-            <button id="delete-button" class="button danger">${text.delete}</button>
-          </div>
-        </div>
-        <p data-step="deleting" hidden>${text.deleting}</p>
-        <p data-step="deleted" class="notice" hidden>${text.deleted}</p>
-        <div data-step="failed" hidden>
-          <p class="notice danger">${text.failed}</p>
-          <div class="actions"><a class="button" href="${startOver}">${text.retry}</a></div>
-        </div>
-      </section>
+      ${googleClientId ? googleSection(visit, googleClientId) : ''}
       ${text.topics.map(topicSection)}
-      <script type="module" src="assets/delete-account.js"></script>
     `,
   };
+}
+
+/** Its script shows one `data-step` at a time. */
+function googleSection({ language, root }: Visit, clientId: string): Html {
+  const text = { en, tr }[language];
+  const startOver = `?lang=${language}`;
+
+  return html`
+    <section class="card" aria-live="polite">
+      <h2>${text.here}</h2>
+      <p id="chosen-account" hidden></p>
+      <div data-step="sign-in">
+        <p>${text.signIn}</p>
+        <div id="google-button" class="actions" data-client-id="${clientId}"></div>
+      </div>
+      <div data-step="confirm" hidden>
+        <p>${text.confirm}</p>
+        <div class="actions">
+          <a class="button" href="${startOver}">${text.keep}</a>
+          <button id="delete-button" class="button danger">${text.delete}</button>
+        </div>
+      </div>
+      <p data-step="deleting" hidden>${text.deleting}</p>
+      <p data-step="deleted" class="notice" hidden>${text.deleted}</p>
+      <div data-step="not-found" hidden>
+        <p class="notice danger">${text.notFound}</p>
+        <div class="actions"><a class="button" href="${startOver}">${text.chooseAnother}</a></div>
+      </div>
+      <div data-step="failed" hidden>
+        <p class="notice danger">${text.failed}</p>
+        <div class="actions"><a class="button" href="${startOver}">${text.retry}</a></div>
+      </div>
+    </section>
+    <script type="module" src="${root}assets/delete-account.js"></script>
+  `;
 }

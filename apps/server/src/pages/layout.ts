@@ -2,6 +2,12 @@ import { html, type Html } from '@ramak/html';
 
 export type Language = 'tr' | 'en';
 
+export interface Visit {
+  language: Language;
+  /** Begins every link. It is relative, since a proxy may serve the pages under any path. */
+  root: string;
+}
+
 export interface Page {
   title: string;
   content: Html;
@@ -17,7 +23,11 @@ const TEXTS = {
   en: { name: 'English', contact: 'Questions? Write to' },
 };
 
-export function layout({ title, content }: Page, language: Language, supportEmail: string): Html {
+export function layout(
+  { title, content }: Page,
+  { language, root }: Visit,
+  supportEmail: string,
+): Html {
   const other = language === 'tr' ? 'en' : 'tr';
 
   return html`<!doctype html>
@@ -26,12 +36,12 @@ export function layout({ title, content }: Page, language: Language, supportEmai
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Ramak</title>
-        <link rel="icon" href="assets/icon.svg" />
-        <link rel="stylesheet" href="assets/pages.css" />
+        <link rel="icon" href="${root}assets/icon.svg" />
+        <link rel="stylesheet" href="${root}assets/pages.css" />
       </head>
       <body>
         <header>
-          <img src="assets/icon.svg" width="36" height="36" alt="" />
+          <img src="${root}assets/icon.svg" width="36" height="36" alt="" />
           Ramak
           <a href="?lang=${other}" lang="${other}">${TEXTS[other].name}</a>
         </header>

@@ -1,5 +1,5 @@
 import { html } from '@ramak/html';
-import { topicSection, type Language, type Page } from './layout';
+import { topicSection, type Page, type Visit } from './layout';
 
 const en = {
   title: 'Privacy policy',
@@ -27,13 +27,15 @@ const en = {
       heading: 'If you buy Pro',
       points: [
         'The App Store or Google Play takes the payment. We never see your card.',
-        'If you are signed in, we keep the store’s id for the purchase, so that Pro follows your account.',
+        'If you are signed in, we keep the store’s id for the purchase, with its date and when you last moved it, so that Pro follows your account.',
+        'The stores tell us about every refund, also if you never signed in. We keep the id of the purchase and the date of the refund, so that it cannot unlock Pro again. This record names no account, and stays after an account is deleted.',
       ],
     },
     {
       heading: 'How long we keep it',
       points: [
         'A session ends when you sign out, or after 180 days without use.',
+        'For 30 days after you delete your account, we keep a code for each of its sessions, so that your phones can confirm the deletion. It does not identify you.',
         'We keep the rest until you delete your account. We do not sell it or use it for anything else.',
       ],
     },
@@ -67,13 +69,15 @@ const tr: typeof en = {
       heading: 'Pro’yu satın alırsan',
       points: [
         'Ödemeyi App Store ya da Google Play alır. Kart bilgilerini görmeyiz.',
-        'Giriş yaptıysan, Pro hesabına bağlı kalsın diye mağazanın satın alma kimliğini saklarız.',
+        'Giriş yaptıysan, Pro hesabına bağlı kalsın diye mağazanın satın alma kimliğini, satın alma tarihini ve onu en son ne zaman taşıdığını saklarız.',
+        'Hiç giriş yapmamış olsan da mağazalar her iadeyi bize bildirir. Pro’yu yeniden açamasın diye satın alma kimliğini ve iade tarihini saklarız. Bu kayıtta hesap bilgisi yoktur ve kayıt, hesap silindikten sonra da kalır.',
       ],
     },
     {
       heading: 'Ne kadar saklarız',
       points: [
         'Oturumun, çıkış yaptığında ya da 180 gün kullanılmadığında kapanır.',
+        'Hesabını sildikten sonra, telefonların silindiğini doğrulayabilsin diye her oturum için bir kodu 30 gün saklarız. Bu kod kim olduğunu göstermez.',
         'Diğer bilgileri sen hesabını silene kadar saklarız. Bunları satmayız, başka bir amaçla kullanmayız.',
       ],
     },
@@ -81,7 +85,7 @@ const tr: typeof en = {
   deleteAccount: 'Hesabını nasıl silersin?',
 };
 
-export function privacyPage(language: Language): Page {
+export function privacyPage({ language, root }: Visit): Page {
   const text = { en, tr }[language];
 
   return {
@@ -90,7 +94,7 @@ export function privacyPage(language: Language): Page {
       <p class="notice">${text.summary}</p>
       ${text.topics.map(topicSection)}
       <div class="actions">
-        <a class="button" href="delete-account?lang=${language}">${text.deleteAccount}</a>
+        <a class="button" href="${root}delete-account?lang=${language}">${text.deleteAccount}</a>
       </div>
     `,
   };

@@ -52,6 +52,7 @@ section { margin-top: ${space.s28}px; }
 }
 .button.danger { background: var(--error); color: var(--onAccent); }
 .button:active { filter: brightness(0.9); }
+#chosen-account { color: var(--text); font-weight: 600; }
 /* Google's iframe is a light page, so inside a dark one it would get an opaque background. */
 #google-button { color-scheme: light; }
 `;

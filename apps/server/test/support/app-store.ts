@@ -33,8 +33,8 @@ export async function aCertificate({
 
 export const trustedRoot = await aCertificate({ name: 'CN=Root' });
 
-/** A proof that the server accepts, unless `changes` make it invalid. */
-export async function anAppleProof(changes = {}) {
+/** Signs as the App Store does, unless `changes` spoil the chain. */
+async function sign(payload, changes) {
   const root = changes.root ?? trustedRoot;
   const intermediate = await aCertificate({
     name: 'CN=Intermediate',
@@ -53,15 +53,47 @@ export async function anAppleProof(changes = {}) {
     .slice(0, changes.chainLength)
     .map(({ certificate }) => certificate.toString('base64'));
 
-  const jws = await new SignJWT({
+  return new SignJWT(payload).setProtectedHeader({ alg: 'ES256', x5c }).sign(leaf.keys.privateKey);
+}
+
+/** A proof that the server accepts, unless `changes` make it invalid. */
+export async function anAppleProof(changes = {}) {
+  const transaction = {
     originalTransactionId: '2000000123',
+    transactionId: '2000000123',
     bundleId: ENVIRONMENT.APPLE_BUNDLE_ID,
     productId: ENVIRONMENT.PRO_PRODUCT_ID,
+    type: 'Non-Consumable',
     environment: 'Production',
+    purchaseDate: Date.parse('2024-04-01'),
     signedDate: Date.parse('2024-06-01'),
     ...changes.transaction,
-  })
-    .setProtectedHeader({ alg: 'ES256', x5c })
-    .sign(leaf.keys.privateKey);
-  return { store: 'apple', jws };
+  };
+  return { store: 'apple', jws: await sign(transaction, changes) };
+}
+
+/** The body of a version 2 App Store Server Notification about the purchase of `anAppleProof`. */
+export async function anAppleNotification(notificationType, changes = {}) {
+  const signedDate = Date.parse(changes.signedOn ?? '2024-07-01');
+  const isRevoked = ['REFUND', 'REVOKE'].includes(notificationType);
+  const revocation = isRevoked && { revocationDate: signedDate, revocationReason: 0 };
+  const { jws } = await anAppleProof({
+    root: changes.transactionRoot,
+    transaction: { signedDate, ...revocation, ...changes.transaction },
+  });
+  const notification = {
+    notificationType,
+    notificationUUID: crypto.randomUUID(),
+    version: '2.0',
+    signedDate,
+    data: {
+      appAppleId: 1234567890,
+      bundleId: ENVIRONMENT.APPLE_BUNDLE_ID,
+      environment: 'Production',
+      signedTransactionInfo: jws,
+      ...changes.data,
+    },
+    ...changes.notification,
+  };
+  return { signedPayload: await sign(notification, changes) };
 }

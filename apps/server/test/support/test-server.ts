@@ -3,7 +3,8 @@ import { createServer } from '../../src/server';
 import { readSettings, settingsSchema } from '../../src/settings';
 import { createVendors } from '../../src/vendors';
 import { trustedRoot } from './app-store';
-import { ENVIRONMENT } from './environment';
+import { ENVIRONMENT, PLAY_ENVIRONMENT } from './environment';
+import { startPlayApi } from './play-api';
 import { createTestDatabase } from './postgres';
 import { startProvider } from './provider';
 
@@ -13,14 +14,18 @@ export const providers = {
   google: await startProvider('google'),
   apple: await startProvider('apple'),
 };
+export const playApi = await startPlayApi();
 
+beforeEach(playApi.reset);
+after(playApi.stop);
 beforeEach(() => database.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public'));
 after(() => Promise.all([database.drop(), providers.google.stop(), providers.apple.stop()]));
 
 /** The real server, trusting the test's providers and root certificate in place of the real ones. */
-export async function startServer(t, { environment, trust } = {}) {
+export async function startServer(t, { environment, trust, rateLimits } = {}) {
   const settings = readSettings(settingsSchema, {
     ...ENVIRONMENT,
+    ...PLAY_ENVIRONMENT,
     DATABASE_URL: database.url,
     ...environment,
   });
@@ -29,10 +34,12 @@ export async function startServer(t, { environment, trust } = {}) {
     appleKeysUrl: `${providers.apple.url}/jwks`,
     appleAuthUrl: providers.apple.url,
     appleRootPem: trustedRoot.certificate.toString('pem'),
+    fetchFromGoogle: playApi.fetch,
     ...trust,
   });
   const log = [];
   const fastify = await createServer(settings, vendors, {
+    rateLimits,
     logger: { stream: { write: (line) => log.push(line) } },
   });
   t.after(() => fastify.close());
@@ -55,6 +62,14 @@ export async function startServer(t, { environment, trust } = {}) {
   const listen = () => fastify.listen({ host: '127.0.0.1', port: 0 });
 
   return { fastify, log, listen, get, post, newNonce, signIn, newSession };
+}
+
+/** An hour on, this many more copies start. Closing one waits for its reading of Play's refunds. */
+export async function readPlayRefunds(t, { copies = 1 } = {}) {
+  await database.query("UPDATE jobs SET due_at = due_at - interval '1 hour'");
+  const servers = await Promise.all(Array.from({ length: copies }, () => startServer(t)));
+  await Promise.all(servers.map(({ fastify }) => fastify.close()));
+  return servers.flatMap(({ log }) => log).join();
 }
 
 export function answerOf(response) {

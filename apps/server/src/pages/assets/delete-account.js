@@ -1,8 +1,10 @@
 /** Runs in the browser on /delete-account: Google's button, a confirmation, then the deletion. */
 const GOOGLE_SCRIPT = 'https://accounts.google.com/gsi/client';
+const SERVER_ROOT = new URL('..', import.meta.url);
 
 const googleButton = document.querySelector('#google-button');
 const deleteButton = document.querySelector('#delete-button');
+const chosenAccount = document.querySelector('#chosen-account');
 
 function show(name) {
   for (const step of document.querySelectorAll('[data-step]')) {
@@ -15,10 +17,10 @@ function showFailure(error) {
   show('failed');
 }
 
-async function post(path, body = {}, headers = {}) {
-  const response = await fetch(path, {
+async function post(path, body = {}) {
+  const response = await fetch(new URL(path, SERVER_ROOT), {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
+    headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
   if (!response.ok) throw new Error(`${path} answered ${response.status}`);
@@ -46,17 +48,25 @@ async function offerSignIn() {
   });
 }
 
-// Signing in creates an account where there is none, so it waits for the confirmation too.
+/** Only for showing. The server checks the token itself. */
+function claimsOf(idToken) {
+  const base64 = idToken.split('.')[1].replaceAll('-', '+').replaceAll('_', '/');
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return JSON.parse(new TextDecoder().decode(bytes));
+}
+
 function askToConfirm(idToken) {
+  const { name, email } = claimsOf(idToken);
+  chosenAccount.textContent = [name, email].filter(Boolean).join(' · ');
+  chosenAccount.hidden = false;
   deleteButton.onclick = () => deleteAccount(idToken).catch(showFailure);
   show('confirm');
 }
 
 async function deleteAccount(idToken) {
   show('deleting');
-  const { token } = await post('auth/google', { idToken });
-  await post('me/delete', {}, { Authorization: `Bearer ${token}` });
-  show('deleted');
+  const { isDeleted } = await post('auth/google/delete', { idToken });
+  show(isDeleted ? 'deleted' : 'not-found');
 }
 
 offerSignIn().catch(showFailure);
