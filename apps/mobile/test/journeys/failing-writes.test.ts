@@ -10,11 +10,11 @@ import {
 } from '@/application/labels/save-labels';
 import { updateProfile } from '@/application/profile/profile';
 import { saveIdentity } from '@/application/profile/save-identity';
+import { moveToSubject, relabelQuestions } from '@/application/questions/relabel-questions';
 import {
   addQuestions,
   deleteQuestions,
   editQuestion,
-  moveQuestions,
 } from '@/application/questions/save-questions';
 import { changeReminders } from '@/application/reminders/reminders';
 import { recordResult, undoResult } from '@/application/results/record-result';
@@ -39,7 +39,8 @@ const changes = {
   'deleting questions': (app) => deleteQuestions(app, [1, 2]),
   'recording a result': (app, [question]) => recordResult(app, solved(question), INK),
   'undoing a result': (app, _, recorded) => undoResult(app, recorded),
-  'moving questions': (app) => moveQuestions(app, [1, 2], EMPTY_SUBJECT_ID),
+  'moving questions': (app) => moveToSubject(app, [1, 2], 'Biology'),
+  'relabelling questions': (app) => relabelQuestions(app, [1, 2], { topic: 'Limit' }),
   'adding a subject': (app) => saveSubject(app, null, 'Biology'),
   'renaming a subject': (app) => saveSubject(app, 1, 'Algebra'),
   'deleting a subject': (app) => deleteEmptySubject(app, EMPTY_SUBJECT_ID),

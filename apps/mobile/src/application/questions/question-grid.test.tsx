@@ -4,7 +4,8 @@ import { anApp, renderApp } from '@test/support/app';
 import { seedQuestions } from '@test/support/archive';
 import { settle, tap } from '@test/support/student';
 import { SampleRow } from './grid-row';
-import { deleteQuestions, moveQuestions } from './save-questions';
+import { moveToSubject } from './relabel-questions';
+import { deleteQuestions } from './save-questions';
 
 const COUNT = 600;
 
@@ -85,7 +86,7 @@ test('a write rereads only the pages near the view', async () => {
   await scrollToRow120();
   const getAll = jest.spyOn(app.database, 'getAllAsync');
 
-  await act(() => moveQuestions(app, [360], 1));
+  await act(() => moveToSubject(app, [360], 'Math'));
   await settle();
 
   const results = await Promise.all(getAll.mock.results.map(({ value }) => value));

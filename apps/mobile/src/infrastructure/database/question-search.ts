@@ -129,6 +129,7 @@ export async function countMatches(
 }
 
 interface SubjectMatches {
+  id: number;
   name: string;
   count: number;
   /** How many of them pass the filter. */
@@ -144,7 +145,7 @@ export async function countMatchesAmong(
   const matches = await whereClauseOf(sql, filter);
   const where = inList('id', ids);
   return sql.getAllAsync<SubjectMatches>(
-    `SELECT (SELECT name FROM subjects WHERE subjects.id = subject_id) AS name,
+    `SELECT subject_id AS id, (SELECT name FROM subjects WHERE subjects.id = subject_id) AS name,
        COUNT(*) AS count, COUNT(*) FILTER (WHERE ${matches.text}) AS matchCount
      FROM questions WHERE ${where.text} GROUP BY subject_id ORDER BY count DESC, name`,
     [...matches.values, ...where.values],
@@ -162,10 +163,27 @@ export async function listTopics(sql: SqlReader, subjectName: string): Promise<s
   return rows.map(({ topic }) => topic);
 }
 
+export interface SubjectTopic {
+  subjectId: number;
+  /** `null` stands for the subject's questions that have no topic. */
+  name: string | null;
+}
+
+/** The topics of every subject, latest first. */
+export function listSubjectTopics(sql: SqlReader): Promise<SubjectTopic[]> {
+  return sql.getAllAsync<SubjectTopic>(
+    `SELECT subject_id AS subjectId, topic AS name FROM questions
+     WHERE id IN (SELECT MAX(id) FROM questions GROUP BY topic_key, subject_id) ORDER BY id DESC`,
+    [],
+  );
+}
+
 /** The sources in use, latest first. */
 export async function listSources(sql: SqlReader): Promise<string[]> {
   const rows = await sql.getAllAsync<{ source: string }>(
-    'SELECT source FROM questions WHERE source IS NOT NULL GROUP BY source_key ORDER BY MAX(id) DESC',
+    `SELECT source FROM questions
+     WHERE id IN (SELECT MAX(id) FROM questions WHERE source_key IS NOT NULL GROUP BY source_key)
+     ORDER BY id DESC`,
     [],
   );
   return rows.map(({ source }) => source);

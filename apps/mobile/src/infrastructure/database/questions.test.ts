@@ -3,7 +3,7 @@ import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { instant, NOW, REASONS } from '@test/support/builders';
 import { anApp } from '@test/support/launch';
 import { listSources, searchQuestionIds } from './question-search';
-import { updateLabels } from './questions';
+import { countLostLabels, updateLabels } from './questions';
 
 const LABELS = { topic: 'Limit', source: 'Deneme 1', note: 'İşaret', errorReasonId: REASONS.time };
 
@@ -38,6 +38,18 @@ test.each([
   await relabelFirst({ topic: 'Türev' });
 
   expect(await searchQuestionIds(app.database, { ...EVERY_QUESTION, ...filter })).toEqual(ids);
+});
+
+test.each([
+  [{ topic: 'Türev' }, 1],
+  [{ topic: 'LİMİT' }, 0],
+  [{ source: null }, 1],
+  [{ errorReasonId: REASONS.blank }, 1],
+  [{ errorReasonId: REASONS.time }, 0],
+])('%j would take a label from %i of a labelled and a bare question', async (changes, count) => {
+  const bare = await seedQuestion(app);
+
+  expect(await countLostLabels(app.database, [1, bare.id], changes)).toBe(count);
 });
 
 test('each source is listed once, latest first', async () => {

@@ -6,8 +6,9 @@ import type {
   Stage,
   StageCounts,
 } from '@/shared/core/question';
+import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlReader, SqlValue } from '../ports/connection';
-import { inList } from './conditions';
+import { allOf, anyOf, inList, type Condition } from './conditions';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
@@ -136,6 +137,33 @@ export async function updateLabels(
      FROM json_each(?) WHERE questions.id = CAST(key AS INTEGER)`,
     [now, JSON.stringify(valuesById)],
   );
+}
+
+/** How many of these questions have a topic, reason or source that the changes would take away. */
+export async function countLostLabels(
+  sql: SqlReader,
+  ids: number[],
+  { topic, errorReasonId, source }: LabelChanges,
+): Promise<number> {
+  const where = allOf(
+    inList('id', ids),
+    anyOf(
+      losesValue('topic_key', topic && nameKey(topic)),
+      losesValue('error_reason_id', errorReasonId),
+      losesValue('source_key', source && nameKey(source)),
+    ),
+  );
+  const { count } = await getRow<{ count: number }>(
+    sql,
+    `SELECT COUNT(*) AS count FROM questions WHERE ${where.text}`,
+    where.values,
+  );
+  return count;
+}
+
+function losesValue(column: string, newValue: SqlValue | undefined): Condition {
+  if (newValue === undefined) return { text: 'FALSE', values: [] };
+  return { text: `${column} IS NOT NULL AND ${column} IS NOT ?`, values: [newValue] };
 }
 
 /** Their attempts go with them. */

@@ -75,6 +75,8 @@ const STATEMENTS = `
   CREATE INDEX questions_by_topic
     ON questions (topic_key, subject_id, stage, error_reason_id, topic);
 
+  CREATE INDEX questions_by_source ON questions (source_key);
+
   -- attempts_by_time serves the same queries.
   DROP INDEX misses_by_time;
 `;

@@ -46,6 +46,13 @@ export function nameKey(name: string): string {
   return normalizeText(name).replace(/[Iİı]/g, 'i').toLowerCase();
 }
 
+/** Each name once, as it is first spelled. */
+export function distinctNames(names: string[]): string[] {
+  const byKey = new Map<string, string>();
+  for (const name of names) if (!byKey.has(nameKey(name))) byKey.set(nameKey(name), name);
+  return [...byKey.values()];
+}
+
 /**
  * What search compares: each word and symbol with a space before it, without case or accents. So the
  * key of "ucgen" is found in that of "Dik üçgenler", and only ever at the start of a word.

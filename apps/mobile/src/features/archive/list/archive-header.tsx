@@ -1,41 +1,43 @@
 import { space } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { withNoReason } from '@/application/labels/read-labels';
 import { useSelection } from '@/application/questions/selection';
-import { useMatchCount } from '@/application/questions/use-questions-around';
 import { Button } from '@/shared/components/controls/button';
 import { Chip } from '@/shared/components/controls/chip';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { InputBox } from '@/shared/components/controls/text-field';
+import type { Toggle } from '@/shared/components/controls/toggle-chips';
 import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
-import type { Label } from '@/shared/core/labels';
-import { toggled } from '@/shared/core/lists';
-import { STAGES } from '@/shared/core/question';
-import type { QuestionFilter } from '@/shared/core/question-filter';
+import { EVERY_QUESTION, type QuestionFilter } from '@/shared/core/question-filter';
 import { TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-interface FilterProps {
-  reasons: Label[];
+interface ArchiveHeaderProps {
+  isEmpty: boolean;
+  matchCount: number | undefined;
   filter: QuestionFilter;
+  /** What is on in the filter sheet. */
+  activeToggles: Toggle[];
   onChange: (filter: QuestionFilter) => void;
+  onOpenFilter: () => void;
 }
 
 export function ArchiveHeader({
-  total,
-  reasons,
+  isEmpty,
+  matchCount,
   filter,
+  activeToggles,
   onChange,
-}: FilterProps & { total: number | undefined }): ReactNode {
+  onOpenFilter,
+}: ArchiveHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isSelecting, picked, start, stop } = useSelection((selection) => selection);
-  const { data: matchCount } = useMatchCount(filter);
   const [showsSearch, setShowsSearch] = useState(false);
-  const [showsFilters, setShowsFilters] = useState(false);
-  const isFiltering =
-    filter.stages.length > 0 || filter.reasonIds.length > 0 || filter.isOftenMissed;
+
+  function clearToggles(): void {
+    onChange({ ...EVERY_QUESTION, subjectId: filter.subjectId, search: filter.search });
+  }
 
   function toggleSearch(): void {
     setShowsSearch(!showsSearch);
@@ -43,7 +45,7 @@ export function ArchiveHeader({
   }
 
   const count = matchCount === undefined ? ' ' : t('common.questions', { count: matchCount });
-  if (!total) return <ScreenTitle overline={count} title={t('common.archive')} />;
+  if (isEmpty) return <ScreenTitle overline={count} title={t('common.archive')} />;
 
   return (
     <>
@@ -61,8 +63,8 @@ export function ArchiveHeader({
             <RoundButton
               icon="filter"
               label={t('archive.filter')}
-              isActive={showsFilters || isFiltering}
-              onPress={() => setShowsFilters(!showsFilters)}
+              isActive={activeToggles.length > 0}
+              onPress={onOpenFilter}
             />
             <Button
               kind="plain"
@@ -85,42 +87,14 @@ export function ArchiveHeader({
           onChangeText={(search) => onChange({ ...filter, search })}
         />
       )}
-      {showsFilters && <FilterChips reasons={reasons} filter={filter} onChange={onChange} />}
-    </>
-  );
-}
-
-function FilterChips({ reasons, filter, onChange }: FilterProps): ReactNode {
-  const { t } = useTranslation();
-  const { stages, reasonIds, isOftenMissed } = filter;
-
-  return (
-    <>
-      <HorizontalList>
-        {STAGES.map((stage) => (
-          <Chip
-            key={stage}
-            label={t(`common.${stage}`)}
-            isOn={stages.includes(stage)}
-            onPress={() => onChange({ ...filter, stages: toggled(stages, stage) })}
-          />
-        ))}
-      </HorizontalList>
-      <HorizontalList>
-        <Chip
-          label={t('archive.oftenMissed')}
-          isOn={isOftenMissed}
-          onPress={() => onChange({ ...filter, isOftenMissed: !isOftenMissed })}
-        />
-        {withNoReason(reasons, t).map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            isOn={reasonIds.includes(id)}
-            onPress={() => onChange({ ...filter, reasonIds: toggled(reasonIds, id) })}
-          />
-        ))}
-      </HorizontalList>
+      {activeToggles.length > 0 && (
+        <HorizontalList>
+          <Chip icon="close" label={t('archive.clear')} onPress={clearToggles} />
+          {activeToggles.map(({ label, onPress }, index) => (
+            <Chip key={index} label={label} isOn onPress={onPress} />
+          ))}
+        </HorizontalList>
+      )}
     </>
   );
 }

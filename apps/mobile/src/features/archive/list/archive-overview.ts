@@ -1,12 +1,28 @@
 import { readLabels, type Labels } from '@/application/labels/read-labels';
+import {
+  listSources,
+  listSubjectTopics,
+  type SubjectTopic,
+} from '@/infrastructure/database/question-search';
 import { countQuestions, findNewestQuestionId } from '@/infrastructure/database/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Language } from '@/shared/core/profile';
 
-interface ArchiveOverview extends Labels {
+export interface ArchiveOverview extends Labels {
+  topics: SubjectTopic[];
+  sources: string[];
   total: number;
   newestId: number;
 }
+
+export const EMPTY_ARCHIVE: ArchiveOverview = {
+  subjects: [],
+  reasons: [],
+  topics: [],
+  sources: [],
+  total: 0,
+  newestId: 0,
+};
 
 export async function readArchiveOverview(
   sql: SqlReader,
@@ -14,6 +30,8 @@ export async function readArchiveOverview(
 ): Promise<ArchiveOverview> {
   return {
     ...(await readLabels(sql, language)),
+    topics: await listSubjectTopics(sql),
+    sources: await listSources(sql),
     total: await countQuestions(sql),
     newestId: await findNewestQuestionId(sql),
   };

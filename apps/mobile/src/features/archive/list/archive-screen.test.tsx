@@ -107,6 +107,7 @@ test('a reason chip filters the archive', async () => {
 
   await tap('Filter');
   await tap('Misread');
+  await tap('Show');
 
   expect(tiles()).toEqual(['Math, Wrong']);
 });
@@ -115,7 +116,7 @@ test('search narrows the archive', async () => {
   await archiveOf(MATH, PHYSICS);
 
   await tap('Search');
-  await type('Subject, topic or answer', 'optic');
+  await type('Topic, source, note or answer', 'optic');
 
   expect(tiles()).toEqual(['Physics · Optics, Closed']);
 });
@@ -124,6 +125,7 @@ test('Show all ends a filter that matches nothing', async () => {
   await archiveOf(MATH);
   await tap('Filter');
   await tap('Missed 3 times or more');
+  await tap('Show');
 
   await tap('Show all');
 

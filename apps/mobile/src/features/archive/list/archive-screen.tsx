@@ -4,42 +4,75 @@ import { BackHandler, Platform } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { useSelection } from '@/application/questions/selection';
+import { useMatchCount } from '@/application/questions/use-questions-around';
+import { useSolveFilter } from '@/application/questions/use-solve-filter';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Screen } from '@/shared/components/layout/screen';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { NotLoaded } from '@/shared/components/status/loaded';
 import { nameOf } from '@/shared/core/labels';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { FilterActions } from '../filter/filter-actions';
+import { togglesThatAreOn, useFilterGroups } from '../filter/filter-groups';
+import { FilterSheet } from '../filter/filter-sheet';
+import { useArchiveFilter } from '../filter/use-archive-filter';
+import { SelectableTile } from '../selection/selectable-tile';
+import { SelectionActions } from '../selection/selection-actions';
 import { ArchiveHeader } from './archive-header';
-import { readArchiveOverview } from './archive-overview';
-import { SelectableTile } from './selectable-tile';
-import { SelectionActions } from './selection-actions';
-import { useArchiveFilter } from './use-archive-filter';
+import { EMPTY_ARCHIVE, readArchiveOverview } from './archive-overview';
 
 export function ArchiveScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const overview = useDatabaseQuery('archive overview', readArchiveOverview, [language], {
+  const query = useDatabaseQuery('archive overview', readArchiveOverview, [language], {
     keepsPreviousData: true,
   });
-  const { subjects = [], reasons = [], total, newestId = 0 } = overview.data ?? {};
-  const [filter, setFilter] = useArchiveFilter({ subjects, reasons }, newestId);
-  const isSelecting = useSelection((selection) => selection.isSelecting) && Boolean(total);
+  const overview = query.data ?? EMPTY_ARCHIVE;
+  const { subjects, total } = overview;
+
+  const [filter, setFilter] = useArchiveFilter(overview);
+  const filterSheet = useOverlay();
+  const groups = useFilterGroups(overview, filter, setFilter);
+  const activeToggles = togglesThatAreOn(groups);
+  const { data: matchCount } = useMatchCount(filter);
+  const solve = useSolveFilter();
+
+  const isSelecting = useSelection((selection) => selection.isSelecting) && total > 0;
   useBackStopsSelecting(isSelecting);
   useLeavingEndsEmptySelection();
 
+  function renderActions(): ReactNode {
+    if (isSelecting) return <SelectionActions filter={filter} overview={overview} />;
+    const isFiltered =
+      activeToggles.length > 0 || filter.subjectId !== null || filter.search.trim() !== '';
+    if (!isFiltered || !matchCount) return null;
+    return (
+      <FilterActions filter={filter} matchCount={matchCount} onSolve={() => solve.run(filter)} />
+    );
+  }
+
   return (
-    <Screen actions={isSelecting && <SelectionActions filter={filter} subjects={subjects} />}>
+    <Screen actions={renderActions()}>
       <QuestionGrid
         filter={filter}
         header={
           <>
-            <ArchiveHeader total={total} reasons={reasons} filter={filter} onChange={setFilter} />
-            {overview.isError && <NotLoaded query={overview} skeleton={[]} />}
+            <ArchiveHeader
+              isEmpty={total === 0}
+              matchCount={matchCount}
+              filter={filter}
+              activeToggles={activeToggles}
+              onChange={setFilter}
+              onOpenFilter={filterSheet.open}
+            />
+            <Banner message={solve.message} />
+            {query.isError && <NotLoaded query={query} skeleton={[]} />}
           </>
         }
         pinned={
-          Boolean(total) && (
+          total > 0 && (
             <SubjectFilter
               subjects={subjects}
               subjectId={filter.subjectId}
@@ -51,7 +84,7 @@ export function ArchiveScreen(): ReactNode {
           <SelectableTile question={question} subject={nameOf(subjects, question.subjectId)} />
         )}
         whenEmpty={
-          total ? (
+          total > 0 ? (
             <EmptyMessage
               icon="search"
               title={t('archive.noMatchTitle')}
@@ -67,6 +100,12 @@ export function ArchiveScreen(): ReactNode {
             />
           )
         }
+      />
+      <FilterSheet
+        overlay={filterSheet}
+        groups={groups}
+        matchCount={matchCount ?? 0}
+        onSolve={() => solve.run(filter)}
       />
     </Screen>
   );

@@ -49,9 +49,9 @@ export function QuestionListScreen(): ReactNode {
         )}
         whenEmpty={
           <EmptyMessage
-            icon="search"
-            title={t('archive.noMatchTitle')}
-            message={t('archive.noMatch')}
+            icon="archive"
+            title={t('archive.emptyListTitle')}
+            message={t('archive.emptyList')}
           />
         }
       />

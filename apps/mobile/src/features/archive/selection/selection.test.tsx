@@ -102,6 +102,14 @@ test('a worksheet begun on another screen leaves the selection alone', async () 
   expect(control('Math, Wrong')).toBeChecked();
 });
 
+test('Solve goes through the selection in the order of picking', async () => {
+  await selectingIn(MATH, PHYSICS, { subject: 'History' });
+
+  for (const name of [/^Physics ·/, 'History, Wrong', 'Math, Wrong', 'Solve 3']) await tap(name);
+
+  expect(screen).toHaveSearchParams({ questions: '2,3,1', kind: 'set' });
+});
+
 test('selected questions can be moved to another subject', async () => {
   await selectingIn(MATH, PHYSICS);
   await tap('Select all');
