@@ -1,1 +1,1 @@
-export { FreeStudyScreen as default } from '@/features/review/setup/free-study-screen';
+export { FreeStudyScreen as default } from '@/features/free-study/free-study-screen';

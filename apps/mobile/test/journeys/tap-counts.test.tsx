@@ -90,22 +90,22 @@ test('a worksheet of one subject’s 60 open questions takes at most 10 taps', a
   expect(taps).toBeLessThanOrEqual(10);
 });
 
-test.each([['the archive', ['Archive', 'Filter', '7 more', 'Unit 1', 'Unit 2', 'Solve 4']]])(
-  'solving the two oldest of 12 topics takes at most 6 taps through %s',
-  async (_, names) => {
-    await seedQuestion(app);
-    for (let unit = 1; unit <= 12; unit += 1)
-      await seedQuestions(app, 2, { subject: 'Physics', topic: `Unit ${unit}` });
-    await renderApp(app);
+test.each([
+  ['the archive', ['Archive', 'Filter', '7 more', 'Unit 1', 'Unit 2', 'Solve 4']],
+  ['free study', ['Free study', 'Physics, 24', '6 more', 'Unit 1', 'Unit 2', 'Start']],
+])('solving the two oldest of 12 topics takes at most 6 taps through %s', async (_, names) => {
+  await seedQuestion(app);
+  for (let unit = 1; unit <= 12; unit += 1)
+    await seedQuestions(app, 2, { subject: 'Physics', topic: `Unit ${unit}` });
+  await renderApp(app);
 
-    const taps = await countTaps(async () => {
-      for (const name of names) await tap(name);
-    });
+  const taps = await countTaps(async () => {
+    for (const name of names) await tap(name);
+  });
 
-    expect(screen.getByText('1 / 4')).toBeOnTheScreen();
-    expect(taps).toBeLessThanOrEqual(6);
-  },
-);
+  expect(screen.getByText('1 / 4')).toBeOnTheScreen();
+  expect(taps).toBeLessThanOrEqual(6);
+});
 
 test('marking 30 printed questions with 5 misses takes at most 8 taps', async () => {
   await makeWorksheet(app, await seedQuestions(app, 30));

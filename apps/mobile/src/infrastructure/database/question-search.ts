@@ -20,10 +20,10 @@ import { listSubjects } from './subjects';
 
 const MIN_MISSES_FOR_OFTEN = 3;
 
-const OFTEN_MISSED: Condition = {
-  text: "(SELECT COUNT(*) FROM attempts WHERE question_id = questions.id AND result = 'unsolved') >= ?",
-  values: [MIN_MISSES_FOR_OFTEN],
-};
+export const MISS_COUNT =
+  "(SELECT COUNT(*) FROM attempts WHERE question_id = questions.id AND result = 'unsolved')";
+
+const OFTEN_MISSED: Condition = { text: `${MISS_COUNT} >= ?`, values: [MIN_MISSES_FOR_OFTEN] };
 
 const MISSED_LAST_TIME: Condition = {
   text: `(SELECT result FROM attempts WHERE question_id = questions.id ORDER BY id DESC LIMIT 1)
@@ -50,7 +50,7 @@ function inAnswer(key: string): Condition {
   };
 }
 
-async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Condition> {
+export async function whereClauseOf(sql: SqlReader, filter: QuestionFilter): Promise<Condition> {
   const filtered = allOf(
     inSubject(filter.subjectId),
     oneOf('stage', filter.stages),

@@ -7,6 +7,7 @@ export { draft } from './draft';
 export { editor } from './editor';
 export { errorLog } from './error-log';
 export { failure } from './failure';
+export { freeStudy } from './free-study';
 export { guide } from './guide';
 export { home } from './home';
 export { labels } from './labels';
