@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export function createFakeNotifications() {
   const listeners = new Set();
 
@@ -5,15 +7,15 @@ export function createFakeNotifications() {
     allowed: true,
     launchedBy: null,
     scheduled: new Map(),
-    tap: (kind) => listeners.forEach((listener) => listener(kind)),
+    tap: (id) => listeners.forEach((listener) => listener(id)),
 
+    mayBeLate: Platform.OS === 'android',
     nameChannel: jest.fn(async () => undefined),
     isAllowed: async () => notifications.allowed,
     askPermission: jest.fn(async () => notifications.allowed),
-    schedule: jest.fn(
-      async (reminder) => void notifications.scheduled.set(reminder.kind, reminder),
-    ),
-    cancel: async (kind) => void notifications.scheduled.delete(kind),
+    listPending: jest.fn(async () => [...notifications.scheduled.values()]),
+    schedule: jest.fn(async (reminder) => void notifications.scheduled.set(reminder.id, reminder)),
+    cancel: async (id) => void notifications.scheduled.delete(id),
     onTap(listener) {
       if (notifications.launchedBy) listener(notifications.launchedBy);
       notifications.launchedBy = null;

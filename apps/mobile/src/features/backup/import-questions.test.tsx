@@ -33,11 +33,11 @@ test('a backup’s reminders stay on once the student allows them', async () => 
   app.notifications.askPermission.mockImplementation(
     async () => (app.notifications.allowed = true),
   );
-  await choose(await exportZip(await anApp({ reminderOn: true })), app);
+  await choose(await exportZip(await anApp({ weeklyReminderOn: true })), app);
 
   await tap('Import');
 
-  expect([...app.notifications.scheduled.keys()]).toEqual(['daily']);
+  expect([...app.notifications.scheduled.values()][0].title).toBe('Your week in questions');
 });
 
 test('a backup without reminders asks for no permission', async () => {

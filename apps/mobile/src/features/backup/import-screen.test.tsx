@@ -106,11 +106,11 @@ test('the language follows the backup at once', async () => {
 });
 
 test('the reminders follow the backup at once', async () => {
-  const app = await chooseBackupOf(await anApp({ reminderOn: true }));
+  const app = await chooseBackupOf(await anApp({ weeklyReminderOn: true }));
 
   await tap('Replace archive');
 
-  expect([...app.notifications.scheduled.keys()]).toEqual(['daily']);
+  expect([...app.notifications.scheduled.values()][0].title).toBe('Your week in questions');
 });
 
 test('a selection begun in the old archive is ended', async () => {

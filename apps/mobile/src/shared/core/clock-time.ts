@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import type { Day } from './days';
 
 /** A time of day, as `HH:mm`. */
 export type ClockTime = string;
@@ -10,6 +11,6 @@ export function clockTimeOf(date: Date): ClockTime {
   return lightFormat(date, 'HH:mm');
 }
 
-export function dateAt(time: ClockTime): Date {
-  return parseISO(`${DAY_WITHOUT_CLOCK_CHANGE}T${time}`);
+export function dateAt(time: ClockTime, day: Day = DAY_WITHOUT_CLOCK_CHANGE): Date {
+  return parseISO(`${day}T${time}`);
 }

@@ -27,6 +27,11 @@ export function daysAfter(day: Day, count: number): Day {
   return dayOf(addDays(startOf(day), count));
 }
 
+/** `count` days that begin with `first` and lie `step` days apart. */
+export function daysFrom(first: Day, count: number, step = 1): Day[] {
+  return Array.from({ length: count }, (_, index) => daysAfter(first, index * step));
+}
+
 export function daysBetween(earlier: Day, later: Day): number {
   return differenceInCalendarDays(startOf(later), startOf(earlier));
 }

@@ -1,14 +1,12 @@
-import { router, usePathname } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { useProfile } from '@/application/profile/profile';
-import { syncReminders } from '@/application/reminders/reminders';
-import type { ReminderKind } from '@/infrastructure/ports/notifications';
+import { syncReminders, type SyncOptions } from '@/application/reminders/reminders';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useTranslation } from '@/shared/i18n/use-translation';
-
-const SCREENS = { daily: '/review', weekly: '/report' } as const;
+import { useAfterWrites } from './use-after-writes';
+import { useReminderTaps } from './use-reminder-taps';
 
 type ReminderStatus = 'done' | 'denied' | 'failed';
 
@@ -26,17 +24,16 @@ export function useReminderReport(): ReminderReport {
   return report;
 }
 
-/** Syncs the reminders with the profile and the permission, and opens a tapped one's screen. */
+/** Syncs the reminders with the profile, archive and permission, and opens a tapped one's screen. */
 export function ReminderWatch({ children }: { children: ReactNode }): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const toast = useToast();
-  const pathname = usePathname();
   const { reminderOn, weeklyReminderOn, reminderTime, language } = useProfile();
   const [status, setStatus] = useState<ReminderStatus>('done');
 
-  function sync(): void {
-    syncReminders(app).then(
+  function sync(options?: SyncOptions): void {
+    syncReminders(app, options).then(
       ({ isAllowed, wereTurnedOff }) => {
         if (wereTurnedOff) toast(t('profile.remindersTurnedOff'));
         // Keeps showing why the switches are off until permission is given.
@@ -51,15 +48,14 @@ export function ReminderWatch({ children }: { children: ReactNode }): ReactNode 
     );
   }
 
-  const onSettingsChange = useEffectEvent(sync);
-  useEffect(() => onSettingsChange(), [reminderOn, weeklyReminderOn, reminderTime, language]);
+  const syncFromEffect = useEffectEvent(sync);
+  useEffect(() => syncFromEffect({ isLaunch: true }), []);
+  useEffect(() => syncFromEffect(), [reminderOn, weeklyReminderOn, reminderTime, language]);
   useForeground(sync);
-
-  const onTap = useEffectEvent((kind: ReminderKind) => {
-    const isAlreadyOpen = pathname.startsWith(SCREENS[kind]);
-    if (!isAlreadyOpen) router.navigate(SCREENS[kind]);
+  useAfterWrites(() => {
+    if (reminderOn) sync();
   });
-  useEffect(() => app.notifications.onTap((kind) => onTap(kind)), [app]);
+  useReminderTaps();
 
   return <ReportContext value={{ status, setStatus }}>{children}</ReportContext>;
 }

@@ -1,34 +1,41 @@
 import * as Expo from 'expo-notifications';
+import { at } from '@test/support/builders';
 import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: () => ({ notification: { request: { identifier: 'weekly' } } }),
+  getAllScheduledNotificationsAsync: async () => [
+    { identifier: 'daily', content: { title: 'Title', body: 'Body' }, trigger: { type: 'daily' } },
+  ],
+  getLastNotificationResponse: () => ({ notification: { request: { identifier: 'weekly-1' } } }),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-async function requestFor(kind) {
-  await notifications.schedule({ kind, time: '07:05', title: 'Title', body: 'Body' });
+const REMINDER = { id: 'daily-1', at: at('2027-03-01 07:05'), title: 'Title', body: 'Body' };
+
+async function requestFor(reminder) {
+  await notifications.schedule(reminder);
   return Expo.scheduleNotificationAsync.mock.lastCall[0];
 }
 
-test('the daily reminder repeats at its time', async () => {
-  expect((await requestFor('daily')).trigger).toEqual({
-    type: 'daily',
-    hour: 7,
-    minute: 5,
+test('a reminder comes once, at its time', async () => {
+  expect((await requestFor(REMINDER)).trigger).toEqual({
+    type: 'date',
+    date: at('2027-03-01 07:05'),
     channelId: 'reminders',
   });
 });
 
-test('the weekly reminder repeats on Sunday', async () => {
-  expect((await requestFor('weekly')).trigger).toMatchObject({ type: 'weekly', weekday: 1 });
+test('its id makes a reminder replace the one before', async () => {
+  expect((await requestFor(REMINDER)).identifier).toBe('daily-1');
 });
 
-test('a fixed identifier makes a reminder replace the one before', async () => {
-  expect((await requestFor('daily')).identifier).toBe('daily');
+test('a pending reminder is listed with its words', async () => {
+  expect(await notifications.listPending()).toEqual([
+    { id: 'daily', title: 'Title', body: 'Body' },
+  ]);
 });
 
 test('the tap that launched the app is reported', () => {
@@ -36,7 +43,7 @@ test('the tap that launched the app is reported', () => {
 
   notifications.onTap(listener);
 
-  expect(listener.mock.calls).toEqual([['weekly']]);
+  expect(listener.mock.calls).toEqual([['weekly-1']]);
 });
 
 test('a reported tap is forgotten', () => {

@@ -1,26 +1,8 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
-import {
-  REMINDER_KINDS,
-  type Notifications,
-  type Reminder,
-} from '@/infrastructure/ports/notifications';
-import { dateAt } from '@/shared/core/clock-time';
+import type { Notifications } from '@/infrastructure/ports/notifications';
 
 const CHANNEL_ID = 'reminders';
-const SUNDAY = 1;
-
-function triggerOf({ kind, time }: Reminder): Expo.NotificationTriggerInput {
-  const date = dateAt(time);
-  const timeAndChannel = {
-    channelId: CHANNEL_ID,
-    hour: date.getHours(),
-    minute: date.getMinutes(),
-  };
-  return kind === 'daily'
-    ? { type: Expo.SchedulableTriggerInputTypes.DAILY, ...timeAndChannel }
-    : { type: Expo.SchedulableTriggerInputTypes.WEEKLY, weekday: SUNDAY, ...timeAndChannel };
-}
 
 /** Without a handler, a reminder that comes while the app is open is not shown. */
 export function showRemindersInForeground(): void {
@@ -36,6 +18,8 @@ export function showRemindersInForeground(): void {
 }
 
 export const notifications: Notifications = {
+  mayBeLate: Platform.OS === 'android',
+
   async nameChannel(name) {
     if (Platform.OS !== 'android') return;
     await Expo.setNotificationChannelAsync(CHANNEL_ID, {
@@ -47,24 +31,30 @@ export const notifications: Notifications = {
   isAllowed: async () => (await Expo.getPermissionsAsync()).granted,
   askPermission: async () => (await Expo.requestPermissionsAsync()).granted,
 
-  async schedule(reminder) {
+  async listPending() {
+    const requests = await Expo.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier, content: { title, body } }) => ({
+      id: identifier,
+      title,
+      body,
+    }));
+  },
+
+  async schedule({ id, at, title, body }) {
     await Expo.scheduleNotificationAsync({
-      identifier: reminder.kind,
-      content: { title: reminder.title, body: reminder.body, sound: true },
-      trigger: triggerOf(reminder),
+      identifier: id,
+      content: { title, body, sound: true },
+      trigger: { type: Expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     });
   },
 
-  cancel: (kind) => Expo.cancelScheduledNotificationAsync(kind),
+  cancel: (id) => Expo.cancelScheduledNotificationAsync(id),
 
   onTap(listener) {
     function report(response: Expo.NotificationResponse | null): void {
-      const kind = REMINDER_KINDS.find(
-        (known) => known === response?.notification.request.identifier,
-      );
-      if (!kind) return;
+      if (!response) return;
       Expo.clearLastNotificationResponse();
-      listener(kind);
+      listener(response.notification.request.identifier);
     }
 
     report(Expo.getLastNotificationResponse());
