@@ -24,6 +24,9 @@ const light = {
   wrongTint: '#F2E2D5',
   revisited: '#3D5878',
   revisitedTint: '#DFE6F0',
+  wrongMark: '#BC7F5B',
+  revisitedMark: '#4A6890',
+  closedMark: '#5C9E7C',
 };
 
 export type Palette = typeof light;
@@ -53,6 +56,9 @@ const dark: Palette = {
   wrongTint: '#3A2B20',
   revisited: '#9DBBE0',
   revisitedTint: '#222E3D',
+  wrongMark: '#A9714E',
+  revisitedMark: '#9DBBE0',
+  closedMark: '#43805D',
 };
 
 export const palettes = { light, dark };

@@ -1,10 +1,11 @@
 import { space } from '@ramak/tokens';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { countByStage } from '@/infrastructure/database/questions';
+import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Badge } from '@/shared/components/display/badge';
-import { Card } from '@/shared/components/display/card';
 import { Ring } from '@/shared/components/display/ring';
 import { Text } from '@/shared/components/display/text';
 import { SideBySide } from '@/shared/components/layout/side-by-side';
@@ -17,31 +18,39 @@ export function ProgressCard(): ReactNode {
   const query = useDatabaseQuery('stage counts', countByStage, []);
 
   return (
-    <Loaded query={query} skeleton={[158]}>
+    <Loaded query={query} skeleton={[215]}>
       {(counts) => (
-        <Card>
-          <SideBySide aside={<Ring {...progressOf(counts)} />}>
-            {STAGES.map((stage) => (
-              <View
-                key={stage}
-                accessible
-                aria-label={`${t(`common.${stage}`)}: ${counts[stage]}`}
-                style={styles.stage}
-              >
-                <View>
-                  <Badge kind={stage} />
+        <RowGroup>
+          <View style={styles.counts}>
+            <SideBySide aside={<Ring {...progressOf(counts)} />}>
+              {STAGES.map((stage) => (
+                <View
+                  key={stage}
+                  accessible
+                  aria-label={`${t(`common.${stage}`)}: ${counts[stage]}`}
+                  style={styles.stage}
+                >
+                  <View>
+                    <Badge kind={stage} />
+                  </View>
+                  <Text kind="heading">{counts[stage]}</Text>
                 </View>
-                <Text kind="heading">{counts[stage]}</Text>
-              </View>
-            ))}
-          </SideBySide>
-        </Card>
+              ))}
+            </SideBySide>
+          </View>
+          <LinkRow
+            icon="trend"
+            label={t('progress.link')}
+            onPress={() => router.navigate('/progress')}
+          />
+        </RowGroup>
       )}
     </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
+  counts: { padding: space.s16 },
   stage: {
     flexDirection: 'row',
     alignItems: 'center',

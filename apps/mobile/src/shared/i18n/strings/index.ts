@@ -13,6 +13,7 @@ export { home } from './home';
 export { labels } from './labels';
 export { pro } from './pro';
 export { profile } from './profile';
+export { progress } from './progress';
 export { question } from './question';
 export { recovery } from './recovery';
 export { report } from './report';

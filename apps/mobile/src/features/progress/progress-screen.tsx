@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '@/application/calendar/today';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
+import { Chip, ChipWrap } from '@/shared/components/controls/chip';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { EmptyMessage } from '@/shared/components/status/empty-message';
+import { Loaded } from '@/shared/components/status/loaded';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { RANGES, readProgressOverview, type Range } from './progress-overview';
+import { SubjectList } from './subject-list';
+import { WeekChart } from './week-chart';
+
+export function ProgressScreen(): ReactNode {
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const [range, setRange] = useState<Range>('recent');
+  const query = useDatabaseQuery('progress', readProgressOverview, [range, today, language], {
+    keepsPreviousData: true,
+  });
+
+  return (
+    <Screen topBar={<TopBar title={t('progress.title')} />}>
+      <Column>
+        <Loaded query={query} skeleton={[44, 236, 200]}>
+          {({ weeks, subjects, isArchiveEmpty }) =>
+            isArchiveEmpty ? (
+              <EmptyMessage
+                icon="trend"
+                title={t('progress.emptyTitle')}
+                message={t('progress.empty')}
+                action={{
+                  label: t('common.addQuestion'),
+                  onPress: () => router.navigate('/draft'),
+                }}
+              />
+            ) : (
+              <>
+                <ChipWrap>
+                  {RANGES.map((choice) => (
+                    <Chip
+                      key={choice}
+                      label={t(`progress.${choice}`)}
+                      isOn={choice === range}
+                      onPress={() => setRange(choice)}
+                    />
+                  ))}
+                </ChipWrap>
+                {subjects.length === 0 ? (
+                  <EmptyMessage
+                    icon="trend"
+                    title={t('progress.recent')}
+                    message={t('progress.quiet')}
+                    action={{
+                      label: t('progress.showAllTime'),
+                      onPress: () => setRange('allTime'),
+                    }}
+                  />
+                ) : (
+                  <>
+                    <WeekChart weeks={weeks} />
+                    <SubjectList subjects={subjects} range={range} />
+                  </>
+                )}
+              </>
+            )
+          }
+        </Loaded>
+      </Column>
+    </Screen>
+  );
+}
