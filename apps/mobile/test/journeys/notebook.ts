@@ -14,6 +14,7 @@ export function createNotebook() {
   }
 
   return {
+    all,
     ids: () => [...questions.keys()],
     get: (id) => questions.get(id),
     put: (question) => questions.set(question.id, question),
@@ -45,6 +46,13 @@ export function createNotebook() {
       questions.set(id, { ...question, ...labels, oldPhotos, hasInkOnPhoto: false });
     },
 
+    renameTopic(subject, from, to) {
+      for (const question of all()) {
+        if (question.subject === subject && question.topic === from)
+          questions.set(question.id, { ...question, topic: to });
+      }
+    },
+
     attempt(id, day, { isFree, isSolved, hasInk }) {
       const question = questions.get(id);
       const scheduledMode = question.stage === 'closed' ? 'check' : 'review';
@@ -58,43 +66,5 @@ export function createNotebook() {
         hasInkOnPhoto,
       });
     },
-
-    /** Day 0 is a Monday. */
-    recount(today) {
-      const isThisWeek = (day) => day >= today - (today % 7);
-      const thisWeek = ({ attempts }) => attempts.filter(({ day }) => isThisWeek(day));
-      const touched = all().filter(
-        (question) => isThisWeek(question.added) || thisWeek(question).length > 0,
-      );
-      const isClosing = ({ mode, isSolved }) => mode === 'review' && isSolved;
-      const inks = all().flatMap(({ attempts }) => attempts.filter(({ hasInk }) => hasInk));
-
-      return {
-        dueCount: dueOn(today).length,
-        dueByReason: countBy(dueOn(today), 'reasonId'),
-        ring: {
-          completed: all().filter(({ stage }) => ['closed', 'check'].includes(stage)).length,
-          total: questions.size,
-        },
-        week: {
-          added: all().filter(({ added }) => isThisWeek(added)).length,
-          reviews: all()
-            .flatMap(thisWeek)
-            .filter(({ mode }) => mode !== 'free').length,
-          freeAttempts: all()
-            .flatMap(thisWeek)
-            .filter(({ mode }) => mode === 'free').length,
-          closed: all().filter((question) => thisWeek(question).some(isClosing)).length,
-        },
-        weekBySubject: countBy(touched, 'subject'),
-        fileCount: all().reduce((sum, { oldPhotos }) => sum + 2 + oldPhotos, inks.length),
-      };
-    },
   };
-}
-
-export function countBy(items, field) {
-  const counts = {};
-  for (const item of items) counts[item[field]] = (counts[item[field]] ?? 0) + (item.count ?? 1);
-  return counts;
 }

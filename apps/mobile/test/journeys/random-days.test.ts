@@ -1,57 +1,62 @@
 /** A student's random days, played on the app and in a notebook side by side. */
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { renameTopic } from '@/application/labels/rename-topic';
+import { saveSubject } from '@/application/labels/save-labels';
 import {
   addQuestions,
   deleteQuestions,
   editQuestion,
 } from '@/application/questions/save-questions';
-import { readHomeSummary } from '@/features/home/home-summary';
-import { readWeekReport } from '@/features/report/week-report';
 import { readQuizQuestion } from '@/features/review/quiz/quiz-question';
 import { createQuizStore } from '@/features/review/quiz/quiz-store';
-import {
-  countDueByGroup,
-  EVERYTHING_DUE,
-  listDueIds,
-} from '@/infrastructure/database/due-questions';
-import { dayOf, mondayOf } from '@/shared/core/days';
+import { EVERYTHING_DUE, listDueIds } from '@/infrastructure/database/due-questions';
+import { dayOf } from '@/shared/core/days';
 import { referencedPaths } from '../support/archive';
 import { at } from '../support/builders';
 import { anEntry } from '../support/entries';
 import { anApp } from '../support/launch';
 import { seededRandom } from '../support/random';
-import { countBy, createNotebook } from './notebook';
+import { createNotebook } from './notebook';
+import { recount } from './recount';
+import { shownFigures } from './shown-figures';
 
 // These days take in a clock change and New Year.
 const FIRST_MONDAY = at('2027-10-18 12:00');
 const DAYS = 90;
+const SUBJECTS = ['History', 'Math', 'Physics'];
+const TOPICS = ['Limits', 'Optics', 'Waves'];
 const INK = { pngBase64: btoa('ink'), page: { x: 0, y: 0, width: 10, height: 20 } };
 
 function someLabels(random) {
   return {
-    subject: random.pick(['Math', 'Physics', 'History']),
+    subject: random.pick(SUBJECTS),
+    topic: random.pick([null, ...TOPICS]),
     reasonId: random.pick([null, 1, 2, 3]),
   };
 }
 
+function entryWith(app, { subject, topic, reasonId }) {
+  return anEntry(app, { subject, topic: topic ?? '', errorReasonId: reasonId });
+}
+
 async function add({ app, notebook, random, day }) {
   const labels = someLabels(random);
-  await addQuestions(app, [
-    anEntry(app, { subject: labels.subject, errorReasonId: labels.reasonId }),
-  ]);
+  await addQuestions(app, [entryWith(app, labels)]);
   notebook.add(day, labels);
 }
 
 async function edit({ app, notebook, random }) {
   const id = random.pick(notebook.ids());
   const labels = someLabels(random);
-  await editQuestion(
-    app,
-    id,
-    anEntry(app, { subject: labels.subject, errorReasonId: labels.reasonId }),
-  );
+  await editQuestion(app, id, entryWith(app, labels));
   notebook.edit(id, labels);
+}
+
+async function rename({ app, notebook, random }) {
+  const [subject, from, to] = [random.pick(SUBJECTS), random.pick(TOPICS), random.pick(TOPICS)];
+  await renameTopic(app, SUBJECTS.indexOf(subject) + 1, from, to);
+  notebook.renameTopic(subject, from, to);
 }
 
 async function remove({ app, notebook, random }) {
@@ -93,28 +98,13 @@ async function playQuiz({ app, notebook, random, day }, ids, isFree) {
   }
 }
 
-function whatTheAppShows(app) {
-  const today = dayOf(app.clock.now());
-  return app.database.readTogether(async (sql) => {
-    const home = await readHomeSummary(sql, today);
-    const report = await readWeekReport(sql, { monday: mondayOf(today), subjectId: null }, 'en');
-    return {
-      dueCount: home.dueCount,
-      dueByReason: countBy(await countDueByGroup(sql, today), 'reasonId'),
-      ring: home.progress,
-      week: report.figures,
-      weekBySubject: countBy(report.bySubject, 'name'),
-      fileCount: app.files.paths().length,
-    };
-  });
-}
-
 test.each([1, 2, 3, 4, 5])(
   'every figure agrees with a plain recount on each day of seed %i',
   async (seed) => {
     const app = await anApp();
     const notebook = createNotebook();
     const random = seededRandom(seed);
+    for (const subject of SUBJECTS) await saveSubject(app, null, subject);
 
     for (let day = 0; day < DAYS; day += 1) {
       const date = lightFormat(addDays(FIRST_MONDAY, day), 'yyyy-MM-dd');
@@ -123,11 +113,11 @@ test.each([1, 2, 3, 4, 5])(
         const doing =
           notebook.ids().length === 0
             ? add
-            : random.pick([add, add, add, review, review, studyFreely, edit, remove]);
+            : random.pick([add, add, add, review, review, studyFreely, edit, rename, remove]);
         await doing({ app, notebook, random, day });
       }
 
-      expect(await whatTheAppShows(app)).toEqual(notebook.recount(day));
+      expect(await shownFigures(app)).toEqual(recount(notebook.all(), day));
       expect(app.files.paths()).toEqual(await referencedPaths(app));
     }
   },

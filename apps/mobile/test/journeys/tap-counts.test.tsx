@@ -30,6 +30,18 @@ test('the first due question is 2 taps away', async () => {
   expect(taps).toBe(2);
 });
 
+test('the open questions of the weakest topic are 1 tap away', async () => {
+  await seedQuestions(app, 3, { topic: 'Limit' });
+  await seedQuestions(app, 4, { topic: 'Türev' });
+  await seedQuestion(app, { topic: 'Türev', stage: 'closed' });
+  await renderApp(app);
+
+  const taps = await countTaps(() => tap(/^Solve/));
+
+  expect(screen.getByText('1 / 4')).toBeOnTheScreen();
+  expect(taps).toBe(1);
+});
+
 test('30 camera questions with their answers take at most 70 taps', async () => {
   await renderApp(app);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
-import { seedQuestion } from '@test/support/archive';
+import { seedQuestion, seedQuestions } from '@test/support/archive';
 import { returnToApp, tap, wait } from '@test/support/student';
 
 test('overdue questions count as due', async () => {
@@ -82,4 +82,32 @@ test('an empty Home leads to importing a backup', async () => {
   await tap('I have a backup');
 
   expect(view.getPathname()).toBe('/backup/import');
+});
+
+test('after a break, a first portion of ten is one tap away', async () => {
+  const app = await anApp();
+  await seedQuestions(app, 11, { dueDate: '2027-02-20' });
+  await renderApp(app);
+
+  await tap('Start with 10');
+
+  expect(screen.getByText('1 / 10')).toBeOnTheScreen();
+});
+
+test('the week ahead is hidden while it is empty', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { dueDate: '2027-03-01' });
+
+  await renderApp(app);
+
+  expect(screen.queryByLabelText(/^Tuesday 2 March/)).toBeNull();
+});
+
+test('the week ahead shows what is coming', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { dueDate: '2027-03-02' });
+
+  await renderApp(app);
+
+  expect(screen.getByLabelText('Tuesday 2 March: 1 question')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useComingExamDate } from '@/application/calendar/exam-date';
 import { useToday } from '@/application/calendar/today';
 import { WeekAhead } from '@/application/calendar/week-ahead';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
@@ -10,27 +10,29 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
 import { Panes } from '@/shared/components/layout/side-by-side';
 import { Loaded } from '@/shared/components/status/loaded';
+import type { Day } from '@/shared/core/days';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { ExamCountdown } from './exam-countdown';
 import { FirstSteps } from './first-steps';
-import { HomeNotice } from './home-notice';
-import { readHomeSummary } from './home-summary';
+import { readHomeSummary, type HomeSummary } from './home-summary';
+import { HomeNotice } from './notices/home-notice';
 import { ReviewCard } from './review-card';
-import { WeekCard } from './week-card';
-
-const ROOM_FOR_WEEK_AHEAD = 800;
+import { WeakTopicsCard } from './weak-topics-card';
+import { WeekRow } from './week-row';
 
 export function HomeScreen(): ReactNode {
   const { t, language } = useTranslation();
-  const { height } = useWindowDimensions();
   const today = useToday();
-  const query = useDatabaseQuery('home summary', readHomeSummary, [today]);
+  const examDate = useComingExamDate();
+  const query = useDatabaseQuery('home summary', readHomeSummary, [today, language]);
   const isEmpty = query.data?.progress.total === 0;
 
   return (
     <Screen
       actions={
         <Button
+          kind={query.data?.dueCount ? 'soft' : 'solid'}
           icon="add"
           label={t('common.addQuestion')}
           onPress={() => router.navigate('/draft')}
@@ -41,40 +43,68 @@ export function HomeScreen(): ReactNode {
         <ScreenTitle
           overline={formatDay(today, 'withWeekday', language)}
           title={t('common.today')}
+          action={examDate && <ExamCountdown today={today} examDate={examDate} />}
         />
-        <Loaded query={query} skeleton={[196, 56, 108]}>
+        <Loaded query={query} skeleton={[190, 131]}>
           {(summary) =>
             isEmpty ? (
-              <>
-                <ReviewCard summary={summary} today={today} />
-                <Button
-                  kind="plain"
-                  icon="download"
-                  label={t('common.haveBackup')}
-                  onPress={() => router.navigate('/backup/import')}
-                />
-                <HomeNotice summary={summary} today={today} />
-                <FirstSteps />
-              </>
+              <EmptyHome summary={summary} today={today} />
             ) : (
-              <Panes left={<ReviewCard summary={summary} today={today} />}>
-                <RowGroup>
-                  <LinkRow
-                    icon="pen"
-                    label={t('common.freeStudy')}
-                    onPress={() => router.navigate('/free-study')}
-                  />
-                </RowGroup>
-                <WeekCard week={summary.week} />
-                <HomeNotice summary={summary} today={today} />
-              </Panes>
+              <StudyHome summary={summary} today={today} />
             )
           }
         </Loaded>
-        {query.data && !isEmpty && height >= ROOM_FOR_WEEK_AHEAD && (
-          <WeekAhead days={query.data.weekAhead} />
-        )}
       </Column>
     </Screen>
+  );
+}
+
+interface ContentProps {
+  summary: HomeSummary;
+  today: Day;
+}
+
+function EmptyHome({ summary, today }: ContentProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ReviewCard summary={summary} today={today} />
+      <HomeNotice summary={summary} today={today} />
+      <Button
+        kind="plain"
+        icon="download"
+        label={t('common.haveBackup')}
+        onPress={() => router.navigate('/backup/import')}
+      />
+      <FirstSteps />
+    </>
+  );
+}
+
+function StudyHome({ summary, today }: ContentProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Panes left={<ReviewCard summary={summary} today={today} />}>
+        <RowGroup>
+          <LinkRow
+            icon="pen"
+            label={t('common.freeStudy')}
+            onPress={() => router.navigate('/free-study')}
+          />
+          <WeekRow week={summary.week} />
+        </RowGroup>
+        <HomeNotice summary={summary} today={today} />
+      </Panes>
+      <WeakTopicsCard topics={summary.weakTopics} />
+      <RowGroup>
+        <LinkRow
+          icon="trend"
+          label={t('progress.link')}
+          onPress={() => router.navigate('/progress')}
+        />
+      </RowGroup>
+      <WeekAhead days={summary.weekAhead} />
+    </>
   );
 }

@@ -6,30 +6,44 @@ import {
   findNextDueDay,
   type DayCount,
 } from '@/infrastructure/database/due-questions';
+import { readNoticeState } from '@/infrastructure/database/notices';
 import { countByStage } from '@/infrastructure/database/questions';
 import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/weekly-report';
 import type { SqlReader } from '@/infrastructure/ports/connection';
-import { mondayOf, type Day } from '@/shared/core/days';
+import { daysAfter, mondayOf, weekFrom, type Day } from '@/shared/core/days';
+import type { Language } from '@/shared/core/profile';
 import { progressOf, type Progress } from '@/shared/core/question';
+import { readWeakTopics, type WeakTopic } from './weak-topics';
 
 export interface HomeSummary {
   dueCount: number;
+  /** How many of them were already due before today. */
+  overdueCount: number;
   nextDueDay: Day | null;
   progress: Progress;
   draftCount: number;
   wrongDateCount: number;
   week: WeekFigures;
   weekAhead: DayCount[];
+  weakTopics: WeakTopic[];
+  hasChosenReminders: boolean;
 }
 
-export async function readHomeSummary(sql: SqlReader, today: Day): Promise<HomeSummary> {
+export async function readHomeSummary(
+  sql: SqlReader,
+  today: Day,
+  language: Language,
+): Promise<HomeSummary> {
   return {
     dueCount: await countDue(sql, today),
+    overdueCount: await countDue(sql, daysAfter(today, -1)),
     nextDueDay: await findNextDueDay(sql, today),
     progress: progressOf(await countByStage(sql)),
     draftCount: await countDraftQuestions(sql),
     wrongDateCount: await countWrongDates(sql, today),
-    week: await readWeekFigures(sql, { monday: mondayOf(today), subjectId: null }),
+    week: await readWeekFigures(sql, { period: weekFrom(mondayOf(today)), subjectId: null }),
     weekAhead: await countWeekAhead(sql, today),
+    weakTopics: await readWeakTopics(sql, language),
+    hasChosenReminders: (await readNoticeState(sql)).hasChosenReminders,
   };
 }

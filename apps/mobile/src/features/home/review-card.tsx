@@ -1,6 +1,7 @@
+import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/controls/button';
 import { LeadCard } from '@/shared/components/display/card';
 import { Ring } from '@/shared/components/display/ring';
@@ -10,6 +11,9 @@ import type { Day } from '@/shared/core/days';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { HomeSummary } from './home-summary';
+
+/** After a break that leaves more questions overdue than this, Home offers to start with this many. */
+const PORTION = 10;
 
 interface ReviewCardProps {
   summary: HomeSummary;
@@ -22,7 +26,7 @@ export function ReviewCard({ summary, today }: ReviewCardProps): ReactNode {
   const dueWords = t('home.due', { count: dueCount });
 
   return (
-    <LeadCard hasWorkWaiting={dueCount > 0}>
+    <LeadCard hasWorkWaiting={dueCount > 0} style={styles.card}>
       <SideBySide aside={<Ring {...progress} />}>
         <Text kind="overline" color="textHint" role="heading">
           {t('home.todaysReview')}
@@ -42,15 +46,7 @@ function NextStep({ summary, today }: ReviewCardProps): ReactNode {
   const { dueCount, nextDueDay, progress } = summary;
 
   if (progress.total === 0) return <Text color="textMuted">{t('home.empty')}</Text>;
-  if (dueCount > 0) {
-    return (
-      <Button
-        kind="soft"
-        label={t('home.startReview')}
-        onPress={() => router.navigate('/review')}
-      />
-    );
-  }
+  if (dueCount > 0) return <StartButtons offersPortion={summary.overdueCount > PORTION} />;
   return (
     <View>
       <Text kind="strong" color="accent">
@@ -62,3 +58,30 @@ function NextStep({ summary, today }: ReviewCardProps): ReactNode {
     </View>
   );
 }
+
+function StartButtons({ offersPortion }: { offersPortion: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={t('home.startReview')}
+        onPress={() => router.navigate('/review')}
+        style={styles.button}
+      />
+      {offersPortion && (
+        <Button
+          kind="soft"
+          label={t('home.startPortion', { count: PORTION })}
+          onPress={() => router.navigate({ pathname: '/review/quiz', params: { limit: PORTION } })}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.s16 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s8 },
+  button: { flexGrow: 1 },
+});

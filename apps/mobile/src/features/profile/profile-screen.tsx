@@ -8,6 +8,7 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
 import { Section } from '@/shared/components/layout/section';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { ExamDateRow } from './exam-date-row';
 import { IdentityCard } from './identity/identity-card';
 import { LanguageRow } from './language-row';
 import { ProgressCard } from './progress-card';
@@ -32,6 +33,7 @@ export function ProfileScreen(): ReactNode {
           <RowGroup>
             <LinkRow icon="subject" label={t('labels.subjectList')} onPress={linkTo('/subjects')} />
             <LinkRow icon="tag" label={t('labels.reasonList')} onPress={linkTo('/reasons')} />
+            <ExamDateRow />
           </RowGroup>
         </Section>
 

@@ -17,10 +17,10 @@ async function share(way) {
 beforeEach(async () => {
   app = await anApp();
   await seedQuestions(app, 2, { subject: 'Math', createdAt: instant(NOW) });
-  await seedQuestion(app, { subject: 'R&D', createdAt: instant(NOW) });
+  await seedQuestion(app, { subject: 'R&D', topic: '%20 faiz', createdAt: instant(NOW) });
   await seedQuestion(app, { subject: 'History', createdAt: instant('2027-02-24 10:00') });
   await renderApp(app);
-  await tap('Weekly report');
+  await tap(/^Weekly report/);
 });
 
 test('the report lists the questions of its week', () => {
@@ -45,6 +45,21 @@ test('on Monday an open report turns to an empty week, which cannot be shared', 
   await returnToApp();
 
   expect(control('Share')).toBeDisabled();
+});
+
+test('an empty new week leads to the last one', async () => {
+  app.clock.set('2027-03-08 00:01');
+  await returnToApp();
+
+  await tap('See last week');
+
+  expect(screen.getByLabelText('Added: 3')).toBeOnTheScreen();
+});
+
+test('a topic’s row opens its questions', async () => {
+  await tap('R&D · %20 faiz: 1 miss, 1 question');
+
+  expect(control('Solve 1')).toBeOnTheScreen();
 });
 
 test('the image is shared under a readable name', async () => {

@@ -2,27 +2,32 @@ import { sizes, space } from '@ramak/tokens';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/application/calendar/today';
-import { headlineFigures } from '@/application/calendar/week-figures';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { QuestionTile } from '@/application/questions/question-tile';
 import { Button } from '@/shared/components/controls/button';
-import { RoundButton } from '@/shared/components/controls/round-button';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
-import { Card, LeadCard } from '@/shared/components/display/card';
-import { Figures } from '@/shared/components/display/figures';
-import { Note, Text } from '@/shared/components/display/text';
+import { Card } from '@/shared/components/display/card';
+import { Text } from '@/shared/components/display/text';
 import { Screen } from '@/shared/components/layout/screen';
 import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Loaded } from '@/shared/components/status/loaded';
-import { DAYS_IN_WEEK, daysAfter, mondayOf, weekFrom } from '@/shared/core/days';
+import {
+  DAYS_IN_WEEK,
+  daysAfter,
+  daysBetween,
+  mondayOf,
+  weekFrom,
+  type Day,
+} from '@/shared/core/days';
 import { nameOf } from '@/shared/core/labels';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { FiguresCard } from './figures-card';
 import { ShareSheet } from './share/share-sheet';
-import { TallyRows } from './tally-rows';
+import { TallyRows, TopicRows } from './tally-rows';
 import { listsOf, readWeekReport, type WeekReport } from './week-report';
 
 export function ReportScreen(): ReactNode {
@@ -40,11 +45,15 @@ export function ReportScreen(): ReactNode {
   const query = useDatabaseQuery(
     'weekly report',
     readWeekReport,
-    [{ monday, subjectId }, language],
+    [{ monday, subjectId }, today, language],
     { keepsPreviousData: true },
   );
   const subjects = query.data?.subjects ?? [];
   const hasQuestions = Boolean(query.data?.bySubject.length);
+
+  function showWeek(nextMonday: Day): void {
+    setWeeksBack(daysBetween(nextMonday, mondayOf(today)) / DAYS_IN_WEEK);
+  }
 
   return (
     <Screen
@@ -68,8 +77,8 @@ export function ReportScreen(): ReactNode {
             {(report) => (
               <>
                 <SubjectFilter subjects={subjects} subjectId={subjectId} onChange={setSubjectId} />
-                <FiguresCard report={report} weeksBack={weeksBack} onStep={setWeeksBack} />
-                {hasQuestions ? <TallyCards report={report} /> : <Note>{t('report.quiet')}</Note>}
+                <FiguresCard report={report} today={today} monday={monday} onShowWeek={showWeek} />
+                {hasQuestions && <TallyCards report={report} />}
                 {hasQuestions && <Section title={t('report.questions')} />}
               </>
             )}
@@ -78,44 +87,6 @@ export function ReportScreen(): ReactNode {
       />
       {query.data && <ShareSheet overlay={shareSheet} report={query.data} />}
     </Screen>
-  );
-}
-
-interface FiguresCardProps {
-  report: WeekReport;
-  weeksBack: number;
-  onStep: (weeksBack: number) => void;
-}
-
-function FiguresCard({
-  report: { dates, figures },
-  weeksBack,
-  onStep,
-}: FiguresCardProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <LeadCard>
-      <View style={styles.dates}>
-        <Text kind="strong" role="heading" style={styles.fill}>
-          {dates}
-        </Text>
-        <RoundButton
-          icon="back"
-          label={t('report.previousWeek')}
-          onPress={() => onStep(weeksBack + 1)}
-        />
-        <RoundButton
-          icon="forward"
-          label={t('report.nextWeek')}
-          disabled={weeksBack === 0}
-          onPress={() => onStep(weeksBack - 1)}
-        />
-      </View>
-      <Figures figures={headlineFigures(figures, t)} />
-      {figures.freeAttempts > 0 && (
-        <Note>{t('report.freeAttempts', { count: figures.freeAttempts })}</Note>
-      )}
-    </LeadCard>
   );
 }
 
@@ -128,7 +99,11 @@ function TallyCards({ report }: { report: WeekReport }): ReactNode {
           <Text kind="overline" color="textHint" role="heading">
             {t(title)}
           </Text>
-          <TallyRows tallies={tallies} />
+          {title === 'report.topics' ? (
+            <TopicRows topics={report.topics} />
+          ) : (
+            <TallyRows tallies={tallies} />
+          )}
         </Card>
       ))}
     </View>
@@ -136,13 +111,6 @@ function TallyCards({ report }: { report: WeekReport }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  dates: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: -space.s8,
-    marginRight: -space.s12,
-  },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s12 },
   card: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.column / 2 - space.s20 },
 });

@@ -1,42 +1,58 @@
-import { weekFrom, type Day } from '@/shared/core/days';
+import { startOf, type Instant, type Period } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { SqlReader } from '../ports/connection';
-import { addedOrAttemptedIn, allOf, inPeriod, inSubject } from './conditions';
+import { addedOrAttemptedIn, allOf, inPeriod, inSubject, type Condition } from './conditions';
 import { getRow } from './database';
+import type { AddedAndClosed } from './progress';
 
 export interface ReportScope {
-  monday: Day;
+  period: Period;
   subjectId: number | null;
 }
 
-export interface WeekFigures {
-  added: number;
+export interface WeekFigures extends AddedAndClosed {
   /** Attempts in review and at checks. */
   reviews: number;
   freeAttempts: number;
-  /** Questions solved in review, each once, even if reopened since. */
-  closed: number;
 }
 
-export interface Tally {
-  name: string;
-  count: number;
+export interface MissedTopic {
+  subjectId: number;
+  topic: string;
+  /** Adding a question counts as a miss of its topic, and so does each attempt that failed. */
+  missCount: number;
+  /** Its questions that were added or attempted. */
+  questionCount: number;
 }
 
 const MAX_TOPICS = 5;
 
-export async function readWeekFigures(
-  sql: SqlReader,
-  { monday, subjectId }: ReportScope,
-): Promise<WeekFigures> {
-  const added = allOf(inPeriod('created_at', weekFrom(monday)), inSubject(subjectId));
+function inScope(column: 'at' | 'created_at', { period, subjectId }: ReportScope): Condition {
+  return allOf(inPeriod(column, period), inSubject(subjectId));
+}
+
+/** A subquery with a row for each question that was added, and one for each attempt. */
+function workIn(scope: ReportScope): Condition {
+  const added = inScope('created_at', scope);
+  const attempted = inScope('at', scope);
+  return {
+    text: `SELECT id AS question_id, TRUE AS is_miss FROM questions WHERE ${added.text}
+      UNION ALL
+      SELECT question_id, result = 'unsolved'
+      FROM attempts JOIN questions ON questions.id = question_id WHERE ${attempted.text}`,
+    values: [...added.values, ...attempted.values],
+  };
+}
+
+export async function readWeekFigures(sql: SqlReader, scope: ReportScope): Promise<WeekFigures> {
+  const added = inScope('created_at', scope);
   const questions = await getRow<Pick<WeekFigures, 'added'>>(
     sql,
     `SELECT COUNT(*) AS added FROM questions WHERE ${added.text}`,
     added.values,
   );
 
-  const attempted = allOf(inPeriod('at', weekFrom(monday)), inSubject(subjectId));
+  const attempted = inScope('at', scope);
   const attempts = await getRow<Omit<WeekFigures, 'added'>>(
     sql,
     `SELECT COUNT(*) FILTER (WHERE mode <> 'free') AS reviews,
@@ -48,8 +64,18 @@ export async function readWeekFigures(
   return { ...questions, ...attempts };
 }
 
-export function countWeekByGroup(sql: SqlReader, monday: Day): Promise<LabelGroup[]> {
-  const touched = addedOrAttemptedIn(weekFrom(monday));
+export async function countAddedOrAttempted(sql: SqlReader, scope: ReportScope): Promise<number> {
+  const work = workIn(scope);
+  const { count } = await getRow<{ count: number }>(
+    sql,
+    `SELECT COUNT(DISTINCT question_id) AS count FROM (${work.text})`,
+    work.values,
+  );
+  return count;
+}
+
+export function countWeekByGroup(sql: SqlReader, week: Period): Promise<LabelGroup[]> {
+  const touched = addedOrAttemptedIn(week);
   return sql.getAllAsync<LabelGroup>(
     `SELECT subject_id AS subjectId, error_reason_id AS reasonId, COUNT(*) AS count
      FROM questions WHERE ${touched.text} GROUP BY subject_id, error_reason_id`,
@@ -57,20 +83,34 @@ export function countWeekByGroup(sql: SqlReader, monday: Day): Promise<LabelGrou
   );
 }
 
-/** Adding a question counts as a miss of its topic, and so does each attempt that failed. */
-export function listMostMissedTopics(
-  sql: SqlReader,
-  { monday, subjectId }: ReportScope,
-): Promise<Tally[]> {
-  const added = allOf(inPeriod('created_at', weekFrom(monday)), inSubject(subjectId));
-  const attempted = allOf(inPeriod('at', weekFrom(monday)), inSubject(subjectId));
-  return sql.getAllAsync<Tally>(
-    `SELECT topic AS name, COUNT(*) AS count FROM (
-       SELECT topic, topic_key FROM questions WHERE ${added.text}
-       UNION ALL
-       SELECT topic, topic_key FROM attempts JOIN questions ON questions.id = question_id
-       WHERE ${attempted.text} AND result = 'unsolved'
-     ) WHERE topic IS NOT NULL GROUP BY topic_key ORDER BY count DESC, topic_key LIMIT ?`,
-    [...added.values, ...attempted.values, MAX_TOPICS],
+export function listMostMissedTopics(sql: SqlReader, scope: ReportScope): Promise<MissedTopic[]> {
+  const work = workIn(scope);
+  return sql.getAllAsync<MissedTopic>(
+    `SELECT subject_id AS subjectId, topic, SUM(is_miss) AS missCount,
+       COUNT(DISTINCT question_id) AS questionCount
+     FROM (${work.text}) JOIN questions ON id = question_id WHERE topic IS NOT NULL
+     GROUP BY topic_key, subject_id HAVING missCount > 0
+     ORDER BY missCount DESC, topic_key, subject_id LIMIT ?`,
+    [...work.values, MAX_TOPICS],
   );
+}
+
+/** When a question was last added or attempted before the scope's period. */
+export async function findLastWorkBefore(
+  sql: SqlReader,
+  { period, subjectId }: ReportScope,
+): Promise<Instant | null> {
+  const subject = inSubject(subjectId);
+  const values = [startOf(period.first).toISOString(), ...subject.values];
+  const { at } = await getRow<{ at: Instant | null }>(
+    sql,
+    `SELECT MAX(at) AS at FROM (
+       SELECT MAX(created_at) AS at FROM questions WHERE created_at < ? AND ${subject.text}
+       UNION ALL
+       SELECT MAX(at) FROM attempts JOIN questions ON questions.id = question_id
+       WHERE at < ? AND ${subject.text}
+     )`,
+    [...values, ...values],
+  );
+  return at;
 }

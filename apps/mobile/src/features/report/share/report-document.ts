@@ -1,12 +1,11 @@
 import { html, type Html } from '@ramak/html';
 import { paperColors } from '@ramak/tokens';
-import { headlineFigures } from '@/application/calendar/week-figures';
 import { HAIRLINE, type PrintDocument } from '@/application/printing/print-document';
-import type { Tally } from '@/infrastructure/database/weekly-report';
 import type { Figure } from '@/shared/components/display/figures';
 import type { Language } from '@/shared/core/profile';
 import { translators } from '@/shared/i18n/translate';
-import { listsOf, type WeekReport } from '../week-report';
+import { figuresWithFreeStudy } from '../week-figures';
+import { listsOf, type Tally, type WeekReport } from '../week-report';
 
 // The bars are borders, because iOS prints no backgrounds.
 const CSS = `
@@ -20,11 +19,8 @@ const CSS = `
 
 export function reportDocument(report: WeekReport, language: Language): PrintDocument {
   const t = translators[language];
-  const title = `${t('home.weeklyReport')} · ${report.subject ?? t('common.allSubjects')}`;
-  const figures = [
-    ...headlineFigures(report.figures, t),
-    { label: t('common.freeStudy'), value: report.figures.freeAttempts },
-  ];
+  const title = `${t('home.weeklyReport')} · ${report.subject?.name ?? t('common.allSubjects')}`;
+  const figures = figuresWithFreeStudy(report.figures, t);
   const lists = listsOf(report).map(
     (list) => html`<h2>${t(list.title)}</h2>${talliesHtml(list.tallies)}`,
   );

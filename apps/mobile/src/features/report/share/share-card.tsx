@@ -2,15 +2,15 @@ import { palettes, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { headlineFigures } from '@/application/calendar/week-figures';
-import type { Tally } from '@/infrastructure/database/weekly-report';
 import { LeadCard } from '@/shared/components/display/card';
+import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Note, Text, TextScaleLimit } from '@/shared/components/display/text';
 import { sumOf } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
 import { TallyRows } from '../tally-rows';
-import type { WeekReport } from '../week-report';
+import { figuresWithFreeStudy } from '../week-figures';
+import type { Tally, WeekReport } from '../week-report';
 
 export const SHARE_CARD_SIZE = { width: 360, height: 450 };
 
@@ -27,43 +27,49 @@ function fittingRows(tallies: Tally[], restName: string): Tally[] {
 /** The report as a picture. It looks the same whatever the phone's theme and text size. */
 export function ShareCard({ report }: { report: WeekReport }): ReactNode {
   const { t } = useTranslation();
-  const figures = headlineFigures(report.figures, t);
-  const tallies = report.subject === null ? report.bySubject : report.byReason;
+  const { subject } = report;
 
   return (
     <SchemeContext value="light">
       <TextScaleLimit value={1}>
         <View style={styles.page}>
-          <LeadCard style={styles.fill}>
+          <LeadCard style={styles.card}>
             <View>
               <Text kind="overline" color="accent">
-                {report.dates}
+                {t('home.weeklyReport')}
               </Text>
-              <Text kind="headline" numberOfLines={1} adjustsFontSizeToFit>
-                {report.subject ?? t('common.allSubjects')}
-              </Text>
+              <View style={styles.title}>
+                {subject && <SubjectDot subjectId={subject.id} />}
+                <Text kind="heading" numberOfLines={2} style={styles.fill}>
+                  {subject?.name ?? t('common.allSubjects')}
+                </Text>
+              </View>
             </View>
             <View style={styles.figures}>
-              {figures.map((figure) => (
-                <View key={figure.label} style={styles.fill}>
-                  <Text
-                    kind="figure"
-                    color={figure === figures.at(-1) ? 'accent' : 'text'}
-                    numberOfLines={1}
-                    adjustsFontSizeToFit
-                  >
-                    {figure.value}
+              {figuresWithFreeStudy(report.figures, t).map(({ label, value }) => (
+                <View key={label} style={styles.fill}>
+                  <Text kind="headline" numberOfLines={1} adjustsFontSizeToFit>
+                    {value}
                   </Text>
-                  <Note>{figure.label}</Note>
+                  <Text kind="tag" color="textMuted">
+                    {label}
+                  </Text>
                 </View>
               ))}
             </View>
-            <TallyRows tallies={fittingRows(tallies, t('report.other'))} nameLines={1} />
+            <Text kind="overline" color="textHint">
+              {t(subject ? 'report.byReason' : 'report.bySubject')}
+            </Text>
+            <TallyRows
+              tallies={fittingRows(subject ? report.byReason : report.bySubject, t('report.other'))}
+              nameLines={1}
+            />
             <View style={styles.foot}>
               <AppMark />
-              <Text kind="overline" color="textMuted">
+              <Text kind="overline" color="textMuted" style={styles.fill}>
                 {t('common.appName')}
               </Text>
+              <Note>{report.dates}</Note>
             </View>
           </LeadCard>
         </View>
@@ -89,9 +95,11 @@ function AppMark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { ...SHARE_CARD_SIZE, padding: space.s20, backgroundColor: colors.page },
+  page: { ...SHARE_CARD_SIZE, padding: space.s16, backgroundColor: colors.page },
+  card: { flex: 1, gap: space.s8 },
   fill: { flex: 1 },
-  figures: { flexDirection: 'row', marginBottom: space.s4 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.s8 },
+  figures: { flexDirection: 'row', marginBottom: space.s8 },
   foot: {
     flexDirection: 'row',
     alignItems: 'center',

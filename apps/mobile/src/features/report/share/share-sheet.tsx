@@ -43,7 +43,7 @@ export function ShareSheet({
 
   async function shareFile(uri: string, extension: string, mimeType: string): Promise<void> {
     const name = fileNameFor(
-      `${t('home.weeklyReport')} ${report.subject ?? ''} ${report.dates}`,
+      `${t('home.weeklyReport')} ${report.subject?.name ?? ''} ${report.dates}`,
       extension,
     );
     await app.sharing.share({ uri, name, mimeType }).finally(() => discardFiles(app, [uri]));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readWeekFigures } from '@/infrastructure/database/weekly-report';
+import { weekFrom } from '@/shared/core/days';
 import { anApp, renderApp } from '@test/support/app';
 import { seedAttempt, seedQuestion, storedQuestions } from '@test/support/archive';
 import { instant } from '@test/support/builders';
@@ -65,7 +66,7 @@ describe('once the student says so', () => {
     await tap('Yes, fix their dates');
 
     expect(
-      await readWeekFigures(app.database, { monday: '2027-03-01', subjectId: null }),
+      await readWeekFigures(app.database, { period: weekFrom('2027-03-01'), subjectId: null }),
     ).toMatchObject({ added: 1, reviews: 1 });
   });
 });

@@ -1,0 +1,35 @@
+import { readLabels } from '@/application/labels/read-labels';
+import { standingOf, type Standing } from '@/application/progress/standing';
+import { listMostOpenTopics } from '@/infrastructure/database/progress';
+import type { SqlReader } from '@/infrastructure/ports/connection';
+import { nameOf } from '@/shared/core/labels';
+import type { Language } from '@/shared/core/profile';
+import { isCompleted, STAGES } from '@/shared/core/question';
+import type { QuestionFilter } from '@/shared/core/question-filter';
+
+const MAX_TOPICS = 3;
+/** Fewer open questions than this say little about a topic. */
+const MIN_OPEN_QUESTIONS = 3;
+
+const OPEN_STAGES = STAGES.filter((stage) => !isCompleted(stage));
+
+export interface WeakTopic {
+  subjectId: number;
+  /** The subject and the topic. */
+  name: string;
+  standing: Standing;
+  /** Finds its open questions. */
+  filter: Partial<QuestionFilter>;
+}
+
+export async function readWeakTopics(sql: SqlReader, language: Language): Promise<WeakTopic[]> {
+  const { subjects, reasons } = await readLabels(sql, language);
+  const groups = await listMostOpenTopics(sql, { minOpen: MIN_OPEN_QUESTIONS, limit: MAX_TOPICS });
+
+  return groups.map((group) => ({
+    subjectId: group.subjectId,
+    name: [nameOf(subjects, group.subjectId), group.topic].join(' · '),
+    standing: standingOf([group], reasons),
+    filter: { subjectId: group.subjectId, topics: [group.topic], stages: OPEN_STAGES },
+  }));
+}
