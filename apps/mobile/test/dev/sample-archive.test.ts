@@ -1,8 +1,9 @@
 import { Asset } from 'expo-asset';
+import { readWeakTopics } from '@/features/home/weak-topics';
 import { listSubjects } from '@/infrastructure/database/subjects';
 import { loadSampleArchive } from '../../dev/sample-archive/load';
 import { pictureBytes } from '../fakes/photos';
-import { storedQuestions } from '../support/archive';
+import { storedAttempts, storedQuestions } from '../support/archive';
 import { anApp } from '../support/launch';
 
 async function withSamples(language) {
@@ -29,4 +30,18 @@ test.each([
   const app = await withSamples(language);
 
   expect(await storedQuestions(app)).toContainEqual(expect.objectContaining({ topic }));
+});
+
+test('Home has three topics to work on', async () => {
+  const app = await withSamples('en');
+
+  expect(await readWeakTopics(app.database, 'en')).toHaveLength(3);
+});
+
+test('no attempt lies in the future', async () => {
+  const app = await withSamples('en');
+
+  const attempts = await storedAttempts(app);
+
+  expect(attempts.filter(({ at }) => new Date(at) > app.clock.now())).toEqual([]);
 });
