@@ -2,8 +2,8 @@ import { createWorksheet } from '@/application/worksheets/worksheets';
 import { listWorksheets } from '@/infrastructure/database/worksheets';
 import { createJob } from '@/shared/core/async/job';
 
-export function makeWorksheet(app, questions, title = 'Practice') {
-  return createWorksheet(app, { title, questions }, createJob());
+export function makeWorksheet(app, questions, title = 'Practice', job = createJob()) {
+  return createWorksheet(app, { title, questions, layout: 'twoPerPage' }, job);
 }
 
 export async function spendFreeWorksheets(app, question) {

@@ -1,44 +1,67 @@
 import type { Job } from '@/shared/core/async/job';
-import type { Question } from '@/shared/core/question';
+import type { Size } from '@/shared/core/canvas/geometry';
+import type { ShownPhoto } from '@/shared/core/question';
 import type { App } from '../app';
 import { failWith } from '../errors/failure';
+import { discardFiles } from '../files/stored-files';
 import { shownPhoto } from '../questions/shown-photo';
-import { PHOTO_BOX_MM, type PrintedQuestion } from './worksheet-document';
+import {
+  placedQuestions,
+  type PlacedQuestion,
+  type WorksheetPages,
+} from './layout/lay-out-worksheet';
 
 /** Android prints a blank page above about 14 MiB of HTML. With its text, a worksheet stays under 12. */
 const PHOTO_BUDGET_BYTES = 11.5 * 1024 * 1024;
 const RESOLUTIONS_DPI = [200, 160, 125, 90];
 const JPEG_QUALITY = 0.7;
-const MM_PER_INCH = 25.4;
+const POINTS_PER_INCH = 72;
 
-/** Makes the copies one at a time, and reports how many are done. */
+/**
+ * A JPEG in base64 for each question, at the size that it prints. The covers are in its pixels, so
+ * what they hide cannot be taken out of the PDF. Reports how many copies are done.
+ */
 export async function makePrintCopies(
   app: App,
-  questions: Question[],
+  pages: WorksheetPages,
   job: Job,
-): Promise<PrintedQuestion[]> {
+): Promise<string[]> {
+  const questions = placedQuestions(pages);
   const maxBytes = PHOTO_BUDGET_BYTES / questions.length;
-  const printed: PrintedQuestion[] = [];
+  const copies: string[] = [];
 
-  for (const question of questions) {
-    const jpegBase64 = await sharpestCopyWithin(app, question, maxBytes).catch(
-      failWith('worksheets.photoUnreadable', { number: printed.length + 1 }),
-    );
-    printed.push({ ...question, jpegBase64 });
-    job.report({ done: printed.length, total: questions.length });
+  for (const placed of questions) {
+    await job.checkpoint();
+    const { number } = placed;
+    const copy = makeCopy(app, placed, maxBytes);
+    copies.push(await copy.catch(failWith('worksheets.photoUnreadable', { number })));
+    job.report({ done: copies.length, total: questions.length });
   }
-  return printed;
+  return copies;
 }
 
-async function sharpestCopyWithin(app: App, question: Question, maxBytes: number): Promise<string> {
+async function makeCopy(app: App, placed: PlacedQuestion, maxBytes: number): Promise<string> {
+  const photo = shownPhoto(app.files, placed);
+  const cleaned =
+    placed.photo.needsCleaning && (await app.scanner.clean(photo.uri, 'clean', 'question'));
+  if (!cleaned) return sharpestCopyWithin(app, photo, placed.photoBox, maxBytes);
+  try {
+    return await sharpestCopyWithin(app, { ...photo, ...cleaned }, placed.photoBox, maxBytes);
+  } finally {
+    await discardFiles(app, [cleaned.uri]);
+  }
+}
+
+async function sharpestCopyWithin(
+  app: App,
+  photo: ShownPhoto,
+  points: Size,
+  maxBytes: number,
+): Promise<string> {
   for (const dpi of RESOLUTIONS_DPI) {
-    const toPixels = (mm: number): number => Math.round((mm * dpi) / MM_PER_INCH);
-    const box = { width: toPixels(PHOTO_BOX_MM.width), height: toPixels(PHOTO_BOX_MM.height) };
-    const copy = await app.photoProcessor.shrink(
-      shownPhoto(app.files, question),
-      box,
-      JPEG_QUALITY,
-    );
+    const toPixels = (length: number): number => Math.ceil((length * dpi) / POINTS_PER_INCH);
+    const box = { width: toPixels(points.width), height: toPixels(points.height) };
+    const copy = await app.scanner.flatten(photo, box, JPEG_QUALITY);
     if (copy.length <= maxBytes) return copy;
   }
   throw new Error('No copy of the photo is small enough to print.');

@@ -1,73 +1,75 @@
 import { html, type Html } from '@ramak/html';
-import { paperColors } from '@ramak/tokens';
-import { scaleToFit, type Size } from '@/shared/core/canvas/geometry';
-import { chunked } from '@/shared/core/lists';
+import type { Rect } from '@/shared/core/canvas/geometry';
 import type { Language } from '@/shared/core/profile';
-import type { Question } from '@/shared/core/question';
 import { lengthOf } from '@/shared/core/text';
 import { translators, type Translate } from '@/shared/i18n/translate';
-import { ENTRY_GAP, layOutAnswerKey, type KeyEntry } from './answer-key';
+import { ENTRY_GAP, type KeyEntry, type KeyPage } from './layout/answer-key';
+import type { PlacedQuestion, QuestionPage, WorksheetPages } from './layout/lay-out-worksheet';
+import { HEADER_HEIGHT, PAGE } from './layout/page';
 import { HAIRLINE, type PrintDocument } from './print-document';
 
-export const PHOTO_BOX_MM: Size = { width: 150, height: 99 };
-
-const QUESTIONS_PER_PAGE = 2;
 /** A longer title is set smaller, so that it still fits on two lines. */
 const LONG_TITLE = 50;
 
-// Header, body and footer total 244 mm. Older iPhones print CSS millimetres too large, so a
-// taller block would overflow onto an extra page there.
+// A CSS point is 7% larger on older iPhones than on other printers, so a page of fixed height would
+// either overflow there or end short everywhere else. All agree on the page's shape. So the height
+// comes from the width, as padding in percent does, and everything is placed in percent.
 const CSS = `
-  .page { display: flex; flex-direction: column; min-height: 244mm; }
+  .page { position: relative; padding-top: ${percentOf(PAGE.height, PAGE.width)}; }
   .page + .page { break-before: page; page-break-before: always; }
+  .page > * { position: absolute; }
+  header, footer, .key { left: 0; width: 100%; }
   header { display: flex; flex-direction: column; justify-content: space-between; }
-  header { height: 26mm; padding-bottom: 2mm; border-bottom: ${HAIRLINE}; }
-  h1.long { font-size: 13pt; }
-  footer { align-items: flex-end; height: 8mm; margin-top: auto; }
-  .slot { display: flex; align-items: flex-start; gap: 3mm; height: 105mm; padding-top: 4mm; }
-  .slot + .slot { border-top: ${HAIRLINE}; }
-  .number { width: 9mm; height: 9mm; border: ${HAIRLINE}; }
-  .number { font-size: 14pt; line-height: 8.6mm; text-align: center; }
-  .photo { position: relative; }
-  .photo > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
-  .key-title { padding-bottom: 3mm; border-bottom: ${HAIRLINE}; }
-  .key { padding-top: 5mm; }
-  .key > div { width: 48%; }
-  .entry { display: flex; padding-bottom: ${ENTRY_GAP}pt; break-inside: avoid; }
-  .entry > :first-child { flex: none; width: 8mm; }`;
+  header { top: 0; height: ${percentOf(HEADER_HEIGHT, PAGE.height)}; }
+  header, .key h1 { padding-bottom: 5pt; border-bottom: ${HAIRLINE}; }
+  footer { bottom: 0; }
+  .across { border-top: ${HAIRLINE}; }
+  .down { border-left: ${HAIRLINE}; }
+  .number { display: flex; align-items: center; justify-content: center; }
+  .number { border: ${HAIRLINE}; font-weight: bold; }
+  .key { top: 0; }
+  .columns { display: grid; gap: 6mm; padding-top: 5mm; }
+  .entry { display: flex; gap: 2mm; padding-bottom: ${ENTRY_GAP}pt; }
+  .entry > :first-child { flex: none; width: 6mm; text-align: right; }`;
 
-export interface PrintedQuestion extends Question {
-  jpegBase64: string;
+export interface PrintedWorksheet {
+  title: string;
+  pages: WorksheetPages;
+  /** A JPEG in base64 for each question, in the order of their numbers. */
+  copies: string[];
 }
 
 export function worksheetDocument(
-  title: string,
-  questions: PrintedQuestion[],
+  { title, pages, copies }: PrintedWorksheet,
   language: Language,
 ): PrintDocument {
   const t = translators[language];
-  const slots = questions.map((question, index) => slot(question, index + 1));
-  const questionPages = chunked(slots, QUESTIONS_PER_PAGE);
-  const answers = questions.map(({ correctAnswer }) => correctAnswer);
-  const keyPages = layOutAnswerKey(answers).map((columns) => keyPage(columns, t));
-
-  const pages = [...questionPages, ...keyPages].map(
-    (content, index, { length }) => html`
+  const contents = [
+    ...pages.questionPages.map((page) => questionPage(page, copies)),
+    ...pages.keyPages.map((page) => keyPage(page, t)),
+  ];
+  const sections = contents.map(
+    (content, index) => html`
       <section class="page">
-        ${index === 0 ? head(title, questions.length, t) : ''}
+        ${index === 0 ? header(title, copies.length, t) : ''}
         ${content}
         <footer class="spread small-print">
-          <span>${t('common.appName')}</span><span>${index + 1} / ${length}</span>
+          <span>${t('common.appName')}</span><span>${index + 1} / ${pages.pageCount}</span>
         </footer>
       </section>`,
   );
-  return { title, language, css: CSS, body: html`${pages}` };
+  return { title, language, css: CSS, body: html`${sections}` };
 }
 
-function head(title: string, count: number, t: Translate): Html {
+/** In points. */
+export function titleSize(title: string): number {
+  return lengthOf(title) > LONG_TITLE ? 13 : 18;
+}
+
+function header(title: string, count: number, t: Translate): Html {
   return html`
     <header>
-      <h1 class="${lengthOf(title) > LONG_TITLE ? 'long' : ''}">${title}</h1>
+      <h1 style="font-size: ${titleSize(title)}pt">${title}</h1>
       <p class="spread small-print">
         <span>${t('common.questions', { count })}</span>
         <span>${t('worksheets.nameBlank')} ${'_'.repeat(26)}</span>
@@ -76,28 +78,32 @@ function head(title: string, count: number, t: Translate): Html {
     </header>`;
 }
 
-function slot({ photo, jpegBase64 }: PrintedQuestion, number: number): Html {
-  const mmPerPixel = scaleToFit(photo, PHOTO_BOX_MM);
-  const covers = photo.covers.map(
-    ({ x, y, width, height }) =>
-      html`<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`,
-  );
+function questionPage({ questions, lines }: QuestionPage, copies: string[]): Html {
+  const questionHtml = ({ number, numberBox, photoBox }: PlacedQuestion): Html => html`
+    <div style="${placed(numberBox)}" class="number">${number}</div>
+    <img style="${placed(photoBox)}" src="data:image/jpeg;base64,${{ markup: copies[number - 1] ?? '' }}">`;
+  const lineHtml = (line: Rect): Html =>
+    html`<div style="${placed(line)}" class="${line.width > 0 ? 'across' : 'down'}"></div>`;
+  return html`${questions.map(questionHtml)}${lines.map(lineHtml)}`;
+}
+
+function keyPage({ columns, columnsAcross }: KeyPage, t: Translate): Html {
+  const entryHtml = ({ number, answer }: KeyEntry): Html =>
+    html`<p class="entry"><span>${number}.</span> <span>${answer}</span></p>`;
   return html`
-    <div class="slot">
-      <div class="number">${number}</div>
-      <div class="photo" style="width: ${photo.width * mmPerPixel}mm; height: ${photo.height * mmPerPixel}mm">
-        <img src="data:image/jpeg;base64,${{ markup: jpegBase64 }}">
-        <svg viewBox="0 0 1 1" preserveAspectRatio="none" fill="${paperColors.photoGround}">${covers}</svg>
+    <div class="key">
+      <h1>${t('worksheets.answerKey')}</h1>
+      <div class="columns" style="grid-template-columns: repeat(${columnsAcross}, 1fr)">
+        ${columns.map((entries) => html`<div>${entries.map(entryHtml)}</div>`)}
       </div>
     </div>`;
 }
 
-function keyPage(columns: KeyEntry[][], t: Translate): Html {
-  const entryHtml = ({ number, answer }: KeyEntry): Html =>
-    html`<p class="entry"><span>${number}.</span> <span>${answer}</span></p>`;
-  return html`
-    <h1 class="key-title">${t('worksheets.answerKey')}</h1>
-    <div class="key spread">
-      ${columns.map((entries) => html`<div>${entries.map(entryHtml)}</div>`)}
-    </div>`;
+function placed({ x, y, width, height }: Rect): string {
+  const across = `left: ${percentOf(x, PAGE.width)}; width: ${percentOf(width, PAGE.width)}`;
+  return `${across}; top: ${percentOf(y, PAGE.height)}; height: ${percentOf(height, PAGE.height)}`;
+}
+
+function percentOf(part: number, whole: number): string {
+  return `${((100 * part) / whole).toFixed(3)}%`;
 }

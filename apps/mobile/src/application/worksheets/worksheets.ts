@@ -5,15 +5,18 @@ import {
   spendQuota,
 } from '@/infrastructure/database/worksheets';
 import type { SqlReader } from '@/infrastructure/ports/connection';
-import type { Job } from '@/shared/core/async/job';
+import { logAs } from '@/infrastructure/ports/error-log';
+import { Cancellation, type Job } from '@/shared/core/async/job';
 import { dayOf, monthOf, type Day } from '@/shared/core/days';
 import type { Question } from '@/shared/core/question';
-import { freeWorksheetsLeft, type Worksheet } from '@/shared/core/worksheet';
+import { freeWorksheetsLeft, type Worksheet, type WorksheetLayout } from '@/shared/core/worksheet';
 import type { App } from '../app';
-import { Failure, failWith } from '../errors/failure';
+import { Failure } from '../errors/failure';
 import { discardFiles, removeFiles, withNewFiles } from '../files/stored-files';
+import { layOutWorksheet } from '../printing/layout/lay-out-worksheet';
+import { measureQuestions } from '../printing/measure-questions';
 import { makePrintCopies } from '../printing/print-copies';
-import { printDocument } from '../printing/print-document';
+import { printDocument, type PrintDocument } from '../printing/print-document';
 import { worksheetDocument } from '../printing/worksheet-document';
 
 /** Android can report success for a blank PDF, which is smaller than this. */
@@ -22,6 +25,7 @@ const MIN_PDF_BYTES = 5000;
 export interface WorksheetRequest {
   title: string;
   questions: Question[];
+  layout: WorksheetLayout;
 }
 
 export async function readFreeWorksheetsLeft(sql: SqlReader, today: Day): Promise<number> {
@@ -30,7 +34,7 @@ export async function readFreeWorksheetsLeft(sql: SqlReader, today: Day): Promis
 
 export async function createWorksheet(
   app: App,
-  { title, questions }: WorksheetRequest,
+  { title, questions, layout }: WorksheetRequest,
   job: Job,
 ): Promise<'created' | 'quotaUsedUp'> {
   const { isPro, language } = app.profile.getState();
@@ -38,9 +42,12 @@ export async function createWorksheet(
   const left = await readFreeWorksheetsLeft(app.database, dayOf(now));
   if (!isPro && left === 0) return 'quotaUsedUp';
 
-  const printed = await makePrintCopies(app, questions, job);
-  const pdfUri = await printDocument(app, worksheetDocument(title, printed, language)).catch(
-    failWith('worksheets.notPrinted'),
+  const pages = layOutWorksheet(await measureQuestions(app, questions, job), layout);
+  const copies = await makePrintCopies(app, pages, job);
+  const pdfUri = await printUnlessCancelled(
+    app,
+    worksheetDocument({ title, pages, copies }, language),
+    job,
   );
 
   await withNewFiles(app, async (newPath) => {
@@ -49,6 +56,7 @@ export async function createWorksheet(
     if (((await app.files.sizeOf(filePath)) ?? 0) < MIN_PDF_BYTES)
       throw new Failure('worksheets.notPrinted');
 
+    await job.checkpoint();
     await app.database.write(async (sql) => {
       const questionIds = questions.map(({ id }) => id);
       await insertWorksheet(sql, { title, filePath, questionIds, createdAt: now.toISOString() });
@@ -56,6 +64,20 @@ export async function createWorksheet(
     });
   });
   return 'created';
+}
+
+/** The printer cannot be stopped, so after a cancel its PDF is discarded when it arrives. */
+async function printUnlessCancelled(app: App, document: PrintDocument, job: Job): Promise<string> {
+  await job.checkpoint();
+  const printing = printDocument(app, document);
+  try {
+    return await job.waitFor(printing);
+  } catch (error) {
+    if (!(error instanceof Cancellation))
+      throw new Failure('worksheets.notPrinted', { cause: error });
+    printing.then((uri) => discardFiles(app, [uri]), logAs(app.errorLog, 'print after a cancel'));
+    throw error;
+  }
 }
 
 /** A deleted worksheet still counts against the monthly quota. */

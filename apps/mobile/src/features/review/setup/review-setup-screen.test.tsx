@@ -77,5 +77,5 @@ test('Print these takes only the due questions to Create PDF', async () => {
 
   await tap('Print these');
 
-  expect(screen.getByText('2 QUESTIONS')).toBeOnTheScreen();
+  expect(screen.getByText('2 questions')).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '@/application/calendar/today';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { useSelection } from '@/application/questions/selection';
 import { findQuestions } from '@/infrastructure/database/questions';
@@ -10,24 +9,21 @@ import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
+import type { Subject } from '@/shared/core/labels';
 import type { Question } from '@/shared/core/question';
 import { parseIds } from '@/shared/core/route-params';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
-import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { WorksheetForm } from './worksheet-form';
 
 interface Chosen {
   questions: Question[];
-  /** Set if all of the questions have the same subject. */
-  subject: string | undefined;
+  subjects: Subject[];
 }
 
 async function readChosen(sql: SqlReader, ids: number[]): Promise<Chosen> {
   const questions = ids.length > MAX_WORKSHEET_QUESTIONS ? [] : await findQuestions(sql, ids);
-  const subjects = await listSubjects(sql);
-  const shared = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
-  return { questions, subject: shared?.name };
+  return { questions, subjects: await listSubjects(sql) };
 }
 
 /** Prints the questions that the route names, or else the archive's selection. */
@@ -44,21 +40,13 @@ function FromSelection(): ReactNode {
 }
 
 function FromIds({ ids, onCreated }: { ids: number[]; onCreated?: () => void }): ReactNode {
-  const { t, language } = useTranslation();
-  const today = useToday();
+  const { t } = useTranslation();
   const query = useDatabaseQuery('chosen questions', readChosen, [ids]);
   if (!query.data) return <LoadingScreen query={query} />;
 
-  const { questions, subject = t('worksheets.mixedTitle') } = query.data;
-  if (questions.length > 0) {
-    return (
-      <WorksheetForm
-        questions={questions}
-        onCreated={onCreated}
-        suggestedTitle={`${subject} · ${formatDay(today, 'short', language)}`}
-      />
-    );
-  }
+  const { questions, subjects } = query.data;
+  if (questions.length > 0)
+    return <WorksheetForm chosen={questions} subjects={subjects} onCreated={onCreated} />;
   return (
     <Screen topBar={<TopBar exit="close" title={t('worksheets.create')} />}>
       <Column>

@@ -3,65 +3,86 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
+import { useToday } from '@/application/calendar/today';
 import { useAction } from '@/application/hooks/use-action';
-import { shownPhoto } from '@/application/questions/shown-photo';
+import { placedQuestions, tooSmallNumbers } from '@/application/printing/layout/lay-out-worksheet';
+import { useProfile } from '@/application/profile/profile';
 import { createWorksheet } from '@/application/worksheets/worksheets';
 import { Button } from '@/shared/components/controls/button';
+import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { TextField } from '@/shared/components/controls/text-field';
 import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
 import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Badge } from '@/shared/components/display/badge';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
-import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
 import { useToast } from '@/shared/components/overlays/toast';
-import { ThumbnailStrip } from '@/shared/components/photos/thumbnail-strip';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
+import type { Subject } from '@/shared/core/labels';
 import type { Question } from '@/shared/core/question';
 import { findNameProblem, normalizeText, TEXT_LIMITS } from '@/shared/core/text';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 import { useQuota, type Quota } from '../use-quota';
+import { LayoutChoice } from './layout-choice';
+import { QuestionsSheet } from './questions-sheet';
+import { usePreviews } from './use-previews';
 
 interface WorksheetFormProps {
-  questions: Question[];
-  suggestedTitle: string;
+  /** In the order of picking. */
+  chosen: Question[];
+  subjects: Subject[];
   onCreated?: () => void;
 }
 
-export function WorksheetForm({
-  questions,
-  suggestedTitle,
-  onCreated,
-}: WorksheetFormProps): ReactNode {
+export function WorksheetForm({ chosen, subjects, onCreated }: WorksheetFormProps): ReactNode {
   const app = useApp();
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
+  const today = useToday();
+  const { worksheetLayout: layout } = useProfile();
   const toast = useToast();
   const quota = useQuota();
   const progress = useProgress();
-  const [title, setTitle] = useState(suggestedTitle);
+  const sheet = useOverlay();
+  // Each is `null` until the student changes it.
+  const [typedTitle, setTypedTitle] = useState<string | null>(null);
+  const [arranged, setArranged] = useState<Question[] | null>(null);
 
+  const questions = arranged ?? chosen;
+  const previews = usePreviews(questions);
+  const tooSmall = previews ? tooSmallNumbers(previews[layout]) : [];
+
+  const subject = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
+  const title =
+    typedTitle ??
+    `${subject?.name ?? t('worksheets.mixedTitle')} · ${formatDay(today, 'short', language)}`;
   const titleProblem = findNameProblem(title, TEXT_LIMITS.worksheetTitle);
-  const guard = useLeaveGuard(title !== suggestedTitle, t('worksheets.leaveTitled'));
+  const guard = useLeaveGuard(
+    typedTitle !== null || arranged !== null,
+    t('worksheets.leaveChanged'),
+  );
 
-  function createWithProgress(): Promise<'created' | 'quotaUsedUp'> {
+  function createWithProgress(): Promise<'created' | 'quotaUsedUp' | 'cancelled'> {
     const options: ProgressOptions = {
       icon: 'document',
       title: t('worksheets.creating'),
       message: t('common.preparingPhotos'),
       finalMessage: t('worksheets.printing'),
     };
-    return progress.run(options, (job) =>
-      createWorksheet(app, { title: normalizeText(title), questions }, job),
+    return progress.runCancellable(options, (job) =>
+      createWorksheet(app, { title: normalizeText(title), questions, layout }, job),
     );
   }
 
   const create = useAction('create worksheet', async () => {
     if (titleProblem) return;
-    if (quota.isUsedUp || (await createWithProgress()) === 'quotaUsedUp') {
+    const outcome = quota.isUsedUp ? 'quotaUsedUp' : await createWithProgress();
+    if (outcome === 'cancelled') return;
+    if (outcome === 'quotaUsedUp') {
       router.navigate('/pro');
       return;
     }
@@ -96,16 +117,38 @@ export function WorksheetForm({
           limit={TEXT_LIMITS.worksheetTitle}
           value={title}
           error={titleProblem === 'blank' ? t('worksheets.titleNeeded') : null}
-          onChangeText={setTitle}
+          onChangeText={setTypedTitle}
         />
-        <Section title={t('common.questions', { count: questions.length })}>
-          <ThumbnailStrip
-            isNumbered
-            photos={questions.map((question) => shownPhoto(app.files, question))}
+        <LayoutChoice title={title} previews={previews} />
+        {tooSmall.length > 0 && (
+          <Banner
+            kind="info"
+            message={t('worksheets.tooSmall', {
+              count: tooSmall.length,
+              numbers: tooSmall.join(', '),
+            })}
           />
-          <Note>{t('worksheets.layout')}</Note>
-        </Section>
+        )}
+        <RowGroup>
+          <LinkRow
+            label={t('common.questions', { count: questions.length })}
+            value={t('worksheets.arrangeHint')}
+            onPress={sheet.open}
+          />
+        </RowGroup>
+        <Note>{t('worksheets.paper')}</Note>
+        {previews && placedQuestions(previews[layout]).some(({ photo }) => photo.needsCleaning) && (
+          <Note>{t('worksheets.cleanedInPrint')}</Note>
+        )}
       </Column>
+      <QuestionsSheet
+        overlay={sheet}
+        questions={questions}
+        subjects={subjects}
+        tooSmall={tooSmall}
+        onChange={setArranged}
+        onReset={arranged && (() => setArranged(null))}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { corners, space } from '@ramak/tokens';
+import { corners } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShownPhoto } from '@/shared/core/question';
@@ -13,25 +13,15 @@ interface ThumbnailStripProps {
   photos: ShownPhoto[];
   /** How many questions there are, if more than the photos shown. */
   total?: number;
-  isNumbered?: boolean;
 }
 
-export function ThumbnailStrip({
-  photos,
-  total = photos.length,
-  isNumbered,
-}: ThumbnailStripProps): ReactNode {
+export function ThumbnailStrip({ photos, total = photos.length }: ThumbnailStripProps): ReactNode {
   const colors = useColors();
   return (
     <HorizontalList>
       {photos.map((photo, index) => (
-        <View key={index} aria-hidden style={styles.item}>
+        <View key={index} aria-hidden>
           <Photo photo={photo} style={THUMBNAIL} />
-          {isNumbered && (
-            <Text kind="count" color="textMuted" isCentered>
-              {index + 1}
-            </Text>
-          )}
         </View>
       ))}
       {total > photos.length && (
@@ -44,7 +34,6 @@ export function ThumbnailStrip({
 }
 
 const styles = StyleSheet.create({
-  item: { gap: space.s4 },
   rest: {
     ...THUMBNAIL,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { createJob } from './job';
+import { Cancellation, createJob } from './job';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -19,4 +19,13 @@ test('a job that has just yielded carries straight on', async () => {
   job.checkpoint();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a cancel ends the wait for work that cannot be stopped', async () => {
+  const job = createJob();
+  const waiting = job.waitFor(new Promise(() => undefined));
+
+  job.cancel();
+
+  await expect(waiting).rejects.toThrow(Cancellation);
 });

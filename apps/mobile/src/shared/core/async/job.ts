@@ -14,12 +14,15 @@ export interface Job {
   report: (steps: StepCount) => void;
   /** Lets the screen draw. After a cancel it throws `Cancellation`. */
   checkpoint: () => Promise<void>;
+  /** Waits for work that cannot be stopped, but throws `Cancellation` as soon as there is a cancel. */
+  waitFor: <Value>(work: Promise<Value>) => Promise<Value>;
   cancel: () => void;
 }
 
 export function createJob(onProgress?: (steps: StepCount) => void): Job {
   let isCancelled = false;
   let lastYield = performance.now();
+  let stopWaiting: (() => void) | undefined;
 
   return {
     report: (steps) => onProgress?.(steps),
@@ -30,8 +33,15 @@ export function createJob(onProgress?: (steps: StepCount) => void): Job {
       }
       if (isCancelled) throw new Cancellation();
     },
+    waitFor: (work) =>
+      new Promise((resolve, reject) => {
+        stopWaiting = () => reject(new Cancellation());
+        if (isCancelled) stopWaiting();
+        work.then(resolve, reject);
+      }),
     cancel() {
       isCancelled = true;
+      stopWaiting?.();
     },
   };
 }
