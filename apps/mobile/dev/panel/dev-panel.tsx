@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { App } from '@/application/app';
 import { refreshToday } from '@/application/calendar/today';
 import { loadSampleArchive } from '../sample-archive/load';
+import { openSamplePages } from '../sample-pages/open';
 import { BILLING_MODES, type FakeBilling } from '../stand-ins/billing';
 import type { MovableClock } from '../stand-ins/clock';
 import { eraseApp } from './erase-app';
@@ -41,6 +42,7 @@ export function DevPanel({ app, clock, billing }: DevPanelProps): ReactNode {
     <SafeAreaView testID="dev-panel" edges={['bottom']} style={styles.panel}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <PanelButton label="Sample archive" onPress={() => loadSampleArchive(app)} />
+        <PanelButton label="Sample pages" onPress={() => openSamplePages(app)} />
         <PanelButton label="+1 day" onPress={() => advance(1)} />
         <PanelButton label="+1 week" onPress={() => advance(7)} />
         <PanelButton label="Reset app" onPress={reset} />

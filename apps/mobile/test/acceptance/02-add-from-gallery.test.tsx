@@ -9,9 +9,11 @@ test('three gallery photos become three wrong questions, each with its own answe
 
   await pickPhotos(app, {}, {}, {});
   await tap('Math');
-  await type('Correct answer (optional)', '12', 0);
-  await type('Correct answer (optional)', 'x = 3', 1);
-  await type('Correct answer (optional)', 'B', 2);
+  for (const [index, answer] of ['12', 'x = 3', 'B'].entries()) {
+    await tap(`Question ${index + 1}, no answer yet`);
+    await tap('Type the answer');
+    await type('Correct answer (optional)', answer);
+  }
   await tap('Save 3 questions');
 
   expect(await storedQuestions(app)).toMatchObject([

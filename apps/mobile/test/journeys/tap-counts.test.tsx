@@ -4,7 +4,7 @@ import { anApp, renderApp } from '../support/app';
 import { seedQuestion, seedQuestions, storedAttempts, storedQuestions } from '../support/archive';
 import { drag, layOutCanvas } from '../support/canvas';
 import { pickPhotos, startReview } from '../support/journeys';
-import { countTaps, tap, tapEach } from '../support/student';
+import { countTaps, tap } from '../support/student';
 import { drawWholeLists } from '../support/whole-lists';
 import { makeWorksheet, printedAnswerKey } from '../support/worksheets';
 
@@ -51,7 +51,7 @@ test('30 camera questions with their answers take at most 70 taps', async () => 
     for (let shot = 0; shot < 30; shot += 1) await tap('Take photo');
     await tap('Done (30)');
     await tap('Math');
-    await tapEach('C');
+    for (let question = 0; question < 30; question += 1) await tap('C');
     await tap('Save 30 questions');
   });
 
@@ -64,9 +64,8 @@ test('the six questions of a page take at most 18 taps beside their six drags', 
 
   const taps = await countTaps(async () => {
     await pickPhotos(app, { width: 3000, height: 4000 });
-    await tap('Crop');
-    await layOutCanvas();
     await tap('Split');
+    await layOutCanvas();
     for (const x of [30, 185]) {
       for (const y of [50, 185, 320])
         drag([
@@ -76,7 +75,7 @@ test('the six questions of a page take at most 18 taps beside their six drags', 
     }
     await tap('Use 6 questions');
     await tap('Math');
-    await tapEach('E');
+    for (let question = 0; question < 6; question += 1) await tap('E');
     await tap('Save 6 questions');
   });
 

@@ -1,20 +1,33 @@
 import type { OriginalPhoto } from '@/infrastructure/ports/photos';
+import type { PhotoTarget } from '@/shared/core/draft/draft';
 import {
+  framedWhole,
   newDraftPage,
   newDraftPhoto,
   newDraftQuestion,
+  uncroppedRecipe,
   type DraftPage,
-  type PhotoTarget,
-} from '@/shared/core/draft';
+  type DraftPhoto,
+  type DraftQuestion,
+} from '@/shared/core/draft/records';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
-import { discardFiles } from '../files/stored-files';
-import { changeFields, changeQuestion, removePhoto, requireRoom, roomLeft } from './change-draft';
+import { discardFiles, removeFiles } from '../files/stored-files';
+import {
+  batchFull,
+  changeQuestion,
+  removePhoto,
+  removeSolution,
+  roomLeft,
+  setQuestionIds,
+} from './change-draft';
 import { copyIntoDraft } from './draft-files';
 import type { DraftStore } from './draft-store';
-import { cropPhotos, putPreparedPhoto, queuePhotos } from './prepare-photos';
+import { framesOnlyOf, removeFrames } from './edit-page';
+import { queuePhotos } from './prepare-photos';
+import { preparePhotos } from './scan-photos';
 
-type Slot = Exclude<PhotoTarget, { slot: 'new' }>;
+type Slot = Extract<PhotoTarget, { questionId: number }>;
 
 /** Resolves with whether any photo was picked. */
 export async function pickDraftPhotos(
@@ -22,10 +35,14 @@ export async function pickDraftPhotos(
   store: DraftStore,
   target: PhotoTarget,
 ): Promise<boolean> {
-  if (target.slot === 'new') requireRoom(store, 1);
+  if (pickLimit(store, target) < 1) throw batchFull();
   const originals = await openPicker(app, store, target);
   await addDraftPhotos(app, store, target, originals);
   return originals.length > 0;
+}
+
+function pickLimit(store: DraftStore, target: PhotoTarget): number {
+  return 'questionId' in target ? 1 : roomLeft(store);
 }
 
 async function openPicker(
@@ -36,7 +53,7 @@ async function openPicker(
   try {
     store.state.setState({ pickTarget: target });
     await store.writer.flush();
-    return await app.photoPicker.pick(target.slot === 'new' ? roomLeft(store) : 1);
+    return await app.photoPicker.pick(pickLimit(store, target));
   } finally {
     store.state.setState({ pickTarget: null });
   }
@@ -54,8 +71,8 @@ export async function addDraftPhotos(
 
   store.state.setState(({ addingCount }) => ({ addingCount: addingCount + 1 }));
   try {
-    if (target.slot === 'new') await addAsQuestions(app, store, originals);
-    else await fillSlot(app, store, target, first);
+    if ('questionId' in target) await fillSlot(app, store, target, first);
+    else await addPages(app, store, target.slot === 'new' ? 'question' : 'wholePage', originals);
   } finally {
     store.state.setState(({ addingCount }) => ({ addingCount: addingCount - 1 }));
     await discardFiles(
@@ -65,22 +82,50 @@ export async function addDraftPhotos(
   }
 }
 
-async function addAsQuestions(
+/** Each page joins the draft as soon as it is copied. Scanning would slow the copying, so it comes after. */
+async function addPages(
   app: App,
   store: DraftStore,
+  role: DraftPage['role'],
   originals: OriginalPhoto[],
 ): Promise<void> {
-  requireRoom(store, originals.length);
-  const pages: DraftPage[] = [];
-  for (const original of originals) pages.push(await copyAsPage(app, store, original));
+  if (originals.length > roomLeft(store)) throw batchFull();
+  const photos: DraftPhoto[] = [];
+  try {
+    for (const original of originals) {
+      const page = await copyAsPage(app, store, role, original);
+      if (store.state.getState().isClosed) {
+        await removeFiles(app, [page.path]);
+        return;
+      }
 
-  const photos = pages.map((page) => newDraftPhoto(store.newId(), page.id));
-  const questions = photos.map((photo) => newDraftQuestion(store.newId(), photo.id));
-  pages.forEach(store.pages.put);
-  queuePhotos(app, store, photos);
-  questions.forEach(store.questions.put);
-  const { questionIds } = store.state.getState();
-  changeFields(store, { questionIds: [...questionIds, ...questions.map(({ id }) => id)] });
+      const photo = newDraftPhoto(
+        store.newId(),
+        uncroppedRecipe(page.id, store.state.getState().look),
+      );
+      photos.push(photo);
+      store.photos.put(photo);
+      if (role === 'wholePage') addWholePage(store, page, photo.id);
+      else addQuestion(store, page, photo.id);
+    }
+  } finally {
+    queuePhotos(app, store, photos);
+  }
+}
+
+function addWholePage(store: DraftStore, page: DraftPage, previewPhotoId: number): void {
+  store.pages.put({ ...page, previewPhotoId });
+  store.state.setState(({ wholePageIds, openPageId }) => ({
+    wholePageIds: [...wholePageIds, page.id],
+    openPageId: openPageId ?? page.id,
+  }));
+}
+
+function addQuestion(store: DraftStore, page: DraftPage, photoId: number): void {
+  const question = newDraftQuestion(store.newId(), photoId);
+  store.pages.put(framedWhole(page, question.id));
+  store.questions.put(question);
+  setQuestionIds(store, [...store.state.getState().questionIds, question.id]);
 }
 
 /** The new photo is read first, so that a bad file leaves the slot as it was. */
@@ -90,21 +135,44 @@ async function fillSlot(
   { slot, questionId }: Slot,
   original: OriginalPhoto,
 ): Promise<void> {
-  const page = await copyAsPage(app, store, original);
-  const whole = newDraftPhoto(store.newId(), page.id);
-  const [photo] = await store.decodeQueue(() => cropPhotos(app, store, page, [whole]));
+  const page = await copyAsPage(app, store, slot === 'photo' ? 'question' : 'solution', original);
+  const look = slot === 'photo' ? store.state.getState().look : 'clean';
+  const whole = newDraftPhoto(store.newId(), uncroppedRecipe(page.id, look));
+  const { view, photos } = await store.decodeQueue(() => preparePhotos(app, store, page, [whole]));
+  const [photo] = photos;
   const question = store.questions.find(questionId);
   if (!photo || !question) return;
   if (photo.status === 'failed') {
     throw photo.problem === 'diskFull' ? new Failure('failure.diskFull') : unreadable(original);
   }
 
-  const field = slot === 'photo' ? 'photoId' : 'solutionId';
-  const replacedId = question[field];
-  store.pages.put(page);
-  putPreparedPhoto(store, photo);
-  changeQuestion(store, questionId, { [field]: photo.id });
-  if (replacedId !== null) removePhoto(store, replacedId);
+  store.photos.put(photo);
+  if (slot === 'photo') setPhoto(store, question, { ...page, ...view }, photo.id);
+  else setSolution(store, question, { ...page, ...view }, photo.id);
+}
+
+function setPhoto(
+  store: DraftStore,
+  question: DraftQuestion,
+  page: DraftPage,
+  photoId: number,
+): void {
+  const { position } = store.pages.get(store.photos.get(question.photoId).pageId);
+  removeFrames(store, framesOnlyOf(store, question.id));
+  store.pages.put(framedWhole({ ...page, position }, question.id));
+  changeQuestion(store, question.id, { photoId });
+  removePhoto(store, question.photoId);
+}
+
+function setSolution(
+  store: DraftStore,
+  question: DraftQuestion,
+  page: DraftPage,
+  solutionId: number,
+): void {
+  removeSolution(store, question.id);
+  store.pages.put(framedWhole(page, null));
+  changeQuestion(store, question.id, { solutionId });
 }
 
 function unreadable({ fileName }: OriginalPhoto): Failure {
@@ -115,8 +183,9 @@ function unreadable({ fileName }: OriginalPhoto): Failure {
 async function copyAsPage(
   app: App,
   store: DraftStore,
+  role: DraftPage['role'],
   { uri, fileName }: OriginalPhoto,
 ): Promise<DraftPage> {
   const path = await copyIntoDraft(app, store.kind, 'original', uri);
-  return { ...newDraftPage(store.newId(), path), fileName };
+  return { ...newDraftPage(store.newId(), role, path), fileName };
 }

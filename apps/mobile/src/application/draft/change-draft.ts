@@ -1,11 +1,13 @@
-import { MAX_DRAFT_QUESTIONS, type DraftFields, type DraftQuestion } from '@/shared/core/draft';
+import { clamp } from '@/shared/core/canvas/geometry';
+import { MAX_DRAFT_QUESTIONS, type DraftFields, type DraftLabels } from '@/shared/core/draft/draft';
+import type { DraftQuestion } from '@/shared/core/draft/records';
 import { Failure } from '../errors/failure';
-import type { DraftStore } from './draft-store';
+import { openIndexOf, type DraftStore } from './draft-store';
 import { clearFailure } from './prepare-photos';
 
 export function changeFields(
   store: DraftStore,
-  fields: Partial<Pick<DraftFields, 'subject' | 'topic' | 'reasonId' | 'questionIds'>>,
+  fields: Partial<DraftLabels & Pick<DraftFields, 'source' | 'look'>>,
 ): void {
   store.state.setState({ ...fields, isTouched: true });
 }
@@ -19,38 +21,46 @@ export function changeQuestion(
   store.state.setState({ isTouched: true });
 }
 
-export function removeQuestion(store: DraftStore, id: number): void {
-  const question = store.questions.find(id);
-  if (!question) return;
+export function openQuestion(store: DraftStore, id: number): void {
+  store.state.setState({ openQuestionId: id });
+}
 
+/** The last question stays open. */
+export function openQuestionAfter(store: DraftStore, id: number): void {
   const { questionIds } = store.state.getState();
-  changeFields(store, { questionIds: questionIds.filter((other) => other !== id) });
-  store.questions.remove(id);
-  removePhoto(store, question.photoId);
-  if (question.solutionId !== null) removePhoto(store, question.solutionId);
+  openQuestion(store, questionIds[questionIds.indexOf(id) + 1] ?? id);
+}
+
+/** If the open question is not among these, the one in its place opens. */
+export function setQuestionIds(store: DraftStore, questionIds: number[]): void {
+  store.state.setState((state) => {
+    const openQuestionId =
+      questionIds.find((id) => id === state.openQuestionId) ??
+      questionIds[clamp(openIndexOf(state), 0, questionIds.length - 1)] ??
+      null;
+    return { questionIds, openQuestionId, isTouched: true };
+  });
 }
 
 export function removeSolution(store: DraftStore, questionId: number): void {
   const { solutionId } = store.questions.get(questionId);
   if (solutionId === null) return;
   changeQuestion(store, questionId, { solutionId: null });
+  store.pages.remove(store.photos.get(solutionId).pageId);
   removePhoto(store, solutionId);
 }
 
-/** A page goes with its last photo. */
 export function removePhoto(store: DraftStore, id: number): void {
-  const { pageId } = store.photos.get(id);
   clearFailure(store, id);
   store.photos.remove(id);
-  if (!store.photos.all().some((photo) => photo.pageId === pageId)) store.pages.remove(pageId);
 }
 
+/** How many more photos the draft takes. */
 export function roomLeft(store: DraftStore): number {
-  return MAX_DRAFT_QUESTIONS - store.state.getState().questionIds.length;
+  const { questionIds, wholePageIds } = store.state.getState();
+  return MAX_DRAFT_QUESTIONS - Math.max(questionIds.length, wholePageIds.length);
 }
 
-export function requireRoom(store: DraftStore, count: number): void {
-  if (count > roomLeft(store)) {
-    throw new Failure('draft.batchFull', { values: { limit: MAX_DRAFT_QUESTIONS } });
-  }
+export function batchFull(): Failure {
+  return new Failure('draft.batchFull', { values: { limit: MAX_DRAFT_QUESTIONS } });
 }

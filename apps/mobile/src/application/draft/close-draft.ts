@@ -1,5 +1,6 @@
 import { deleteDraftRow } from '@/infrastructure/database/drafts';
 import { logAs } from '@/infrastructure/ports/error-log';
+import { nextChange } from '@/shared/core/async/next-change';
 import type { App } from '../app';
 import { removeDraftFiles } from './draft-files';
 import { hasUnsavedWork, type DraftStore } from './draft-store';
@@ -30,4 +31,10 @@ export async function closeDraft(app: App, store: DraftStore): Promise<void> {
   store.state.setState({ isClosed: true });
   const isKept = state.pickTarget !== null || (store.kind === 'new' && hasUnsavedWork(state));
   await (isKept ? store.writer.stop() : discardDraft(app, store));
+}
+
+/** Resolves once every picked photo has been copied in, and the draft is stored. */
+export async function keepDraft(store: DraftStore): Promise<void> {
+  while (store.state.getState().addingCount > 0) await nextChange(store.state);
+  await store.writer.flush();
 }

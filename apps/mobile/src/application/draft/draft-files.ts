@@ -3,7 +3,7 @@
  * when a draft is saved or discarded, so a stored draft never names a file that is gone.
  */
 import { findDraftFields } from '@/infrastructure/database/drafts';
-import type { DraftKind } from '@/shared/core/draft';
+import type { DraftKind } from '@/shared/core/draft/draft';
 import type { App } from '../app';
 import { removeFiles } from '../files/stored-files';
 
@@ -46,4 +46,8 @@ export async function removeDraftFiles(app: App, kind: DraftKind): Promise<void>
     app,
     paths.filter((path) => path.startsWith(prefixOf(kind))),
   );
+}
+
+export function isDraftFile(path: string): boolean {
+  return path.startsWith(`${DRAFT_FOLDER}/`);
 }

@@ -5,10 +5,8 @@ import {
   type Draft,
   type DraftFields,
   type DraftKind,
-  type DraftPage,
-  type DraftPhoto,
-  type DraftQuestion,
-} from '@/shared/core/draft';
+} from '@/shared/core/draft/draft';
+import type { DraftPage, DraftPhoto, DraftQuestion } from '@/shared/core/draft/records';
 import type { App } from '../app';
 import { createDraftWriter, type DraftWriter } from './draft-writer';
 import { createRecordMap, type RecordMap } from './record-map';
@@ -21,6 +19,7 @@ export interface DraftState extends DraftFields {
   addingCount: number;
   waitingCount: number;
   failedPhotoIds: number[];
+  wholePageIds: number[];
 }
 
 /** An open draft. Every change to its state or its records is stored. */
@@ -32,7 +31,7 @@ export interface DraftStore {
   questions: RecordMap<DraftQuestion>;
   newId: () => number;
   writer: DraftWriter;
-  /** The ids of the photos to prepare, with one entry for each page. */
+  /** The ids of the photos to prepare, grouped so that each group needs one call to the scanner. */
   waitingGroups: number[][];
   /** A decoded page can take 200 MB, so pages are decoded one at a time. */
   decodeQueue: SerialQueue;
@@ -40,6 +39,7 @@ export interface DraftStore {
 
 export function createDraftStore(app: App, { fields, records }: Draft): DraftStore {
   const kind = draftKindOf(fields.editedId);
+  const storedPages = records.filter((record) => record.kind === 'page');
   const storedPhotos = records.filter((record) => record.kind === 'photo');
   let lastId = Math.max(0, ...records.map(({ id }) => id));
 
@@ -52,6 +52,7 @@ export function createDraftStore(app: App, { fields, records }: Draft): DraftSto
     isClosed: false,
     addingCount: 0,
     waitingCount: 0,
+    wholePageIds: storedPages.filter(({ role }) => role === 'wholePage').map(({ id }) => id),
     failedPhotoIds: storedPhotos.filter(({ status }) => status === 'failed').map(({ id }) => id),
   }));
   const writer = createDraftWriter(app, kind, {
@@ -61,10 +62,7 @@ export function createDraftStore(app: App, { fields, records }: Draft): DraftSto
   const store: DraftStore = {
     kind,
     state,
-    pages: createRecordMap(
-      records.filter((record) => record.kind === 'page'),
-      writer.onRecordChange,
-    ),
+    pages: createRecordMap(storedPages, writer.onRecordChange),
     photos: createRecordMap(storedPhotos, writer.onRecordChange),
     questions: createRecordMap(
       records.filter((record) => record.kind === 'question'),
@@ -85,13 +83,27 @@ export function hasUnsavedWork({
   isClosed,
   addingCount,
   questionIds,
+  wholePageIds,
   topic,
 }: DraftState): boolean {
   if (isClosed) return false;
-  if (addingCount > 0) return true;
+  if (addingCount > 0 || wholePageIds.length > 0) return true;
   return editedId === null ? questionIds.length > 0 || topic !== '' : isTouched;
 }
 
 export function orderedQuestions(store: DraftStore): DraftQuestion[] {
   return store.state.getState().questionIds.map(store.questions.get);
+}
+
+/** The pages that hold questions, in reading order. */
+export function questionPages(store: DraftStore): DraftPage[] {
+  return store.pages
+    .all()
+    .filter(({ role }) => role !== 'solution')
+    .sort((one, other) => one.position - other.position);
+}
+
+/** -1 while the draft has no question. */
+export function openIndexOf({ questionIds, openQuestionId }: DraftState): number {
+  return openQuestionId === null ? -1 : questionIds.indexOf(openQuestionId);
 }

@@ -7,7 +7,8 @@ import {
 } from '@/infrastructure/database/drafts';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
-import type { DraftFields, DraftKind, DraftRecord } from '@/shared/core/draft';
+import type { DraftFields, DraftKind } from '@/shared/core/draft/draft';
+import type { DraftRecord } from '@/shared/core/draft/records';
 import type { App } from '../app';
 
 /** Keeps the database in step with an open draft. Changes made together share one transaction. */

@@ -1,32 +1,27 @@
+import { countDraftQuestions } from '@/infrastructure/database/drafts';
 import { createJob } from '@/shared/core/async/job';
-import { NEW_QUESTIONS } from '@/shared/core/draft';
+import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { pictureBytes } from '@test/fakes/photos';
 import { storedQuestions } from '@test/support/archive';
+import { aDraftOf, openDraft } from '@test/support/drafts';
 import { describeFailingWrites } from '@test/support/failing-writes';
 import { anApp, relaunch } from '@test/support/launch';
 import { pickDraftPhotos } from './add-photos';
-import { changeFields, changeQuestion, removeQuestion } from './change-draft';
-import { discardDraft } from './close-draft';
-import { createDraftStore, orderedQuestions } from './draft-store';
-import { readDraft, resumePreparing } from './open-draft';
+import { changeQuestion } from './change-draft';
+import { closeDraft, discardDraft, keepDraft } from './close-draft';
+import { orderedQuestions } from './draft-store';
+import { removeQuestion } from './edit-page';
+import { resumePreparing } from './open-draft';
 import { prepareWaitingPhotos } from './prepare-photos';
 import { saveDraft } from './save-draft';
 
 jest.useFakeTimers();
 
-async function openDraft(app) {
-  return createDraftStore(app, await readDraft(app.database, null));
-}
-
 /** A stored draft of prepared questions, each answered with A. */
 async function aDraft(questionCount) {
-  const app = await anApp();
-  const store = await openDraft(app);
-  app.photoPicker.willPick(...Array(questionCount).fill({}));
-  await pickDraftPhotos(app, store, NEW_QUESTIONS);
-  await prepareWaitingPhotos(app, store);
+  const { app, store } = await aDraftOf(Array(questionCount).fill({}));
   const { questionIds } = store.state.getState();
-  changeFields(store, { subject: 'Math' });
+
   for (const id of questionIds) changeQuestion(store, id, { answer: 'A' });
   await store.writer.flush();
   return { app, store, questionIds };
@@ -64,8 +59,8 @@ describeFailingWrites(
 test('a kill while a change is stored loses only that change', async () => {
   expect.hasAssertions();
 
-  const launches = await killAtEachWrite(({ store, questionIds }) => {
-    removeQuestion(store, questionIds[0]);
+  const launches = await killAtEachWrite(({ app, store, questionIds }) => {
+    removeQuestion(app, store, questionIds[0]);
     return store.writer.flush();
   });
 
@@ -111,7 +106,7 @@ test('a keystroke writes no more in a batch of 200 than in one of 20', async () 
 
 test('a photo that kills the app whenever it is decoded is given up on', async () => {
   const app = await anApp();
-  app.photoProcessor.crop = () => new Promise(() => undefined);
+  app.scanner.scan = () => new Promise(() => undefined);
   app.photoPicker.willPick({});
   let store = await openDraft(app);
   await pickDraftPhotos(app, store, NEW_QUESTIONS);
@@ -157,5 +152,45 @@ describe('a photo that there was no space to prepare', () => {
     app.files.setFreeBytes(2 ** 34);
 
     expect(await saveDraft(app, store, createJob())).toBe(2);
+  });
+});
+
+describe('while the second of two picked photos is being copied', () => {
+  async function aDraftHalfCopied() {
+    const app = await anApp();
+    const store = await openDraft(app);
+    const { copyIn } = app.files;
+    jest.spyOn(app.files, 'copyIn').mockImplementation(async (uri, path) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      await copyIn(uri, path);
+    });
+    app.photoPicker.willPick({}, {});
+    void pickDraftPhotos(app, store, NEW_QUESTIONS);
+    await jest.advanceTimersByTimeAsync(1500);
+    return { app, store };
+  }
+
+  test('the first is stored already', async () => {
+    const { app } = await aDraftHalfCopied();
+
+    expect(await countDraftQuestions(app.database)).toBe(1);
+  });
+
+  test('keeping the draft waits for it', async () => {
+    const { app, store } = await aDraftHalfCopied();
+
+    void keepDraft(store).then(() => closeDraft(app, store));
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await countDraftQuestions(app.database)).toBe(2);
+  });
+
+  test('discarding the draft leaves no file', async () => {
+    const { app, store } = await aDraftHalfCopied();
+
+    await discardDraft(app, store);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(app.files.paths()).toEqual([]);
   });
 });

@@ -1,97 +1,143 @@
-import { shallow } from 'zustand/shallow';
-import type { Region } from '@/shared/core/canvas/geometry';
+/** A draft's questions follow the frames on its pages. */
+import { MAX_DRAFT_QUESTIONS } from '@/shared/core/draft/draft';
 import {
-  newDraftPhoto,
+  groupFrames,
+  placedFrames,
+  type FrameGroup,
+  type PlacedFrame,
+} from '@/shared/core/draft/frame-groups';
+import {
   newDraftQuestion,
   type DraftPhoto,
   type DraftQuestion,
-} from '@/shared/core/draft';
+  type PageEdit,
+} from '@/shared/core/draft/records';
 import type { App } from '../app';
-import {
-  changeFields,
-  changeQuestion,
-  removePhoto,
-  removeQuestion,
-  requireRoom,
-} from './change-draft';
-import { orderedQuestions, type DraftStore } from './draft-store';
+import { batchFull, removePhoto, removeSolution, setQuestionIds } from './change-draft';
+import { photoFrom, remakePhoto } from './change-photo';
+import { orderedQuestions, questionPages, type DraftStore } from './draft-store';
 import { queuePhotos } from './prepare-photos';
 
-export interface PageFrame extends Region {
-  /** The draft question that it crops. A frame just drawn has none. */
-  questionId?: number;
+/** The questions that the draft would have after this edit. */
+export function groupsAfter(store: DraftStore, pageId: number, { frames }: PageEdit): FrameGroup[] {
+  const pages = questionPages(store).map((page) =>
+    page.id === pageId ? { ...page, frames } : page,
+  );
+  return groupFrames(placedFrames(pages));
 }
 
-/** The frames and the covers are regions of the whole page, after it has been turned. */
-export interface PageEdit {
-  quarterTurns: number;
-  frames: PageFrame[];
-  covers: Region[];
+function groupsOf(store: DraftStore): FrameGroup[] {
+  return groupFrames(placedFrames(questionPages(store)));
 }
 
-export function readPageEdit(store: DraftStore, pageId: number): PageEdit {
-  const { quarterTurns, covers } = store.pages.get(pageId);
-  const frames = questionsOnPage(store, pageId).map(({ id, photoId }) => ({
-    ...store.photos.get(photoId).frame,
-    questionId: id,
-  }));
-  return { quarterTurns, frames, covers };
+function questionsNotIn(store: DraftStore, groups: FrameGroup[]): DraftQuestion[] {
+  const ids = new Set(groups.map(({ lead }) => lead.frame.questionId));
+  return orderedQuestions(store).filter(({ id }) => !ids.has(id));
 }
 
-/** The page's questions that have no frame in this edit. */
 export function questionsRemovedBy(
   store: DraftStore,
   pageId: number,
-  { frames }: PageEdit,
+  edit: PageEdit,
 ): DraftQuestion[] {
-  return questionsOnPage(store, pageId).filter(
-    ({ id }) => !frames.some(({ questionId }) => questionId === id),
-  );
+  return questionsNotIn(store, groupsAfter(store, pageId, edit));
 }
 
-/** Each question follows its own frame, and a new frame becomes a question beside the page's others. */
+/** Each question follows its own frame, and a new frame becomes a question at its place in the reading order. */
 export function editPage(app: App, store: DraftStore, pageId: number, edit: PageEdit): void {
-  const idsBefore = questionsOnPage(store, pageId).map(({ id }) => id);
-  requireRoom(store, edit.frames.length - idsBefore.length);
-  const removed = questionsRemovedBy(store, pageId, edit);
+  if (groupsAfter(store, pageId, edit).length > MAX_DRAFT_QUESTIONS) throw batchFull();
   const page = store.pages.get(pageId);
-  const isTurned = edit.quarterTurns !== page.quarterTurns;
-  store.pages.put({ ...page, quarterTurns: edit.quarterTurns, covers: edit.covers });
+  const keptIds = edit.frames.map(({ questionId }) => questionId);
+  // Left alone, a removed question's continuation on the next page would join another question.
+  const orphans = page.frames
+    .flatMap(({ questionId }) =>
+      questionId === null || keptIds.includes(questionId) ? [] : framesOnlyOf(store, questionId),
+    )
+    .filter((placed) => placed.pageId > pageId);
 
+  store.pages.put({ ...page, ...edit, pendingEdit: null });
+  removeFrames(store, orphans);
+  if (page.role === 'solution') cropSolution(app, store, pageId, edit);
+  followFrames(app, store);
+}
+
+export function removeQuestion(app: App, store: DraftStore, id: number): void {
+  removeFrames(store, framesOnlyOf(store, id));
+  followFrames(app, store);
+}
+
+/** A question's frames, without a passage that another question has too. */
+export function framesOnlyOf(store: DraftStore, questionId: number): PlacedFrame[] {
+  const groups = groupsOf(store);
+  const own = groups.find(({ lead }) => lead.frame.questionId === questionId);
+  const ofOthers = new Set(groups.filter((group) => group !== own).flatMap(({ parts }) => parts));
+  return own?.parts.filter((placed) => !ofOthers.has(placed)) ?? [];
+}
+
+/** A page goes with its last frame, unless it is a whole page. */
+export function removeFrames(store: DraftStore, removed: PlacedFrame[]): void {
+  for (const { pageId, frame } of removed) {
+    const page = store.pages.get(pageId);
+    const frames = page.frames.filter((other) => other !== frame);
+    if (frames.length > 0 || page.role === 'wholePage') store.pages.put({ ...page, frames });
+    else store.pages.remove(pageId);
+  }
+}
+
+/** Adds, recrops and removes questions until there is one for each group of frames. */
+export function followFrames(app: App, store: DraftStore): void {
+  const groups = groupsOf(store);
+  const removed = questionsNotIn(store, groups);
+  const questionIds: number[] = [];
   const photos: DraftPhoto[] = [];
-  const replacedPhotoIds: number[] = [];
-  const added: DraftQuestion[] = [];
-  for (const { questionId, ...frame } of edit.frames) {
-    const question = questionId === undefined ? null : store.questions.get(questionId);
-    if (question && !isTurned && shallow(frame, store.photos.get(question.photoId).frame)) continue;
 
-    const photo = newDraftPhoto(store.newId(), pageId, frame);
-    photos.push(photo);
-    if (question) {
-      replacedPhotoIds.push(question.photoId);
-      changeQuestion(store, question.id, { photoId: photo.id });
+  for (const { lead, parts: frames } of groups) {
+    const parts = frames.map(({ pageId, frame }) => ({
+      pageId,
+      quarterTurns: store.pages.get(pageId).quarterTurns,
+      region: frame.region,
+    }));
+    const cut = { pageId: lead.pageId, parts };
+    if (lead.frame.questionId === null) {
+      const photo = photoFrom(store, { ...cut, look: store.state.getState().look });
+      photos.push(photo);
+      questionIds.push(addQuestionAt(store, lead, photo));
     } else {
-      added.push(newDraftQuestion(store.newId(), photo.id));
+      photos.push(...remakePhoto(store, lead.frame.questionId, 'photoId', cut));
+      questionIds.push(lead.frame.questionId);
     }
   }
 
+  setQuestionIds(store, questionIds);
+  for (const { id, photoId } of removed) {
+    removeSolution(store, id);
+    store.questions.remove(id);
+    removePhoto(store, photoId);
+  }
   queuePhotos(app, store, photos);
-  insertAfter(store, idsBefore, added);
-  for (const id of replacedPhotoIds) removePhoto(store, id);
-  for (const { id } of removed) removeQuestion(store, id);
 }
 
-function insertAfter(store: DraftStore, earlierIds: number[], questions: DraftQuestion[]): void {
-  const { questionIds } = store.state.getState();
-  const index = questionIds.findLastIndex((id) => earlierIds.includes(id)) + 1;
-  questions.forEach(store.questions.put);
-  changeFields(store, {
-    questionIds: questionIds.toSpliced(index, 0, ...questions.map(({ id }) => id)),
-  });
-}
-
-function questionsOnPage(store: DraftStore, pageId: number): DraftQuestion[] {
-  return orderedQuestions(store).filter(
-    ({ photoId }) => store.photos.get(photoId).pageId === pageId,
+function addQuestionAt(store: DraftStore, lead: PlacedFrame, photo: DraftPhoto): number {
+  const questionId = store.newId();
+  const page = store.pages.get(lead.pageId);
+  const frames = page.frames.map((frame) =>
+    frame === lead.frame ? { ...frame, questionId } : frame,
   );
+  store.pages.put({ ...page, frames });
+  store.photos.put(photo);
+  store.questions.put(newDraftQuestion(questionId, photo.id));
+  return questionId;
+}
+
+function cropSolution(
+  app: App,
+  store: DraftStore,
+  pageId: number,
+  { frames, quarterTurns }: PageEdit,
+): void {
+  const parts = frames.map(({ region }) => ({ pageId, quarterTurns, region }));
+  const question = orderedQuestions(store).find(
+    ({ solutionId }) => solutionId !== null && store.photos.get(solutionId).pageId === pageId,
+  );
+  if (question) queuePhotos(app, store, remakePhoto(store, question.id, 'solutionId', { parts }));
 }

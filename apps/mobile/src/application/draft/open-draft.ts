@@ -2,18 +2,20 @@ import { findDraft, findDraftFields } from '@/infrastructure/database/drafts';
 import { findQuestion } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
+import { uncleanedPathOf } from '@/shared/core/cleaned-files';
+import { EMPTY_DRAFT, type Draft, type DraftFields } from '@/shared/core/draft/draft';
 import {
-  EMPTY_DRAFT,
+  framedWhole,
   newDraftPage,
   newDraftPhoto,
   newDraftQuestion,
-  type Draft,
-  type DraftFields,
+  uncroppedRecipe,
   type DraftPage,
   type DraftRecord,
-} from '@/shared/core/draft';
+  type PageEdit,
+} from '@/shared/core/draft/records';
 import { nameOf } from '@/shared/core/labels';
-import type { Question } from '@/shared/core/question';
+import type { Question, ScannedFile } from '@/shared/core/question';
 import type { App } from '../app';
 import type { DraftStore } from './draft-store';
 import { queuePhotos } from './prepare-photos';
@@ -37,42 +39,46 @@ export async function findInterruptedDraft(sql: SqlReader): Promise<DraftFields 
 
 /** Goes on with the photos that were still waiting when the form was last closed. */
 export function resumePreparing(app: App, store: DraftStore): void {
-  queuePhotos(
-    app,
-    store,
-    store.photos.all().filter(({ status }) => status === 'waiting'),
-  );
+  queuePhotos(app, store, store.photos.all());
 }
 
 function draftOf(question: Question, subject: string): Draft {
+  const questionId = 1;
   const records: DraftRecord[] = [];
-  const newId = (): number => records.length + 1;
 
-  function add(record: DraftRecord): number {
-    records.push(record);
-    return record.id;
+  function addSavedPhoto(
+    role: DraftPage['role'],
+    saved: ScannedFile,
+    shown?: Partial<PageEdit>,
+  ): number {
+    const pageId = questionId + records.length + 1;
+    const page = { ...newDraftPage(pageId, role, uncleanedPathOf(saved)), saved, ...shown };
+    const photo = newDraftPhoto(pageId + 1, uncroppedRecipe(pageId, saved.look));
+    records.push(framedWhole(page, role === 'question' ? questionId : null));
+    records.push({ ...photo, status: 'saved', picture: saved });
+    return photo.id;
   }
 
-  function addSavedPhoto(path: string, page: Partial<DraftPage> = {}): number {
-    const pageId = add({ ...newDraftPage(newId(), path), ...page });
-    return add({ ...newDraftPhoto(newId(), pageId), status: 'saved' });
-  }
-
-  const { path, width, height, covers } = question.photo;
-  const preview = { path, width, height };
-  const photoId = addSavedPhoto(preview.path, { covers, preview });
-  const solutionId = question.solutionPhoto ? addSavedPhoto(question.solutionPhoto.path) : null;
-  const answer = question.correctAnswer ?? '';
-  const questionId = add({ ...newDraftQuestion(newId(), photoId), solutionId, answer });
+  const { covers, ...preview } = question.photo;
+  const photoId = addSavedPhoto('question', preview, { covers, preview });
+  const solutionId = question.solutionPhoto && addSavedPhoto('solution', question.solutionPhoto);
+  records.push({
+    ...newDraftQuestion(questionId, photoId),
+    solutionId,
+    answer: question.correctAnswer ?? '',
+    note: question.note ?? '',
+  });
 
   return {
     fields: {
+      ...EMPTY_DRAFT.fields,
       editedId: question.id,
       subject,
       topic: question.topic ?? '',
       reasonId: question.errorReasonId,
+      source: question.source ?? '',
       questionIds: [questionId],
-      pickTarget: null,
+      openQuestionId: questionId,
     },
     records,
   };

@@ -1,60 +1,14 @@
 import { logAs } from '@/infrastructure/ports/error-log';
-import type { Picture } from '@/infrastructure/ports/photos';
-import { newDraftPhoto, type DraftPage, type DraftPhoto } from '@/shared/core/draft';
+import { newDraftPhoto, type DraftPhoto } from '@/shared/core/draft/records';
 import type { App } from '../app';
-import { logAndExplain } from '../errors/failure';
-import { discardFiles } from '../files/stored-files';
-import { copyIntoDraft } from './draft-files';
 import type { DraftStore } from './draft-store';
+import { preparePhotos } from './scan-photos';
 
 /** A photo that runs the phone out of memory would otherwise kill the app whenever the form opens. */
 const MAX_DECODES_STARTED = 3;
 
-/**
- * Crops photos from their page, which is decoded once. Each comes back ready or failed, and none
- * comes back if the draft was closed meanwhile.
- */
-export async function cropPhotos(
-  app: App,
-  store: DraftStore,
-  page: DraftPage,
-  photos: DraftPhoto[],
-): Promise<DraftPhoto[]> {
-  let pictures: Picture[] = [];
-  try {
-    const frames = photos.map(({ frame }) => frame);
-    pictures = await app.photoProcessor.crop(app.files.uriOf(page.path), page.quarterTurns, frames);
-    if (store.state.getState().isClosed) return [];
-
-    const ready: DraftPhoto[] = [];
-    for (const [index, photo] of photos.entries()) {
-      const picture = pictures[index];
-      if (!picture) throw new Error('A frame was not cropped.');
-      const { uri, ...size } = picture;
-      const path = await copyIntoDraft(app, store.kind, 'prepared', uri);
-      ready.push({ ...photo, status: 'ready', picture: { path, ...size } });
-    }
-    return ready;
-  } catch (error) {
-    // Discarding the draft deletes the page that is being read.
-    if (store.state.getState().isClosed) return [];
-    const { messageKey } = await logAndExplain(app, 'prepare photo', error, 'draft.unreadable');
-    const problem = messageKey === 'failure.diskFull' ? 'diskFull' : 'unreadable';
-    return photos.map((photo) => ({ ...photo, status: 'failed', problem }));
-  } finally {
-    await discardFiles(
-      app,
-      pictures.map(({ uri }) => uri),
-    );
-  }
-}
-
-/** A page is first prepared whole, and that picture stays as its preview. */
-export function putPreparedPhoto(store: DraftStore, photo: DraftPhoto): void {
-  const page = store.pages.get(photo.pageId);
+function putPreparedPhoto(store: DraftStore, photo: DraftPhoto): void {
   store.photos.put(photo);
-  if (photo.status === 'ready' && !page.preview)
-    store.pages.put({ ...page, preview: photo.picture });
   if (photo.status === 'failed') {
     store.state.setState(({ failedPhotoIds }) => ({
       failedPhotoIds: [...failedPhotoIds, photo.id],
@@ -62,24 +16,27 @@ export function putPreparedPhoto(store: DraftStore, photo: DraftPhoto): void {
   }
 }
 
-/** Puts waiting photos into the draft, and prepares them in the background. */
+/** Prepares those of the draft's photos that are waiting, in the background. */
 export function queuePhotos(app: App, store: DraftStore, photos: DraftPhoto[]): void {
-  const idsByPage = new Map<number, number[]>();
-  for (const photo of photos) {
-    store.photos.put(photo);
-    idsByPage.set(photo.pageId, [...(idsByPage.get(photo.pageId) ?? []), photo.id]);
+  const waiting = photos.filter(({ status }) => status === 'waiting');
+  const groups = new Map<string, number[]>();
+  for (const { id, pageId, parts, look } of waiting) {
+    const key = parts.length > 1 ? `stack ${id}` : `page ${pageId} ${look}`;
+    groups.set(key, [...(groups.get(key) ?? []), id]);
   }
   const { waitingCount } = store.state.getState();
-  store.waitingGroups.push(...idsByPage.values());
-  store.state.setState({ waitingCount: waitingCount + photos.length });
+  store.waitingGroups.push(...groups.values());
+  store.state.setState({ waitingCount: waitingCount + waiting.length });
   if (waitingCount === 0)
     prepareWaitingPhotos(app, store).catch(logAs(app.errorLog, 'prepare photos'));
 }
 
-export function retryPhoto(app: App, store: DraftStore, { id, pageId, frame }: DraftPhoto): void {
-  if (!store.state.getState().failedPhotoIds.includes(id)) return;
-  clearFailure(store, id);
-  queuePhotos(app, store, [newDraftPhoto(id, pageId, frame)]);
+export function retryPhoto(app: App, store: DraftStore, failed: DraftPhoto): void {
+  if (!store.state.getState().failedPhotoIds.includes(failed.id)) return;
+  const photo = newDraftPhoto(failed.id, failed);
+  clearFailure(store, photo.id);
+  store.photos.put(photo);
+  queuePhotos(app, store, [photo]);
 }
 
 export function clearFailure(store: DraftStore, photoId: number): void {
@@ -99,19 +56,34 @@ export async function prepareWaitingPhotos(app: App, store: DraftStore): Promise
 }
 
 async function prepareNextPage(app: App, store: DraftStore): Promise<void> {
-  const ids = store.waitingGroups.shift() ?? [];
+  const ids = takeNextGroup(store);
   for (const id of ids) countDecode(store, id);
   await store.writer.flush().catch(logAs(app.errorLog, 'store draft'));
 
   // A photo may be removed at any time. One that is given another frame also gets another id.
   const photos = ids.map(store.photos.find).filter((photo) => photo?.status === 'waiting');
   const [first] = photos;
-  const prepared = first ? await cropPhotos(app, store, store.pages.get(first.pageId), photos) : [];
-
-  for (const photo of prepared) {
-    if (store.photos.find(photo.id)) putPreparedPhoto(store, photo);
+  if (first && !store.state.getState().isClosed) {
+    const prepared = await preparePhotos(app, store, store.pages.get(first.pageId), photos);
+    const stillWanted = prepared.photos.filter(({ id }) => store.photos.find(id));
+    if (prepared.view && stillWanted.length > 0)
+      store.pages.put({ ...store.pages.get(first.pageId), ...prepared.view });
+    for (const photo of stillWanted) putPreparedPhoto(store, photo);
   }
   store.state.setState(({ waitingCount }) => ({ waitingCount: waitingCount - ids.length }));
+}
+
+/** What the student is looking at goes first. */
+function takeNextGroup(store: DraftStore): number[] {
+  const shownId = shownPhotoId(store);
+  const index = store.waitingGroups.findIndex((ids) => ids.some((id) => id === shownId));
+  return store.waitingGroups.splice(Math.max(0, index), 1).flat();
+}
+
+function shownPhotoId(store: DraftStore): number | null {
+  const { openPageId, openQuestionId } = store.state.getState();
+  if (openPageId !== null) return store.pages.get(openPageId).previewPhotoId;
+  return openQuestionId === null ? null : store.questions.get(openQuestionId).photoId;
 }
 
 function countDecode(store: DraftStore, photoId: number): void {

@@ -3,23 +3,26 @@ import { deleteDraftRow } from '@/infrastructure/database/drafts';
 import type { Job } from '@/shared/core/async/job';
 import {
   hasProblem,
-  pictureOf,
   type DraftPhoto,
   type DraftQuestion,
   type PhotoProblem,
-} from '@/shared/core/draft';
-import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
+} from '@/shared/core/draft/records';
+import type { ScannedFile } from '@/shared/core/question';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
 import {
   addQuestions,
   editQuestion,
   type PhotoFile,
+  type PhotoFiles,
   type QuestionEntry,
 } from '../questions/save-questions';
 import { endDraft } from './close-draft';
+import { isDraftFile } from './draft-files';
 import { orderedQuestions, type DraftState, type DraftStore } from './draft-store';
 import { prepareWaitingPhotos, retryPhoto } from './prepare-photos';
+import { findQuestionWithProblem, labelsOf } from './question-labels';
+import { questionPhotoOf } from './stored-photo';
 
 /**
  * Saves every question whose photo could be read, and resolves with how many that were. The same
@@ -28,12 +31,11 @@ import { prepareWaitingPhotos, retryPhoto } from './prepare-photos';
 export async function saveDraft(app: App, store: DraftStore, job: Job): Promise<number> {
   await finishPreparing(app, store, job);
 
-  const questions = orderedQuestions(store);
-  const limit = TEXT_LIMITS.answer;
-  const number = questions.findIndex(({ answer }) => isTooLong(answer, limit)) + 1;
-  if (number > 0) throw new Failure('draft.answerTooLong', { values: { number, limit } });
+  if (findQuestionWithProblem(store)) throw new Failure('failure.notSaved');
 
-  const entries = questions.flatMap((question) => entryOf(app, store, question) ?? []);
+  const entries = orderedQuestions(store).flatMap(
+    (question) => entryOf(app, store, question) ?? [],
+  );
   const [first] = entries;
   if (!first) throw new Failure('draft.unreadable');
 
@@ -70,36 +72,38 @@ function failedPhotos(store: DraftStore, problem: PhotoProblem): DraftPhoto[] {
   return store.photos.all().filter((photo) => hasProblem(photo, problem));
 }
 
-function entryOf(
-  app: App,
-  store: DraftStore,
-  { photoId, solutionId, answer, reasonId }: DraftQuestion,
-): QuestionEntry | null {
-  const shared = store.state.getState();
-  const photo = store.photos.get(photoId);
-  const page = store.pages.get(photo.pageId);
-  const picture = pictureOf(photo, page);
-  if (!picture) return null;
+function entryOf(app: App, store: DraftStore, question: DraftQuestion): QuestionEntry | null {
+  const { photoId, solutionId, answer, note } = question;
+  const photo = questionPhotoOf(store, store.photos.get(photoId));
+  if (!photo) return null;
 
+  const { subject, topic, reasonId } = labelsOf(store, question);
+  const { width, height, covers, textHeight } = photo;
   return {
-    subject: shared.subject,
-    topic: shared.topic,
-    source: '',
-    note: '',
-    errorReasonId: reasonId === 'shared' ? shared.reasonId : reasonId,
+    subject,
+    topic,
+    errorReasonId: reasonId,
     answer,
-    photo: { ...picture, textHeight: null },
-    photoFiles: { look: 'original', originalFile: null, file: fileOf(app, store, photoId) },
-    solutionFiles:
-      solutionId === null
-        ? null
-        : { look: 'original', originalFile: null, file: fileOf(app, store, solutionId) },
+    note,
+    source: store.state.getState().source,
+    photo: { width, height, covers, textHeight },
+    photoFiles: filesOf(app, photo),
+    solutionFiles: solutionId === null ? null : solutionFilesOf(app, store.photos.get(solutionId)),
   };
 }
 
-function fileOf(app: App, store: DraftStore, photoId: number): PhotoFile {
-  const photo = store.photos.get(photoId);
-  if (photo.status === 'ready') return { uri: app.files.uriOf(photo.picture.path) };
-  if (photo.status === 'saved') return { path: store.pages.get(photo.pageId).path };
-  throw new Error(`A ${photo.status} photo cannot be saved.`);
+/** A solution that could not be recropped stops the save, since leaving it out would lose it. */
+function solutionFilesOf(app: App, solution: DraftPhoto): PhotoFiles {
+  if (!('picture' in solution)) throw new Failure('draft.checkSolution');
+  return filesOf(app, solution.picture);
+}
+
+function filesOf(app: App, { path, look, originalPath }: ScannedFile): PhotoFiles {
+  const fileAt = (at: string): PhotoFile =>
+    isDraftFile(at) ? { uri: app.files.uriOf(at) } : { path: at };
+  return {
+    look,
+    file: fileAt(path),
+    originalFile: originalPath === null ? null : fileAt(originalPath),
+  };
 }

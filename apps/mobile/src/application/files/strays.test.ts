@@ -1,5 +1,5 @@
 import { createJob } from '@/shared/core/async/job';
-import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft';
+import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { allowLoggedErrors } from '@test/fakes/error-log';
 import { pictureBytes, readPicture, UNREADABLE } from '@test/fakes/photos';
 import {

@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft';
+import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { createFakeServices } from '@test/fakes/services';
 import { everythingIn } from '@test/support/backup';
 import { aFullPhone } from '@test/support/backup-archives';

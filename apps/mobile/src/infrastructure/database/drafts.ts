@@ -1,22 +1,29 @@
 import { z } from 'zod';
 import {
   draftKindOf,
-  draftRecordSchema,
-  photoTargetSchema,
+  draftSettingsSchema,
   type Draft,
   type DraftFields,
   type DraftKind,
-  type DraftRecord,
-} from '@/shared/core/draft';
+  type DraftLabels,
+} from '@/shared/core/draft/draft';
+import { draftRecordSchema, type DraftRecord } from '@/shared/core/draft/records';
 import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlReader } from '../ports/connection';
 import { inList } from './conditions';
 
 const idListSchema = z.array(z.number());
 
-interface DraftRow extends Omit<DraftFields, 'questionIds' | 'pickTarget'> {
+interface DraftRow extends DraftLabels {
+  editedId: number | null;
   questionIds: string;
-  pickTarget: string | null;
+  settings: string;
+}
+
+interface RecordRow {
+  content: string;
+  reasonId: number | null;
+  subject: string | null;
 }
 
 export async function findDraft(sql: SqlReader, kind: DraftKind): Promise<Draft | null> {
@@ -30,33 +37,48 @@ export async function findDraftFields(
 ): Promise<DraftFields | null> {
   const [row] = await sql.getAllAsync<DraftRow>(
     `SELECT edited_id AS editedId, COALESCE(subjects.name, subject) AS subject, topic,
-       error_reason_id AS reasonId, question_ids AS questionIds, pick_target AS pickTarget
+       error_reason_id AS reasonId, question_ids AS questionIds, settings
      FROM drafts LEFT JOIN subjects ON subjects.id = subject_id WHERE kind = ?`,
     [kind],
   );
   if (!row) return null;
+  const { questionIds, settings, ...fields } = row;
   return {
-    ...row,
-    questionIds: idListSchema.parse(JSON.parse(row.questionIds)),
-    pickTarget:
-      row.pickTarget === null ? null : photoTargetSchema.parse(JSON.parse(row.pickTarget)),
+    ...fields,
+    ...draftSettingsSchema.parse(JSON.parse(settings)),
+    questionIds: idListSchema.parse(JSON.parse(questionIds)),
   };
 }
 
 async function listDraftRecords(sql: SqlReader, kind: DraftKind): Promise<DraftRecord[]> {
-  const rows = await sql.getAllAsync<{ content: string; reasonId: number | null }>(
-    'SELECT content, error_reason_id AS reasonId FROM draft_records WHERE draft_kind = ?',
+  const rows = await sql.getAllAsync<RecordRow>(
+    `SELECT content, error_reason_id AS reasonId, subjects.name AS subject
+     FROM draft_records LEFT JOIN subjects ON subjects.id = subject_id
+     WHERE draft_kind = ? ORDER BY draft_records.id`,
     [kind],
   );
-  return rows.map(({ content, reasonId }) => {
+  return rows.map(({ content, reasonId, subject }) => {
     const record = draftRecordSchema.parse(JSON.parse(content));
-    const hasOwnReason = record.kind === 'question' && record.reasonId !== 'shared';
-    return hasOwnReason ? { ...record, reasonId } : record;
+    if (record.kind === 'photo') return record;
+    if (record.kind === 'page') return { ...record, subject: subject ?? record.subject };
+    return {
+      ...record,
+      subject: subject ?? record.subject,
+      reasonId: record.reasonId === 'shared' ? 'shared' : reasonId,
+    };
   });
 }
 
+/** A whole page counts as one question for as long as the draft has none. */
 export async function countDraftQuestions(sql: SqlReader): Promise<number> {
-  return (await findDraftFields(sql, 'new'))?.questionIds.length ?? 0;
+  const [row] = await sql.getAllAsync<{ count: number }>(
+    `SELECT COALESCE(
+       NULLIF(json_array_length(question_ids), 0),
+       (SELECT COUNT(*) FROM draft_records WHERE draft_kind = kind AND content ->> 'role' = 'wholePage')
+     ) AS count FROM drafts WHERE kind = 'new'`,
+    [],
+  );
+  return row?.count ?? 0;
 }
 
 export async function insertDraft(sql: Connection, { fields, records }: Draft): Promise<void> {
@@ -67,16 +89,14 @@ export async function insertDraft(sql: Connection, { fields, records }: Draft): 
 }
 
 /** Writes every field but the order of the questions, which is long and seldom changes. */
-export async function upsertDraft(
-  sql: Connection,
-  { editedId, subject, topic, reasonId, pickTarget }: DraftFields,
-): Promise<void> {
+export async function upsertDraft(sql: Connection, fields: DraftFields): Promise<void> {
+  const { editedId, subject, topic, reasonId } = fields;
   await sql.runAsync(
-    `INSERT INTO drafts (kind, edited_id, subject, subject_id, topic, error_reason_id, pick_target)
+    `INSERT INTO drafts (kind, edited_id, subject, subject_id, topic, error_reason_id, settings)
      VALUES (?, ?, ?, (SELECT id FROM subjects WHERE name_key = ?), ?, ?, ?)
      ON CONFLICT DO UPDATE SET subject = excluded.subject, subject_id = excluded.subject_id,
        topic = excluded.topic, error_reason_id = excluded.error_reason_id,
-       pick_target = excluded.pick_target`,
+       settings = excluded.settings`,
     [
       draftKindOf(editedId),
       editedId,
@@ -84,7 +104,7 @@ export async function upsertDraft(
       nameKey(subject),
       topic,
       reasonId,
-      pickTarget && JSON.stringify(pickTarget),
+      JSON.stringify(draftSettingsSchema.parse(fields)),
     ],
   );
 }
@@ -107,10 +127,17 @@ export async function upsertDraftRecords(
   records: DraftRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
+  const rows = records.map((record) => ({
+    record,
+    subjectKey: record.kind === 'photo' ? null : nameKey(record.subject ?? ''),
+  }));
   await sql.runAsync(
-    `INSERT OR REPLACE INTO draft_records (draft_kind, id, error_reason_id, content)
-     SELECT ?, value ->> 'id', NULLIF(value ->> 'reasonId', 'shared'), value FROM json_each(?)`,
-    [kind, JSON.stringify(records)],
+    `INSERT OR REPLACE INTO draft_records (draft_kind, id, subject_id, error_reason_id, content)
+     SELECT ?, value ->> '$.record.id',
+       (SELECT subjects.id FROM subjects WHERE name_key = value ->> 'subjectKey'),
+       NULLIF(value ->> '$.record.reasonId', 'shared'), value -> 'record'
+     FROM json_each(?)`,
+    [kind, JSON.stringify(rows)],
   );
 }
 

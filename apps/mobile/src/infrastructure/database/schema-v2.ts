@@ -58,7 +58,7 @@ const STATEMENTS = `
     subject_id INTEGER REFERENCES subjects ON DELETE SET NULL,
     topic TEXT NOT NULL,
     error_reason_id INTEGER REFERENCES error_reasons ON DELETE SET NULL,
-    pick_target TEXT,
+    settings TEXT NOT NULL,
     question_ids TEXT NOT NULL DEFAULT '[]'
   ) STRICT;
 
@@ -66,6 +66,7 @@ const STATEMENTS = `
   CREATE TABLE draft_records (
     draft_kind TEXT NOT NULL REFERENCES drafts ON DELETE CASCADE,
     id INTEGER NOT NULL,
+    subject_id INTEGER REFERENCES subjects ON DELETE SET NULL,
     error_reason_id INTEGER REFERENCES error_reasons ON DELETE SET NULL,
     content TEXT NOT NULL,
     PRIMARY KEY (draft_kind, id)

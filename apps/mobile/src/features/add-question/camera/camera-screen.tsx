@@ -11,7 +11,7 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
-import { NEW_QUESTIONS, photoTargetSchema } from '@/shared/core/draft';
+import { NEW_QUESTIONS, photoTargetSchema } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SchemeContext } from '@/shared/theme/colors';
 import { useDraftStore } from '../draft/draft-context';

@@ -15,7 +15,7 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useLeave } from '@/shared/components/navigation/use-leave';
 import { Banner } from '@/shared/components/status/banner';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
-import type { PhotoTarget } from '@/shared/core/draft';
+import type { PhotoTarget } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
@@ -41,6 +41,9 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [shotCount, setShotCount] = useState(0);
 
+  // Questions and pages come one after another; a question's slot takes a single photo.
+  const takesMany = !('questionId' in target);
+
   const shoot = useAction(
     'take photo',
     async () => {
@@ -48,15 +51,15 @@ export function ShootingScreen({ target, pick, onFailure }: ShootingScreenProps)
       haptics.tapped();
       const uri = await withTimeLimit(SHOT_LIMIT_MS, shutter.current.shoot());
       await addDraftPhotos(app, store, target, [{ uri, fileName: null }]);
-      // New questions come one after another; a slot takes a single photo.
-      if (target.slot === 'new') setShotCount((count) => count + 1);
+
+      if (takesMany) setShotCount((count) => count + 1);
       else leave();
     },
     'camera.notTaken',
   );
 
   // Closing the camera in the middle of a shot would lose it.
-  usePreventRemove(shoot.isBusy && target.slot === 'new', () => undefined);
+  usePreventRemove(shoot.isBusy && takesMany, () => undefined);
 
   const torch = (
     <RoundButton

@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { DraftState, DraftStore } from '@/application/draft/draft-store';
 import type { RecordMap } from '@/application/draft/record-map';
-import type { DraftPage, DraftPhoto, DraftQuestion } from '@/shared/core/draft';
+import type { DraftPage, DraftPhoto, DraftQuestion } from '@/shared/core/draft/records';
 
 export const DraftContext = createContext<DraftStore | null>(null);
 
@@ -16,21 +16,19 @@ export function useDraft<Part>(select: (state: DraftState) => Part): Part {
   return useStore(useDraftStore().state, select);
 }
 
-/** `undefined` once the question has been removed. */
 export function useDraftQuestion(id: number | null): DraftQuestion | undefined {
   return useRecord(useDraftStore().questions, id);
 }
 
-/** A photo with its page, or `undefined` once it has been removed. */
-export function useDraftPhoto(
-  id: number | null,
-): { photo: DraftPhoto; page: DraftPage } | undefined {
-  const store = useDraftStore();
-  const photo = useRecord(store.photos, id);
-  const page = useRecord(store.pages, photo?.pageId ?? null);
-  return photo && page && { photo, page };
+export function useDraftPhoto(id: number | null): DraftPhoto | undefined {
+  return useRecord(useDraftStore().photos, id);
 }
 
+export function useDraftPage(id: number | null): DraftPage | undefined {
+  return useRecord(useDraftStore().pages, id);
+}
+
+/** `undefined` once the record has been removed. */
 function useRecord<Value>(records: RecordMap<Value>, id: number | null): Value | undefined {
   const subscribe = useCallback(
     (listener: () => void) => (id === null ? () => undefined : records.subscribe(id, listener)),

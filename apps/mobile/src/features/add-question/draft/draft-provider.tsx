@@ -7,7 +7,7 @@ import { createDraftStore } from '@/application/draft/draft-store';
 import { readDraft, resumePreparing } from '@/application/draft/open-draft';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
-import type { Draft } from '@/shared/core/draft';
+import type { Draft } from '@/shared/core/draft/draft';
 import { parseId } from '@/shared/core/route-params';
 import { DraftContext } from './draft-context';
 import { useRecoveredPick } from './interrupted-pick';

@@ -9,7 +9,7 @@ import { logAndExplain } from '@/application/errors/failure';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useToast } from '@/shared/components/overlays/toast';
-import type { PhotoTarget } from '@/shared/core/draft';
+import type { PhotoTarget } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 /** Reopens the form at launch if the app was closed behind the picker. */

@@ -35,11 +35,11 @@ async function continueAndSave() {
 }
 
 describe('after the app is killed', () => {
-  test('the answers outlive several restarts', async () => {
+  test('each restart comes back to the open question', async () => {
     await startDraft();
     await restart();
     await tap('Continue');
-    await tap('D', 1);
+    await tap('D');
 
     await restart();
 
@@ -59,9 +59,9 @@ describe('after the app is killed', () => {
   });
 
   test('photos that were still waiting are prepared', async () => {
-    app.photoProcessor.decodeMs = 60_000;
+    app.scanner.decodeMs = 60_000;
     await startDraft();
-    app.photoProcessor.decodeMs = 0;
+    app.scanner.decodeMs = 0;
 
     await restart();
 
@@ -111,7 +111,7 @@ describe('closing the form', () => {
   });
 
   test('with Discard leaves no file, even of a photo that was being prepared', async () => {
-    app.photoProcessor.decodeMs = 60_000;
+    app.scanner.decodeMs = 60_000;
     await startDraft();
 
     await tap('Close');
@@ -127,7 +127,7 @@ describe('while a draft waits', () => {
     await saveReason(app, null, 'Guessed');
     await startDraft();
     await tap('Guessed');
-    await tap('Reason for this question', 1);
+    await tap(/^For all/);
     await tap('Guessed');
     app = await killApp(app);
   }

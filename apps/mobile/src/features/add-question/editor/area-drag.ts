@@ -1,5 +1,5 @@
-import type { Point, Region, Size } from '@/shared/core/canvas/geometry';
-import { contains, isWholePhoto, movedRegion, regionBetween } from '@/shared/core/canvas/regions';
+import { clamp, type Point, type Region, type Size } from '@/shared/core/canvas/geometry';
+import { isWholePhoto, movedRegion, regionBetween } from '@/shared/core/canvas/regions';
 
 const HANDLE_REACH = 22;
 
@@ -18,34 +18,56 @@ export function distanceOnScreen(one: Point, other: Point, photoOnScreen: Size):
   );
 }
 
-/** From a corner of the selected area a drag resizes it, from inside it moves it, and elsewhere it draws. */
+type Edge = 'start' | 'end' | null;
+
+/** The edge of a span that a finger at `at` holds. `size` is the photo's length on screen. */
+function edgeAt(at: number, start: number, length: number, size: number): Edge {
+  // In a small area the handles would overlap, so its middle is kept for moving.
+  const reachInside = Math.min(HANDLE_REACH / size, length / 4);
+  if (at <= start + reachInside) return 'start';
+  return at >= start + length - reachInside ? 'end' : null;
+}
+
+function isWithinReach(
+  { x, y, width, height }: Region,
+  point: Point,
+  photoOnScreen: Size,
+): boolean {
+  const nearest = { x: clamp(point.x, x, x + width), y: clamp(point.y, y, y + height) };
+  return distanceOnScreen(point, nearest, photoOnScreen) <= HANDLE_REACH;
+}
+
+/** From a corner or an edge of the selected area a drag resizes it, from inside it moves it, and elsewhere it draws. */
 export function dragFrom(
   start: Point,
   selected: Region | undefined,
   photoOnScreen: Size,
 ): AreaDrag {
   const drawing: AreaDrag = { isNew: true, areaAt: (point) => regionBetween(start, point) };
-  if (!selected) return drawing;
+  if (!selected || !isWithinReach(selected, start, photoOnScreen)) return drawing;
 
   const { x, y, width, height } = selected;
-  const centre = { x: x + width / 2, y: y + height / 2 };
-  const corner = { x: start.x < centre.x ? x : x + width, y: start.y < centre.y ? y : y + height };
-  const opposite = { x: 2 * centre.x - corner.x, y: 2 * centre.y - corner.y };
-  const movedByDrag = (from: Point, point: Point): Point => ({
-    x: from.x + point.x - start.x,
-    y: from.y + point.y - start.y,
+  const held = {
+    x: edgeAt(start.x, x, width, photoOnScreen.width),
+    y: edgeAt(start.y, y, height, photoOnScreen.height),
+  };
+  const travelTo = (point: Point): Point => ({ x: point.x - start.x, y: point.y - start.y });
+  const pulled = (corner: Point, edge: Edge, by: Point): Point => ({
+    x: corner.x + (held.x === edge ? by.x : 0),
+    y: corner.y + (held.y === edge ? by.y : 0),
   });
 
-  // In a small area the handles would overlap, so its middle is kept for moving.
-  const reach = Math.min(HANDLE_REACH, distanceOnScreen(start, centre, photoOnScreen));
-  if (distanceOnScreen(start, corner, photoOnScreen) <= reach) {
-    return { isNew: false, areaAt: (point) => regionBetween(opposite, movedByDrag(corner, point)) };
-  }
-  if (contains(selected, start) && !isWholePhoto(selected)) {
+  if (held.x !== null || held.y !== null) {
+    const end = { x: x + width, y: y + height };
     return {
       isNew: false,
-      areaAt: (point) => movedRegion(selected, movedByDrag({ x: 0, y: 0 }, point)),
+      areaAt: (point) =>
+        regionBetween(
+          pulled(selected, 'start', travelTo(point)),
+          pulled(end, 'end', travelTo(point)),
+        ),
     };
   }
-  return drawing;
+  if (isWholePhoto(selected)) return drawing;
+  return { isNew: false, areaAt: (point) => movedRegion(selected, travelTo(point)) };
 }

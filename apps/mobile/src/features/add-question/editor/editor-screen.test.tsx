@@ -47,6 +47,12 @@ test('pulling a corner resizes the crop', async () => {
   expect(await save()).toMatchObject([{ croppedFrom: { x: 0, y: 0, width: 2048, height: 1024 } }]);
 });
 
+test('pulling an edge moves only that edge', async () => {
+  dragOnPhoto([128, 128], [140, 64]);
+
+  expect(await save()).toMatchObject([{ croppedFrom: { x: 0, y: 0, width: 4096, height: 1024 } }]);
+});
+
 test('each frame of a split becomes a question', async () => {
   await tap('Split');
   dragOnPhoto([0, 0], [128, 128]);

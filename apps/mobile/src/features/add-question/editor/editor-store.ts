@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Point, Region, Size } from '@/shared/core/canvas/geometry';
 import { contains } from '@/shared/core/canvas/regions';
+import { newFrame } from '@/shared/core/draft/records';
+import type { FoundFrame } from '@/shared/core/scan/page-scan';
 import { distanceOnScreen, dragFrom, type AreaDrag } from './area-drag';
-import { withArea, type Markup, type Tool } from './markup';
+import { areasOf, untakenFrames, withArea, withFrame, type Markup, type Tool } from './markup';
 
 const TAP_SLOP = 5;
 /** In points on screen. A smaller area is ignored as accidental. */
@@ -19,6 +21,7 @@ export interface Editor {
   select: (index: number | null) => void;
   /** One step that can be undone. */
   commit: (markup: Markup) => void;
+  take: (found: FoundFrame) => void;
   removeSelected: () => void;
   undo: () => void;
   startDrag: (point: Point, photoOnScreen: Size) => void;
@@ -41,7 +44,15 @@ function defaultSelection(tool: Tool): number | null {
 }
 
 export function selectedArea({ markup, tool, selected }: Editor): Region | undefined {
-  return selected === null ? undefined : markup[tool][selected];
+  return selected === null ? undefined : areasOf(markup, tool)[selected];
+}
+
+/** A tap takes the found frame under it, or else selects the area under it. */
+function tap({ markup, tool, take, select }: Editor, point: Point): void {
+  const found = untakenFrames(markup, tool).find(({ region }) => contains(region, point));
+  const index = areasOf(markup, tool).findLastIndex((area) => contains(area, point));
+  if (found) take(found);
+  else select(index === -1 ? null : index);
 }
 
 export function createEditorStore(
@@ -56,6 +67,17 @@ export function createEditorStore(
     pickTool: (tool) => set({ tool, selected: defaultSelection(tool) }),
     select: (index) => set({ selected: index ?? defaultSelection(get().tool) }),
     commit: (next) => set((editor) => ({ markup: next, past: [...editor.past, editor.markup] })),
+
+    take({ region, role }) {
+      const { markup, tool, commit, select } = get();
+      const index = tool === 'split' ? markup.split.length : 0;
+      commit(
+        tool === 'split'
+          ? withFrame(markup, index, newFrame(region, role))
+          : withArea(markup, tool, index, region),
+      );
+      select(index);
+    },
 
     removeSelected() {
       const { markup: current, tool, selected, commit, select } = get();
@@ -90,12 +112,11 @@ export function createEditorStore(
     endDrag() {
       if (!drag) return;
       const { start, before, area, photoOnScreen } = drag;
-      const { tool, past, select } = get();
+      const { tool, past } = get();
       drag = null;
 
       if (!area) {
-        const tapped = before[tool].findLastIndex((other) => contains(other, start));
-        select(tapped === -1 ? null : tapped);
+        tap(get(), start);
         return;
       }
       const shortSide = Math.min(

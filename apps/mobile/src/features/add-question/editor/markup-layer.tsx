@@ -1,31 +1,38 @@
-import { fonts, palettes, paperColors } from '@ramak/tokens';
+import { corners, fonts, palettes, paperColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 import { WHOLE_PHOTO, type Rect, type Region } from '@/shared/core/canvas/geometry';
+import type { FrameGroup } from '@/shared/core/draft/frame-groups';
 import { selectedArea, type Editor } from './editor-store';
+import { labelOfFrame } from './frame-labels';
+import { areasOf, untakenFrames } from './markup';
 
 // These lie on the photo, which is light in both themes.
 const { accent, text: outline, scrim } = palettes.light;
 const white = paperColors.photoGround;
 
 const BRACKET_LENGTH = 14;
-const NUMBER_RADIUS = 11;
+const BADGE_SIZE = 22;
+const CHARACTER_WIDTH = 8;
 
 interface MarkupLayerProps {
   editor: Editor;
+  groups: FrameGroup[];
   onScreen: (region: Region) => Rect;
 }
 
 /** Drawn in the canvas's own points, so that lines and handles keep their size at any zoom. */
-export function MarkupLayer({ editor, onScreen }: MarkupLayerProps): ReactNode {
+export function MarkupLayer({ editor, groups, onScreen }: MarkupLayerProps): ReactNode {
   const { markup, tool } = editor;
   const selected = selectedArea(editor);
   const showsCrop = tool === 'crop' || (tool === 'cover' && markup.split.length === 0);
-  const crops = showsCrop ? markup.crop.map(onScreen) : [];
+  const crops = showsCrop ? areasOf(markup, 'crop').map(onScreen) : [];
   // A page's only frame is also its crop, and is drawn once.
-  const frames = markup.split.filter((frame) => !showsCrop || !shallow(frame, markup.crop[0]));
+  const frames = areasOf(markup, 'split').filter(
+    (frame) => !showsCrop || !shallow(frame, markup.crop[0]?.region),
+  );
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -48,30 +55,72 @@ export function MarkupLayer({ editor, onScreen }: MarkupLayerProps): ReactNode {
           <WhiteLine path={outlineOf(crop)} width={2} />
         </G>
       ))}
+      {untakenFrames(markup, tool).map(({ region }, index) => (
+        <UntakenFrame key={index} frame={onScreen(region)} />
+      ))}
       {frames.map((frame, index) => (
-        <NumberedFrame key={index} frame={onScreen(frame)} number={index + 1} />
+        <TakenFrame key={index} frame={onScreen(frame)} label={labelOfFrame(groups, frame)} />
       ))}
       {selected && <WhiteLine path={bracketsOf(onScreen(selected))} width={5} />}
     </Svg>
   );
 }
 
-function NumberedFrame({ frame, number }: { frame: Rect; number: number }): ReactNode {
-  const x = frame.x + frame.width - NUMBER_RADIUS - 3;
-  const y = frame.y + NUMBER_RADIUS + 3;
+function UntakenFrame({ frame }: { frame: Rect }): ReactNode {
   return (
     <G>
-      <SvgRect {...frame} fill={accent} fillOpacity={0.12} />
-      <WhiteLine path={outlineOf(frame)} width={2} />
-      <Circle cx={x} cy={y} r={NUMBER_RADIUS} fill={accent} />
+      <SvgRect
+        testID="found-frame"
+        {...frame}
+        rx={corners.badge}
+        fill="none"
+        stroke={accent}
+        strokeWidth={1.5}
+        strokeDasharray={[5, 4]}
+      />
+      <FrameBadge frame={frame} label="+" fill={white} color={accent} />
+    </G>
+  );
+}
+
+function TakenFrame({ frame, label }: { frame: Rect; label: string }): ReactNode {
+  return (
+    <G>
+      <SvgRect {...frame} rx={corners.badge} fill="none" stroke={white} strokeWidth={4} />
+      <SvgRect
+        {...frame}
+        rx={corners.badge}
+        fill={accent}
+        fillOpacity={0.14}
+        stroke={accent}
+        strokeWidth={2}
+      />
+      <FrameBadge frame={frame} label={label} fill={accent} color={white} />
+    </G>
+  );
+}
+
+interface FrameBadgeProps {
+  frame: Rect;
+  label: string;
+  fill: string;
+  color: string;
+}
+
+/** At the right, where it leaves the book's own number in view. */
+function FrameBadge({ frame, label, fill, color }: FrameBadgeProps): ReactNode {
+  const width = BADGE_SIZE + (label.length - 1) * CHARACTER_WIDTH;
+  return (
+    <G transform={`translate(${frame.x + frame.width - width - 3} ${frame.y + 3})`}>
+      <SvgRect width={width} height={BADGE_SIZE} rx={BADGE_SIZE / 2} fill={fill} stroke={accent} />
       <SvgText
-        transform={`translate(${x} ${y + 4.5})`}
-        fill={white}
+        transform={`translate(${width / 2} ${BADGE_SIZE / 2 + 4.5})`}
+        fill={color}
         fontFamily={fonts.mono}
         fontSize={13}
         textAnchor="middle"
       >
-        {number}
+        {label}
       </SvgText>
     </G>
   );

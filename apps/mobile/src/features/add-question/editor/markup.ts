@@ -1,72 +1,118 @@
-import type { PageEdit, PageFrame } from '@/application/draft/edit-page';
-import { WHOLE_PHOTO, type Region } from '@/shared/core/canvas/geometry';
-import { isWholePhoto, turnedRegion } from '@/shared/core/canvas/regions';
+import type { PageView } from '@/application/draft/scan-photos';
+import { WHOLE_PHOTO, type Point, type Region } from '@/shared/core/canvas/geometry';
+import { contains, isWholePhoto, turnedRegion } from '@/shared/core/canvas/regions';
+import { inReadingOrder } from '@/shared/core/draft/reading-order';
+import {
+  newFrame,
+  type DraftPage,
+  type DraftPicture,
+  type PageEdit,
+  type PageFrame,
+} from '@/shared/core/draft/records';
+import { regionAfterRescan, type FoundFrame } from '@/shared/core/scan/page-scan';
 
 export const TOOLS = ['crop', 'split', 'cover'] as const;
 export type Tool = (typeof TOOLS)[number];
 
-/** The areas that each tool has marked on the turned page. There is always exactly one crop. */
+/** The page as the editor shows it. */
+export interface ShownPage extends Pick<PageEdit, 'quarterTurns' | 'scan'> {
+  preview: DraftPicture;
+}
+
+/** The areas that each tool has marked on the page. A whole page has no crop, and any other has one. */
 export interface Markup {
-  quarterTurns: number;
+  page: ShownPage;
   crop: PageFrame[];
   split: PageFrame[];
   cover: Region[];
 }
 
+/** Whether the page is one question, so that a crop can stand for its frames. */
+export function isOneFrame({ frames }: PageEdit, role: DraftPage['role']): boolean {
+  return (
+    role !== 'wholePage' &&
+    frames.length === 1 &&
+    frames.every((frame) => frame.role === 'question')
+  );
+}
+
 /** A page's only frame is its crop. Split shows it too, so that a second frame does not replace it. */
-export function markupOf({ quarterTurns, frames, covers }: PageEdit): Markup {
-  const isSplit = frames.length > 1;
-  return {
-    quarterTurns,
-    crop: isSplit ? [WHOLE_PHOTO] : frames,
-    split: frames.filter((frame) => isSplit || !isWholePhoto(frame)),
-    cover: covers,
-  };
+export function markupOf(edit: PageEdit & ShownPage, role: DraftPage['role']): Markup {
+  const { quarterTurns, scan, preview, frames, covers } = edit;
+  const markup = { page: { quarterTurns, scan, preview }, cover: covers };
+  if (isOneFrame(edit, role))
+    return { ...markup, crop: frames, split: frames.filter(({ region }) => !isWholePhoto(region)) };
+  return { ...markup, crop: role === 'wholePage' ? [] : [newFrame(WHOLE_PHOTO)], split: frames };
 }
 
 /**
- * The frames that become questions. A split takes the place of the crop, and its first frame takes
- * over the crop's question unless that has a frame in the split.
+ * A split takes the place of the crop, and its first question takes over the crop's question unless
+ * that has a frame in the split.
  */
-export function framesOf({ crop, split }: Markup): PageFrame[] {
-  const [first, ...rest] = split;
-  if (!first) return crop;
-  return [{ ...crop[0], ...first }, ...rest];
+function framesOf({ crop, split }: Markup): PageFrame[] {
+  if (split.length === 0) return crop;
+  const questionId = crop[0]?.questionId ?? null;
+  if (questionId === null || split.some((frame) => frame.questionId === questionId)) return split;
+  const heir = split.find(({ role }) => role === 'question');
+  return split.map((frame) => (frame === heir ? { ...frame, questionId } : frame));
 }
 
 export function editOf(markup: Markup): PageEdit {
-  return { quarterTurns: markup.quarterTurns, frames: framesOf(markup), covers: markup.cover };
+  return { ...markup.page, frames: inReadingOrder(framesOf(markup)), covers: markup.cover };
 }
 
-export function cleared({ crop }: Markup): Markup {
-  return { quarterTurns: 0, crop: [{ ...crop[0], ...WHOLE_PHOTO }], split: [], cover: [] };
+export function areasOf(markup: Markup, tool: Tool): Region[] {
+  return tool === 'cover' ? markup.cover : markup[tool].map(({ region }) => region);
 }
 
-function turnedFrame(frame: PageFrame): PageFrame {
-  return { ...frame, ...turnedRegion(frame) };
+/** The frames that the scanner found and the tool has not taken. */
+export function untakenFrames(markup: Markup, tool: Tool): FoundFrame[] {
+  if (tool === 'cover') return [];
+  const taken = areasOf(markup, tool).filter((area) => !isWholePhoto(area));
+  return (markup.page.scan?.frames ?? []).filter(
+    ({ region }) =>
+      !taken.some((area) => contains(area, centreOf(region)) || contains(region, centreOf(area))),
+  );
 }
 
-export function turned({ quarterTurns, crop, split, cover }: Markup): Markup {
+function centreOf({ x, y, width, height }: Region): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function cleared({ crop }: Markup, page: ShownPage): Markup {
   return {
-    quarterTurns: (quarterTurns + 1) % 4,
-    crop: crop.map(turnedFrame),
-    split: split.map(turnedFrame),
-    cover: cover.map(turnedRegion),
+    page,
+    crop: crop.map((frame) => ({ ...frame, region: WHOLE_PHOTO })),
+    split: [],
+    cover: [],
   };
+}
+
+/** The same areas on the page after a quarter turn, which is straightened anew. */
+export function turned({ page: before, crop, split, cover }: Markup, page: PageView): Markup {
+  function turn(region: Region): Region {
+    if (isWholePhoto(region)) return region;
+    return before.scan ? regionAfterRescan(region, before.scan, page.scan) : turnedRegion(region);
+  }
+
+  const turnFrame = (frame: PageFrame): PageFrame => ({ ...frame, region: turn(frame.region) });
+  return { page, crop: crop.map(turnFrame), split: split.map(turnFrame), cover: cover.map(turn) };
 }
 
 /**
  * Sets a tool's area at `index`, which may be one past its last. A frame keeps its question. A new
  * crop drops the split's new frames.
  */
-export function withArea(markup: Markup, tool: Tool, index: number, area: Region): Markup {
-  if (tool === 'crop') {
-    const crop = [{ ...markup.crop[0], ...area }];
-    const isShownInSplit = markup.split.some(({ questionId }) => questionId !== undefined);
-    return { ...markup, crop, split: isShownInSplit ? crop : [] };
-  }
-  return {
-    ...markup,
-    [tool]: markup[tool].toSpliced(index, 1, { ...markup[tool][index], ...area }),
-  };
+export function withArea(markup: Markup, tool: Tool, index: number, region: Region): Markup {
+  if (tool === 'cover') return { ...markup, cover: markup.cover.toSpliced(index, 1, region) };
+  if (tool === 'split')
+    return withFrame(markup, index, { ...newFrame(region), ...markup.split[index], region });
+
+  const crop = markup.crop.map((frame) => ({ ...frame, region }));
+  const isShownInSplit = markup.split.some(({ questionId }) => questionId !== null);
+  return { ...markup, crop, split: isShownInSplit ? crop : [] };
+}
+
+export function withFrame(markup: Markup, index: number, frame: PageFrame): Markup {
+  return { ...markup, split: markup.split.toSpliced(index, 1, frame) };
 }

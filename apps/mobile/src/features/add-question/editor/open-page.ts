@@ -1,40 +1,46 @@
 import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { DraftStore } from '@/application/draft/draft-store';
-import { readPageEdit } from '@/application/draft/edit-page';
-import type { DraftPage } from '@/shared/core/draft';
+import type { DraftPage, DraftPhoto } from '@/shared/core/draft/records';
+import type { Look } from '@/shared/core/question';
 import { createEditorStore, type Editor } from './editor-store';
-import { markupOf, TOOLS, type Tool } from './markup';
+import { areasOf, isOneFrame, markupOf, TOOLS, type ShownPage, type Tool } from './markup';
 
 /** A page in the editor, with the frames of all of its questions. */
 export interface OpenedPage {
   pageId: number;
-  preview: NonNullable<DraftPage['preview']>;
   tools: Tool[];
-  canRotate: boolean;
+  /** The look in which the page is shown again after Rotate. */
+  look: Look;
   editorStore: StoreApi<Editor>;
 }
 
-/** Opens a question's page with that question's frame selected. `null` if there is none to edit. */
-export function openPage(store: DraftStore, questionId: number): OpenedPage | null {
-  const question = store.questions.find(questionId);
-  if (!question) return null;
-  const { pageId, status } = store.photos.get(question.photoId);
-  const { preview } = store.pages.get(pageId);
-  if (!preview) return null;
+interface Opening {
+  tool: Tool;
+  look: Look;
+  /** The frame to select: the last of these that is on the page. */
+  parts?: DraftPhoto['parts'];
+}
 
-  const edit = readPageEdit(store, pageId);
-  const isSaved = status === 'saved';
-  // A crop leaves one frame, so on a split page it would remove the other questions.
+export function openPage(
+  store: DraftStore,
+  page: DraftPage & ShownPage,
+  { tool: wanted, look, parts = [] }: Opening,
+): OpenedPage {
+  const isSolution = page.role === 'solution';
   const isOffered = {
-    crop: !isSaved && edit.frames.length === 1,
-    split: store.kind === 'new',
-    cover: true,
+    // A crop leaves one frame, so on a split page it would remove the other questions.
+    crop: isOneFrame(page, page.role),
+    split: store.kind === 'new' && !isSolution,
+    cover: !isSolution,
   };
   const tools = TOOLS.filter((name) => isOffered[name]);
-  const [tool = 'cover'] = tools;
-  const selected =
-    tool === 'cover' ? null : edit.frames.findIndex((frame) => frame.questionId === questionId);
+  const tool = isOffered[wanted] ? wanted : (tools[0] ?? wanted);
 
-  const editorStore = createEditorStore({ markup: markupOf(edit), tool, selected });
-  return { pageId, preview, tools, canRotate: !isSaved, editorStore };
+  const markup = markupOf(page, page.role);
+  const index = areasOf(markup, tool).findLastIndex((area) =>
+    parts.some(({ region }) => shallow(region, area)),
+  );
+  const editorStore = createEditorStore({ markup, tool, selected: index === -1 ? null : index });
+  return { pageId: page.id, tools, look, editorStore };
 }

@@ -16,8 +16,8 @@ function dragOnPage(...points) {
   drag(points.map(([x, y]) => [x + INSET, y + INSET]));
 }
 
-async function openEditor(questionIndex) {
-  await tap('Crop', questionIndex);
+async function openEditor() {
+  await tap('Crop');
   await layOutCanvas({ width: SIDE + 2 * INSET, height: SIDE + 2 * INSET });
 }
 
@@ -35,7 +35,7 @@ beforeEach(async () => {
   await renderApp(app);
   await pickPhotos(app, { width: SIDE, height: SIDE });
   await tap('Math');
-  await openEditor(0);
+  await openEditor();
 });
 
 test('a cropped question keeps its answer when a second is framed', async () => {
@@ -43,7 +43,7 @@ test('a cropped question keeps its answer when a second is framed', async () => 
   await tap('Use photo');
   await tap('A');
 
-  await openEditor(0);
+  await openEditor();
   await tap('Split');
   dragOnPage([128, 32], [192, 96]);
   await tap(/^Use/);
@@ -60,9 +60,9 @@ describe('reopening the second question of a split page', () => {
     dragOnPage([0, 0], [64, 64]);
     dragOnPage([64, 0], [128, 128]);
     await tap('Use 2 questions');
-    await tap('A', 0);
-    await tap('B', 1);
-    await openEditor(1);
+    await tap('A');
+    await tap('B');
+    await openEditor();
   });
 
   test('a third frame becomes a third question', async () => {

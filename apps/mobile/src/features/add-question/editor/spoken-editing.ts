@@ -4,7 +4,7 @@ import { clamp, regionOn, type Point, type Region } from '@/shared/core/canvas/g
 import { movedRegion } from '@/shared/core/canvas/regions';
 import type { Translate } from '@/shared/i18n/translate';
 import { selectedArea, type Editor } from './editor-store';
-import { withArea } from './markup';
+import { untakenFrames, withArea } from './markup';
 
 const STEP = 0.05;
 const NEW_AREA: Region = { x: 0.25, y: 0.25, width: 0.5, height: 0.25 };
@@ -74,13 +74,27 @@ function describe(editor: Editor, t: Translate): string {
 }
 
 export function spokenEditing(editor: Editor, t: Translate): Omit<ViewProps, 'children'> {
+  const found = untakenFrames(editor.markup, editor.tool).map((frame, index) => {
+    const { x, y } = regionOn({ width: 100, height: 100 }, frame.region);
+    return {
+      frame,
+      name: `take ${index}`,
+      label: t('editor.take', { x: Math.round(x), y: Math.round(y) }),
+    };
+  });
+
   return {
     accessible: true,
     'aria-label': describe(editor, t),
-    accessibilityActions: ACTIONS.map((name) => ({ name, label: t(`editor.${name}`) })),
+    accessibilityActions: [
+      ...found.map(({ name, label }) => ({ name, label })),
+      ...ACTIONS.map((name) => ({ name, label: t(`editor.${name}`) })),
+    ],
     onAccessibilityAction({ nativeEvent }) {
       const action = ACTIONS.find((name) => name === nativeEvent.actionName);
+      const taken = found.find(({ name }) => name === nativeEvent.actionName);
       if (action) perform(action, editor);
+      if (taken) editor.take(taken.frame);
     },
   };
 }

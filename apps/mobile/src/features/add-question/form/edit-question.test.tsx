@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { drag, layOutCanvas } from '@test/support/canvas';
-import { controlNames, tap, type } from '@test/support/student';
+import { pictureAt } from '@test/support/drafts';
+import { controlNames, tap } from '@test/support/student';
+import { choose } from '@test/support/whole-pages';
 
 const EDITOR_TOOLS = /^(Crop|Split|Cover|Rotate)$/;
 
@@ -22,11 +24,11 @@ beforeEach(async () => {
 });
 
 test('an edit shows on the question at once', async () => {
-  await type('Topic (optional)', 'Limit');
+  await choose('Topic', 'Limits');
 
   await tap('Save changes');
 
-  expect(screen.getByText('Limit')).toBeOnTheScreen();
+  expect(screen.getByText('Limits')).toBeOnTheScreen();
 });
 
 test('an edit changes only what was edited', async () => {
@@ -40,6 +42,7 @@ test('an edit changes only what was edited', async () => {
 });
 
 test('a cancelled edit keeps the photo that it removed', async () => {
+  await tap('Edit solution photo');
   await tap('Remove solution photo');
 
   await tap('Close');
@@ -75,10 +78,30 @@ test('a saved photo can be covered', async () => {
   });
 });
 
-test('a saved photo can only be covered', async () => {
-  await tap('Cover');
+test('a saved photo can be cropped', async () => {
+  await tap('Crop');
+  await layOutCanvas({ width: 448, height: 348 });
+  drag([
+    [224, 324],
+    [224, 224],
+  ]);
+  await tap('Use photo');
 
-  expect(controlNames(EDITOR_TOOLS)).toEqual(['Cover']);
+  await tap('Save changes');
+
+  expect(await storedQuestions(app)).toMatchObject([{ photo: { width: 1200, height: 600 } }]);
+});
+
+test('a saved solution can be rotated', async () => {
+  await tap('Edit solution photo');
+  await tap('Crop or rotate');
+  await tap('Rotate');
+  await tap('Use photo');
+
+  await tap('Save changes');
+
+  const [{ solutionPhoto }] = await storedQuestions(app);
+  expect(pictureAt(app, solutionPhoto.path)).toMatchObject({ width: 900, height: 1200 });
 });
 
 test('a replacement cannot be split into further questions', async () => {

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useApp } from '@/application/app';
-import { discardDraft } from '@/application/draft/close-draft';
+import { discardDraft, keepDraft } from '@/application/draft/close-draft';
 import { hasUnsavedWork } from '@/application/draft/draft-store';
 import { failWith } from '@/application/errors/failure';
 import { useAction } from '@/application/hooks/use-action';
@@ -20,13 +20,14 @@ export function KeepDraftSheet(): ReactNode {
   const { t } = useTranslation();
   const store = useDraftStore();
   const navigation = useNavigationContainerRef();
+  const isAdding = useDraft((draft) => draft.addingCount > 0);
   const sheet = useOverlay();
   const leaveAction = useRef<NavigationAction>(null);
 
   const leave = useAction(
     'close draft',
     async (choice: 'keep' | 'discard') => {
-      if (choice === 'keep') await store.writer.flush().catch(failWith('draft.notKept'));
+      if (choice === 'keep') await keepDraft(store).catch(failWith('draft.notKept'));
       else await discardDraft(app, store);
       await sheet.close();
       if (leaveAction.current) navigation.dispatch(leaveAction.current);
@@ -58,6 +59,7 @@ export function KeepDraftSheet(): ReactNode {
           onPress={() => leave.run('discard')}
         />
       </RowGroup>
+      <Banner kind="info" message={isAdding ? t('draft.fetching') : null} />
       <Banner message={leave.message} />
     </Sheet>
   );

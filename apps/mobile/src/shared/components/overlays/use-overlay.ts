@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import { nextChange } from '@/shared/core/async/next-change';
 
 /** After the fade, iOS still has to dismiss its modal. Android's goes at once. */
 type Phase = 'open' | 'fading' | 'dismissing' | 'closed';
@@ -47,13 +48,4 @@ export function createOverlay(): Overlay {
     onFadedOut: () => phase.setState(Platform.OS === 'android' ? 'closed' : 'dismissing'),
     onDismissed: () => phase.setState('closed'),
   };
-}
-
-function nextChange(phase: StoreApi<Phase>): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = phase.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 }

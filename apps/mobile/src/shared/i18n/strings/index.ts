@@ -11,6 +11,7 @@ export { freeStudy } from './free-study';
 export { guide } from './guide';
 export { home } from './home';
 export { labels } from './labels';
+export { pages } from './pages';
 export { pro } from './pro';
 export { profile } from './profile';
 export { progress } from './progress';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { pickDraftPhotos } from '@/application/draft/add-photos';
 import { useAction } from '@/application/hooks/use-action';
-import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { ListRow, RowGroup, SwitchRow } from '@/shared/components/controls/list-row';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
-import type { PhotoTarget } from '@/shared/core/draft';
+import { NEW_QUESTIONS, WHOLE_PAGES, type PhotoTarget } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraftStore } from '../draft/draft-context';
 
@@ -44,10 +44,11 @@ interface SourceSheetProps {
   overlay: Overlay;
   title: string;
   target: PhotoTarget;
+  children?: ReactNode;
 }
 
 /** Offers the camera and the gallery. The pick's status shows where this is placed. */
-export function SourceSheet({ overlay, title, target }: SourceSheetProps): ReactNode {
+export function SourceSheet({ overlay, title, target, children }: SourceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { openCamera, openGallery, status } = usePhotoSources(target);
   return (
@@ -66,7 +67,30 @@ export function SourceSheet({ overlay, title, target }: SourceSheetProps): React
             onPress={() => overlay.closeThen(openGallery)}
           />
         </RowGroup>
+        {children}
       </Sheet>
     </>
+  );
+}
+
+/** Says what the next photos are: one question each, or whole pages. */
+export function WholePagesSwitch({
+  target,
+  onChange,
+}: {
+  target: PhotoTarget;
+  onChange: (target: PhotoTarget) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon="pages"
+        label={t('pages.wholePages')}
+        detail={t('pages.wholePagesHint')}
+        isOn={target.slot === 'wholePage'}
+        onChange={(isOn) => onChange(isOn ? WHOLE_PAGES : NEW_QUESTIONS)}
+      />
+    </RowGroup>
   );
 }

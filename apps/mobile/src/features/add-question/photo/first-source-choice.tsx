@@ -1,28 +1,26 @@
 import { space } from '@ramak/tokens';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { IconDisc } from '@/shared/components/display/icon';
 import { Note, Text } from '@/shared/components/display/text';
-import { NEW_QUESTIONS } from '@/shared/core/draft';
+import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { usePhotoSources } from './photo-source';
+import { usePhotoSources, WholePagesSwitch } from './photo-source';
 
 /** Fills the form while it has no photo. iOS would refuse a sheet while the form slides in. */
 export function FirstSourceChoice(): ReactNode {
-  const { t } = useTranslation();
-  const { openCamera, openGallery, status } = usePhotoSources(NEW_QUESTIONS);
+  const [target, setTarget] = useState(NEW_QUESTIONS);
+  const { openCamera, openGallery, status } = usePhotoSources(target);
   return (
     <DoubleTapGuard style={styles.choices}>
       <SourceCard source="camera" onPress={openCamera} />
       <SourceCard source="gallery" onPress={openGallery} />
+      <WholePagesSwitch target={target} onChange={setTarget} />
       {status}
-      <Note isCentered style={styles.hint}>
-        {t('draft.pageHint')}
-      </Note>
     </DoubleTapGuard>
   );
 }
@@ -53,7 +51,6 @@ function SourceCard({
 
 const styles = StyleSheet.create({
   choices: { gap: space.s12, marginVertical: 'auto' },
-  card: { alignItems: 'center', padding: space.s28 },
+  card: { alignItems: 'center', padding: space.s20 },
   title: { marginTop: space.s12 },
-  hint: { padding: space.s12 },
 });

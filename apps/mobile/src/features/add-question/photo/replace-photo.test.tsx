@@ -67,6 +67,7 @@ test('an unreadable replacement is named', async () => {
 
 describe('the solution photo', () => {
   test('can be replaced', async () => {
+    await tap('Edit solution photo');
     await tap('Replace solution photo');
     await pick({ name: 'new solution' });
 
@@ -74,6 +75,7 @@ describe('the solution photo', () => {
   });
 
   test('stays if the new file is unreadable', async () => {
+    await tap('Edit solution photo');
     await tap('Replace solution photo');
     await pick(UNREADABLE);
 

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { openIndexOf } from '@/application/draft/draft-store';
+import { RoundButton } from '@/shared/components/controls/round-button';
+import { Column, Screen } from '@/shared/components/layout/screen';
+import { TopBar } from '@/shared/components/navigation/top-bar';
+import { useOverlay } from '@/shared/components/overlays/use-overlay';
+import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
+import type { DraftQuestion } from '@/shared/core/draft/records';
+import { useTranslation } from '@/shared/i18n/use-translation';
+import { useDraft, useDraftStore } from '../draft/draft-context';
+import { QuestionLabels } from '../labels/question-labels';
+import type { LabelChoices } from '../labels/use-choices';
+import { PhotoCard } from '../photo/photo-card';
+import { SourceSheet, WholePagesSwitch } from '../photo/photo-source';
+import { DraftStrip } from './draft-strip';
+import { QuestionActions } from './question-actions';
+
+export function QuestionStep({
+  question,
+  choices,
+}: {
+  question: DraftQuestion;
+  choices: LabelChoices;
+}): ReactNode {
+  const { t } = useTranslation();
+  const addSheet = useOverlay();
+  const [target, setTarget] = useState(NEW_QUESTIONS);
+
+  return (
+    <Screen
+      topBar={<FormBar onAdd={addSheet.open} />}
+      actions={<QuestionActions question={question} />}
+    >
+      <Column>
+        <SourceSheet overlay={addSheet} title={t('draft.addPhotos')} target={target}>
+          <WholePagesSwitch target={target} onChange={setTarget} />
+        </SourceSheet>
+        <DraftStrip />
+        <PhotoCard question={question} />
+        <QuestionLabels question={question} choices={choices} />
+      </Column>
+    </Screen>
+  );
+}
+
+function FormBar({ onAdd }: { onAdd: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { kind } = useDraftStore();
+  const total = useDraft((draft) => draft.questionIds.length);
+  const number = useDraft(openIndexOf) + 1;
+  const count = useDraft((draft) => draft.waitingCount);
+  if (kind === 'edit') return <TopBar exit="close" title={t('draft.editTitle')} />;
+
+  return (
+    <TopBar
+      exit="close"
+      title={total > 1 ? t('draft.questionOf', { number, total }) : t('draft.addTitle')}
+      subtitle={count > 0 ? t('draft.preparingCount', { count }) : undefined}
+      action={<RoundButton icon="add" label={t('draft.addPhotos')} onPress={onAdd} />}
+    />
+  );
+}

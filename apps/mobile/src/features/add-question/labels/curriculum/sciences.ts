@@ -1,0 +1,92 @@
+import type { CurriculumSubject } from './names';
+
+export const PHYSICS: CurriculumSubject = {
+  names: ['Fizik', 'Physics'],
+  topics: [
+    ['Fizik Bilimine Giriş', 'Basics of physics'],
+    ['Madde ve Özellikleri', 'Properties of matter'],
+    ['Vektörler', 'Vectors'],
+    ['Hareket', 'Motion'],
+    ['Newton Yasaları', 'Newton’s laws'],
+    ['İş, Güç ve Enerji', 'Work, power and energy'],
+    ['Isı ve Sıcaklık', 'Heat and temperature'],
+    ['Basınç', 'Pressure'],
+    ['Kaldırma Kuvveti', 'Buoyancy'],
+    ['Elektrostatik', 'Electrostatics'],
+    ['Elektrik Devreleri', 'Circuits'],
+    ['Manyetizma', 'Magnetism'],
+    ['Dalgalar', 'Waves'],
+    ['Optik', 'Optics'],
+    ['Atışlar', 'Projectiles'],
+    ['İtme ve Momentum', 'Impulse and momentum'],
+    ['Tork ve Denge', 'Torque and balance'],
+    ['Çembersel Hareket', 'Circular motion'],
+    ['Harmonik Hareket', 'Harmonic motion'],
+    ['Modern Fizik', 'Modern physics'],
+  ],
+};
+
+export const CHEMISTRY: CurriculumSubject = {
+  names: ['Kimya', 'Chemistry'],
+  topics: [
+    ['Kimya Bilimi', 'Basics of chemistry'],
+    ['Atomun Yapısı', 'Atomic structure'],
+    ['Periyodik Sistem', 'Periodic table'],
+    ['Kimyasal Bağlar', 'Chemical bonds'],
+    ['Maddenin Hâlleri', 'States of matter'],
+    ['Mol Kavramı', 'The mole'],
+    ['Kimyasal Tepkimeler', 'Reactions'],
+    ['Karışımlar', 'Mixtures'],
+    ['Asitler ve Bazlar', 'Acids and bases'],
+    ['Gazlar', 'Gases'],
+    ['Çözeltiler', 'Solutions'],
+    ['Tepkimelerde Enerji', 'Energy in reactions'],
+    ['Tepkime Hızı', 'Reaction rates'],
+    ['Kimyasal Denge', 'Equilibrium'],
+    ['Elektrokimya', 'Electrochemistry'],
+    ['Organik Kimya', 'Organic chemistry'],
+  ],
+};
+
+export const BIOLOGY: CurriculumSubject = {
+  names: ['Biyoloji', 'Biology'],
+  topics: [
+    ['Canlıların Temel Bileşenleri', 'Molecules of life'],
+    ['Hücre', 'The cell'],
+    ['Sınıflandırma', 'Classification'],
+    ['Hücre Bölünmeleri', 'Cell division'],
+    ['Kalıtım', 'Heredity'],
+    ['Ekoloji', 'Ecology'],
+    ['Sinir Sistemi', 'Nervous system'],
+    ['Hormonlar', 'Hormones'],
+    ['Duyu Organları', 'Sense organs'],
+    ['Destek ve Hareket', 'Bones and muscles'],
+    ['Sindirim', 'Digestion'],
+    ['Dolaşım ve Bağışıklık', 'Circulation and immunity'],
+    ['Solunum Sistemi', 'Respiratory system'],
+    ['Boşaltım', 'Excretion'],
+    ['Üreme ve Gelişme', 'Reproduction'],
+    ['Genden Proteine', 'Genes and proteins'],
+    ['Fotosentez', 'Photosynthesis'],
+    ['Hücresel Solunum', 'Cellular respiration'],
+    ['Bitki Biyolojisi', 'Plant biology'],
+  ],
+};
+
+export const SCIENCE: CurriculumSubject = {
+  names: ['Fen Bilimleri', 'Science'],
+  topics: [
+    ['Mevsimler ve İklim', 'Seasons and climate'],
+    ['DNA ve Genetik Kod', 'DNA and the genetic code'],
+    ['Basınç', 'Pressure'],
+    ['Periyodik Sistem', 'Periodic table'],
+    ['Fiziksel ve Kimyasal Değişim', 'Physical and chemical change'],
+    ['Asitler ve Bazlar', 'Acids and bases'],
+    ['Madde ve Isı', 'Matter and heat'],
+    ['Basit Makineler', 'Simple machines'],
+    ['Besin Zinciri', 'Food chains'],
+    ['Enerji Dönüşümleri', 'Energy conversion'],
+    ['Madde Döngüleri', 'Cycles of matter'],
+    ['Elektrik', 'Electricity'],
+  ],
+};

@@ -1,0 +1,36 @@
+import { phrases } from '../phrases';
+
+export const pages = phrases(
+  {
+    wholePages: 'Whole pages',
+    wholePagesHint: 'Photograph each page, then tap your misses',
+    title: 'Pages',
+    all: 'All pages',
+    page: 'Page %{number}',
+    pageOf: 'Page %{number} / %{total}',
+    taken: { one: '1 question chosen', other: '%{count} questions chosen' },
+    reading: 'Finding the questions…',
+    previous: 'Previous page',
+    next: 'Next page',
+    takeOne: 'Choose a question first',
+    finish: { one: 'Go on with 1 question', other: 'Go on with %{count} questions' },
+    add: 'Add pages',
+    remove: 'Remove page',
+  },
+  {
+    wholePages: 'Tam sayfa',
+    wholePagesHint: 'Sayfaları çek, sonra yanlışlarına dokun',
+    title: 'Sayfalar',
+    all: 'Tüm sayfalar',
+    page: '%{number}. sayfa',
+    pageOf: 'Sayfa %{number} / %{total}',
+    taken: '%{count} soru seçildi',
+    reading: 'Sorular aranıyor…',
+    previous: 'Önceki sayfa',
+    next: 'Sonraki sayfa',
+    takeOne: 'Önce bir soru seç',
+    finish: '%{count} soruyla devam et',
+    add: 'Sayfa ekle',
+    remove: 'Sayfayı kaldır',
+  },
+);
