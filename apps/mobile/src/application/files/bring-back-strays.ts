@@ -6,7 +6,7 @@ import type { Connection } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Picture } from '@/infrastructure/ports/photos';
 import type { Job } from '@/shared/core/async/job';
-import { WHOLE_PHOTO, type Size } from '@/shared/core/canvas/geometry';
+import type { Size } from '@/shared/core/canvas/geometry';
 import { pairFiles, type Cleaning } from '@/shared/core/cleaned-files';
 import { dayOf, type Instant } from '@/shared/core/days';
 import type { QuestionPhoto, ScannedFile } from '@/shared/core/question';
@@ -113,11 +113,11 @@ async function storePhoto(app: App, stray: ScannedFile, newPath: NewPath): Promi
 }
 
 /** Resolves with a temporary copy of the stored size, unless the photo is unreadable. */
-async function decode(app: App, stray: string): Promise<Picture | undefined> {
-  const pictures = await app.photoProcessor
-    .crop(app.files.uriOf(stray), 0, [WHOLE_PHOTO])
+async function decode(app: App, stray: string): Promise<Picture | null> {
+  const picture = await app.scanner
+    .resize(app.files.uriOf(stray))
     .catch(logAs(app.errorLog, 'read stray photo'));
-  return pictures?.[0];
+  return picture ?? null;
 }
 
 function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {

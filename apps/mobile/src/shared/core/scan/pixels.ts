@@ -20,6 +20,15 @@ export function darkestAt(data: Uint8Array, offset: number): number {
   return Math.min(data[offset] ?? 0, data[offset + 1] ?? 0, data[offset + 2] ?? 0);
 }
 
+/** How far apart a pixel's channels are. It is 0 for a grey. */
+export function colorSpreadAt(data: Uint8Array, offset: number): number {
+  return brightestAt(data, offset) - darkestAt(data, offset);
+}
+
+export function setGrey(data: Uint8Array, offset: number, level: number): void {
+  data.fill(level, offset, offset + COLOR_CHANNELS.length);
+}
+
 /** In whole pixels, and never larger than `size`. */
 export function shrunkBy({ width, height }: Size, scale: number): Size {
   const shrink = (side: number): number => Math.max(1, Math.round(side * Math.min(scale, 1)));

@@ -1,12 +1,12 @@
 import type { Point, Size } from '../../canvas/geometry';
-import { BYTES_PER_PIXEL, COLOR_CHANNELS, darkestAt, GREEN, WHITE, type Pixels } from '../pixels';
+import { BYTES_PER_PIXEL, COLOR_CHANNELS, darkestAt, WHITE, type Pixels } from '../pixels';
 
 /** The share of the paper's brightness that becomes white. It hides grain and show-through. */
 const WHITE_POINT = 0.93;
 /** The same under a figure, where a pale tint must not become white. */
 const FIGURE_WHITE_POINT = 1;
 /** A cell is under a figure if the paper around it is this many times as bright. */
-const FIGURE_CONTRAST = 1.04;
+const FIGURE_CONTRAST = 1.03;
 
 /** Straightening leaves corners of this level or more around a stored picture. */
 const CORNER_LEVEL = 250;
@@ -24,7 +24,9 @@ export function mapPaper(background: Pixels, textCells: Point[]): Pixels {
 
   // An island that holds most of the text is no figure: it is the page, on a lighter desk.
   const text = textCells.map((cell) => offsetOf(background, cell));
-  const onIslands = text.filter((offset) => isFigure(background, filled, offset + GREEN));
+  const onIslands = text.filter(
+    (offset) => contrastAt(background, filled, offset) > FIGURE_CONTRAST,
+  );
   const isPageAnIsland = onIslands.length > text.length / 2;
   const paper = isPageAnIsland ? fillIslands(background, [...border, ...text]) : filled;
   return withWhitePoint(background, paper);
@@ -93,14 +95,20 @@ function drain(background: Pixels, levels: Uint8Array, channel: number, directio
   }
 }
 
-function isFigure({ data }: Pixels, paper: Uint8Array, offset: number): boolean {
-  return (paper[offset] ?? 0) > (data[offset] ?? 0) * FIGURE_CONTRAST;
+/** How many times as bright the paper is as a cell, in the channel where they differ most. */
+function contrastAt({ data }: Pixels, paper: Uint8Array, offset: number): number {
+  return Math.max(
+    (paper[offset] ?? 0) / (data[offset] ?? 0),
+    (paper[offset + 1] ?? 0) / (data[offset + 1] ?? 0),
+    (paper[offset + 2] ?? 0) / (data[offset + 2] ?? 0),
+  );
 }
 
 function withWhitePoint(background: Pixels, paper: Uint8Array): Pixels {
   const data = paper.slice();
   for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
-    const share = isFigure(background, paper, offset + GREEN) ? FIGURE_WHITE_POINT : WHITE_POINT;
+    const share =
+      contrastAt(background, paper, offset) > FIGURE_CONTRAST ? FIGURE_WHITE_POINT : WHITE_POINT;
     for (let channel = offset; channel < offset + COLOR_CHANNELS.length; channel += 1)
       data[channel] = (paper[channel] ?? 0) * share;
   }

@@ -1,6 +1,7 @@
 import type { PageScan } from '../page-scan';
 import type { Pixels } from '../pixels';
 import { findPrint } from '../print/find-print';
+import { findFrames } from './find-frames';
 
 /** A picture whose long side is at least this many times the font size shows a whole page. */
 const MIN_PAGE_SIDE_EM = 60;
@@ -14,6 +15,7 @@ export function readPage(scan: PageScan, page: Pixels): PageScan {
   return {
     ...scan,
     kind: scan.kind === 'closeUp' && isPage ? 'page' : scan.kind,
+    frames: findFrames(print),
     textHeight: (print.em * scan.size.width) / page.width,
   };
 }

@@ -50,6 +50,15 @@ export function countInk(
   return count;
 }
 
+/** The byte offset of the middle of each run, where a stroke shows its own colour best. */
+export function strokeOffsets({ width }: Ink, blobs: InkBlob[]): number[] {
+  return blobs
+    .flatMap(({ runs }) => runs)
+    .map(
+      ({ left, right, top }) => (top * width + Math.floor((left + right) / 2)) * BYTES_PER_PIXEL,
+    );
+}
+
 function runsInRow({ data, width, level }: Ink, y: number): Run[] {
   const runs: Run[] = [];
   // An imported constant is looked up at each use, which is slow in a loop over every pixel.

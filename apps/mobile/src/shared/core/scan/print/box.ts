@@ -30,3 +30,15 @@ export function boxAround(boxes: Box[]): Box {
   }
   return around;
 }
+
+/** Groups boxes from top to bottom. A blank of more than `gap` across them all starts a new group. */
+export function groupByGaps<Item extends Box>(boxes: Item[], gap: number): Item[][] {
+  const groups: Item[][] = [];
+  let bottom = -Infinity;
+  for (const box of [...boxes].sort((one, other) => one.top - other.top)) {
+    if (box.top - bottom > gap) groups.push([]);
+    groups.at(-1)?.push(box);
+    bottom = Math.max(bottom, box.bottom);
+  }
+  return groups;
+}

@@ -2,10 +2,6 @@ import { percentile } from '../statistics';
 import { boxAround, widthOf, type Box } from './box';
 import { findMargin, indentOf, type Margin } from './margins';
 
-/** Shorter lines are options, labels and numbers, which start anywhere. */
-const MIN_LINE_WIDTH_EM = 1.8;
-/** A column has more text than one full line. */
-const MIN_COLUMN_VOTES = 11;
 /** A column is as wide as this share of its lines, since a few may run into the next one. */
 const WIDTH_PERCENTILE = 0.85;
 const MIN_COLUMN_WIDTH_EM = 8;
@@ -22,10 +18,10 @@ export interface Column extends Margin {
 /** The columns of text, from left to right. */
 export function findColumns(lines: Box[], em: number, maxLean: number): Column[] {
   const columns: Column[] = [];
-  let rest = lines.filter((line) => widthOf(line) >= MIN_LINE_WIDTH_EM * em);
+  let rest = lines;
   for (let tries = 0; tries < MAX_COLUMNS; tries += 1) {
     const margin = findMargin(rest, em, maxLean);
-    if (!margin || margin.votes < MIN_COLUMN_VOTES) break;
+    if (!margin) break;
 
     const column = { ...margin, width: percentile(margin.lines.map(widthOf), WIDTH_PERCENTILE) };
     const isWide = column.width >= MIN_COLUMN_WIDTH_EM * em;

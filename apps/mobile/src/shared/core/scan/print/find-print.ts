@@ -1,9 +1,9 @@
-import type { Point } from '@/shared/core/canvas/geometry';
+import type { Point } from '../../canvas/geometry';
 import { WHITE, type Pixels } from '../pixels';
 import { mean, median, stepsBetween } from '../statistics';
 import { toFractionsOf, transformPoint } from '../transform';
 import { countInk, findBlobs, type Ink, type InkBlob } from './blobs';
-import { centerOf, heightOf, widthOf, type Box } from './box';
+import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
 import { findTextLines, type TextLine } from './text-lines';
 
 /** Ink is darker than this share of the way from black to white. */
@@ -26,7 +26,7 @@ const ASCENT_TOLERANCE = 0.15;
 const MIN_PIECES = 2;
 
 /** Shorter lines may be labels inside a figure. */
-const MIN_SENTENCE_WIDTH_EM = 10;
+const MIN_SENTENCE_WIDTH_EM = 8;
 
 export interface Print {
   ink: Ink;
@@ -55,11 +55,17 @@ export function findPrint(pixels: Pixels, blackPoint = 0): Print | null {
   return { ink, blobs, lines: findTextLines(blobs, em), em };
 }
 
-/** The middle of each long line, in fractions of the picture. */
-export function placesOfText({ ink, lines, em }: Print): Point[] {
-  return lines
-    .filter((line) => widthOf(line) >= MIN_SENTENCE_WIDTH_EM * em)
-    .map((line) => transformPoint(toFractionsOf(ink), centerOf(line)));
+export function isSentence(line: Box, em: number): boolean {
+  return widthOf(line) >= MIN_SENTENCE_WIDTH_EM * em;
+}
+
+export function sentencesOf({ lines, em }: Pick<Print, 'lines' | 'em'>): TextLine[] {
+  return lines.filter((line) => isSentence(line, em));
+}
+
+/** The middle of each sentence, in fractions of the picture. */
+export function placesOfText(print: Print): Point[] {
+  return sentencesOf(print).map((line) => transformPoint(toFractionsOf(print.ink), centerOf(line)));
 }
 
 function isLetterOrWord(blob: InkBlob): boolean {
@@ -71,12 +77,17 @@ function isLetterOrWord(blob: InkBlob): boolean {
   );
 }
 
-function piecesOf({ left, top, right, bottom }: Box, width: number): Box[] {
-  const starts = stepsBetween(left, right - width, width);
-  return starts.map((start) => ({ left: start, top, right: start + width, bottom }));
+/** The box of a whole tilted line would take in its neighbours, so each piece has its own. */
+function piecesOf(line: TextLine, width: number): Box[] {
+  return stepsBetween(line.left, line.right - width, width).map((left) => {
+    const right = left + width;
+    const blobs = line.blobs.filter((blob) => blob.left < right && blob.right > left);
+    return { ...boxAround(blobs), left, right };
+  });
 }
 
-function ascentOf(ink: Ink, { left, top, right, bottom }: Box): number {
+/** From the top of the ink in a box down to its baseline. */
+export function ascentOf(ink: Ink, { left, top, right, bottom }: Box): number {
   const counts = stepsBetween(top, bottom - 1, 1).map((y) => countInk(ink, y, left, right));
   const fullest = Math.max(...counts);
   const baseline = counts.findLastIndex((count) => count > MAX_TAIL_SHARE * fullest) + 1;

@@ -1,4 +1,3 @@
-import { sumOf } from '../../lists';
 import { bestOf, fitTrend, stepsBetween, trendAt, type Sample, type Trend } from '../statistics';
 import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
 
@@ -6,6 +5,10 @@ import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
 const MARGIN_TOLERANCE_EM = 0.4;
 /** A line's vote is its length, up to this. */
 const MAX_VOTE_EM = 10;
+/** A margin has more text than one full line. */
+const MIN_VOTES_EM = 11;
+/** Shorter lines are labels and numbers, which start anywhere. */
+const MIN_LINE_WIDTH_EM = 1.6;
 /** Lines that span less height than this say little about a lean. */
 const MIN_LEAN_SPAN_EM = 1;
 
@@ -14,12 +17,11 @@ export interface Margin {
   /** Its x at each y. */
   edge: Trend;
   lines: Box[];
-  /** The sum of its lines' votes, in em. */
-  votes: number;
 }
 
 /** The edge at which the most text starts. `maxLean` is in pixels across for each pixel down. */
-export function findMargin(lines: Box[], em: number, maxLean: number): Margin | null {
+export function findMargin(allLines: Box[], em: number, maxLean: number): Margin | null {
+  const lines = allLines.filter((line) => widthOf(line) >= MIN_LINE_WIDTH_EM * em);
   if (lines.length === 0) return null;
   const tolerance = MARGIN_TOLERANCE_EM * em;
   const voteOf = (line: Box): number => Math.min(widthOf(line) / em, MAX_VOTE_EM);
@@ -30,19 +32,18 @@ export function findMargin(lines: Box[], em: number, maxLean: number): Margin | 
   });
 
   const starts = lines.map(startOf);
-  const leans = stepsBetween(0, maxLean, tolerance / heightOf(boxAround(lines)));
+  const leans = stepsBetween(0, maxLean, tolerance / (heightOf(boxAround(lines)) + em));
   const edges = leans
     .flatMap((lean) => [lean, -lean])
     .map((lean) => bestEdge(starts, lean, tolerance));
   const rough = bestOf(edges, ({ votes }) => votes);
-  if (!rough) return null;
+  if (!rough || rough.votes < MIN_VOTES_EM) return null;
 
   const aligned = lines.filter((line) => Math.abs(indentOf(line, rough)) <= tolerance);
   const pull = { base: 0, rate: MAX_VOTE_EM * (MIN_LEAN_SPAN_EM * em) ** 2 };
   return {
     edge: fitTrend(aligned.map(startOf), pull),
     lines: aligned,
-    votes: sumOf(aligned.map(voteOf)),
   };
 }
 

@@ -1,0 +1,67 @@
+import { sumOf } from '../../lists';
+import { boxAround, widthOf } from '../print/box';
+import { findColumns, type Column } from '../print/columns';
+import type { Print } from '../print/find-print';
+import { findMargin, indentOf, type Margin } from '../print/margins';
+import { bestOf } from '../statistics';
+import { findNumbering, type Numbering } from './numbers';
+
+/** What straightening may have left, in pixels across for each pixel down. */
+const MAX_LEAN = 0.02;
+/** Passages may start this far left of the questions' text, and options this far right of it. */
+const MAX_INDENT_EM = 4.5;
+const MIN_INDENT_EM = 0.7;
+/** A column with less than this share of its width in the picture belongs to the facing page. */
+const MIN_VISIBLE_SHARE = 0.8;
+/** The least blank between a column and the next one's numbers. A rule or a logo may lie in it. */
+const GUTTER_EM = 2.5;
+/** How far options and figures may reach beyond the text of the last column. */
+const OVERHANG_EM = 5;
+
+export interface NumberedColumn extends Margin, Numbering {
+  /** Whatever starts within this many pixels of the margin belongs to the column. */
+  reach: number;
+}
+
+/** The page's columns from left to right, each with the margin that its numbers hang from. */
+export function findNumberedColumns(print: Print): NumberedColumn[] {
+  const { lines, em, ink } = print;
+  const found = findColumns(lines, em, MAX_LEAN);
+  const widest = Math.max(...found.map(({ width }) => width));
+  const columns = found
+    .filter((column) => leftOf(column) + MIN_VISIBLE_SHARE * widest <= ink.width)
+    .map((column) => withNumbers(print, column));
+
+  const numbered = columns.filter(({ score }) => score > 0);
+  return (numbered.length > 0 ? numbered : columns).map((column, index, all) => {
+    const next = all[index + 1];
+    const reach = next
+      ? leftOf(next) - next.hang - GUTTER_EM * em - leftOf(column)
+      : widest + OVERHANG_EM * em;
+    return { ...column, reach };
+  });
+}
+
+function leftOf({ lines }: Margin): number {
+  return boxAround(lines).left;
+}
+
+/** The margin with the most text may be a passage's or the options', so its neighbours are tried. */
+function withNumbers(print: Print, column: Column): Margin & Numbering {
+  const { lines, em } = print;
+  const numbered = (margin: Margin): Margin & Numbering => ({
+    ...margin,
+    ...findNumbering(print, margin),
+  });
+  const neighbors = [-1, 1].flatMap((side) => {
+    const nearby = lines.filter((line) => {
+      const indent = (side * indentOf(line, column.edge)) / em;
+      return indent > MIN_INDENT_EM && indent < MAX_INDENT_EM;
+    });
+    return findMargin(nearby, em, MAX_LEAN) ?? [];
+  });
+  const own = numbered(column);
+  const weigh = (margin: Margin & Numbering): number =>
+    margin.score * sumOf(margin.lines.map(widthOf));
+  return bestOf([own, ...neighbors.map(numbered)], weigh) ?? own;
+}

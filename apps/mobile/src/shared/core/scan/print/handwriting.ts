@@ -1,0 +1,44 @@
+import { sumOf } from '../../lists';
+import { colorSpreadAt } from '../pixels';
+import { median } from '../statistics';
+import { strokeOffsets, type Ink } from './blobs';
+import { centerOf, widthOf, type Box } from './box';
+import { ascentOf, sentencesOf, type Print } from './find-print';
+import type { TextLine } from './text-lines';
+
+/** Brackets and accents reach this far above the baseline. Handwriting is larger. */
+const MAX_PRINT_ASCENT_EM = 0.98;
+/** Pen is more colourful than the page's print by over this many levels. */
+const MAX_EXTRA_COLOR = 50;
+/** Lines whose middles are this close in height are in one row. */
+const ROW_TOLERANCE_EM = 0.6;
+/** The shortest printed row is an option of one digit. */
+const MIN_ROW_WIDTH_EM = 1.5;
+const MIN_PRINTED_SHARE = 0.6;
+
+export function isLargerThanPrint({ ink, em }: Print, line: Box): boolean {
+  return ascentOf(ink, line) > MAX_PRINT_ASCENT_EM * em;
+}
+
+/** Those of a column's lines that are printed. A small handwritten sign goes with its row. */
+export function printedLines(print: Print, lines: TextLine[]): TextLine[] {
+  const { ink, em } = print;
+  const usualColor = median(sentencesOf({ lines, em }).map((line) => colorOf(ink, line)));
+  const likePrint = lines.filter(
+    (line) => !isLargerThanPrint(print, line) && colorOf(ink, line) <= usualColor + MAX_EXTRA_COLOR,
+  );
+
+  function widthOfRow(y: number, among: TextLine[]): number {
+    const row = among.filter((line) => Math.abs(centerOf(line).y - y) <= ROW_TOLERANCE_EM * em);
+    return sumOf(row.map(widthOf));
+  }
+  return likePrint.filter((line) => {
+    const { y } = centerOf(line);
+    const width = widthOfRow(y, likePrint);
+    return width >= MIN_ROW_WIDTH_EM * em && width >= MIN_PRINTED_SHARE * widthOfRow(y, lines);
+  });
+}
+
+function colorOf(ink: Ink, { blobs }: TextLine): number {
+  return median(strokeOffsets(ink, blobs).map((offset) => colorSpreadAt(ink.data, offset)));
+}
