@@ -60,6 +60,9 @@ export async function createServices(): Promise<HostServices> {
     timePicker: { kind: 'wheel', Wheel: TimeWheel },
     dayPicker: { kind: 'wheel', Wheel: DayWheel },
     network,
+    endedTokens: createFakeSessionToken(
+      await openPersistedValue(files, 'ended-tokens', z.string().nullable(), null),
+    ),
     sessionToken: createFakeSessionToken(
       await openPersistedValue(files, 'token', z.string().nullable(), null),
     ),

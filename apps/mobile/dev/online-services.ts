@@ -8,6 +8,7 @@ import {
   type FakeBilling,
 } from './stand-ins/billing';
 import { openPersistedValue } from './stand-ins/persisted-value';
+import { postJson } from './stand-ins/post-json';
 import { createFakeServer, EMPTY_SERVER, serverRecords } from './stand-ins/server';
 import { createTestLogins } from './stand-ins/test-logins';
 
@@ -18,18 +19,23 @@ export async function createOnlineServices(
 ): Promise<OnlineServices & { billing: FakeBilling }> {
   const port = process.env.EXPO_PUBLIC_DEV_SERVER_PORT;
   const serverUrl = port ? `http://${bundlerHost}:${port}` : null;
+  const fakeServer = createFakeServer(
+    await openPersistedValue(files, 'server', serverRecords, EMPTY_SERVER),
+    network,
+  );
+
+  function notifyServer(refundedId: string): Promise<unknown> {
+    if (serverUrl === null) return fakeServer.takeRefund(refundedId);
+    return postJson(`${serverUrl}/notifications/apple`, { signedPayload: refundedId });
+  }
 
   return {
     billing: createFakeBilling(
       await openPersistedValue(files, 'store', billingRecords, NEW_CUSTOMER),
       network,
+      notifyServer,
     ),
     signInProviders: createTestLogins(serverUrl),
-    authApi: serverUrl
-      ? createHttpAuthApi(serverUrl)
-      : createFakeServer(
-          await openPersistedValue(files, 'server', serverRecords, EMPTY_SERVER),
-          network,
-        ),
+    authApi: serverUrl ? createHttpAuthApi(serverUrl) : fakeServer,
   };
 }

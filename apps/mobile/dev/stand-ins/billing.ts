@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Billing, BillingAnswer, Purchase } from '@/infrastructure/ports/billing';
+import type { Billing, BillingAnswer } from '@/infrastructure/ports/billing';
 import type { Network } from '@/infrastructure/ports/network';
 import type { PersistedValue } from './persisted-value';
 
@@ -9,6 +9,7 @@ type BillingMode = (typeof BILLING_MODES)[number];
 export const billingRecords = z.object({
   mode: z.enum(BILLING_MODES),
   purchase: z.enum(['none', 'pending', 'owned', 'revoked']),
+  purchaseId: z.string().default('purchase-1'),
   isListedOnPhone: z.boolean(),
 });
 type BillingRecords = z.infer<typeof billingRecords>;
@@ -16,11 +17,11 @@ type BillingRecords = z.infer<typeof billingRecords>;
 export const NEW_CUSTOMER: BillingRecords = {
   mode: 'succeed',
   purchase: 'none',
+  purchaseId: '',
   isListedOnPhone: true,
 };
 
 const PRICE = '₺149,99';
-const PURCHASE: Purchase = { id: 'purchase-1', proof: { store: 'apple', jws: 'purchase-1' } };
 
 export interface FakeBilling extends Billing {
   mode: () => BillingMode;
@@ -28,6 +29,7 @@ export interface FakeBilling extends Billing {
   setMode: (mode: BillingMode) => Promise<void>;
   /** Lets a pending payment go through. */
   approve: () => Promise<void>;
+  /** Tells the server as well as the phone, as Apple does. */
   refund: () => Promise<void>;
   /** The store keeps the purchase, but does not list it until the next Buy or Restore. */
   simulateReinstall: () => Promise<void>;
@@ -36,6 +38,7 @@ export interface FakeBilling extends Billing {
 export function createFakeBilling(
   records: PersistedValue<BillingRecords>,
   network: Network,
+  notifyServer: (refundedId: string) => Promise<unknown>,
 ): FakeBilling {
   const listeners = new Set<() => void>();
 
@@ -46,18 +49,19 @@ export function createFakeBilling(
   function currentAnswer(): BillingAnswer {
     const outcome = records.get().isListedOnPhone ? records.get().purchase : 'none';
     if (outcome === 'none' || outcome === 'pending') return { outcome };
-    return { outcome, purchase: PURCHASE };
+    const id = records.get().purchaseId;
+    return { outcome, purchase: { id, proof: { store: 'apple', jws: id } } };
   }
 
   async function isReachable(): Promise<boolean> {
     return records.get().mode !== 'offline' && (await network.isOnline());
   }
 
-  async function openSheet(purchase: BillingRecords['purchase']): Promise<BillingAnswer> {
+  async function openSheet(changes: Partial<BillingRecords>): Promise<BillingAnswer> {
     if (!(await isReachable())) return { outcome: 'offline' };
     if (records.get().mode === 'cancel') return { outcome: 'cancelled' };
     if (records.get().mode === 'fail') return { outcome: 'failed' };
-    await change({ purchase, isListedOnPhone: true });
+    await change({ ...changes, isListedOnPhone: true });
     return currentAnswer();
   }
 
@@ -74,7 +78,10 @@ export function createFakeBilling(
     mode: () => records.get().mode,
     setMode: (mode) => change({ mode }),
     approve: () => changePurchaseState('pending', 'owned'),
-    refund: () => changePurchaseState('owned', 'revoked'),
+    async refund() {
+      if (records.get().purchase === 'owned') await notifyServer(records.get().purchaseId);
+      await changePurchaseState('owned', 'revoked');
+    },
     simulateReinstall: () => change({ isListedOnPhone: false }),
 
     async getPrice() {
@@ -82,9 +89,11 @@ export function createFakeBilling(
     },
     buy() {
       const { mode, purchase } = records.get();
-      return openSheet(mode === 'pending' && purchase !== 'owned' ? 'pending' : 'owned');
+      if (purchase === 'owned') return openSheet({});
+      const purchaseId = `purchase-${Math.random().toString(36).slice(2)}`;
+      return openSheet({ purchase: mode === 'pending' ? 'pending' : 'owned', purchaseId });
     },
-    restore: () => openSheet(records.get().purchase),
+    restore: () => openSheet({}),
     current: () => Promise.resolve(currentAnswer()),
     finish: () => Promise.resolve(),
     onChange(listener) {

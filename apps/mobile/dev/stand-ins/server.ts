@@ -7,18 +7,26 @@ import type { PersistedValue } from './persisted-value';
 export const serverRecords = z.object({
   sessions: z.array(z.object({ token: z.string(), uid: z.string() })),
   purchases: z.array(z.object({ id: z.string(), uid: z.string() })),
+  typedNames: z.array(z.object({ uid: z.string(), name: z.string().nullable() })).default([]),
 });
 type ServerRecords = z.infer<typeof serverRecords>;
 
-export const EMPTY_SERVER: ServerRecords = { sessions: [], purchases: [] };
+export const EMPTY_SERVER: ServerRecords = { sessions: [], purchases: [], typedNames: [] };
 
 type Answer<Reply> = Promise<ApiResult<Reply>>;
 
-/** A sign-in server with one test student per provider. It accepts any identity token or proof. */
+export interface FakeServer extends AuthApi {
+  takeRefund: (purchaseId: string) => Promise<void>;
+}
+
+/**
+ * A sign-in server with one test student per provider. It accepts any identity token, proof or
+ * move, and keeps no receipts of deletions, since it loses no reply.
+ */
 export function createFakeServer(
   records: PersistedValue<ServerRecords>,
   network: Network,
-): AuthApi {
+): FakeServer {
   async function serve<Reply>(handle: () => Answer<Reply>): Answer<Reply> {
     return (await network.isOnline()) ? handle() : { outcome: 'offline' };
   }
@@ -39,6 +47,8 @@ export function createFakeServer(
 
   function accountOf(uid: string): AccountReply {
     const isPro = records.get().purchases.some((purchase) => purchase.uid === uid);
+    const typed = records.get().typedNames.find((row) => row.uid === uid);
+    if (typed) return { uid, displayName: typed.name, isNameTyped: true, isPro };
     return { uid, displayName: 'Deniz Yılmaz', isPro };
   }
 
@@ -53,6 +63,17 @@ export function createFakeServer(
     signInWithGoogle: () => serve(() => signIn('google-student')),
     signInWithApple: () => serve(() => signIn('apple-student')),
     readAccount: (token) => serveSession(token, (uid) => ok(accountOf(uid))),
+    readDeletion: () => serve(() => ok({ isDeleted: false })),
+    takeRefund: (id) =>
+      change(({ purchases }) => ({ purchases: purchases.filter((row) => row.id !== id) })),
+
+    saveName: (token, { displayName: name }) =>
+      serveSession(token, async (uid) => {
+        await change(({ typedNames }) => ({
+          typedNames: [...typedNames.filter((row) => row.uid !== uid), { uid, name }],
+        }));
+        return ok(accountOf(uid));
+      }),
 
     signOut: (token) =>
       serve(async () => {
@@ -71,6 +92,15 @@ export function createFakeServer(
         return ok(accountOf(uid));
       }),
 
+    movePurchase: (token, proof) =>
+      serveSession(token, async (uid) => {
+        const id = purchaseIdIn(proof);
+        await change(({ purchases }) => ({
+          purchases: [...purchases.filter((row) => row.id !== id), { id, uid }],
+        }));
+        return ok(accountOf(uid));
+      }),
+
     releasePurchase: (token, { purchaseId }) =>
       serveSession(token, async (uid) => {
         await change(({ purchases }) => ({
@@ -81,7 +111,8 @@ export function createFakeServer(
 
     deleteAccount: (token, { appleCode }) =>
       serveSession(token, async (uid) => {
-        await change(({ sessions, purchases }) => ({
+        await change(({ sessions, purchases, typedNames }) => ({
+          typedNames: typedNames.filter((row) => row.uid !== uid),
           sessions: sessions.filter((row) => row.uid !== uid),
           purchases: purchases.filter((row) => row.uid !== uid),
         }));

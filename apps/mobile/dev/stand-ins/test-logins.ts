@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { ProviderAnswer, SignInProviders } from '@/infrastructure/ports/sign-in';
 import type { AuthProvider } from '@/shared/core/profile';
+import { postJson } from './post-json';
 import { AppleButton, GoogleButton } from './provider-buttons';
 
 const issuerReply = z.object({ idToken: z.string() });
@@ -11,12 +12,8 @@ export function createTestLogins(devServerUrl: string | null): SignInProviders {
   async function identify(provider: AuthProvider, nonce: string): Promise<ProviderAnswer> {
     if (devServerUrl === null) return { outcome: 'identified', credential: { idToken: nonce } };
     try {
-      const response = await fetch(`${devServerUrl}/dev/id-token`, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ provider, nonce }),
-      });
-      return { outcome: 'identified', credential: issuerReply.parse(await response.json()) };
+      const reply = await postJson(`${devServerUrl}/dev/id-token`, { provider, nonce });
+      return { outcome: 'identified', credential: issuerReply.parse(reply) };
     } catch (error) {
       console.warn('The dev server gave no identity token.', error);
       return { outcome: 'failed' };
@@ -33,6 +30,7 @@ export function createTestLogins(devServerUrl: string | null): SignInProviders {
     Button: AppleButton,
     identify: (nonce) => identify('apple', nonce),
     authorizeRevoking: () => Promise.resolve({}),
+    isRevoked: () => Promise.resolve(false),
     onRevoked: () => () => undefined,
   };
   return { google, apple: Platform.OS === 'android' ? null : apple };

@@ -13,8 +13,10 @@ export interface App extends Services {
   profile: StoreApi<Profile>;
   today: StoreApi<Day>;
   selection: StoreApi<Selection>;
-  /** Runs the refreshes of Pro one at a time. */
-  entitlementQueue: SerialQueue;
+  /** Saves the app store's answers in order. */
+  billingQueue: SerialQueue;
+  /** Runs the account's requests one at a time. A slow server holds up only this queue. */
+  accountQueue: SerialQueue;
   /** Begins the name of every file that this launch stores. */
   launchId: string;
   /** This launch found the files of an archive without its database. */

@@ -1,5 +1,5 @@
 import { refreshEntitlement } from '@/application/account/entitlement';
-import { beginSession, endSession } from '@/application/account/session';
+import { beginSession, setAccountNews } from '@/application/account/session';
 import { putOffBackup } from '@/application/backup/backup-nudge';
 import { fixWrongDates } from '@/application/calendar/wrong-dates';
 import { renameTopic } from '@/application/labels/rename-topic';
@@ -58,7 +58,7 @@ const changes = {
   'buying Pro': async (app) => refreshEntitlement(app, await app.billing.buy()),
   'signing in': async (app) =>
     beginSession(app, 'apple', (await app.authApi.signInWithApple()).reply),
-  'signing out': endSession,
+  'storing account news': (app) => setAccountNews(app, 'notDeleted'),
   'fixing wrong dates': fixWrongDates,
   'making a worksheet': (app, questions) => makeWorksheet(app, questions),
   'changing a mark on a worksheet': (app) => markEntry(app, 1, 2, 'solved'),

@@ -9,7 +9,8 @@ export const NEEDS_INTERNET: Notice = { kind: 'info', messageKey: 'failure.needs
 
 const REFUSALS: Partial<Record<RefusalCode, StringKey>> = {
   invalid_token: 'account.notVerified',
-  invalid_session: 'account.sessionEnded',
+  moved_recently: 'account.movedRecently',
+  invalid_proof: 'account.nothingToMove',
   rate_limited: 'account.tooManyTries',
 };
 

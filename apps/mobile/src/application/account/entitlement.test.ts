@@ -140,6 +140,7 @@ describe('the account', () => {
     const app = await signedIn(await anApp());
 
     await obtainPro(app, 'buy');
+    await new Promise(setImmediate);
 
     expect(await isAccountPro(app)).toBe(true);
   });
@@ -208,14 +209,28 @@ describe('the account', () => {
 
   test('a refund that the server missed is released later', async () => {
     const app = await signedIn(await aProApp());
-    await app.billing.refund();
     app.authApi.failWith({ outcome: 'offline' });
+    await app.billing.refund();
     await refreshEntitlement(app);
     app.authApi.failWith(null);
 
     await refreshEntitlement(app, { outcome: 'none' });
 
     expect(await isAccountPro(app)).toBe(false);
+  });
+
+  test('a slow release does not undo a purchase made meanwhile', async () => {
+    const app = await signedIn(await aProApp());
+    await app.billing.refund();
+    app.authApi.linkPurchase = async () => ({ outcome: 'offline' });
+    app.authApi.releasePurchase = async () => {
+      await obtainPro(app, 'buy');
+      return { outcome: 'ok', reply: { isPro: false } };
+    };
+
+    await refreshEntitlement(app);
+
+    expect(isPro(app)).toBe(true);
   });
 
   test('a slow reply cannot bring Pro back once the student has signed out', async () => {

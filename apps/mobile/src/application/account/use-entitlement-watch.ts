@@ -2,14 +2,17 @@ import { useEffect } from 'react';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app';
 import { useForeground } from '../hooks/use-foreground';
+import { endAppleSession, endAppleSessionIfRevoked } from './apple-revocation';
 import { refreshEntitlementQuietly } from './entitlement';
-import { endSession } from './session';
+import { useSignOutToast } from './use-sign-out-toast';
 
 /** Refreshes Pro after changes outside the app: approvals, refunds and ended sessions. */
 export function useEntitlementWatch(): void {
   const app = useApp();
+  useSignOutToast();
 
   useForeground(() => refreshEntitlementQuietly(app));
+  useEffect(() => app.network.onOnline(() => refreshEntitlementQuietly(app)), [app]);
 
   useEffect(() => {
     refreshEntitlementQuietly(app);
@@ -17,9 +20,8 @@ export function useEntitlementWatch(): void {
   }, [app]);
 
   useEffect(() => {
-    return app.signInProviders.apple?.onRevoked(() => {
-      if (app.profile.getState().authProvider === 'apple')
-        endSession(app).catch(logAs(app.errorLog, 'sign out'));
-    });
+    const logFailure = logAs(app.errorLog, 'follow a revocation at Apple');
+    endAppleSessionIfRevoked(app).catch(logFailure);
+    return app.signInProviders.apple?.onRevoked(() => void endAppleSession(app).catch(logFailure));
   }, [app]);
 }

@@ -24,7 +24,8 @@ export async function startApp(services: Services): Promise<App> {
     profile: createStore(() => profile),
     today: createStore(() => dayOf(now)),
     selection: createSelectionStore(),
-    entitlementQueue: createSerialQueue(),
+    billingQueue: createSerialQueue(),
+    accountQueue: createSerialQueue(),
     launchId,
     hasLostArchive: await isArchiveLost(connection, services.files),
   };

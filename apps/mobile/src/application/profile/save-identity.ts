@@ -1,8 +1,10 @@
-import type { ProfileChanges } from '@/infrastructure/database/profile';
+import { writeTypedName } from '@/infrastructure/database/names';
+import { writeProfile, type ProfileChanges } from '@/infrastructure/database/profile';
 import { normalizeOrNull } from '@/shared/core/text';
+import { refreshEntitlementQuietly } from '../account/entitlement';
 import type { App } from '../app';
 import { discardFiles, removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
-import { updateProfile } from './profile';
+import { writeWithProfile } from './profile';
 
 export type AvatarChoice = { emoji: string } | { uri: string };
 
@@ -23,8 +25,13 @@ export async function saveIdentity(
 
   await withNewFiles(app, async (newPath) => {
     const avatarChanges = avatar && (await storeAvatar(app, avatar, newPath));
-    await updateProfile(app, { displayName: normalizeOrNull(name), ...avatarChanges });
+    await writeWithProfile(app, async (sql) => {
+      await writeTypedName(sql, normalizeOrNull(name));
+      if (avatarChanges) await writeProfile(sql, avatarChanges);
+    });
   });
+  // The refresh takes the name to the account.
+  if (before.authUid !== null) refreshEntitlementQuietly(app);
   if (avatar && before.avatarType === 'photo') await removeFiles(app, [before.avatarValue]);
 }
 

@@ -1,19 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { AccountNewsBanner } from '@/application/account/account-news-banner';
+import { deleteAccount } from '@/application/account/delete-account';
+import { movePurchase } from '@/application/account/move-purchase';
 import { endSession } from '@/application/account/session';
 import { useApp } from '@/application/app';
 import type { Notice } from '@/application/errors/notice';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
+import { readAccountStatus } from '@/infrastructure/database/account-status';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
-import { useToast } from '@/shared/components/overlays/toast';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { InvitationCard, SignedInCard } from './account-cards';
-import { deleteAccount } from './delete-account';
 import { signIn } from './sign-in';
 import { SignInButtons } from './sign-in-buttons';
 
@@ -21,18 +24,25 @@ export function AccountScreen(): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const { authProvider } = useProfile();
-
+  const status = useDatabaseQuery('account status', readAccountStatus, []);
   const confirm = useConfirm();
-  const showToast = useToast();
 
   const [isDeleting, setIsDeleting] = useState(false);
-  // One action for all three requests, so that none starts while another is under way.
+  // One action for all the requests, so that none starts while another is under way.
   const request = useAction('account request', (send: () => Promise<Notice | null>) => send());
 
   async function signOut(): Promise<null> {
     await endSession(app);
-    showToast(t('account.signedOut'));
     return null;
+  }
+
+  async function askToMove(): Promise<Notice | null> {
+    const isConfirmed = await confirm({
+      title: t('account.moveTitle'),
+      message: t('account.moveWarning'),
+      confirmLabel: t('account.confirmMove'),
+    });
+    return isConfirmed ? movePurchase(app) : null;
   }
 
   async function askToDelete(): Promise<Notice | null> {
@@ -51,6 +61,7 @@ export function AccountScreen(): ReactNode {
       topBar={<TopBar exit="close" title={t('account.title')} />}
       actions={
         <>
+          {!isDeleting && <AccountNewsBanner />}
           <Banner kind={request.messageKind} message={request.message} />
           {authProvider === null && (
             <SignInButtons
@@ -63,6 +74,13 @@ export function AccountScreen(): ReactNode {
     >
       <Column>
         {authProvider ? <SignedInCard provider={authProvider} /> : <InvitationCard />}
+        {status.data?.isLinkedElsewhere && (
+          <Banner
+            kind="info"
+            message={t('account.linkedElsewhere')}
+            action={{ label: t('account.move'), onPress: () => request.run(askToMove) }}
+          />
+        )}
         <RowGroup>
           <LinkRow
             icon="privacy"

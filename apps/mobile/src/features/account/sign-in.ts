@@ -23,7 +23,7 @@ export async function signIn(app: App, provider: AuthProvider): Promise<Notice |
       : await app.authApi.signInWithApple(answer.credential);
   if (result.outcome !== 'ok') return noticeOf(result);
 
-  await beginSession(app, provider, result.reply);
+  await beginSession(app, provider, result.reply, answer.appleUser);
   refreshEntitlementQuietly(app);
   return null;
 }

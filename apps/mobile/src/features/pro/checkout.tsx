@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { findPendingPayment } from '@/application/account/pending-payment';
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { useForeground } from '@/application/hooks/use-foreground';
 import { useProfile } from '@/application/profile/profile';
+import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import type { PriceAnswer } from '@/infrastructure/ports/billing';
 import { Button } from '@/shared/components/controls/button';
 import { useLeave } from '@/shared/components/navigation/use-leave';
@@ -21,6 +23,11 @@ export function Checkout(): ReactNode {
   const price = useQuery({ queryKey: ['price'], queryFn: () => askPrice(app) });
   const amount = price.data?.outcome === 'priced' ? price.data.price : null;
   const problem = amount !== null || price.isFetching ? null : missingPriceKey(price.data);
+  const { data: pending } = useDatabaseQuery(
+    'pending payment',
+    (sql) => findPendingPayment(sql, app.clock.now()),
+    [],
+  );
   const [lastChoice, setLastChoice] = useState<'buy' | 'restore'>('buy');
   const purchase = useAction(
     'buy or restore Pro',
@@ -46,10 +53,21 @@ export function Checkout(): ReactNode {
   return (
     <>
       <Banner kind={purchase.messageKind} message={purchase.message} />
+      {pending && (
+        <Banner
+          kind="info"
+          message={t('pro.pending')}
+          // The App Store never says that a parent declined, so the student must be able to ask again.
+          action={
+            pending.isListed
+              ? undefined
+              : { label: t('pro.askAgain'), onPress: () => purchase.run('buy') }
+          }
+        />
+      )}
       {problem && purchase.message === null && <Banner kind="info" message={t(problem)} />}
-      {problem ? (
-        <Button label={t('common.tryAgain')} onPress={tryAgain} />
-      ) : (
+      {problem && <Button label={t('common.tryAgain')} onPress={tryAgain} />}
+      {!problem && !pending && (
         <Button
           label={amount === null ? t('pro.buy') : t('pro.buyFor', { price: amount })}
           isBusy={amount === null || running === 'buy'}

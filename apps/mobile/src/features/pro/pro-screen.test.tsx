@@ -79,6 +79,17 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
 
+test('a paywall that opens during a pending payment says so in place of Buy', async () => {
+  const app = await anApp();
+  await app.billing.setMode('pending');
+  await app.billing.buy();
+
+  await renderApp(app, '/pro');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/waiting for approval/);
+  expect(screen.queryByLabelText(BUY)).toBeNull();
+});
+
 test('an approval closes the paywall that waited for it', async () => {
   const { app, view } = await openPaywall({ store: 'pending' });
   await tap(BUY);

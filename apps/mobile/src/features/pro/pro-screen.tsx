@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { AccountNewsBanner } from '@/application/account/account-news-banner';
 import { useProfile } from '@/application/profile/profile';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
@@ -24,6 +25,7 @@ export function ProScreen(): ReactNode {
       actions={isOwned ? <Button label={t('common.done')} onPress={leave} /> : <Checkout />}
     >
       <Column>
+        <AccountNewsBanner />
         <ProCard isOwned={isOwned} />
         {authUid === null && (
           <RowGroup>

@@ -1,16 +1,19 @@
 import { NEEDS_INTERNET } from '@/application/account/api-notices';
-import { refreshEntitlement } from '@/application/account/entitlement';
+import { syncWithBilling } from '@/application/account/entitlement';
+import { syncWithAccount } from '@/application/account/sync-account';
 import type { App } from '@/application/app';
 import type { Notice } from '@/application/errors/notice';
 import type { BillingAnswer, PriceAnswer } from '@/infrastructure/ports/billing';
+import { logAs } from '@/infrastructure/ports/error-log';
 
 const BILLING_NOTICES: Record<BillingAnswer['outcome'], Notice | null> = {
   owned: null,
   cancelled: null,
+  // The checkout explains a pending payment for as long as it lasts.
+  pending: null,
   offline: NEEDS_INTERNET,
   none: { kind: 'info', messageKey: 'pro.nothingToRestore' },
   revoked: { kind: 'info', messageKey: 'pro.refunded' },
-  pending: { kind: 'info', messageKey: 'pro.pending' },
   unavailable: { kind: 'info', messageKey: 'pro.unavailable' },
   failed: { kind: 'failure', messageKey: 'pro.failed' },
 };
@@ -24,8 +27,15 @@ export async function obtainPro(app: App, method: 'buy' | 'restore'): Promise<No
   // Offline, StoreKit can report a cancel that the student never made.
   if (!(await app.network.isOnline())) return NEEDS_INTERNET;
 
-  const answer = await app.billing[method]();
-  const accountNotice = await refreshEntitlement(app, answer);
+  const answer = await syncWithBilling(app, await app.billing[method]());
+  const accountSync = syncWithAccount(app, answer);
+  // Only a Restore that found nothing to unlock waits for the server.
+  if (method === 'buy' || answer.outcome === 'owned') {
+    accountSync.catch(logAs(app.errorLog, 'refresh Pro'));
+    return BILLING_NOTICES[answer.outcome];
+  }
+
+  const accountNotice = await accountSync;
   if (app.profile.getState().isPro) return null;
   // The account could not be checked, so "nothing to restore" might be wrong.
   if (answer.outcome === 'none' && accountNotice) return accountNotice;

@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AccountNewsBanner } from '@/application/account/account-news-banner';
 import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
@@ -26,6 +27,7 @@ export function ProfileScreen(): ReactNode {
     <Screen>
       <Column>
         <ScreenTitle overline={t('common.appName')} title={t('common.profile')} />
+        <AccountNewsBanner />
         <IdentityCard />
         <ProgressCard />
 
@@ -66,8 +68,8 @@ export function ProfileScreen(): ReactNode {
             />
             <LinkRow
               icon="pro"
-              label={t('pro.title')}
-              value={t(isPro ? 'profile.proOwned' : 'profile.proOffer')}
+              label={t(isPro ? 'pro.title' : 'profile.getPro')}
+              value={isPro ? t('profile.proOwned') : undefined}
               onPress={linkTo('/pro')}
             />
             <LinkRow icon="privacy" label={t('account.privacy')} onPress={linkTo('/privacy')} />

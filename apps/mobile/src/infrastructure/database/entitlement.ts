@@ -5,6 +5,8 @@ import { getRow } from './database';
 export type PurchaseRecord =
   { state: 'none'; purchaseId: null } | { state: 'owned' | 'lost'; purchaseId: string };
 
+export const NO_PURCHASE: PurchaseRecord = { state: 'none', purchaseId: null };
+
 export function readPurchaseRecord(sql: SqlReader): Promise<PurchaseRecord> {
   return getRow(sql, 'SELECT store_state AS state, purchase_id AS purchaseId FROM entitlement');
 }
@@ -16,10 +18,33 @@ export async function writePurchaseRecord(sql: Connection, record: PurchaseRecor
   ]);
 }
 
-/** With nobody signed in it stores false, so an answer that arrives after sign-out grants nothing. */
+/** Leaves alone a purchase that was made while the account was being told of the refund. */
+export async function forgetLostPurchase(sql: Connection): Promise<void> {
+  if ((await readPurchaseRecord(sql)).state === 'lost') await writePurchaseRecord(sql, NO_PURCHASE);
+}
+
 export async function writeAccountPro(sql: Connection, isPro: boolean): Promise<void> {
-  await sql.runAsync(
-    'UPDATE entitlement SET account_pro = ? AND (SELECT auth_uid IS NOT NULL FROM profile)',
-    [Number(isPro)],
+  await sql.runAsync('UPDATE entitlement SET account_pro = ?', [Number(isPro)]);
+}
+
+export interface PendingRecord {
+  /** When the store last called a payment pending, in milliseconds. */
+  pendingAt: number | null;
+  /** Play lists a pending payment until it ends. The App Store reports it once, in answer to Buy. */
+  isListed: boolean;
+}
+
+export async function readPendingRecord(sql: SqlReader): Promise<PendingRecord> {
+  const row = await getRow<{ pendingAt: number | null; isListed: number }>(
+    sql,
+    'SELECT pending_at AS pendingAt, is_pending_listed AS isListed FROM entitlement',
   );
+  return { ...row, isListed: row.isListed === 1 };
+}
+
+export async function writePendingRecord(sql: Connection, record: PendingRecord): Promise<void> {
+  await sql.runAsync('UPDATE entitlement SET pending_at = ?, is_pending_listed = ?', [
+    record.pendingAt,
+    Number(record.isListed),
+  ]);
 }

@@ -1,7 +1,7 @@
 import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlValue } from '../ports/connection';
 import { ATTEMPT_COLUMNS, attemptValues } from './attempts';
-import { writeProfile } from './profile';
+import { readProfile, writeProfile } from './profile';
 import { placeholdersFor, QUESTION_COLUMNS, questionValues } from './question-rows';
 import type { WholeArchive } from './whole-archive';
 import { MARK_COLUMNS, markValues } from './worksheet-entries';
@@ -20,8 +20,12 @@ export async function replaceArchive(sql: Connection, archive: WholeArchive): Pr
   await insertLabels(sql, archive);
   await insertQuestions(sql, archive);
   await insertWorksheets(sql, archive);
+
+  // While the student is signed in, the name is the account's and not the archive's.
+  const { authUid, displayName: present } = await readProfile(sql);
+  const displayName = authUid === null ? archive.profile.displayName : present;
   // Whoever has an archive needs neither the guide nor the recovery screen.
-  await writeProfile(sql, { ...archive.profile, onboardingSeen: true });
+  await writeProfile(sql, { ...archive.profile, displayName, onboardingSeen: true });
 }
 
 async function insertLabels(sql: Connection, { subjects, reasons }: WholeArchive): Promise<void> {

@@ -78,6 +78,29 @@ const STATEMENTS = `
 
   CREATE INDEX questions_by_source ON questions (source_key);
 
+  ALTER TABLE entitlement ADD COLUMN pending_at INTEGER;
+  ALTER TABLE entitlement ADD COLUMN is_pending_listed INTEGER NOT NULL DEFAULT 0;
+
+  CREATE TABLE account_status (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    -- The name from before the sign-in, which the profile gets back at sign-out.
+    phone_name TEXT,
+    apple_user TEXT,
+    is_linked_elsewhere INTEGER NOT NULL DEFAULT 0,
+    news TEXT
+  ) STRICT;
+
+  -- Version 1 did not record where a name came from. So it stays with the phone, and is not sent.
+  INSERT INTO account_status (id, phone_name)
+    VALUES (1, (SELECT display_name FROM profile WHERE auth_uid IS NOT NULL));
+
+  -- A typed name that no account has yet. It has no uid if it was typed while signed out.
+  CREATE TABLE unsent_name (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    name TEXT,
+    uid TEXT
+  ) STRICT;
+
   -- attempts_by_time serves the same queries.
   DROP INDEX misses_by_time;
 `;

@@ -43,5 +43,6 @@ export const expoServices = {
   timePicker,
   dayPicker,
   network,
-  sessionToken: createSessionToken(errorLog),
+  sessionToken: createSessionToken('session-token', errorLog),
+  endedTokens: createSessionToken('ended-tokens', errorLog),
 };

@@ -3,7 +3,9 @@ import type {
   AppleSignInRequest,
   DeleteAccountReply,
   DeleteAccountRequest,
+  DeletionReply,
   GoogleSignInRequest,
+  NameRequest,
   NonceReply,
   ProReply,
   PurchaseKey,
@@ -26,11 +28,16 @@ export interface AuthApi {
   signInWithApple: (request: AppleSignInRequest) => Promise<ApiResult<SignInReply>>;
   signOut: (token: string) => Promise<ApiResult<null>>;
   readAccount: (token: string) => Promise<ApiResult<AccountReply>>;
+  saveName: (token: string, request: NameRequest) => Promise<ApiResult<AccountReply>>;
   /** Makes the account Pro. Sending the same proof again is harmless. */
   linkPurchase: (token: string, proof: PurchaseProof) => Promise<ApiResult<ProReply>>;
+  /** Takes the purchase from the account that has it. */
+  movePurchase: (token: string, proof: PurchaseProof) => Promise<ApiResult<ProReply>>;
   releasePurchase: (token: string, purchase: PurchaseKey) => Promise<ApiResult<ProReply>>;
   deleteAccount: (
     token: string,
     request: DeleteAccountRequest,
   ) => Promise<ApiResult<DeleteAccountReply>>;
+  /** Whether a session that the server refuses ended because its account was deleted. */
+  readDeletion: (token: string) => Promise<ApiResult<DeletionReply>>;
 }

@@ -49,4 +49,6 @@ export interface Services extends OnlineServices {
   dayPicker: Picker<Day>;
   network: Network;
   sessionToken: SessionToken;
+  /** The tokens of sign-outs that the server has yet to hear of, with spaces between them. */
+  endedTokens: SessionToken;
 }

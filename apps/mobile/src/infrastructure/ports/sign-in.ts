@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
-/** Google's wide button has this fixed size, and Apple's must be no smaller. */
-export const SIGN_IN_BUTTON_SIZE = { width: 312, height: 48 };
+/** Google's button comes in these fixed sizes, and Apple's must be no smaller. */
+export const SIGN_IN_BUTTON_SIZES = {
+  wide: { width: 312, height: 48 },
+  standard: { width: 230, height: 48 },
+};
 
 export interface SignInButtonProps {
+  size: keyof typeof SIGN_IN_BUTTON_SIZES;
   onPress: () => void;
 }
 
@@ -14,7 +18,7 @@ export interface Credential {
 }
 
 export type ProviderAnswer =
-  | { outcome: 'identified'; credential: Credential }
+  | { outcome: 'identified'; credential: Credential; appleUser?: string }
   | { outcome: 'cancelled' }
   | { outcome: 'failed' };
 
@@ -34,6 +38,8 @@ export interface GoogleSignIn extends SignInProvider {
 export interface AppleSignIn extends SignInProvider {
   /** Opens Apple's sheet for a code with which the server removes Ramak from the Apple account. */
   authorizeRevoking: () => Promise<{ appleCode?: string } | 'cancelled'>;
+  /** Whether this user has removed Ramak in Apple's settings, also while the app was closed. */
+  isRevoked: (appleUser: string) => Promise<boolean>;
   /** Reports that the student removed Ramak in Apple's settings. Returns an unsubscribe function. */
   onRevoked: (listener: () => void) => () => void;
 }

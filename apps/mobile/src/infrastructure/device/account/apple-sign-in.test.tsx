@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import {
   addRevokeListener,
+  AppleAuthenticationCredentialState,
   AppleAuthenticationScope,
+  getCredentialStateAsync,
   signInAsync,
 } from 'expo-apple-authentication';
 import { createFakeErrorLog } from '@test/fakes/error-log';
@@ -12,6 +14,7 @@ jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: 'AppleAuthenticationButton',
   signInAsync: jest.fn(),
+  getCredentialStateAsync: jest.fn(),
   addRevokeListener: jest.fn(),
   formatFullName: ({ givenName, familyName }) => [givenName, familyName].join(' ').trim(),
 }));
@@ -47,6 +50,7 @@ test('a first sign-in gives the name with the token', async () => {
   expect(await createAppleSignIn(createFakeErrorLog()).identify('nonce')).toEqual({
     outcome: 'identified',
     credential: { idToken: 'signed', displayName: 'Ece Işık' },
+    appleUser: 'ece',
   });
 });
 
@@ -112,7 +116,17 @@ test('a revocation from Apple reaches the listener', () => {
 test('the button is as large as Google’s', () => {
   const { Button } = createAppleSignIn(createFakeErrorLog());
 
-  render(<Button onPress={jest.fn()} />);
+  render(<Button size="wide" onPress={jest.fn()} />);
 
   expect(screen.root).toHaveStyle({ width: 312, height: 48 });
+});
+
+test.each([
+  ['REVOKED', true],
+  ['AUTHORIZED', false],
+  ['NOT_FOUND', false],
+])('for the credential state %s, isRevoked is %s', async (state, isRevoked) => {
+  getCredentialStateAsync.mockResolvedValue(AppleAuthenticationCredentialState[state]);
+
+  expect(await createAppleSignIn(createFakeErrorLog()).isRevoked('ece')).toBe(isRevoked);
 });

@@ -3,13 +3,13 @@ import * as Apple from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
 import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import {
-  SIGN_IN_BUTTON_SIZE,
+  SIGN_IN_BUTTON_SIZES,
   type AppleSignIn,
   type SignInButtonProps,
 } from '@/infrastructure/ports/sign-in';
 import { useScheme } from '@/shared/theme/colors';
 
-function Button({ onPress }: SignInButtonProps): ReactNode {
+function Button({ size, onPress }: SignInButtonProps): ReactNode {
   const { BLACK, WHITE } = Apple.AppleAuthenticationButtonStyle;
   const scheme = useScheme();
   return (
@@ -18,7 +18,7 @@ function Button({ onPress }: SignInButtonProps): ReactNode {
       buttonStyle={scheme === 'dark' ? WHITE : BLACK}
       cornerRadius={corners.badge}
       onPress={onPress}
-      style={SIGN_IN_BUTTON_SIZE}
+      style={SIGN_IN_BUTTON_SIZES[size]}
     />
   );
 }
@@ -41,7 +41,7 @@ export function createAppleSignIn(errorLog: ErrorLog): AppleSignIn {
         const name = fullName && Apple.formatFullName(fullName);
         if (name) namesByUser.set(user, name);
         const credential = { idToken: identityToken, displayName: namesByUser.get(user) };
-        return { outcome: 'identified', credential };
+        return { outcome: 'identified', credential, appleUser: user };
       } catch (error) {
         if (isCancel(error)) return { outcome: 'cancelled' };
         errorLog.record('sign in with Apple', error);
@@ -59,6 +59,11 @@ export function createAppleSignIn(errorLog: ErrorLog): AppleSignIn {
         return {};
       }
     },
+
+    // NOT_FOUND proves nothing: it is also the answer when the check itself fails.
+    isRevoked: async (appleUser) =>
+      (await Apple.getCredentialStateAsync(appleUser)) ===
+      Apple.AppleAuthenticationCredentialState.REVOKED,
 
     onRevoked(listener) {
       const subscription = Apple.addRevokeListener(listener);

@@ -73,7 +73,7 @@ test('only iOS restores the user before revoking', async () => {
 test('the button leaves signing in to the app', () => {
   const onPress = jest.fn();
 
-  render(<google.Button onPress={onPress} />);
+  render(<google.Button size="wide" onPress={onPress} />);
 
   expect(screen.root.props).toMatchObject({ signInBehavior: 'none', onPress });
 });

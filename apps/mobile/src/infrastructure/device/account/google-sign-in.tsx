@@ -10,11 +10,11 @@ interface ClientIds {
   iosClientId: string;
 }
 
-function Button({ onPress }: SignInButtonProps): ReactNode {
+function Button({ size, onPress }: SignInButtonProps): ReactNode {
   const scheme = useScheme();
   return (
     <GoogleSignInButton
-      size="wide"
+      size={size}
       colorScheme={scheme}
       disabled={false}
       // By default, the button would sign in without the server's nonce.

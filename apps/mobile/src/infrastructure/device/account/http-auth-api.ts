@@ -1,6 +1,7 @@
 import {
   accountReply,
   deleteAccountReply,
+  deletionReply,
   nonceReply,
   proReply,
   refusalReply,
@@ -41,9 +42,12 @@ export function createHttpAuthApi(baseUrl: string): AuthApi {
     signInWithApple: (body) => call('/auth/apple', signInReply, { body }),
     signOut: (token) => call('/auth/signout', z.null(), { token }),
     readAccount: (token) => call('/me', accountReply, { method: 'GET', token }),
+    saveName: (token, body) => call('/me/name', accountReply, { token, body }),
     linkPurchase: (token, body) => call('/purchases', proReply, { token, body }),
+    movePurchase: (token, body) => call('/purchases/move', proReply, { token, body }),
     releasePurchase: (token, body) => call('/purchases/release', proReply, { token, body }),
     deleteAccount: (token, body) => call('/me/delete', deleteAccountReply, { token, body }),
+    readDeletion: (token) => call('/auth/deletion', deletionReply, { method: 'GET', token }),
   };
 }
 

@@ -11,7 +11,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(),
 }));
 
-const sessionToken = createSessionToken(createFakeErrorLog());
+const sessionToken = createSessionToken('session-token', createFakeErrorLog());
 
 test('the token is stored for this device only', async () => {
   await sessionToken.save('secret');

@@ -3,14 +3,13 @@ import { Platform } from 'react-native';
 import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { SessionToken } from '@/infrastructure/ports/sign-in';
 
-const KEY = 'session-token';
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export function createSessionToken(errorLog: ErrorLog): SessionToken {
+export function createSessionToken(key: string, errorLog: ErrorLog): SessionToken {
   return {
     async read() {
       try {
-        return await SecureStore.getItemAsync(KEY, OPTIONS);
+        return await SecureStore.getItemAsync(key, OPTIONS);
       } catch (error) {
         // iOS fails only while locked. Android keeps failing once the token's key is lost.
         if (Platform.OS === 'ios') throw error;
@@ -18,7 +17,7 @@ export function createSessionToken(errorLog: ErrorLog): SessionToken {
         return null;
       }
     },
-    save: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-    erase: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+    save: (token) => SecureStore.setItemAsync(key, token, OPTIONS),
+    erase: () => SecureStore.deleteItemAsync(key, OPTIONS),
   };
 }

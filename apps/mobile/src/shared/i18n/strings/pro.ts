@@ -15,6 +15,7 @@ export const pro = phrases(
     restore: 'Restore purchase',
     unlocked: 'Pro unlocked. PDFs are now unlimited.',
     pending: 'Your payment is waiting for approval. Pro unlocks as soon as it goes through.',
+    askAgain: 'Ask again',
     nothingToRestore: 'No Pro purchase was found. Check that you use the account that bought it.',
     refunded: 'This purchase was refunded, so it cannot be restored.',
     unavailable: 'Pro is unavailable in this phone’s store right now.',
@@ -35,6 +36,7 @@ export const pro = phrases(
     restore: 'Satın alımı geri yükle',
     unlocked: 'Pro açıldı. Artık PDF sınırın yok.',
     pending: 'Ödemen onay bekliyor. Onaylanınca Pro kendiliğinden açılacak.',
+    askAgain: 'Yeniden onay iste',
     nothingToRestore:
       'Satın alınmış bir Pro bulunamadı. Pro’yu aldığın hesapta olduğundan emin ol.',
     refunded: 'Bu satın alım iade edildiği için geri yüklenemiyor.',
