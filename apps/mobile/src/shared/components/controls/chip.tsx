@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: sizes.target,
     minWidth: sizes.target,
-    maxWidth: 300,
+    // What the gutters leave of a screen that is 320 wide.
+    maxWidth: 280,
     paddingHorizontal: 14,
     borderRadius: corners.round,
     borderWidth: 1,
