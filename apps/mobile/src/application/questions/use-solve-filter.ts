@@ -13,7 +13,8 @@ export function useSolveFilter(): Action<[Partial<QuestionFilter>]> {
     'start a quiz',
     async (filter: Partial<QuestionFilter>) => {
       const ids = await searchQuestionIds(database, { ...EVERY_QUESTION, ...filter });
-      router.navigate(quizHref(ids.toReversed(), 'set'));
+      // The button's count can be a moment behind its filter.
+      if (ids.length > 0) router.navigate(quizHref(ids.toReversed(), 'set'));
     },
     'failure.notLoaded',
   );

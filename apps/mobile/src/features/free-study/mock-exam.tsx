@@ -15,6 +15,7 @@ import { Loaded } from '@/shared/components/status/loaded';
 import type { Label } from '@/shared/core/labels';
 import { sumOf } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { useLayout } from '@/shared/theme/use-layout';
 
 const SIZES = [10, 20, 40];
 const USUAL_SIZE = 20;
@@ -75,6 +76,7 @@ function SubjectShares({
   questions: ExamQuestion[];
 }): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const shares = subjects
     .map(({ id, name }) => ({
       id,
@@ -90,10 +92,10 @@ function SubjectShares({
           key={id}
           accessible
           aria-label={`${name}, ${t('common.questions', { count })}`}
-          style={styles.share}
+          style={[styles.share, { width: hasLargeText ? '100%' : '47%' }]}
         >
           <SubjectDot subjectId={id} />
-          <Text kind="small" style={styles.name}>
+          <Text kind="small" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           <Text kind="count" color="textMuted">
@@ -106,7 +108,12 @@ function SubjectShares({
 }
 
 const styles = StyleSheet.create({
-  shares: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s8, columnGap: space.s20 },
-  share: { flexDirection: 'row', alignItems: 'center', gap: space.s8, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  shares: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.s8,
+  },
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.s8 },
+  name: { flex: 1 },
 });

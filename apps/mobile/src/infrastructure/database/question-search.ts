@@ -26,8 +26,8 @@ export const MISS_COUNT =
 const OFTEN_MISSED: Condition = { text: `${MISS_COUNT} >= ?`, values: [MIN_MISSES_FOR_OFTEN] };
 
 const MISSED_LAST_TIME: Condition = {
-  text: `(SELECT result FROM attempts WHERE question_id = questions.id ORDER BY id DESC LIMIT 1)
-    = 'unsolved'`,
+  text: `(SELECT result FROM attempts
+    WHERE id = (SELECT MAX(id) FROM attempts WHERE question_id = questions.id)) = 'unsolved'`,
   values: [],
 };
 
@@ -128,7 +128,7 @@ export async function countMatches(
   return count;
 }
 
-interface SubjectMatches {
+export interface SubjectMatches {
   id: number;
   name: string;
   count: number;

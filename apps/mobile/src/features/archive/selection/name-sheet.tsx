@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/shared/components/controls/button';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { TextField } from '@/shared/components/controls/text-field';
-import { Note } from '@/shared/components/display/text';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import type { NamedAction } from '@/shared/components/status/banner';
@@ -14,7 +13,7 @@ const MAX_ROWS = 30;
 interface NameSheetProps {
   kind: 'topic' | 'source' | 'subject';
   overlay: Overlay;
-  note?: string;
+  header?: ReactNode;
   choices: { name: string; marker?: ReactNode }[];
   /** Called once the sheet has closed, as is `removal`. */
   onChoose: (name: string) => void;
@@ -25,7 +24,7 @@ interface NameSheetProps {
 export function NameSheet({
   kind,
   overlay,
-  note,
+  header,
   choices,
   onChoose,
   removal,
@@ -64,7 +63,7 @@ export function NameSheet({
         )
       }
     >
-      {note !== undefined && <Note>{note}</Note>}
+      {header}
       <TextField
         label={t(`common.${kind}`)}
         placeholder={choices.length > 0 ? t('archive.pickOrType') : undefined}

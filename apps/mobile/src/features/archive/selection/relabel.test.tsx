@@ -1,3 +1,4 @@
+import { InjectedFault } from '@test/fakes/faults';
 import { renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
@@ -80,6 +81,15 @@ test.each([
   for (const name of ['Set topic', 'Remove topic', answer]) await tap(name);
 
   expect(await stored('topic')).toEqual(topics);
+});
+
+test('a failed save keeps what was typed', async () => {
+  jest.spyOn(app.database, 'write').mockRejectedValueOnce(new InjectedFault());
+  await saveTyped('Set source', 'Source', 'Mock 12');
+
+  for (const name of ['Options', 'Set source', 'Save']) await tap(name);
+
+  expect(await stored('source')).toEqual(['Mock 12', 'Mock 12', null]);
 });
 
 test('a new label ends the selection', async () => {

@@ -8,6 +8,7 @@ import { distinctNames } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { ArchiveOverview } from '../list/archive-overview';
 import { NameSheet } from './name-sheet';
+import { SelectionSummary } from './selection-summary';
 import type { SelectionMenu } from './use-selection-menu';
 
 interface SelectionSheetsProps {
@@ -24,7 +25,7 @@ export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps)
   const sourceSheet = useOverlay();
   const subjectSheet = useOverlay();
   const { closeThen } = menu.overlay;
-  const { subjectIds, description } = menu.summary;
+  const subjectIds = menu.subjects.map(({ id }) => id);
   const topics = overview.topics
     .filter(({ subjectId }) => subjectIds.includes(subjectId))
     .flatMap(({ name }) => name ?? []);
@@ -98,7 +99,7 @@ export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps)
       <NameSheet
         kind="subject"
         overlay={subjectSheet}
-        note={description}
+        header={<SelectionSummary subjects={menu.subjects} />}
         choices={overview.subjects.map(({ id, name }) => ({
           name,
           marker: <SubjectDot subjectId={id} />,

@@ -138,10 +138,10 @@ test.each(['Delete', 'Move to another subject'])('%s names what is out of view',
   await tap(action);
 
   expect(
-    front().getByText(
-      'Math: 3 questions Physics: 1 question The filter hides 3 selected questions.',
-    ),
-  ).toBeOnTheScreen();
+    front()
+      .getAllByText(/^(Math:|Physics:|The filter)/)
+      .map(({ props }) => props.children),
+  ).toEqual(['Math: 3 questions', 'Physics: 1 question', 'The filter hides 3 selected questions.']);
 });
 
 test('a question deleted elsewhere leaves the selection', async () => {
@@ -159,7 +159,7 @@ test('a question keeps its number when its photo is replaced', async () => {
   const app = await selectingIn(MATH, PHYSICS);
   await tap('Select all');
 
-  await act(() => editQuestion(app, 1, 'Math', anEntry(app)));
+  await act(() => editQuestion(app, 1, anEntry(app)));
   await settle();
 
   expect(within(control(/^Math.*Wrong$/)).getByText('1')).toBeOnTheScreen();

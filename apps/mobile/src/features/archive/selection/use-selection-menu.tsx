@@ -4,22 +4,22 @@ import { useAction } from '@/application/hooks/use-action';
 import { moveToSubject, relabelQuestions } from '@/application/questions/relabel-questions';
 import { deleteQuestions } from '@/application/questions/save-questions';
 import { useSelection } from '@/application/questions/selection';
+import { countMatchesAmong, type SubjectMatches } from '@/infrastructure/database/question-search';
 import { countLostLabels, type LabelChanges } from '@/infrastructure/database/questions';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
-import { Text } from '@/shared/components/display/text';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';
 import type { QuestionFilter } from '@/shared/core/question-filter';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { deleteWarning } from '../delete-warning';
-import { describeSelection, type SelectionSummary } from './describe-selection';
+import { SelectionSummary } from './selection-summary';
 
 type LabelKind = 'topic' | 'reason' | 'source';
 
 export interface SelectionMenu {
   overlay: Overlay;
-  /** The selection as it was when the menu last opened. */
-  summary: SelectionSummary;
+  /** The selection's subjects when the menu last opened. */
+  subjects: SubjectMatches[];
   /** Why the menu or one of its actions failed. */
   message: string | null;
   open: () => void;
@@ -36,14 +36,14 @@ export function useSelectionMenu(ids: number[], filter: QuestionFilter): Selecti
   const confirm = useConfirm();
   const overlay = useOverlay();
   const stop = useSelection((selection) => selection.stop);
-  const [summary, setSummary] = useState<SelectionSummary>({ subjectIds: [], description: '' });
+  const [subjects, setSubjects] = useState<SubjectMatches[]>([]);
   const count = ids.length;
-  const details = <Text>{summary.description}</Text>;
+  const details = <SelectionSummary subjects={subjects} />;
 
   const open = useAction(
     'describe selection',
     async () => {
-      setSummary(await describeSelection(app.database, ids, filter, t));
+      setSubjects(await countMatchesAmong(app.database, ids, filter));
       overlay.open();
     },
     'failure.notLoaded',
@@ -77,7 +77,7 @@ export function useSelectionMenu(ids: number[], filter: QuestionFilter): Selecti
 
   return {
     overlay,
-    summary,
+    subjects,
     message: open.message ?? relabel.message ?? move.message ?? remove.message,
     open: open.run,
     relabel: relabel.run,
