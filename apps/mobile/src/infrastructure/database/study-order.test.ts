@@ -1,6 +1,6 @@
 import { daysAfter } from '@/shared/core/days';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
-import { seedAttempt, seedQuestion } from '@test/support/archive';
+import { seedAttempt, seedQuestion, seedQuestions } from '@test/support/archive';
 import { instant } from '@test/support/builders';
 import { anApp } from '@test/support/launch';
 import { listExamQuestions, listIdsByLastTry } from './study-order';
@@ -74,6 +74,12 @@ describe('a mock exam', () => {
     for (const days of [10, 20, 30]) await seedTried(days);
 
     expect(await exam(3)).toEqual([5, 4, 2]);
+  });
+
+  test('takes the older of equal weights', async () => {
+    await seedQuestions(app, 4);
+
+    expect(await exam(2)).toEqual([1, 2]);
   });
 
   test('includes checked questions', async () => {

@@ -66,3 +66,14 @@ test('a filter on a topic ends when the topic is renamed', async () => {
 
   expect(controls(ANY_TILE)).toHaveLength(3);
 });
+
+test('a folded topic that is on shows when the sheet opens again', async () => {
+  await act(async () => {
+    for (const topic of 'abcdef') await seedQuestion(app, { topic });
+  });
+  await settle();
+
+  for (const name of ['3 more', 'Limit', 'Show', 'Filter']) await tap(name);
+
+  expect(control('Limit')).toBeChecked();
+});
