@@ -26,6 +26,7 @@ import type { DraftStore } from './draft-store';
 import { framesOnlyOf, removeFrames } from './edit-page';
 import { queuePhotos } from './prepare-photos';
 import { preparePhotos } from './scan-photos';
+import { shownPageId } from './whole-pages';
 
 type Slot = Extract<PhotoTarget, { questionId: number }>;
 
@@ -115,9 +116,9 @@ async function addPages(
 
 function addWholePage(store: DraftStore, page: DraftPage, previewPhotoId: number): void {
   store.pages.put({ ...page, previewPhotoId });
-  store.state.setState(({ wholePageIds, openPageId }) => ({
-    wholePageIds: [...wholePageIds, page.id],
-    openPageId: openPageId ?? page.id,
+  store.state.setState((state) => ({
+    wholePageIds: [...state.wholePageIds, page.id],
+    openPageId: shownPageId(state) ?? page.id,
   }));
 }
 

@@ -1,16 +1,13 @@
 /** A draft's questions follow the frames on its pages. */
 import { MAX_DRAFT_QUESTIONS } from '@/shared/core/draft/draft';
-import {
-  groupFrames,
-  placedFrames,
-  type FrameGroup,
-  type PlacedFrame,
-} from '@/shared/core/draft/frame-groups';
+import { groupPages, type FrameGroup, type PlacedFrame } from '@/shared/core/draft/frame-groups';
 import {
   newDraftQuestion,
+  type DraftPage,
   type DraftPhoto,
   type DraftQuestion,
   type PageEdit,
+  type PageFrame,
 } from '@/shared/core/draft/records';
 import type { App } from '../app';
 import { batchFull, removePhoto, removeSolution, setQuestionIds } from './change-draft';
@@ -23,11 +20,11 @@ export function groupsAfter(store: DraftStore, pageId: number, { frames }: PageE
   const pages = questionPages(store).map((page) =>
     page.id === pageId ? { ...page, frames } : page,
   );
-  return groupFrames(placedFrames(pages));
+  return groupPages(pages);
 }
 
 function groupsOf(store: DraftStore): FrameGroup[] {
-  return groupFrames(placedFrames(questionPages(store)));
+  return groupPages(questionPages(store));
 }
 
 function questionsNotIn(store: DraftStore, groups: FrameGroup[]): DraftQuestion[] {
@@ -109,21 +106,35 @@ export function followFrames(app: App, store: DraftStore): void {
   }
 
   setQuestionIds(store, questionIds);
-  for (const { id, photoId } of removed) {
-    removeSolution(store, id);
-    store.questions.remove(id);
-    removePhoto(store, photoId);
-  }
+  for (const question of removed) dropQuestion(store, question);
   queuePhotos(app, store, photos);
+}
+
+function changeFrames(
+  store: DraftStore,
+  page: DraftPage,
+  change: (frame: PageFrame) => PageFrame,
+): void {
+  store.pages.put({ ...page, frames: page.frames.map(change) });
+}
+
+/** Its frame may stay, as a part of another question. */
+function dropQuestion(store: DraftStore, { id, photoId }: DraftQuestion): void {
+  const page = store.pages.find(store.photos.get(photoId).pageId);
+  if (page)
+    changeFrames(store, page, (frame) =>
+      frame.questionId === id ? { ...frame, questionId: null } : frame,
+    );
+  removeSolution(store, id);
+  store.questions.remove(id);
+  removePhoto(store, photoId);
 }
 
 function addQuestionAt(store: DraftStore, lead: PlacedFrame, photo: DraftPhoto): number {
   const questionId = store.newId();
-  const page = store.pages.get(lead.pageId);
-  const frames = page.frames.map((frame) =>
+  changeFrames(store, store.pages.get(lead.pageId), (frame) =>
     frame === lead.frame ? { ...frame, questionId } : frame,
   );
-  store.pages.put({ ...page, frames });
   store.photos.put(photo);
   store.questions.put(newDraftQuestion(questionId, photo.id));
   return questionId;

@@ -139,3 +139,27 @@ describe('a shared passage', () => {
     expect(await savedNames()).toEqual(['two']);
   });
 });
+
+test('a question that was joined to another can be made a question again', async () => {
+  const setRole = (role) =>
+    mark(
+      1,
+      draft.store.pages.get(pageIds[1]).frames.map((frame) => ({ ...frame, role })),
+    );
+  mark(0, [QUESTION]);
+  mark(1, [QUESTION]);
+  setRole('continuation');
+
+  setRole('question');
+
+  expect(await savedNames()).toEqual(['one', 'two']);
+});
+
+test('photos that are not whole pages are never joined', async () => {
+  draft = await aDraftOf([aPage('one'), aPage('two')]);
+  pageIds = draft.store.pages.all().map(({ id }) => id);
+
+  mark(1, [CONTINUATION]);
+
+  expect(await savedNames()).toEqual(['one', 'two']);
+});

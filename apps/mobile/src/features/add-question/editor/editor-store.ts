@@ -4,7 +4,15 @@ import { contains } from '@/shared/core/canvas/regions';
 import { newFrame } from '@/shared/core/draft/records';
 import type { FoundFrame } from '@/shared/core/scan/page-scan';
 import { distanceOnScreen, dragFrom, type AreaDrag } from './area-drag';
-import { areasOf, untakenFrames, withArea, withFrame, type Markup, type Tool } from './markup';
+import {
+  areasOf,
+  roleToTake,
+  untakenFrames,
+  withArea,
+  withFrame,
+  type Markup,
+  type Tool,
+} from './markup';
 
 const TAP_SLOP = 5;
 /** In points on screen. A smaller area is ignored as accidental. */
@@ -68,13 +76,14 @@ export function createEditorStore(
     select: (index) => set({ selected: index ?? defaultSelection(get().tool) }),
     commit: (next) => set((editor) => ({ markup: next, past: [...editor.past, editor.markup] })),
 
-    take({ region, role }) {
+    take(found) {
       const { markup, tool, commit, select } = get();
       const index = tool === 'split' ? markup.split.length : 0;
+      const frame = newFrame(found.region, roleToTake(markup, found));
       commit(
         tool === 'split'
-          ? withFrame(markup, index, newFrame(region, role))
-          : withArea(markup, tool, index, region),
+          ? withFrame(markup, index, frame)
+          : withArea(markup, tool, index, found.region),
       );
       select(index);
     },

@@ -5,7 +5,7 @@ import { photoOnScreen } from '@test/support/canvas';
 import { cell, pictureAt } from '@test/support/drafts';
 import { pickPhotos } from '@test/support/journeys';
 import { anApp } from '@test/support/launch';
-import { tap } from '@test/support/student';
+import { controlNames, tap } from '@test/support/student';
 import { aPage, layOutPage, tapFrame } from '@test/support/whole-pages';
 
 const FRAMES = [cell(0, 0), cell(0, 2), cell(1, 0)];
@@ -75,4 +75,23 @@ test('a long screenshot opens at full width', async () => {
   await layOutPage();
 
   expect(photoOnScreen()).toEqual({ x: 24, y: 24, width: 400 });
+});
+
+describe('a frame that was found to continue another', () => {
+  async function takeWith(frame) {
+    await openForm(aPage('page', FRAMES[0], FRAMES[1], { ...FRAMES[2], role: 'continuation' }));
+    await tap('Split');
+    await layOutPage();
+    await tapFrame(frame);
+    await tapFrame(FRAMES[2]);
+    return controlNames(/^Use/);
+  }
+
+  test('joins it', async () => {
+    expect(await takeWith(FRAMES[1])).toEqual(['Use photo']);
+  });
+
+  test('does not join any other question', async () => {
+    expect(await takeWith(FRAMES[0])).toEqual(['Use 2 questions']);
+  });
 });

@@ -1,6 +1,5 @@
 import type { Region } from '@/shared/core/canvas/geometry';
 import type { FrameGroup, PlacedFrame } from '@/shared/core/draft/frame-groups';
-import type { PageFrame } from '@/shared/core/draft/records';
 
 /** Frames are matched by their regions, which an edit passes on as the same objects. */
 function isAt(region: Region): (placed: PlacedFrame) => boolean {
@@ -32,10 +31,12 @@ export interface FrameOptions {
 
 export function optionsOfFrame(
   groups: FrameGroup[],
-  pageId: number,
-  frame: PageFrame,
+  { pageId, frame }: PlacedFrame,
+  isOnWholePage: boolean,
 ): FrameOptions {
-  const frames = groups.flatMap(({ parts }) => parts);
+  const frames = groups
+    .flatMap(({ parts }) => parts)
+    .filter((placed) => isOnWholePage || placed.pageId === pageId);
   const earlier = frames.slice(0, frames.findIndex(isAt(frame.region)));
   const nearPageIds = [pageId, earlier.findLast((placed) => placed.pageId !== pageId)?.pageId];
   const passage = earlier.findLast((placed) => placed.frame.role === 'passage');

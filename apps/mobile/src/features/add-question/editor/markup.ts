@@ -75,6 +75,21 @@ export function untakenFrames(markup: Markup, tool: Tool): FoundFrame[] {
   );
 }
 
+export function isWholePage({ crop }: Markup): boolean {
+  return crop.length === 0;
+}
+
+/** A continuation whose beginning has not been taken would join some other question. */
+export function roleToTake(markup: Markup, found: FoundFrame): PageFrame['role'] {
+  if (found.role !== 'continuation') return found.role;
+  const all = markup.page.scan?.frames ?? [];
+  const beginning = all[all.indexOf(found) - 1];
+  const canJoin = beginning
+    ? !untakenFrames(markup, 'split').includes(beginning)
+    : isWholePage(markup);
+  return canJoin ? 'continuation' : 'question';
+}
+
 function centreOf({ x, y, width, height }: Region): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }

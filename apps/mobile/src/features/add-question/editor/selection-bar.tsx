@@ -10,7 +10,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { isLongPicture } from './editor-canvas';
 import type { Editor } from './editor-store';
 import { optionsOfFrame, type FrameOptions } from './frame-labels';
-import { untakenFrames, withFrame } from './markup';
+import { isWholePage, untakenFrames, withFrame } from './markup';
 
 interface SelectionBarProps {
   editor: Editor;
@@ -39,7 +39,7 @@ export function SelectionBar({ editor, pageId, groups }: SelectionBarProps): Rea
       {frame && (
         <FrameRoleKeys
           role={frame.role}
-          options={optionsOfFrame(groups, pageId, frame)}
+          options={optionsOfFrame(groups, { pageId, frame }, isWholePage(markup))}
           onChange={(changes) =>
             editor.commit(withFrame(markup, selected, { ...frame, ...changes }))
           }

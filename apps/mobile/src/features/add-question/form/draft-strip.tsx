@@ -104,7 +104,7 @@ const Tile = memo(function Tile({ questionId, number, isOpen }: TileProps): Reac
 });
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, marginTop: -space.s12, marginBottom: -space.s4 },
+  list: { flexGrow: 0, flexShrink: 0 },
   tile: {
     ...TILE,
     marginRight: space.s4,

@@ -32,6 +32,7 @@ export function NoteSheet({
       <TextField
         autoFocus
         multiline
+        returnKeyType="default"
         textAlignVertical="top"
         label={t('draft.note')}
         placeholder={t('draft.noteHint')}

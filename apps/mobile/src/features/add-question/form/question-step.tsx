@@ -1,12 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { space } from '@ramak/tokens';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { openIndexOf } from '@/application/draft/draft-store';
 import { RoundButton } from '@/shared/components/controls/round-button';
-import { Column, Screen } from '@/shared/components/layout/screen';
+import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { useColors } from '@/shared/theme/colors';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { QuestionLabels } from '../labels/question-labels';
 import type { LabelChoices } from '../labels/use-choices';
@@ -23,22 +26,32 @@ export function QuestionStep({
   choices: LabelChoices;
 }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
+  const column = useColumnStyle();
+  const scrollView = useRef<ScrollView>(null);
   const addSheet = useOverlay();
   const [target, setTarget] = useState(NEW_QUESTIONS);
+
+  useEffect(() => scrollView.current?.scrollTo({ y: 0 }), [question.id]);
 
   return (
     <Screen
       topBar={<FormBar onAdd={addSheet.open} />}
       actions={<QuestionActions question={question} />}
     >
-      <Column>
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.scroll, { borderColor: colors.rule }]}
+        contentContainerStyle={[column, styles.content]}
+      >
         <SourceSheet overlay={addSheet} title={t('draft.addPhotos')} target={target}>
           <WholePagesSwitch target={target} onChange={setTarget} />
         </SourceSheet>
         <DraftStrip />
         <PhotoCard question={question} />
         <QuestionLabels question={question} choices={choices} />
-      </Column>
+      </ScrollView>
     </Screen>
   );
 }
@@ -60,3 +73,8 @@ function FormBar({ onAdd }: { onAdd: () => void }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  scroll: { borderBottomWidth: 1 },
+  content: { flexGrow: 1, gap: space.s8, paddingTop: 0, paddingBottom: space.s8 },
+});

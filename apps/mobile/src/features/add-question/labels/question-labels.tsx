@@ -55,15 +55,10 @@ export function QuestionLabels({ question, choices }: QuestionLabelsProps): Reac
     changeFields(store, changes);
   }
 
-  return (
-    <View>
-      {isBatch && (
-        <DefaultsLine
-          summary={showsDefaults ? null : summary || t('draft.noDefaults')}
-          onPress={hasSubject ? () => setUnfoldedAtId(showsDefaults ? null : question.id) : null}
-        />
-      )}
-      {showsDefaults ? (
+  if (showsDefaults) {
+    return (
+      <View>
+        {isBatch && <DefaultsHeading onDone={hasSubject ? () => setUnfoldedAtId(null) : null} />}
         <LabelPickers
           hasSource
           isSubjectMissing={!hasSubject}
@@ -71,41 +66,47 @@ export function QuestionLabels({ question, choices }: QuestionLabelsProps): Reac
           choices={choices}
           onChange={changeDefaults}
         />
-      ) : (
-        <LabelPickers
-          labels={labels}
-          choices={choices}
-          onChange={(changes) => changeQuestion(store, question.id, changes)}
-        />
+      </View>
+    );
+  }
+  return (
+    <View>
+      <LabelPickers
+        labels={labels}
+        choices={choices}
+        onChange={(changes) => changeQuestion(store, question.id, changes)}
+      />
+      <DefaultsLine
+        summary={summary || t('draft.noDefaults')}
+        onPress={() => setUnfoldedAtId(question.id)}
+      />
+    </View>
+  );
+}
+
+function DefaultsHeading({ onDone }: { onDone: (() => void) | null }): ReactNode {
+  const { t } = useTranslation();
+  const count = useDraft((draft) => draft.questionIds.length);
+  return (
+    <View style={[styles.line, styles.heading]}>
+      <Text kind="overline" color="accent" role="heading" style={styles.rest}>
+        {t('draft.forAllCount', { count })}
+      </Text>
+      {onDone && (
+        <Button kind="plain" label={t('common.done')} onPress={onDone} style={styles.done} />
       )}
     </View>
   );
 }
 
-interface DefaultsLineProps {
-  /** `null` while the defaults are unfolded. The line is then their heading. */
-  summary: string | null;
-  onPress: (() => void) | null;
-}
-
-function DefaultsLine({ summary, onPress }: DefaultsLineProps): ReactNode {
+function DefaultsLine({ summary, onPress }: { summary: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const count = useDraft((draft) => draft.questionIds.length);
-
-  if (summary === null || !onPress) {
-    return (
-      <View style={styles.line}>
-        <Text kind="overline" color="accent" role="heading" style={styles.rest}>
-          {t('draft.forAllCount', { count })}
-        </Text>
-        {onPress && (
-          <Button kind="plain" label={t('common.done')} onPress={onPress} style={styles.done} />
-        )}
-      </View>
-    );
-  }
   return (
-    <Touchable label={`${t('draft.forAll')}, ${summary}`} onPress={onPress} style={styles.line}>
+    <Touchable
+      label={`${t('draft.forAll')}, ${summary}`}
+      onPress={onPress}
+      style={[styles.line, styles.foot]}
+    >
       <Text kind="overline" color="accent">
         {t('draft.forAll')}
       </Text>
@@ -123,8 +124,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s8,
     minHeight: sizes.target,
-    marginTop: -space.s12,
   },
+  // Their own height is room enough, so they take back the form’s spacing.
+  heading: { marginTop: -space.s8 },
+  foot: { marginBottom: -space.s8 },
   rest: { flex: 1 },
   done: { minHeight: sizes.target, marginRight: -space.s12 },
 });

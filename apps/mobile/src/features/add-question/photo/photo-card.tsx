@@ -21,7 +21,7 @@ import { EnlargeableDraftPhoto, PhotoProblemBanner } from './draft-picture';
 import { SourceSheet } from './photo-source';
 import { PhotoTools } from './photo-tools';
 
-const MIN_PICTURE_HEIGHT = 140;
+const MIN_PICTURE_HEIGHT = 148;
 
 /** The open question, as large as the form allows, over the tools for its photo. */
 export function PhotoCard({ question }: { question: DraftQuestion }): ReactNode {

@@ -37,14 +37,13 @@ export function ChoiceKey({
       style={[
         styles.key,
         isOn
-          ? { backgroundColor: colors.accent, borderColor: colors.accent }
+          ? [styles.on, { backgroundColor: colors.accentTint, borderColor: colors.accent }]
           : { backgroundColor: colors.card, borderColor: colors.rule },
         style ?? (!hasLargeText && styles.third),
       ]}
-      pressedStyle={{ backgroundColor: isOn ? colors.accentPressed : colors.well }}
     >
       {marker}
-      <Text kind={textKind} color={isOn ? 'onAccent' : 'text'} isCentered style={styles.label}>
+      <Text kind={textKind} color={isOn ? 'accent' : 'text'} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -70,6 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
     borderWidth: 1,
   },
+  // The thicker border tells it apart without colour.
+  on: { borderWidth: 2, paddingHorizontal: space.s4 - 1 },
   third: { flexBasis: '30%' },
   label: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s4 },

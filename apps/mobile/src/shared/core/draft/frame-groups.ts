@@ -13,8 +13,14 @@ export interface FrameGroup {
   parts: PlacedFrame[];
 }
 
-export function placedFrames(pages: Pick<DraftPage, 'id' | 'frames'>[]): PlacedFrame[] {
-  return pages.flatMap(({ id, frames }) => frames.map((frame) => ({ pageId: id, frame })));
+/** Only whole pages run on into each other. Any other photo stands alone. */
+export function groupPages(pages: Pick<DraftPage, 'id' | 'role' | 'frames'>[]): FrameGroup[] {
+  const runs: PlacedFrame[][] = [];
+  for (const [index, { id, role, frames }] of pages.entries()) {
+    if (role !== 'wholePage' || pages[index - 1]?.role !== 'wholePage') runs.push([]);
+    runs.at(-1)?.push(...frames.map((frame) => ({ pageId: id, frame })));
+  }
+  return runs.flatMap(groupFrames);
 }
 
 /**
