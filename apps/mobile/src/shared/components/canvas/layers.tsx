@@ -1,9 +1,11 @@
+import { paperColors } from '@ramak/tokens';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { turnedSize, type Rect } from '@/shared/core/canvas/geometry';
+import { regionOn, turnedSize, type Rect } from '@/shared/core/canvas/geometry';
 import { toScreen, type Viewport } from '@/shared/core/canvas/viewport';
+import type { ShownPhoto } from '@/shared/core/question';
 import { MissingPhoto } from '../photos/photo';
 
 export function placedAt({ x, y, width, height }: Rect): ViewStyle {
@@ -55,6 +57,26 @@ export function ImageLayer({ uri, rect, viewport, quarterTurns = 0 }: ImageLayer
   );
 }
 
+/**
+ * Plain views. An SVG ends at the canvas's edge, so a page that is being moved would bring its photo
+ * into view uncovered.
+ */
+export function CoverLayer({
+  photo,
+  viewport,
+}: {
+  photo: ShownPhoto;
+  viewport: Viewport;
+}): ReactNode {
+  return photo.covers.map((cover, index) => (
+    <View
+      key={index}
+      testID="cover"
+      style={[placedAt(toScreen(regionOn(photo, cover), viewport)), styles.cover]}
+    />
+  ));
+}
+
 interface ShapeLayerProps {
   viewport: Viewport;
   /** SVG shapes in the page's coordinates. */
@@ -71,3 +93,7 @@ export function ShapeLayer({ viewport: { scale, x, y }, children }: ShapeLayerPr
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: paperColors.photoGround },
+});

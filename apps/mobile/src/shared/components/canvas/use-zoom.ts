@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { Point } from '@/shared/core/canvas/geometry';
 import {
-  fitted,
-  clampedToPage,
+  movedOrFitted,
   panned,
   pinched,
   type FingerPair,
@@ -17,11 +16,10 @@ export interface Zoom {
   fit: () => void;
 }
 
+/** Renders at every move, for a page with handles that must keep their size. Others use `useLiveZoom`. */
 export function useZoom(scene: Scene): Zoom {
   const [moved, setMoved] = useState<Viewport | null>(null);
-  // The canvas can change size under a zoomed page.
-  const shown = (viewport: Viewport | null): Viewport =>
-    viewport ? clampedToPage(viewport, scene) : fitted(scene);
+  const shown = (viewport: Viewport | null): Viewport => movedOrFitted(viewport, scene);
 
   return {
     viewport: shown(moved),

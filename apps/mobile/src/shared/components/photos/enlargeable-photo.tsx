@@ -9,17 +9,24 @@ import { PhotoViewer } from './photo-viewer';
 interface EnlargeablePhotoProps {
   label: string;
   photo: ShownPhoto;
+  /** The same photo before cleaning, offered once it is enlarged. */
+  originalUri?: string | null;
   style: StyleProp<ViewStyle>;
 }
 
-export function EnlargeablePhoto({ label, photo, style }: EnlargeablePhotoProps): ReactNode {
+export function EnlargeablePhoto({
+  label,
+  photo,
+  originalUri,
+  style,
+}: EnlargeablePhotoProps): ReactNode {
   const viewer = useOverlay();
   return (
     <>
       <Touchable label={label} onPress={viewer.open} pressedStyle={PRESSED_SCALE}>
         <Photo photo={photo} style={style} />
       </Touchable>
-      <PhotoViewer overlay={viewer} title={label} photo={photo} />
+      <PhotoViewer overlay={viewer} title={label} photo={photo} originalUri={originalUri} />
     </>
   );
 }

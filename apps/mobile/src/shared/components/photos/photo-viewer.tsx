@@ -1,22 +1,23 @@
 import { durationsMs, paperColors, sizes, space } from '@ramak/tokens';
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { rectOf, type Point, type Rect, type Size } from '@/shared/core/canvas/geometry';
+import { rectOf, type Rect, type Size } from '@/shared/core/canvas/geometry';
 import { sceneAround, toScreen } from '@/shared/core/canvas/viewport';
 import type { ShownPhoto } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { ImageLayer, placedAt, ShapeLayer } from '../canvas/layers';
+import { CoverLayer, ImageLayer, placedAt } from '../canvas/layers';
 import { Measured } from '../canvas/measured';
 import { TouchSurface } from '../canvas/touch-surface';
-import { useZoom } from '../canvas/use-zoom';
+import { useLiveZoom } from '../canvas/use-live-zoom';
+import { ZoomedPage } from '../canvas/zoomed-page';
+import { Chip } from '../controls/chip';
 import { RoundButton } from '../controls/round-button';
 import { Text } from '../display/text';
 import { BAR_ROW } from '../navigation/top-bar';
 import { OverlayFrame } from '../overlays/overlay-frame';
 import type { Overlay } from '../overlays/use-overlay';
-import { Covers } from './photo';
 
 interface Picture {
   photo: ShownPhoto;
@@ -24,12 +25,15 @@ interface Picture {
   ink?: { uri: string; page: Rect };
 }
 
+interface PhotoViewerProps extends Picture {
+  overlay: Overlay;
+  title: string;
+  /** The same photo before cleaning, which the student can switch to. */
+  originalUri?: string | null;
+}
+
 /** Shows a photo over the whole screen, to be zoomed and moved. */
-export function PhotoViewer({
-  overlay,
-  title,
-  ...picture
-}: Picture & { overlay: Overlay; title: string }): ReactNode {
+export function PhotoViewer({ overlay, title, ...picture }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -54,41 +58,68 @@ export function PhotoViewer({
           {title}
         </Text>
       </View>
-      <Measured>
-        {(canvasSize) => <ZoomablePicture canvasSize={canvasSize} {...picture} />}
-      </Measured>
+      <CleanedOrOriginal {...picture} />
     </OverlayFrame>
+  );
+}
+
+/** Always opens on the cleaned photo, since the other can show the student's old marks. */
+function CleanedOrOriginal({
+  photo,
+  ink,
+  originalUri,
+}: Omit<PhotoViewerProps, 'overlay' | 'title'>): ReactNode {
+  const { t } = useTranslation();
+  const [showsOriginal, setShowsOriginal] = useState(false);
+  const uri = showsOriginal && originalUri ? originalUri : photo.uri;
+
+  return (
+    <>
+      <Measured>
+        {(canvasSize) => (
+          <ZoomablePicture canvasSize={canvasSize} photo={{ ...photo, uri }} ink={ink} />
+        )}
+      </Measured>
+      {originalUri && (
+        <View style={styles.foot}>
+          <Chip
+            icon="photo"
+            label={t('question.uncleaned')}
+            isOn={showsOriginal}
+            onPress={() => setShowsOriginal(!showsOriginal)}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
 function ZoomablePicture({ photo, ink, canvasSize }: Picture & { canvasSize: Size }): ReactNode {
   const page = ink?.page ?? rectOf(photo);
-  const { viewport, pinch, pan } = useZoom(sceneAround(page, canvasSize, space.s8));
-  const lastPoint = useRef<Point>({ x: 0, y: 0 });
-
-  function rememberPoint(point: Point): void {
-    lastPoint.current = point;
-  }
-
-  function panTo(point: Point): void {
-    pan(lastPoint.current, point);
-    rememberPoint(point);
-  }
+  const zoom = useLiveZoom(sceneAround(page, canvasSize, space.s8));
+  const viewport = zoom.drawn;
 
   return (
     <>
-      <View style={[placedAt(toScreen(page, viewport)), styles.paper]} />
-      <ImageLayer uri={photo.uri} rect={rectOf(photo)} viewport={viewport} />
-      <ShapeLayer viewport={viewport}>
-        <Covers photo={photo} />
-      </ShapeLayer>
-      {ink && <ImageLayer uri={ink.uri} rect={ink.page} viewport={viewport} />}
-      <TouchSurface onDragStart={rememberPoint} onDragMove={panTo} onPinch={pinch} />
+      <ZoomedPage zoom={zoom}>
+        <View style={[placedAt(toScreen(page, viewport)), styles.paper]} />
+        <ImageLayer key={photo.uri} uri={photo.uri} rect={rectOf(photo)} viewport={viewport} />
+        <CoverLayer photo={photo} viewport={viewport} />
+        {ink && <ImageLayer uri={ink.uri} rect={ink.page} viewport={viewport} />}
+      </ZoomedPage>
+      <TouchSurface
+        onDragMove={(point, from) => zoom.pan(from, point)}
+        onDragEnd={zoom.redraw}
+        onDoubleTap={zoom.toggle}
+        onPinch={zoom.pinch}
+        onPinchEnd={zoom.redraw}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flex: 1, marginRight: sizes.target },
+  foot: { alignItems: 'center', padding: space.s12 },
   paper: { backgroundColor: paperColors.photoGround },
 });

@@ -1,23 +1,23 @@
-import { clamp, distanceBetween, midpointOf, type Point } from './geometry';
+import { clamp, distanceBetween, midpointOf, type Point, type Rect } from './geometry';
 
 export interface Pen {
   color: string;
   width: number;
 }
 
-/** Points and widths are in photo pixels, so ink stays on the photo at any zoom. */
-export interface LiveStroke extends Pen {
-  points: Point[];
-  tip: Point;
-  /** SVG path data, which only ever grows at its end. */
-  path: string;
-}
-
-interface Bounds {
+export interface Bounds {
   left: number;
   top: number;
   right: number;
   bottom: number;
+}
+
+/** Points and widths are in photo pixels, so ink stays on the photo at any zoom. */
+export interface LiveStroke extends Pen, Bounds {
+  points: Point[];
+  tip: Point;
+  /** SVG path data, which only ever grows at its end. */
+  path: string;
 }
 
 export interface Stroke extends Pen, Bounds {
@@ -39,7 +39,8 @@ function coordinates({ x, y }: Point): string {
 
 export function startStroke(pen: Pen, point: Point): LiveStroke {
   // A line of almost no length is drawn as its round ends, so a lone tap leaves a dot.
-  return { ...pen, points: [point], tip: point, path: `M${coordinates(point)}l0.01 0` };
+  const path = `M${coordinates(point)}l0.01 0`;
+  return { ...pen, ...boundsOf([point], 0), points: [point], tip: point, path };
 }
 
 /** Adds a point in place. Curving to the midpoint of each step smooths the corners away. */
@@ -47,10 +48,11 @@ export function extendStroke(stroke: LiveStroke, point: Point): void {
   stroke.path += `Q${coordinates(stroke.tip)} ${coordinates(midpointOf(stroke.tip, point))}`;
   stroke.points.push(point);
   stroke.tip = point;
+  growBounds(stroke, point, 0);
 }
 
-export function finishStroke({ color, width, points, tip, path }: LiveStroke, id: number): Stroke {
-  const { left, top, right, bottom } = boundsOf(points, 0);
+export function finishStroke(stroke: LiveStroke, id: number): Stroke {
+  const { color, width, points, tip, path, left, top, right, bottom } = stroke;
   return {
     id,
     color,
@@ -66,37 +68,59 @@ export function finishStroke({ color, width, points, tip, path }: LiveStroke, id
 
 function boundsOf(points: Point[], margin: number): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    bounds.left = Math.min(bounds.left, x - margin);
-    bounds.top = Math.min(bounds.top, y - margin);
-    bounds.right = Math.max(bounds.right, x + margin);
-    bounds.bottom = Math.max(bounds.bottom, y + margin);
-  }
+  for (const point of points) growBounds(bounds, point, margin);
   return bounds;
+}
+
+function growBounds(bounds: Bounds, { x, y }: Point, margin: number): void {
+  bounds.left = Math.min(bounds.left, x - margin);
+  bounds.top = Math.min(bounds.top, y - margin);
+  bounds.right = Math.max(bounds.right, x + margin);
+  bounds.bottom = Math.max(bounds.bottom, y + margin);
+}
+
+/** The smallest rectangle that holds these strokes with a margin around them. */
+export function rectAround(strokes: Bounds[], margin: number): Rect {
+  const corners = strokes.flatMap((stroke) => [
+    { x: stroke.left, y: stroke.top },
+    { x: stroke.right, y: stroke.bottom },
+  ]);
+  const { left, top, right, bottom } = boundsOf(corners, margin);
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** The strokes that an eraser touched. Bounding boxes are compared first, for speed. */
 export function strokesErased(strokes: Stroke[], move: EraserMove): Stroke[] {
-  const { left, top, right, bottom } = boundsOf([move.from, move.to], move.radius);
+  const reach = boundsOf([move.from, move.to], move.radius);
   return strokes.filter(
     (stroke) =>
-      stroke.top <= bottom &&
-      stroke.bottom >= top &&
-      stroke.left <= right &&
-      stroke.right >= left &&
-      isErased(stroke, move),
+      stroke.top <= reach.bottom &&
+      stroke.bottom >= reach.top &&
+      stroke.left <= reach.right &&
+      stroke.right >= reach.left &&
+      stroke.points.some((start, index) => {
+        const end = stroke.points[index + 1] ?? start;
+        return !liesBeside(start, end, reach) && isTouched(start, end, move);
+      }),
   );
 }
 
-export function isErased({ points }: Stroke, { from, to, radius }: EraserMove): boolean {
-  return points.some((start, index) => {
-    const end = points[index + 1] ?? start;
-    return (
-      distanceToSegment(to, start, end) <= radius ||
-      distanceToSegment(start, from, to) <= radius ||
-      (straddles(from, to, start, end) && straddles(start, end, from, to))
-    );
-  });
+/** Whether both ends of a line lie beyond the same side of a box. */
+function liesBeside(start: Point, end: Point, { left, top, right, bottom }: Bounds): boolean {
+  return (
+    (start.x < left && end.x < left) ||
+    (start.x > right && end.x > right) ||
+    (start.y < top && end.y < top) ||
+    (start.y > bottom && end.y > bottom)
+  );
+}
+
+function isTouched(start: Point, end: Point, { from, to, radius }: EraserMove): boolean {
+  return (
+    distanceToSegment(to, start, end) <= radius ||
+    distanceToSegment(start, from, to) <= radius ||
+    (straddles(from, to, start, end) && straddles(start, end, from, to))
+  );
 }
 
 function distanceToSegment(point: Point, start: Point, end: Point): number {

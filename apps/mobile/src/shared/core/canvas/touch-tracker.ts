@@ -3,6 +3,12 @@ import type { FingerPair } from './viewport';
 
 /** In points. Two fingers never land together, so the first may have moved this far in a pinch. */
 const MAX_TRAVEL_BEFORE_PINCH = 24;
+const MAX_TRAVEL_OF_TAP = 8;
+const MAX_DISTANCE_BETWEEN_TAPS = 40;
+/** From the end of one tap to the end of the next. */
+export const MAX_MS_BETWEEN_TAPS = 400;
+/** The fingers of a pinch land within this time of each other. The parts of a resting hand do not. */
+const MAX_MS_BETWEEN_FINGERS = 150;
 
 export interface Touch extends Point {
   id: number;
@@ -13,12 +19,15 @@ export interface TouchListener {
   /** Fingers can then only pinch. */
   isStylusOnly?: boolean;
   onStylusSeen?: () => void;
-  onDragStart: (point: Point) => void;
-  onDragMove: (point: Point) => void;
-  onDragEnd?: () => void;
+  onDragStart?: (point: Point) => void;
+  onDragMove: (point: Point, from: Point) => void;
+  onDragEnd?: (drag: { wasTap: boolean }) => void;
   /** A drag that had only just begun turned out to be a pinch, a palm or a gesture of the system. */
   onDragCancel?: () => void;
   onPinch: (from: FingerPair, to: FingerPair) => void;
+  onPinchEnd?: () => void;
+  /** Each of its taps is reported as a drag too. */
+  onDoubleTap?: (point: Point) => void;
 }
 
 export interface TouchTracker {
@@ -31,6 +40,11 @@ export interface TouchTracker {
   reset: () => void;
 }
 
+interface Finger {
+  point: Point;
+  landedAt: number;
+}
+
 interface Drag {
   id: number;
   isStylus: boolean;
@@ -40,9 +54,10 @@ interface Drag {
 
 /** Sorts raw touches into drags, by one finger or a stylus, and pinches, by two fingers. */
 export function createTouchTracker(firstListener: TouchListener): TouchTracker {
-  const fingers = new Map<number, Point>();
+  const fingers = new Map<number, Finger>();
   let listener = firstListener;
   let drag: Drag | null = null;
+  let firstTap: { point: Point; endedAt: number } | null = null;
 
   function isDragUnderWay(): boolean {
     return drag !== null && drag.travel > MAX_TRAVEL_BEFORE_PINCH;
@@ -55,17 +70,45 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
 
   function moveDrag(current: Drag, touch: Touch): void {
     drag = { ...current, tip: touch, travel: current.travel + distanceBetween(current.tip, touch) };
-    listener.onDragMove(touch);
+    listener.onDragMove(touch, current.tip);
   }
 
   function endDrag(): void {
-    if (drag) listener.onDragEnd?.();
+    if (!drag) return;
+    const wasTap = drag.travel <= MAX_TRAVEL_OF_TAP;
+    listener.onDragEnd?.({ wasTap });
+    if (wasTap) countTap(drag.tip);
     drag = null;
+  }
+
+  function countTap(point: Point): void {
+    const isSecond =
+      firstTap !== null &&
+      Date.now() - firstTap.endedAt <= MAX_MS_BETWEEN_TAPS &&
+      distanceBetween(firstTap.point, point) <= MAX_DISTANCE_BETWEEN_TAPS;
+    firstTap = isSecond ? null : { point, endedAt: Date.now() };
+    if (isSecond) listener.onDoubleTap?.(point);
   }
 
   function pinchingPair(): FingerPair | null {
     const [first, second] = fingers.values();
-    return first && second ? [first, second] : null;
+    return first && second ? [first.point, second.point] : null;
+  }
+
+  function removeFinger(id: number): void {
+    if (fingers.delete(id) && fingers.size === 1) listener.onPinchEnd?.();
+  }
+
+  function removeAllFingers(): void {
+    for (const id of fingers.keys()) removeFinger(id);
+  }
+
+  /** A touch that has lain alone for a while is the student's palm. */
+  function forgetRestingTouch(): void {
+    if (fingers.size > 1) return;
+    for (const [id, { landedAt }] of fingers) {
+      if (Date.now() - landedAt > MAX_MS_BETWEEN_FINGERS) removeFinger(id);
+    }
   }
 
   return {
@@ -81,20 +124,22 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
       cancelDrag();
 
       if (isStylus) {
-        fingers.clear();
+        removeAllFingers();
         listener.onStylusSeen?.();
       } else {
-        fingers.set(touch.id, touch);
+        if (listener.isStylusOnly) forgetRestingTouch();
+        fingers.set(touch.id, { point: touch, landedAt: Date.now() });
         if (fingers.size > 1 || listener.isStylusOnly) return;
       }
       drag = { id: touch.id, isStylus, tip: touch, travel: 0 };
-      listener.onDragStart(touch);
+      listener.onDragStart?.(touch);
     },
 
     move(touches) {
       const before = pinchingPair();
       for (const touch of touches) {
-        if (fingers.has(touch.id)) fingers.set(touch.id, touch);
+        const finger = fingers.get(touch.id);
+        if (finger) finger.point = touch;
         if (touch.id === drag?.id) moveDrag(drag, touch);
       }
       const after = pinchingPair();
@@ -102,19 +147,19 @@ export function createTouchTracker(firstListener: TouchListener): TouchTracker {
     },
 
     up({ id }) {
-      fingers.delete(id);
+      removeFinger(id);
       if (id === drag?.id) endDrag();
     },
 
     cancel({ id }) {
-      fingers.delete(id);
+      removeFinger(id);
       if (id !== drag?.id) return;
       if (isDragUnderWay()) endDrag();
       else cancelDrag();
     },
 
     reset() {
-      fingers.clear();
+      removeAllFingers();
       endDrag();
     },
   };
