@@ -1,5 +1,6 @@
 import { refreshEntitlement } from '@/application/account/entitlement';
 import { beginSession, setAccountNews } from '@/application/account/session';
+import { setToAsk } from '@/application/asking/to-ask';
 import { putOffBackup } from '@/application/backup/backup-nudge';
 import { fixWrongDates } from '@/application/calendar/wrong-dates';
 import { renameTopic } from '@/application/labels/rename-topic';
@@ -13,6 +14,11 @@ import {
 import { updateProfile } from '@/application/profile/profile';
 import { saveIdentity } from '@/application/profile/save-identity';
 import { moveToSubject, relabelQuestions } from '@/application/questions/relabel-questions';
+import {
+  removeSolutionPhoto,
+  saveAnswer,
+  saveSolutionPhoto,
+} from '@/application/questions/save-answer';
 import {
   addQuestions,
   deleteQuestions,
@@ -43,6 +49,11 @@ const changes = {
   'undoing a result': (app, _, recorded) => undoResult(app, recorded),
   'moving questions': (app) => moveToSubject(app, [1, 2], 'Biology'),
   'relabelling questions': (app) => relabelQuestions(app, [1, 2], { topic: 'Limit' }),
+  'correcting an answer': (app) => saveAnswer(app, 1, { answer: 'C', note: 'Mind the sign' }),
+  'replacing a solution photo': (app) =>
+    saveSolutionPhoto(app, 1, app.files.addToCache(pictureBytes())),
+  'removing a solution photo': (app) => removeSolutionPhoto(app, 1),
+  'marking questions To ask': (app) => setToAsk(app, [1, 2], true),
   'adding a subject': (app) => saveSubject(app, null, 'Biology'),
   'renaming a subject': (app) => saveSubject(app, 1, 'Algebra'),
   'deleting a subject': (app) => deleteEmptySubject(app, EMPTY_SUBJECT_ID),

@@ -21,7 +21,7 @@ export interface GivenResult {
   question: Question;
   mode: Mode;
   result: Result;
-  letter?: Letter;
+  letter?: Letter | null;
   seconds?: number;
 }
 
@@ -48,15 +48,19 @@ export function recordResult(
   });
 }
 
-async function storeInk(
+export async function writeInk(
   app: App,
   path: string,
   { pngBase64, page }: InkPicture,
-): Promise<SavedInk | null> {
+): Promise<SavedInk> {
+  const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
+  await app.files.write(path, png);
+  return { path, page, photo: null };
+}
+
+async function storeInk(app: App, path: string, picture: InkPicture): Promise<SavedInk | null> {
   try {
-    const png = Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0));
-    await app.files.write(path, png);
-    return { path, page, photo: null };
+    return await writeInk(app, path, picture);
   } catch (error) {
     app.errorLog.record('save ink', error);
     await removeFiles(app, [path]);

@@ -1,17 +1,21 @@
 import { DAYS_IN_WEEK, daysAfter, type Day } from '@/shared/core/days';
-import type { LabelFilter, LabelGroup } from '@/shared/core/labels';
+import type { LabelGroup } from '@/shared/core/labels';
 import type { SqlReader } from '../ports/connection';
-import { allOf, inSubject, NO_LIMIT, oneOf } from './conditions';
+import { allOf, NO_LIMIT, oneOf, type Condition } from './conditions';
 import { getRow } from './database';
 
 /** A question that has passed its check is never due again. */
 const IS_SCHEDULED = "stage <> 'check'";
 
-export interface DueFilter extends LabelFilter {
+/** An empty list matches everything. */
+export interface DueFilter {
+  subjectIds: number[];
+  /** `null` stands for "no reason". */
+  reasonIds: (number | null)[];
   limit: number | null;
 }
 
-export const EVERYTHING_DUE: DueFilter = { subjectId: null, reasonIds: [], limit: null };
+export const EVERYTHING_DUE: DueFilter = { subjectIds: [], reasonIds: [], limit: null };
 
 export interface DayCount {
   day: Day;
@@ -35,15 +39,41 @@ export function countDueByGroup(sql: SqlReader, today: Day): Promise<LabelGroup[
   );
 }
 
-/** Longest overdue first, then oldest. */
+/** The clauses that pick a review's questions: longest overdue first, then oldest. */
+function queueOf(today: Day, filter: DueFilter): Condition {
+  const where = allOf(
+    oneOf('subject_id', filter.subjectIds),
+    oneOf('error_reason_id', filter.reasonIds),
+  );
+  return {
+    text: `${IS_SCHEDULED} AND due_date <= ? AND ${where.text} ORDER BY due_date, id LIMIT ?`,
+    values: [today, ...where.values, filter.limit ?? NO_LIMIT],
+  };
+}
+
 export async function listDueIds(sql: SqlReader, today: Day, filter: DueFilter): Promise<number[]> {
-  const where = allOf(inSubject(filter.subjectId), oneOf('error_reason_id', filter.reasonIds));
+  const queue = queueOf(today, filter);
   const rows = await sql.getAllAsync<{ id: number }>(
-    `SELECT id FROM questions WHERE ${IS_SCHEDULED} AND due_date <= ? AND ${where.text}
-     ORDER BY due_date, id LIMIT ?`,
-    [today, ...where.values, filter.limit ?? NO_LIMIT],
+    `SELECT id FROM questions WHERE ${queue.text}`,
+    queue.values,
   );
   return rows.map(({ id }) => id);
+}
+
+/** How many of a review's questions are due for their check. */
+export async function countDueChecks(
+  sql: SqlReader,
+  today: Day,
+  filter: DueFilter,
+): Promise<number> {
+  const queue = queueOf(today, filter);
+  const { count } = await getRow<{ count: number }>(
+    sql,
+    `SELECT COUNT(*) AS count FROM (SELECT stage FROM questions WHERE ${queue.text})
+     WHERE stage = 'closed'`,
+    queue.values,
+  );
+  return count;
 }
 
 export async function findNextDueDay(sql: SqlReader, today: Day): Promise<Day | null> {

@@ -1,18 +1,18 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { PixelRatio } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useApp } from '@/application/app';
 import type { InkPicture } from '@/application/results/record-result';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
-import { scaleToFit, type Rect } from '@/shared/core/canvas/geometry';
+import { scaleToFit, type Rect, type Size } from '@/shared/core/canvas/geometry';
 import type { InkStore } from './ink-store';
 import { FinishedStrokes } from './strokes';
 
 const PICTURE_BOX = { width: 2048, height: 2048 };
 const CAPTURE_LIMIT_MS = 4000;
 
-/** Resolves with `null` if the picture cannot be taken. */
-export type CaptureInk = () => Promise<InkPicture | null>;
+/** Takes a picture of the ink on the whole page, or in one area. Resolves with `null` if it cannot. */
+export type CaptureInk = (area?: Rect) => Promise<InkPicture | null>;
 
 interface InkCopyProps {
   ref: Ref<CaptureInk>;
@@ -20,32 +20,51 @@ interface InkCopyProps {
   page: Rect;
 }
 
-/** An unzoomed copy of all the ink, hidden under the paper, from which the PNG is captured. */
+function pictureSizeOf(area: Rect): Size {
+  const scale = scaleToFit(area, PICTURE_BOX);
+  return { width: Math.round(area.width * scale), height: Math.round(area.height * scale) };
+}
+
+/** An unzoomed copy of the ink, from which the PNG is captured. It is drawn only for that moment. */
 export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
   const { screenshots, errorLog } = useApp();
   const drawing = useRef<Svg>(null);
-  const scale = scaleToFit(page, PICTURE_BOX);
-  const pixels = { width: Math.round(page.width * scale), height: Math.round(page.height * scale) };
+  const [copy, setCopy] = useState<{ area: Rect; onLayout: () => void } | null>(null);
 
-  useImperativeHandle(ref, () => async () => {
-    if (!drawing.current) return null;
+  async function capture(area: Rect): Promise<string> {
+    await new Promise<void>((onLayout) => setCopy({ area, onLayout }));
+    if (!drawing.current) throw new Error('The canvas closed before its ink was captured.');
+    return screenshots.ofDrawing(drawing.current, pictureSizeOf(area));
+  }
+
+  useImperativeHandle(ref, () => async (area = page) => {
     try {
-      const capture = screenshots.ofDrawing(drawing.current, pixels);
-      return { pngBase64: await withTimeLimit(CAPTURE_LIMIT_MS, capture), page };
+      return { pngBase64: await withTimeLimit(CAPTURE_LIMIT_MS, capture(area)), page: area };
     } catch (error) {
       errorLog.record('capture ink', error);
       return null;
+    } finally {
+      setCopy(null);
     }
   });
 
+  if (!copy) return null;
+  const { area } = copy;
+  const pixels = pictureSizeOf(area);
   return (
-    <Svg
-      ref={drawing}
-      width={pixels.width / PixelRatio.get()}
-      height={pixels.height / PixelRatio.get()}
-      viewBox={`${page.x} ${page.y} ${page.width} ${page.height}`}
-    >
-      <FinishedStrokes ink={ink} />
-    </Svg>
+    <View testID="ink-copy" onLayout={() => copy.onLayout()} style={styles.copy}>
+      <Svg
+        ref={drawing}
+        width={pixels.width / PixelRatio.get()}
+        height={pixels.height / PixelRatio.get()}
+        viewBox={`${area.x} ${area.y} ${area.width} ${area.height}`}
+      >
+        <FinishedStrokes ink={ink} />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  copy: { position: 'absolute' },
+});

@@ -19,15 +19,17 @@ export interface ToolSizes {
 }
 
 export interface InkState {
-  tool: 'pen' | 'eraser';
+  tool: 'pen' | 'eraser' | 'hand';
   color: PenColor;
   showsColors: boolean;
   /** `null` until a stylus has been seen. */
   isStylusOnly: boolean | null;
+  /** When a button was last pressed, in milliseconds. */
+  pressedAt: number;
 
   strokes: Stroke[];
   /** The stroke being drawn. A touch point changes nothing else, so nothing else renders. */
-  livePath: string;
+  liveStroke: LiveStroke | null;
   past: Stroke[][];
   future: Stroke[][];
 
@@ -35,6 +37,7 @@ export interface InkState {
   pickTool: (tool: InkState['tool']) => void;
   pickColor: (color: PenColor) => void;
   setStylusOnly: (isStylusOnly: boolean) => void;
+  notePress: () => void;
   startDrag: (point: Point, toolSizes: ToolSizes) => void;
   moveDrag: (point: Point) => void;
   endDrag: () => void;
@@ -42,7 +45,7 @@ export interface InkState {
   undo: () => void;
   redo: () => void;
   clear: () => void;
-  /** Switches to another question's strokes, and keeps the pen's settings. */
+  /** Switches to another question's strokes, and puts the eraser away. */
   openPage: (strokes: Stroke[]) => void;
 }
 
@@ -52,7 +55,7 @@ type Drag =
   | { tool: 'pen'; stroke: LiveStroke }
   | { tool: 'eraser'; tip: Point; radius: number; before: Stroke[] };
 
-const BLANK_PAGE = { strokes: [], livePath: '', past: [], future: [], showsColors: false };
+const BLANK_PAGE = { strokes: [], liveStroke: null, past: [], future: [], showsColors: false };
 
 export function createInkStore(): InkStore {
   let drag: Drag | null = null;
@@ -61,7 +64,8 @@ export function createInkStore(): InkStore {
   return createStore<InkState>((set, get) => {
     function addUndoStep(before: Stroke[], strokes: Stroke[]): void {
       if (strokes === before) return;
-      set({ strokes, livePath: '', past: [...get().past, before].slice(-UNDO_STEPS), future: [] });
+      const past = [...get().past, before].slice(-UNDO_STEPS);
+      set({ strokes, liveStroke: null, past, future: [] });
     }
 
     function erase(from: Point, to: Point, radius: number): void {
@@ -74,6 +78,7 @@ export function createInkStore(): InkStore {
       tool: 'pen',
       color: 'blue',
       isStylusOnly: null,
+      pressedAt: 0,
 
       ...BLANK_PAGE,
 
@@ -84,13 +89,14 @@ export function createInkStore(): InkStore {
 
       pickColor: (color) => set({ color, showsColors: false }),
       setStylusOnly: (isStylusOnly) => set({ isStylusOnly }),
+      notePress: () => set({ pressedAt: Date.now() }),
 
       startDrag(point, { penWidth, eraserRadius }) {
         const { tool, color, strokes } = get();
         if (tool === 'pen') {
           drag = { tool, stroke: startStroke({ color: penColors[color], width: penWidth }, point) };
-          set({ livePath: drag.stroke.path, showsColors: false });
-        } else {
+          set({ liveStroke: { ...drag.stroke }, showsColors: false });
+        } else if (tool === 'eraser') {
           drag = { tool, tip: point, radius: eraserRadius, before: strokes };
           erase(point, point, eraserRadius);
         }
@@ -99,7 +105,7 @@ export function createInkStore(): InkStore {
       moveDrag(point) {
         if (drag?.tool === 'pen') {
           extendStroke(drag.stroke, point);
-          set({ livePath: drag.stroke.path });
+          set({ liveStroke: { ...drag.stroke } });
         } else if (drag) {
           erase(drag.tip, point, drag.radius);
           drag.tip = point;
@@ -118,7 +124,7 @@ export function createInkStore(): InkStore {
       },
 
       cancelDrag() {
-        set(drag?.tool === 'eraser' ? { strokes: drag.before } : { livePath: '' });
+        set(drag?.tool === 'eraser' ? { strokes: drag.before } : { liveStroke: null });
         drag = null;
       },
 
@@ -142,7 +148,7 @@ export function createInkStore(): InkStore {
 
       openPage(strokes) {
         drag = null;
-        set({ ...BLANK_PAGE, strokes });
+        set(({ tool }) => ({ ...BLANK_PAGE, strokes, tool: tool === 'eraser' ? 'pen' : tool }));
       },
     };
   });

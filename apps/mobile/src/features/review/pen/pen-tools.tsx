@@ -19,13 +19,7 @@ import { SchemeContext } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
 import type { InkStore } from './ink-store';
 
-interface PenToolsProps {
-  ink: InkStore;
-  /** Shown in the same row, opposite the tools. */
-  children: ReactNode;
-}
-
-export function PenTools({ ink, children }: PenToolsProps): ReactNode {
+export function PenTools({ ink }: { ink: InkStore }): ReactNode {
   const { t } = useTranslation();
   const tool = useStore(ink, (state) => state.tool);
   const color = useStore(ink, (state) => state.color);
@@ -61,27 +55,30 @@ export function PenTools({ ink, children }: PenToolsProps): ReactNode {
           </ToolTray>
         </View>
       )}
-      <View style={styles.row}>
-        <ToolTray>
-          <RoundButton
-            icon="pen"
-            label={t('review.pen')}
-            isActive={tool === 'pen'}
-            onPress={() => pickTool('pen')}
-          >
-            <View style={[styles.dot, styles.penDot, { backgroundColor: penColors[color] }]} />
-          </RoundButton>
-          <RoundButton
-            icon="eraser"
-            label={t('review.eraser')}
-            isActive={tool === 'eraser'}
-            onPress={() => pickTool('eraser')}
-          />
-          <RoundButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
-          <RoundButton icon="clear" label={t('review.clear')} disabled={!hasInk} onPress={clear} />
-        </ToolTray>
-        {children}
-      </View>
+      <ToolTray>
+        <RoundButton
+          icon="pen"
+          label={t('review.pen')}
+          isActive={tool === 'pen'}
+          onPress={() => pickTool('pen')}
+        >
+          <View style={[styles.dot, styles.penDot, { backgroundColor: penColors[color] }]} />
+        </RoundButton>
+        <RoundButton
+          icon="eraser"
+          label={t('review.eraser')}
+          isActive={tool === 'eraser'}
+          onPress={() => pickTool('eraser')}
+        />
+        <RoundButton
+          icon="hand"
+          label={t('review.hand')}
+          isActive={tool === 'hand'}
+          onPress={() => pickTool('hand')}
+        />
+        <RoundButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
+        <RoundButton icon="clear" label={t('review.clear')} disabled={!hasInk} onPress={clear} />
+      </ToolTray>
     </View>
   );
 }
@@ -128,15 +125,7 @@ const styles = StyleSheet.create({
     gap: space.s8,
     pointerEvents: 'box-none',
   },
-  row: {
-    flexDirection: 'row',
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: space.s8,
-    pointerEvents: 'box-none',
-  },
-  aboveUndo: { marginLeft: 2 * sizes.target },
+  aboveUndo: { marginLeft: 3 * sizes.target },
   target: { ...centered, width: sizes.target, height: sizes.target },
   dot: { ...centered, borderColor: paperColors.photoGround },
   colorDot: { width: 28, height: 28, borderWidth: 2 },

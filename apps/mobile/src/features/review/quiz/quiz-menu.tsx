@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/application/app';
+import { AskSection } from '@/application/asking/ask-section';
 import { useAction } from '@/application/hooks/use-action';
 import { updateProfile, useProfile } from '@/application/profile/profile';
 import { ListRow, RowGroup, SwitchRow } from '@/shared/components/controls/list-row';
@@ -8,16 +9,19 @@ import { RoundButton } from '@/shared/components/controls/round-button';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
+import type { Question } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { InkStore } from '../pen/ink-store';
+import type { Quiz } from './quiz-store';
 
 interface QuizMenuProps {
-  ink: InkStore;
+  quiz: Quiz;
+  /** Missing while it is read, or if it is gone. */
+  question: Question | undefined;
   onFit: () => void;
-  onSkip: () => void;
+  onShare: (includesInk: boolean) => void;
 }
 
-export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
+export function QuizMenu({ quiz, question, onFit, onShare }: QuizMenuProps): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
   const sheet = useOverlay();
@@ -25,7 +29,9 @@ export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
   const setSavesInk = useAction('change Save my ink', (isOn: boolean) =>
     updateProfile(app, { savesInk: isOn }),
   );
-  const isStylusOnly = useStore(ink, (state) => state.isStylusOnly);
+  const isStylusOnly = useStore(quiz.ink, (state) => state.isStylusOnly);
+  const hasInk = useStore(quiz.ink, (state) => state.strokes.length > 0);
+  const share = (includesInk: boolean): void => sheet.closeThen(() => onShare(includesInk));
 
   return (
     <>
@@ -45,13 +51,28 @@ export function QuizMenu({ ink, onFit, onSkip }: QuizMenuProps): ReactNode {
               label={t('review.stylusOnly')}
               detail={t('review.stylusOnlyDetail')}
               isOn={isStylusOnly}
-              onChange={ink.getState().setStylusOnly}
+              onChange={quiz.ink.getState().setStylusOnly}
+            />
+          )}
+          {question?.photo.originalPath && (
+            <SwitchRow
+              icon="photo"
+              label={t('question.uncleaned')}
+              detail={t('question.uncleanedDetail')}
+              isOn={quiz.showsOriginal}
+              onChange={quiz.setShowsOriginal}
             />
           )}
           <ListRow icon="fit" label={t('review.fit')} onPress={() => sheet.closeThen(onFit)} />
-          <ListRow icon="skip" label={t('review.skip')} onPress={() => sheet.closeThen(onSkip)} />
         </RowGroup>
         <Banner message={setSavesInk.message} />
+        {question && (
+          <AskSection
+            questionId={question.id}
+            onShare={() => share(false)}
+            withInk={hasInk ? { onPress: () => share(true) } : undefined}
+          />
+        )}
       </Sheet>
     </>
   );

@@ -10,24 +10,32 @@ export type QuizPlan = { kind: 'due'; filter: DueFilter } | { kind: QuizKind; id
 
 const NO_REASON = 'none';
 
-export function dueQuizHref({ subjectId, reasonIds, limit }: DueFilter): Href {
+function paramsOf({ subjectIds, reasonIds, limit }: DueFilter): Record<string, string | number> {
   const reasons = reasonIds.map((id) => id ?? NO_REASON).join(',');
+  return { subject: subjectIds.join(','), reasons, limit: limit ?? '' };
+}
+
+export function dueQuizHref(filter: DueFilter): Href {
+  return { pathname: '/review/quiz', params: paramsOf(filter) };
+}
+
+export function reviewSetupHref(filter: DueFilter): Href {
+  return { pathname: '/review', params: paramsOf(filter) };
+}
+
+export function parseDueFilter(params: Record<string, unknown>): DueFilter {
   return {
-    pathname: '/review/quiz',
-    params: { subject: subjectId ?? '', reasons, limit: limit ?? '' },
+    subjectIds: parseIds(params.subject),
+    reasonIds: parseReasonIds(params.reasons),
+    limit: parseId(params.limit),
   };
 }
 
 export function parsePlan(params: Record<string, unknown>): QuizPlan {
   const kind = QUIZ_KINDS.find((known) => known === params.kind);
-  if (kind) return { kind, ids: parseIds(params.questions) };
-
-  const filter = {
-    subjectId: parseId(params.subject),
-    reasonIds: parseReasonIds(params.reasons),
-    limit: parseId(params.limit),
-  };
-  return { kind: 'due', filter };
+  return kind
+    ? { kind, ids: parseIds(params.questions) }
+    : { kind: 'due', filter: parseDueFilter(params) };
 }
 
 function parseReasonIds(param: unknown): DueFilter['reasonIds'] {

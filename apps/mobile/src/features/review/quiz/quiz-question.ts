@@ -1,22 +1,26 @@
+import { listAttempts } from '@/infrastructure/database/attempts';
 import { findQuestion } from '@/infrastructure/database/questions';
 import { listSubjects } from '@/infrastructure/database/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { nameOf } from '@/shared/core/labels';
-import type { Mode, Question } from '@/shared/core/question';
+import type { Attempt, Mode, Question } from '@/shared/core/question';
 import { modeOn } from '@/shared/core/schedule';
+import type { QuizPlan } from './quiz-plan';
 
 /** The question on screen, and what solving it counts as. */
 export interface QuizQuestion {
   question: Question;
   subject: string | null;
   mode: Mode;
+  /** Oldest first. */
+  earlierAttempts: Attempt[];
 }
 
 export async function readQuizQuestion(
   sql: SqlReader,
   id: number,
-  isFreeStudy: boolean,
+  kind: QuizPlan['kind'],
   today: Day,
 ): Promise<QuizQuestion | null> {
   const question = await findQuestion(sql, id);
@@ -24,6 +28,7 @@ export async function readQuizQuestion(
   return {
     question,
     subject: nameOf(await listSubjects(sql), question.subjectId),
-    mode: isFreeStudy ? 'free' : modeOn(question, today),
+    mode: kind === 'free' || kind === 'exam' ? 'free' : modeOn(question, today),
+    earlierAttempts: await listAttempts(sql, id),
   };
 }

@@ -1,15 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useApp } from '@/application/app';
+import { PressListener } from '@/shared/components/controls/touchable';
 import { LoadingScreen } from '@/shared/components/status/loading-screen';
 import { dayOf } from '@/shared/core/days';
-import { listPlannedIds, parsePlan } from './quiz-plan';
+import { SummaryScreen } from '../summary/summary-screen';
+import { listPlannedIds, parsePlan, type QuizPlan } from './quiz-plan';
 import { createQuizStore } from './quiz-store';
 import { SolvingScreen } from './solving-screen';
-import { SummaryScreen } from './summary-screen';
 
 export function QuizScreen(): ReactNode {
   const { clock, database } = useApp();
@@ -22,30 +24,32 @@ export function QuizScreen(): ReactNode {
 
   if (!query.data) return <LoadingScreen query={query} />;
   if (query.data.length === 0) return <Redirect href="/review" />;
-  return (
-    <RunningQuiz
-      questionIds={query.data}
-      isFreeStudy={plan.kind === 'free' || plan.kind === 'exam'}
-    />
-  );
+  return <RunningQuiz plan={plan} questionIds={query.data} />;
 }
 
-function RunningQuiz({
-  questionIds,
-  isFreeStudy,
-}: {
-  questionIds: number[];
-  isFreeStudy: boolean;
-}): ReactNode {
+function RunningQuiz({ plan, questionIds }: { plan: QuizPlan; questionIds: number[] }): ReactNode {
   const app = useApp();
-  const [store] = useState(() => createQuizStore(app, questionIds, isFreeStudy));
+  const [store] = useState(() => createQuizStore(app, plan, questionIds));
   const quiz = useStore(store);
+  const { stopwatch, ink } = quiz;
   const questionId = quiz.questionIds[quiz.position];
 
-  if (questionId === undefined) return <SummaryScreen quiz={quiz} />;
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      stopwatch.setRunning(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [stopwatch]);
+
   return (
     <GestureHandlerRootView>
-      <SolvingScreen quiz={quiz} questionId={questionId} />
+      <PressListener value={ink.getState().notePress}>
+        {questionId === undefined ? (
+          <SummaryScreen quiz={quiz} />
+        ) : (
+          <SolvingScreen quiz={quiz} questionId={questionId} />
+        )}
+      </PressListener>
     </GestureHandlerRootView>
   );
 }

@@ -1,52 +1,54 @@
 import { useStore } from 'zustand';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
-import type { GivenResult } from '@/application/results/record-result';
+import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { useLeaveGuard } from '@/shared/components/navigation/use-leave-guard';
+import type { Result } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 import type { CaptureInk } from '../pen/ink-copy';
+import type { QuizQuestion } from './quiz-question';
 import type { Quiz } from './quiz-store';
 
 type QuestionChange = () => Promise<void> | void;
 
 interface QuizActions {
-  mark: (given: GivenResult, captureInk: CaptureInk) => void;
+  mark: (current: QuizQuestion, result: Result) => void;
   skip: () => void;
   undo: () => void;
   message: string | null;
 }
 
 /** Mark, Skip and Undo. They share one action, so only one runs at a time. */
-export function useQuizActions(quiz: Quiz, onQuestionChanged: () => void): QuizActions {
+export function useQuizActions(quiz: Quiz, captureInk: CaptureInk): QuizActions {
   const { t } = useTranslation();
   const { savesInk } = useProfile();
+  const confirm = useConfirm();
   const hasInk = useStore(quiz.ink, (state) => state.strokes.length > 0);
-  const guard = useLeaveGuard(hasInk, t('review.leaveMessage'));
+  useLeaveGuard(hasInk, t('review.leaveMessage'));
 
-  const action = useAction('record, skip or undo', async (change: QuestionChange) => {
-    await change();
+  const action = useAction('record, skip or undo', (change: QuestionChange) => change());
 
-    onQuestionChanged();
-  });
-
-  function mark(given: GivenResult, captureInk: CaptureInk): void {
+  function mark(current: QuizQuestion, result: Result): void {
     const keepsInk = hasInk && savesInk;
     action.run(async () => {
-      await quiz.record(given, keepsInk ? captureInk : undefined);
-      if (given.result === 'solved') haptics.succeeded();
+      await quiz.record(current, result, keepsInk ? captureInk : undefined);
+      if (result === 'solved') haptics.succeeded();
       else haptics.tapped();
     });
   }
 
-  async function changeWithoutResult(change: QuestionChange): Promise<void> {
-    if (await guard.mayDiscard()) action.run(change);
+  function askIfInkIsLost(change: QuestionChange, title: string, confirmLabel: string): void {
+    action.run(async () => {
+      const message = t('review.inkWillBeLost');
+      if (!hasInk || (await confirm({ title, message, confirmLabel }))) await change();
+    });
   }
 
   return {
     mark,
-    skip: () => void changeWithoutResult(quiz.skip),
-    undo: () => void changeWithoutResult(quiz.undo),
+    skip: () => askIfInkIsLost(quiz.skip, t('review.skipTitle'), t('review.skipShort')),
+    undo: () => askIfInkIsLost(quiz.undo, t('review.undoTitle'), t('review.undoShort')),
     message: action.message,
   };
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { withNoReason } from '@/application/labels/read-labels';
 import { EVERYTHING_DUE, type DueFilter } from '@/infrastructure/database/due-questions';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
-import { SubjectFilter } from '@/shared/components/controls/subject-filter';
+import { SubjectDot } from '@/shared/components/display/subject-dot';
+import { HorizontalList } from '@/shared/components/layout/horizontal-list';
 import { Section } from '@/shared/components/layout/section';
-import { countIn } from '@/shared/core/labels';
 import { toggled } from '@/shared/core/lists';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import type { ReviewOverview } from './review-overview';
+import { countDueIn, type ReviewOverview } from './review-overview';
 
 const QUIZ_SIZES = [10, 20];
 
@@ -23,10 +23,13 @@ export function DueFilters({
   onChange,
 }: DueFiltersProps): ReactNode {
   const { t } = useTranslation();
-  const { subjectId, reasonIds } = filter;
-  const quizSizes = QUIZ_SIZES.filter((size) => size < countIn(dueGroups, EVERYTHING_DUE));
-  const dueSubjects = subjects.filter(({ id }) =>
-    dueGroups.some((group) => group.subjectId === id),
+  const { subjectIds, reasonIds } = filter;
+  const dueCount = countDueIn(dueGroups, EVERYTHING_DUE);
+  const quizSizes = QUIZ_SIZES.filter((size) => size < dueCount);
+  // A portion that was carried over can be more than is left.
+  const portion = filter.limit !== null && filter.limit < dueCount ? filter.limit : null;
+  const dueSubjects = subjects.filter(
+    ({ id }) => subjectIds.includes(id) || dueGroups.some((group) => group.subjectId === id),
   );
 
   return (
@@ -38,32 +41,45 @@ export function DueFilters({
               <Chip
                 key={limit}
                 label={limit === null ? t('review.allDue') : String(limit)}
-                isOn={filter.limit === limit}
+                isOn={portion === limit}
                 onPress={() => onChange({ ...filter, limit })}
               />
             ))}
           </ChipWrap>
         </Section>
       )}
-      {quizSizes.length > 0 && dueSubjects.length > 1 && (
+      {dueSubjects.length > 1 && (
         <Section title={t('common.subject')}>
-          <SubjectFilter
-            subjects={dueSubjects}
-            subjectId={subjectId}
-            onChange={(id) => onChange({ ...filter, subjectId: id })}
-          />
+          <HorizontalList>
+            <Chip
+              label={t('common.allSubjects')}
+              count={countDueIn(dueGroups, { subjectIds: [], reasonIds })}
+              isOn={subjectIds.length === 0}
+              onPress={() => onChange({ ...filter, subjectIds: [] })}
+            />
+            {dueSubjects.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                marker={<SubjectDot subjectId={id} />}
+                count={countDueIn(dueGroups, { subjectIds: [id], reasonIds })}
+                isOn={subjectIds.includes(id)}
+                onPress={() => onChange({ ...filter, subjectIds: toggled(subjectIds, id) })}
+              />
+            ))}
+          </HorizontalList>
         </Section>
       )}
       <Section title={t('common.reason')}>
         <ChipWrap>
           <Chip
             label={t('common.all')}
-            count={countIn(dueGroups, { subjectId, reasonIds: [] })}
+            count={countDueIn(dueGroups, { subjectIds, reasonIds: [] })}
             isOn={reasonIds.length === 0}
             onPress={() => onChange({ ...filter, reasonIds: [] })}
           />
           {withNoReason(reasons, t).map(({ id, name }) => {
-            const count = countIn(dueGroups, { subjectId, reasonIds: [id] });
+            const count = countDueIn(dueGroups, { subjectIds, reasonIds: [id] });
             const isOn = reasonIds.includes(id);
             return (
               <Chip

@@ -1,6 +1,7 @@
 import { readLabels, type Labels } from '@/application/labels/read-labels';
 import {
   countDueByGroup,
+  countDueChecks,
   countWeekAhead,
   findNextDueDay,
   listDueIds,
@@ -10,7 +11,7 @@ import {
 import { findQuestions } from '@/infrastructure/database/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
-import type { LabelGroup } from '@/shared/core/labels';
+import { countIn, type LabelGroup } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
 import type { Question } from '@/shared/core/question';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
@@ -20,6 +21,8 @@ const THUMBNAILS = 8;
 export interface ReviewOverview extends Labels {
   /** Everything that is due, whatever the filter. */
   dueGroups: LabelGroup[];
+  /** How many of the chosen questions are checks. */
+  checkCount: number;
   /** The first questions that match the filter, up to a worksheet's limit. */
   printableIds: number[];
   firstQuestions: Question[];
@@ -40,9 +43,21 @@ export async function readReviewOverview(
   return {
     ...(await readLabels(sql, language)),
     dueGroups: await countDueByGroup(sql, today),
+    checkCount: await countDueChecks(sql, today, filter),
     printableIds,
     firstQuestions: await findQuestions(sql, printableIds.slice(0, THUMBNAILS)),
     weekAhead: await countWeekAhead(sql, today),
     nextDueDay: await findNextDueDay(sql, today),
   };
+}
+
+/** How many due questions have one of these subjects and one of these reasons. */
+export function countDueIn(
+  groups: LabelGroup[],
+  { subjectIds, reasonIds }: Omit<DueFilter, 'limit'>,
+): number {
+  const inSubjects = groups.filter(
+    ({ subjectId }) => subjectIds.length === 0 || subjectIds.includes(subjectId),
+  );
+  return countIn(inSubjects, { subjectId: null, reasonIds });
 }

@@ -27,6 +27,22 @@ test('several reasons can be on at once', async () => {
   expect(screen.getByText('1 / 2')).toBeOnTheScreen();
 });
 
+test('several subjects can be on at once', async () => {
+  await setupWith({ subject: 'Math' }, { subject: 'Physics' }, { subject: 'History' });
+
+  await tap('Math, 1');
+  await tap('Physics, 1');
+  await tap('Start');
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+});
+
+test('reviews are told from checks', async () => {
+  await setupWith({}, {}, { stage: 'closed' });
+
+  expect(screen.getByText('2 reviews · 1 check')).toBeOnTheScreen();
+});
+
 test('a reason with nothing due is disabled', async () => {
   await setupWith({});
 
@@ -48,7 +64,7 @@ test('a long review starts with all of it chosen', async () => {
 test.each([
   ['10', '1 / 10'],
   ['20', '1 / 20'],
-  ['Physics', '1 / 4'],
+  ['Physics, 4', '1 / 4'],
 ])('choosing "%s" starts a review at %s', async (chip, position) => {
   await setupAfterIllness();
 

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApp } from '@/application/app';
@@ -17,25 +17,24 @@ import { ThumbnailStrip } from '@/shared/components/photos/thumbnail-strip';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import type { Day } from '@/shared/core/days';
-import { countIn } from '@/shared/core/labels';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { dueQuizHref } from '../quiz/quiz-plan';
+import { dueQuizHref, parseDueFilter } from '../quiz/quiz-plan';
 import { DueFilters } from './due-filters';
-import { readReviewOverview, type ReviewOverview } from './review-overview';
+import { countDueIn, readReviewOverview, type ReviewOverview } from './review-overview';
 
 export function ReviewSetupScreen(): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
-  const [filter, setFilter] = useState(EVERYTHING_DUE);
+  const [filter, setFilter] = useState(parseDueFilter(useLocalSearchParams()));
   const query = useDatabaseQuery('review overview', readReviewOverview, [today, filter, language], {
     keepsPreviousData: true,
   });
 
   const groups = query.data?.dueGroups ?? [];
-  const dueCount = countIn(groups, EVERYTHING_DUE);
-  const chosenCount = Math.min(countIn(groups, filter), filter.limit ?? Infinity);
+  const dueCount = countDueIn(groups, EVERYTHING_DUE);
+  const chosenCount = Math.min(countDueIn(groups, filter), filter.limit ?? Infinity);
   const start = (): void => router.replace(dueQuizHref(filter));
 
   return (
@@ -52,7 +51,13 @@ export function ReviewSetupScreen(): ReactNode {
           {(overview) => (
             <>
               {dueCount === 0 && <NothingDue nextDueDay={overview.nextDueDay} today={today} />}
-              {dueCount > 0 && <CountCard chosenCount={chosenCount} dueCount={dueCount} />}
+              {dueCount > 0 && (
+                <CountCard
+                  chosenCount={chosenCount}
+                  checkCount={Math.min(overview.checkCount, chosenCount)}
+                  dueCount={dueCount}
+                />
+              )}
               {dueCount > 0 && (
                 <DueFilters overview={overview} filter={filter} onChange={setFilter} />
               )}
@@ -72,15 +77,17 @@ export function ReviewSetupScreen(): ReactNode {
   );
 }
 
-function CountCard({
-  chosenCount,
-  dueCount,
-}: {
+interface CountCardProps {
   chosenCount: number;
+  checkCount: number;
   dueCount: number;
-}): ReactNode {
+}
+
+function CountCard({ chosenCount, checkCount, dueCount }: CountCardProps): ReactNode {
   const { t } = useTranslation();
   const caption = t('review.inThisReview', { count: chosenCount });
+  const reviewCount = chosenCount - checkCount;
+  const checks = t('review.checkCount', { count: checkCount });
   return (
     <LeadCard hasWorkWaiting>
       <View accessible aria-label={`${chosenCount} ${caption}`} aria-live="polite">
@@ -91,6 +98,16 @@ function CountCard({
             : caption}
         </Note>
       </View>
+      {checkCount > 0 && (
+        <View accessible>
+          <Text kind="strong">
+            {reviewCount > 0
+              ? `${t('review.reviewCount', { count: reviewCount })} · ${checks}`
+              : checks}
+          </Text>
+          <Note>{t('review.whatIsCheck')}</Note>
+        </View>
+      )}
     </LeadCard>
   );
 }

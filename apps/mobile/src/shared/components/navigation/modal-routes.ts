@@ -3,6 +3,8 @@ export const MODAL_ROUTES = [
   'guide',
   'draft',
   'review/quiz',
+  // A question's page, when it is opened from a quiz's summary.
+  'review/question',
   'worksheet/new',
   'pro',
   // These two can follow the paywall.

@@ -7,8 +7,6 @@ import { useConfirm } from '../dialogs/use-confirm';
 export interface LeaveGuard {
   /** The work has been saved, so the screen may be left without confirmation. */
   allowLeaving: () => void;
-  /** Asks for the same confirmation before another step that would lose the work. */
-  mayDiscard: () => Promise<boolean>;
 }
 
 /** Asks before a screen with unsaved work is left, by its own button or the system's. */
@@ -39,5 +37,5 @@ export function useLeaveGuard(hasUnsavedWork: boolean, whatIsLost: string): Leav
     mayLeave.current = true;
   }
 
-  return { allowLeaving, mayDiscard };
+  return { allowLeaving };
 }
