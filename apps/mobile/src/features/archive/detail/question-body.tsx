@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
+import { originalUriOf } from '@/application/questions/original-uri';
+import { QuestionAnswer } from '@/application/questions/question-answer';
 import { deleteQuestions } from '@/application/questions/save-questions';
-import { shownPhoto, solutionUri } from '@/application/questions/shown-photo';
+import { shownPhoto } from '@/application/questions/shown-photo';
 import { Button } from '@/shared/components/controls/button';
 import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
-import { Answer } from '@/shared/components/display/answer';
 import { Badge } from '@/shared/components/display/badge';
 import { Card } from '@/shared/components/display/card';
 import { Note } from '@/shared/components/display/text';
@@ -25,6 +26,7 @@ import { isDue } from '@/shared/core/schedule';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { deleteWarning } from '../delete-warning';
+import { AskTeacher } from './ask-teacher';
 import { AttemptHistory } from './attempt-history';
 import type { QuestionDetail } from './question-detail';
 import { StagePath } from './stage-path';
@@ -47,6 +49,7 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
         <EnlargeablePhoto
           label={t('common.questionPhoto')}
           photo={showsAnswer ? { ...photo, covers: [] } : photo}
+          originalUri={originalUriOf(files, question.photo)}
           style={{ aspectRatio }}
         />
       }
@@ -55,14 +58,6 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
         <StagePath steps={stageSteps(question, attempts)} today={today} />
         <NextDate question={question} today={today} />
       </Card>
-      {(question.topic ?? reason) !== null && (
-        <RowGroup>
-          {question.topic !== null && (
-            <ListRow icon="subject" label={question.topic} detail={t('common.topic')} />
-          )}
-          {reason !== null && <ListRow icon="tag" label={reason} detail={t('common.reason')} />}
-        </RowGroup>
-      )}
       <Button
         kind="soft"
         icon={showsAnswer ? 'cover' : 'reveal'}
@@ -71,16 +66,29 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
       />
       {showsAnswer && (
         <Card>
-          <Answer
-            answer={question.correctAnswer}
-            note={question.note}
-            solutionUri={solutionUri(files, question)}
-          />
+          <QuestionAnswer question={question} />
         </Card>
       )}
+      {(question.topic ?? reason ?? question.source) !== null && (
+        <RowGroup>
+          {question.topic !== null && (
+            <ListRow icon="subject" label={question.topic} detail={t('common.topic')} />
+          )}
+          {reason !== null && <ListRow icon="tag" label={reason} detail={t('common.reason')} />}
+          {question.source !== null && (
+            <ListRow icon="document" label={question.source} detail={t('common.source')} />
+          )}
+        </RowGroup>
+      )}
       <Section title={t('archive.attempts')}>
-        <AttemptHistory attempts={attempts} photo={photo} today={today} />
+        <AttemptHistory
+          attempts={attempts}
+          question={question}
+          showsAnswer={showsAnswer}
+          today={today}
+        />
       </Section>
+      <AskTeacher detail={detail} showsAnswer={showsAnswer} today={today} />
       <DeleteButton id={question.id} />
     </Panes>
   );

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { anApp, renderApp } from '@test/support/app';
 import { seedAttempt, seedQuestion, storedQuestions } from '@test/support/archive';
-import { layOutCanvas, photoOnScreen, pinch } from '@test/support/canvas';
-import { front, tap } from '@test/support/student';
+import { imagesOnCanvas, layOutCanvas, photoOnScreen, pinch } from '@test/support/canvas';
+import { tap } from '@test/support/student';
 import { makeWorksheet, storedWorksheets } from '@test/support/worksheets';
 
 let app;
@@ -57,13 +57,88 @@ test('saved ink opens over its photo', async () => {
   await seedAttempt(app, question, { hasInk: true });
   await open(question);
 
+  await tap('Show answer');
   await tap('Saved ink');
   await layOutCanvas();
 
-  const uris = front()
-    .UNSAFE_getAllByType(Image)
-    .map(({ props }) => props.source.uri);
-  expect(uris).toEqual([expect.stringContaining('photos/'), expect.stringContaining('ink/')]);
+  expect(imagesOnCanvas()).toEqual([
+    expect.stringContaining('photos/'),
+    expect.stringContaining('ink/'),
+  ]);
+});
+
+test.each(['You chose B', 'Saved ink', 'Mind the sign'])(
+  '"%s" waits for Show answer',
+  async (text) => {
+    const question = await seedQuestion(app, { note: 'Mind the sign' });
+    await seedAttempt(app, question, { letter: 'B', hasInk: true });
+    await open(question);
+    expect(screen.queryByText(text)).toBeNull();
+
+    await tap('Show answer');
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
+test('an attempt’s time stands beside the one before', async () => {
+  const question = await seedQuestion(app);
+  for (const seconds of [190, null, 102]) await seedAttempt(app, question, { seconds });
+
+  await open(question);
+
+  expect(screen.getByText('1:42, last time 3:10')).toBeOnTheScreen();
+});
+
+test('the source is shown', async () => {
+  await open(await seedQuestion(app, { source: 'TYT deneme 12' }));
+
+  expect(screen.getByText('TYT deneme 12')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Question photo', 'photo'],
+  ['Solution photo', 'solutionPhoto'],
+])('the %s can be seen uncleaned', async (label, field) => {
+  const question = await seedQuestion(app, { look: 'clean', hasSolution: true });
+  await open(question);
+  await tap('Show answer');
+  await tap(label);
+  await layOutCanvas();
+
+  await tap('Uncleaned photo');
+
+  expect(imagesOnCanvas()).toEqual([app.files.uriOf(question[field].originalPath)]);
+});
+
+test('the question can be shared as a picture', async () => {
+  await open(await seedQuestion(app));
+
+  await tap('Share the question');
+
+  expect(app.sharing.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'Math.jpg' }));
+});
+
+describe('in a list', () => {
+  beforeEach(async () => {
+    await seedQuestion(app);
+    await seedQuestion(app, { topic: 'Limits', correctAnswer: '√2' });
+    await renderApp(app, `/question/1?list=${encodeURIComponent('{"ids":[1,2]}')}`);
+  });
+
+  test('Next opens the next question', async () => {
+    await tap('Next question');
+
+    expect(screen.getByText('Limits')).toBeOnTheScreen();
+  });
+
+  test('the next answer starts hidden', async () => {
+    await tap('Show answer');
+
+    await tap('Next question');
+
+    expect(screen.queryByText('√2')).toBeNull();
+  });
 });
 
 test.each([

@@ -2,16 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { quizHref } from '@/application/questions/links';
+import { questionListSchema, quizHref } from '@/application/questions/links';
 import { Button } from '@/shared/components/controls/button';
+import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
-import { parseId } from '@/shared/core/route-params';
+import { parseId, parseJsonParam } from '@/shared/core/route-params';
 import { modeOn } from '@/shared/core/schedule';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { ListArrows } from './list-arrows';
 import { QuestionBody } from './question-body';
 import { readQuestionDetail } from './question-detail';
 
@@ -24,15 +26,28 @@ const countsAs = {
 export function QuestionScreen(): ReactNode {
   const { t, language } = useTranslation();
   const today = useToday();
-  const id = parseId(useLocalSearchParams().id);
-  const query = useDatabaseQuery('question detail', readQuestionDetail, [id, language]);
+  const params = useLocalSearchParams();
+  const id = parseId(params.id);
+  const list = parseJsonParam(params.list, questionListSchema);
+  const query = useDatabaseQuery('question detail', readQuestionDetail, [id, language], {
+    keepsPreviousData: true,
+  });
   const question = query.data?.question;
+
+  const solveNow = question && (
+    <Button
+      icon="pen"
+      label={t('archive.solveNow')}
+      onPress={() => router.navigate(quizHref([question.id], 'set'))}
+    />
+  );
 
   return (
     <Screen
       topBar={
         <TopBar
           title={query.data?.subject ?? ''}
+          marker={question && <SubjectDot subjectId={question.subjectId} />}
           action={
             question && (
               <Button
@@ -50,16 +65,19 @@ export function QuestionScreen(): ReactNode {
         question && (
           <>
             <Note isCentered>{t(countsAs[modeOn(question, today)])}</Note>
-            <Button
-              icon="pen"
-              label={t('archive.solveNow')}
-              onPress={() => router.navigate(quizHref([question.id], 'set'))}
-            />
+            {list ? (
+              <ListArrows id={question.id} list={list}>
+                {solveNow}
+              </ListArrows>
+            ) : (
+              solveNow
+            )}
           </>
         )
       }
     >
-      <Column hasPanes>
+      {/* The key hides the answer again, and scrolls to the top, for the next question. */}
+      <Column key={question?.id} hasPanes>
         <Loaded query={query} skeleton={[240, 132, 112]}>
           {(detail) =>
             detail ? (
