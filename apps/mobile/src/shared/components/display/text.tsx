@@ -3,7 +3,9 @@ import { createContext, use, type ReactNode } from 'react';
 import {
   PixelRatio,
   Platform,
+  StyleSheet,
   Text as NativeText,
+  type StyleProp,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -31,6 +33,7 @@ export function Text({
   kind = 'prose',
   color = 'text',
   isCentered,
+  allowFontScaling = true,
   style,
   children,
   ...rest
@@ -46,15 +49,19 @@ export function Text({
   // ignores `fontVariant: ['no-common-ligatures']`.
   if (type.fontFamily === fonts.serif) text = text.replaceAll('fi', `f${NON_JOINER}i`);
 
+  const styles: StyleProp<TextStyle> = [
+    type,
+    { color: colors[color] },
+    isCentered && { textAlign: 'center' },
+    style,
+  ];
+  const isScaledHere = allowFontScaling && Platform.OS === 'android';
+
   return (
     <NativeText
+      allowFontScaling={allowFontScaling && !isScaledHere}
       maxFontSizeMultiplier={scaleLimit}
-      style={[
-        type,
-        { color: colors[color], lineHeight: lineHeightWithin(scaleLimit, kind) },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={isScaledHere ? scaled(StyleSheet.flatten(styles), scaleLimit) : styles}
       {...rest}
     >
       {text}
@@ -62,10 +69,19 @@ export function Text({
   );
 }
 
-/** Android applies the maximum font scale to the font size, but not to the line height. */
-function lineHeightWithin(scaleLimit: number, kind: TypeName): number {
-  const excess = Platform.OS === 'android' ? PixelRatio.getFontScale() / scaleLimit : 1;
-  return typeScale[kind].lineHeight / Math.max(1, excess);
+/**
+ * Android 14 scales large measures less than small ones, so the line grows less than the font and
+ * clips g and ş. It also ignores the maximum font scale for the line.
+ */
+function scaled(style: TextStyle, scaleLimit: number): TextStyle {
+  const scale = Math.min(PixelRatio.getFontScale(), scaleLimit);
+  const { fontSize, lineHeight, letterSpacing } = style;
+  return {
+    ...style,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+    letterSpacing: letterSpacing && letterSpacing * scale,
+  };
 }
 
 /** Small, muted text for an explanation. */
