@@ -3,7 +3,7 @@ const GOOGLE_CLIENT_ID = {
   expected: 'a client id that ends in .apps.googleusercontent.com',
 };
 
-/** The operator's settings, which are under `extra` in app.json. Each may be left empty. */
+/** The operator's settings, which are under `extra` in app.json. Only a store build needs them. */
 const SETTING_FORMS = {
   serverUrl: { pattern: /^https:\/\/\S+$/, expected: 'an https:// address' },
   proProductId: { pattern: /^[a-z\d][a-z\d._]*$/, expected: 'lowercase letters, digits, . and _' },
@@ -26,7 +26,29 @@ function googlePlugin(iosClientId) {
   return ['react-native-nitro-google-signin', { iosUrlScheme }];
 }
 
+function storeBuildPlugin(settings, appleTeamId) {
+  const missing = Object.keys(SETTING_FORMS)
+    .filter((name) => !settings[name])
+    .map((name) => `extra.${name}`);
+  return [
+    './plugins/store-build',
+    {
+      missingOnIos: appleTeamId ? missing : [...missing, 'APPLE_TEAM_ID'],
+      missingOnAndroid: missing.filter((name) => name !== 'extra.googleIosClientId'),
+    },
+  ];
+}
+
 module.exports = ({ config }) => {
   checkSettings(config.extra);
-  return { ...config, plugins: [...config.plugins, googlePlugin(config.extra.googleIosClientId)] };
+  const appleTeamId = process.env.APPLE_TEAM_ID?.trim() || undefined;
+  return {
+    ...config,
+    ios: { ...config.ios, appleTeamId },
+    plugins: [
+      ...config.plugins,
+      googlePlugin(config.extra.googleIosClientId),
+      storeBuildPlugin(config.extra, appleTeamId),
+    ],
+  };
 };

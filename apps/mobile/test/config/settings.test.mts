@@ -9,8 +9,9 @@ function configWith(extra) {
 test('Google’s URL scheme is the iOS client id reversed', () => {
   const { plugins } = configWith({ googleIosClientId: '123-abc.apps.googleusercontent.com' });
 
-  assert.deepEqual(plugins, [
-    ['react-native-nitro-google-signin', { iosUrlScheme: 'com.googleusercontent.apps.123-abc' }],
+  assert.deepEqual(plugins[0], [
+    'react-native-nitro-google-signin',
+    { iosUrlScheme: 'com.googleusercontent.apps.123-abc' },
   ]);
 });
 
