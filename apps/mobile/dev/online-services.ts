@@ -35,6 +35,7 @@ export async function createOnlineServices(
       network,
       notifyServer,
     ),
+    serverUrl,
     signInProviders: createTestLogins(serverUrl),
     authApi: serverUrl ? createHttpAuthApi(serverUrl) : fakeServer,
   };

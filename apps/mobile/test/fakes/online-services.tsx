@@ -62,6 +62,7 @@ export function createFakeOnlineServices() {
     network,
     billing: createFakeBilling(inMemory(NEW_CUSTOMER), network, authApi.takeRefund),
     authApi,
+    serverUrl: 'https://ramak.test',
     signInProviders: {
       google: createFakeGoogle(),
       apple: Platform.OS === 'ios' ? createFakeApple() : null,

@@ -36,7 +36,12 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
 
     clock: createFakeClock(now),
     errorLog: createFakeErrorLog(),
-    system: { language, appVersion: '1.0.0', openSettings: jest.fn(async () => undefined) },
+    system: {
+      language,
+      appVersion: '1.0.0',
+      openSettings: jest.fn(async () => undefined),
+      openInBrowser: jest.fn(async () => true),
+    },
     ...createFakeDatabaseFile(connection, faults, files),
     files,
     camera: createFakeCamera(files),

@@ -1,9 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AccountNewsBanner } from '@/application/account/account-news-banner';
-import { useApp } from '@/application/app';
 import { useProfile } from '@/application/profile/profile';
-import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
+import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';
@@ -18,7 +17,6 @@ import { ReminderSettings } from './reminders/reminder-settings';
 const PROVIDER_NAMES = { google: 'Google', apple: 'Apple' };
 
 export function ProfileScreen(): ReactNode {
-  const { system } = useApp();
   const { t } = useTranslation();
   const { authProvider, isPro } = useProfile();
   const linkTo = (href: Href) => () => router.navigate(href);
@@ -81,7 +79,7 @@ export function ProfileScreen(): ReactNode {
             <LanguageRow />
             <LinkRow icon="guide" label={t('profile.showGuide')} onPress={linkTo('/guide')} />
             <LinkRow icon="warning" label={t('errorLog.title')} onPress={linkTo('/error-log')} />
-            <ListRow icon="info" label={t('profile.version')} value={system.appVersion} />
+            <LinkRow icon="info" label={t('about.title')} onPress={linkTo('/about')} />
           </RowGroup>
         </Section>
       </Column>

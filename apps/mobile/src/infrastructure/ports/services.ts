@@ -22,6 +22,8 @@ export interface OnlineServices {
   billing: Billing;
   authApi: AuthApi;
   signInProviders: SignInProviders;
+  /** The server's address, or `null` in a build without one. */
+  serverUrl: string | null;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -10,6 +10,7 @@ export interface System {
   language: Language;
   appVersion: string;
   openSettings: () => Promise<void>;
+  openInBrowser: (url: string) => Promise<unknown>;
 }
 
 export interface WheelProps<Value> {

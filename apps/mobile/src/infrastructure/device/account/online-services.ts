@@ -27,6 +27,7 @@ export function createOnlineServices(extra: unknown, errorLog: ErrorLog): Online
   return {
     billing: createBilling(storeBilling, settings.proProductId, errorLog),
     authApi: createHttpAuthApi(settings.serverUrl),
+    serverUrl: hasServer ? settings.serverUrl.replace(/\/$/, '') : null,
     signInProviders: {
       google:
         hasServer && hasGoogleClient

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import type { Clock, System } from '@/infrastructure/ports/system';
 
@@ -9,4 +9,5 @@ export const system: System = {
   language: getLocales()[0].languageCode === 'tr' ? 'tr' : 'en',
   appVersion: Constants.expoConfig?.version ?? '',
   openSettings,
+  openInBrowser: openURL,
 };

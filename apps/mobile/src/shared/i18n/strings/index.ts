@@ -1,3 +1,4 @@
+export { about } from './about';
 export { account } from './account';
 export { archive } from './archive';
 export { backup } from './backup';
