@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endSession } from '@/application/account/session';
-import { anAppleNotification, anAppleProof } from '../apps/server/test/support/app-store';
+import {
+  aCertificate,
+  anAppleNotification,
+  anAppleProof,
+} from '../apps/server/test/support/app-store';
 import { aGoogleProof } from '../apps/server/test/support/play-store';
 import { playApi, readPlayRefunds } from '../apps/server/test/support/test-server';
 import { AYSE, buy, deploy, isProAfterRefresh } from './support/phone.mts';
@@ -37,6 +41,14 @@ test('a refund on a signed-out iPhone ends Pro on the second phone', async (t) =
   await appleSends('REFUND');
 
   assert.equal(await isProAfterRefresh(second), false);
+});
+
+test('a refund with a foreign signature leaves Pro on the second phone', async (t) => {
+  const { second, appleSends } = await twoProPhones(t, await anAppleProof());
+
+  await appleSends('REFUND', { root: await aCertificate({ name: 'CN=Root' }) });
+
+  assert.equal(await isProAfterRefresh(second), true);
 });
 
 test('the old proof cannot bring Pro back', async (t) => {
