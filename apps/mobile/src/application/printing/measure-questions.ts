@@ -20,6 +20,7 @@ export async function measureQuestions(
   for (const question of questions) {
     await job.checkpoint();
     const { photo } = question;
+    if (photo.textHeight === null) job.report({ done: measured.length, total: questions.length });
     const textHeight = photo.textHeight ?? (await measureOnce(app, photo.path));
     const needsCleaning = photo.look === 'original' && textHeight !== photo.textHeight;
     measured.push({ ...question, photo: { ...photo, textHeight, needsCleaning } });

@@ -13,7 +13,7 @@ import {
 } from './page';
 
 /** The least room to work under a question, in points. */
-const WORKING_ROOM = 56;
+const WORKING_ROOM = 40;
 /** A question that a column would shrink further than this goes across both. */
 const MIN_COLUMN_SCALE = 0.86;
 

@@ -39,6 +39,12 @@ describe('two a page', () => {
     expect(sides(layOut(TALL, TALL))).toEqual(['left', 'right']);
   });
 
+  test('two upright camera photos stand side by side on a later page too', () => {
+    const upright = sized(30, 40);
+
+    expect(sides(layOut(SHORT, SHORT, upright, upright)).slice(2)).toEqual(['left', 'right']);
+  });
+
   test('a long question takes the room that a short one leaves', () => {
     expect(textSizes(layOut(sized(40, 45), SHORT))).toEqual(['11.0', '11.0']);
   });
@@ -89,7 +95,7 @@ describe.each(WORKSHEET_LAYOUTS)('the layout %s', (layout) => {
   });
 
   test('gives a photo without print at least a column', () => {
-    const figure = { photo: { width: 400, height: 300, textHeight: null }, correctAnswer: null };
+    const figure = { photo: { width: 720, height: 1600, textHeight: null }, correctAnswer: null };
 
     const [{ photoBox }] = placedQuestions(layOutWorksheet([figure], layout));
 

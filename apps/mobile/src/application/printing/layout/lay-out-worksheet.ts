@@ -21,8 +21,8 @@ import { arrangeTwoPerPage } from './two-per-page';
 
 /** In points. Smaller text is hard to read on paper. */
 export const MIN_TEXT_SIZE = 8;
-/** A photo in which no print was found is taken to be this many text heights long. */
-const GUESSED_LENGTH = 30;
+/** A photo in which no print was found is taken to be this many text heights wide. */
+const GUESSED_WIDTH = 30;
 
 const layouts = {
   twoPerPage: { textSize: 11, arrange: arrangeTwoPerPage },
@@ -77,7 +77,7 @@ export function tooSmallNumbers(pages: WorksheetPages): number[] {
 }
 
 function blockOf(photo: PrintedPhoto, number: number, textSize: number): Block {
-  const textHeight = photo.textHeight ?? Math.max(photo.width, photo.height) / GUESSED_LENGTH;
+  const textHeight = photo.textHeight ?? photo.width / GUESSED_WIDTH;
   const pointsPerPixel = textSize / textHeight;
   return {
     number,

@@ -10,6 +10,9 @@ import {
   type Block,
 } from './page';
 
+/** Two tall questions stand side by side even if that shrinks their text by this factor. */
+const TALL_PAIR_SCALE = 0.95;
+
 /** The bands of each page. */
 export function arrangeTwoPerPage(blocks: Block[]): Band[][] {
   return chunked(blocks, 2).map((pair, pageIndex) => arrangePair(pair, bodyHeight(pageIndex)));
@@ -21,9 +24,9 @@ function arrangePair(pair: Block[], height: number): Band[] {
   if (!first || !second) return sideBySide;
 
   const stacked = stack(first, second, height);
-  const gain = smallestScale(sideBySide) - smallestScale(stacked);
   const areTall = pair.every((block) => block.height > block.width);
-  return gain > 0 || (gain === 0 && areTall) ? sideBySide : stacked;
+  const scaleToBeat = smallestScale(stacked) * (areTall ? TALL_PAIR_SCALE : 1);
+  return smallestScale(sideBySide) > scaleToBeat ? sideBySide : stacked;
 }
 
 /** Each gets half of the page, unless one needs more than that and the other less. */

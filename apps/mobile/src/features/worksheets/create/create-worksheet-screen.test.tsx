@@ -161,6 +161,16 @@ test('a question that would print too small is named', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^Question 2 would print too small/);
 });
 
+test('the measuring of older photos shows its progress', async () => {
+  await seedQuestions(app, 3, { textHeight: null });
+  app.scanner.decodeMs = 5000;
+  await openForm([3, 4, 5]);
+
+  await wait(5000);
+
+  expect(screen.getByRole('progressbar', { name: '1 / 3' })).toBeOnTheScreen();
+});
+
 test('closing the form stops the measuring of older photos', async () => {
   await seedQuestions(app, 3, { textHeight: null });
   app.scanner.decodeMs = 5000;

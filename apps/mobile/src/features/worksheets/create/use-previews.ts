@@ -1,23 +1,31 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useApp } from '@/application/app';
 import {
   layOutWorksheet,
   type WorksheetPages,
 } from '@/application/printing/layout/lay-out-worksheet';
 import { measureQuestions } from '@/application/printing/measure-questions';
-import { createJob } from '@/shared/core/async/job';
+import { createJob, type StepCount } from '@/shared/core/async/job';
 import type { Question } from '@/shared/core/question';
 import type { WorksheetLayout } from '@/shared/core/worksheet';
 
 export type Previews = Record<WorksheetLayout, WorksheetPages>;
 
-/** The pages that each layout would print. `undefined` while older photos are being measured. */
-export function usePreviews(questions: Question[]): Previews | undefined {
+interface PreviewState {
+  /** `undefined` until the photos without a text height have been measured. */
+  previews: Previews | undefined;
+  measuring: StepCount | null;
+}
+
+/** The pages that each layout would print. */
+export function usePreviews(questions: Question[]): PreviewState {
   const app = useApp();
+  const [steps, setSteps] = useState<StepCount | null>(null);
   const query = useQuery({
     queryKey: ['worksheet previews', questions.map(({ id }) => id)],
     async queryFn({ signal }): Promise<Previews> {
-      const job = createJob();
+      const job = createJob(setSteps);
       signal.addEventListener('abort', job.cancel);
       const measured = await measureQuestions(app, questions, job);
       return {
@@ -27,5 +35,5 @@ export function usePreviews(questions: Question[]): Previews | undefined {
     },
     placeholderData: keepPreviousData,
   });
-  return query.data;
+  return { previews: query.data, measuring: query.isPending ? steps : null };
 }

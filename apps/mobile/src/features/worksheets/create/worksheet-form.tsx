@@ -14,6 +14,7 @@ import { TextField } from '@/shared/components/controls/text-field';
 import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
 import { useProgress } from '@/shared/components/dialogs/use-progress';
 import { Badge } from '@/shared/components/display/badge';
+import { LinearProgress } from '@/shared/components/display/linear-progress';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
@@ -53,7 +54,7 @@ export function WorksheetForm({ chosen, subjects, onCreated }: WorksheetFormProp
   const [arranged, setArranged] = useState<Question[] | null>(null);
 
   const questions = arranged ?? chosen;
-  const previews = usePreviews(questions);
+  const { previews, measuring } = usePreviews(questions);
   const tooSmall = previews ? tooSmallNumbers(previews[layout]) : [];
 
   const subject = subjects.find(({ id }) => questions.every(({ subjectId }) => subjectId === id));
@@ -120,6 +121,7 @@ export function WorksheetForm({ chosen, subjects, onCreated }: WorksheetFormProp
           onChangeText={setTypedTitle}
         />
         <LayoutChoice title={title} previews={previews} />
+        {measuring && <LinearProgress {...measuring} />}
         {tooSmall.length > 0 && (
           <Banner
             kind="info"
