@@ -141,7 +141,7 @@ describe('a cancel', () => {
     const app = await anApp();
 
     await Promise.allSettled([
-      makeWorksheet(app, await seedQuestions(app, 3), 'A', cancelledAt(1)),
+      makeWorksheet(app, await seedQuestions(app, 3, { textHeight: 40 }), 'A', cancelledAt(1)),
     ]);
 
     expect(app.scanner.flatten).toHaveBeenCalledTimes(1);

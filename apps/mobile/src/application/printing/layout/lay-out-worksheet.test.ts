@@ -49,6 +49,10 @@ describe('two a page', () => {
     expect(textSizes(layOut(sized(40, 45), SHORT))).toEqual(['11.0', '11.0']);
   });
 
+  test('a tall question keeps its size beside a whole page', () => {
+    expect(textSizes(layOut(sized(80, 90), TALL))[1]).toBe('11.0');
+  });
+
   test('a short question keeps its size beside one that has to shrink', () => {
     expect(textSizes(layOut(WHOLE_PAGE, SHORT))[1]).toBe('11.0');
   });

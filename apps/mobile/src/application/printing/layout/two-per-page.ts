@@ -25,8 +25,8 @@ function arrangePair(pair: Block[], height: number): Band[] {
 
   const stacked = stack(first, second, height);
   const areTall = pair.every((block) => block.height > block.width);
-  const scaleToBeat = smallestScale(stacked) * (areTall ? TALL_PAIR_SCALE : 1);
-  return smallestScale(sideBySide) > scaleToBeat ? sideBySide : stacked;
+  const scaleToBeat = meanScale(stacked) * (areTall ? TALL_PAIR_SCALE : 1);
+  return meanScale(sideBySide) > scaleToBeat ? sideBySide : stacked;
 }
 
 /** Each gets half of the page, unless one needs more than that and the other less. */
@@ -44,8 +44,10 @@ function stack(first: Block, second: Block, height: number): Band[] {
   ];
 }
 
-function smallestScale(bands: Band[]): number {
-  return Math.min(
-    ...bands.flatMap((band) => band.flat().map((slot) => scaleIn(slot, columnWidthIn(band)))),
+/** The geometric mean, so that a little gain for one question never costs the other a lot. */
+function meanScale(bands: Band[]): number {
+  const scales = bands.flatMap((band) =>
+    band.flat().map((slot) => scaleIn(slot, columnWidthIn(band))),
   );
+  return Math.sqrt(scales.reduce((product, scale) => product * scale));
 }

@@ -10,14 +10,17 @@ import { Icon } from '@/shared/components/display/icon';
 import { Note, Text } from '@/shared/components/display/text';
 import { Banner } from '@/shared/components/status/banner';
 import type { Question, Result } from '@/shared/core/question';
+import { lengthOf } from '@/shared/core/text';
 import { hasFinalMark, type WorksheetEntry } from '@/shared/core/worksheet';
-import type { StringKey } from '@/shared/i18n/translate';
+import type { Translate } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 import { MarkBubble } from './mark-bubble';
 
 /** In the same order as on the solving screen. */
 const CHOICES: Result[] = ['unsolved', 'solved'];
+/** A longer answer is set smaller. */
+const SHORT_ANSWER = 6;
 
 interface EntryRowProps {
   worksheetId: number;
@@ -33,7 +36,7 @@ export const EntryRow = memo(function EntryRow({
   const app = useApp();
   const { t } = useTranslation();
   const { number, question, mark } = entry;
-  const answer = question?.correctAnswer ?? t(inPlaceOfAnswer(question));
+  const answer = describeAnswer(question, t);
 
   const toggle = useAction('mark worksheet', (result: Result) => {
     haptics.picked();
@@ -53,8 +56,8 @@ export const EntryRow = memo(function EntryRow({
             {number}
           </Text>
           <Text
-            kind={question?.correctAnswer ? 'heading' : 'small'}
-            numberOfLines={1}
+            kind={lengthOf(answer) > SHORT_ANSWER ? 'small' : 'heading'}
+            numberOfLines={2}
             style={styles.answer}
           >
             {answer}
@@ -85,10 +88,11 @@ export const EntryRow = memo(function EntryRow({
   );
 });
 
-function inPlaceOfAnswer(question: Question | null): StringKey {
-  if (!question) return 'worksheets.questionDeleted';
-  if (question.solutionPhoto) return 'worksheets.seeSolution';
-  return question.note === null ? 'common.noAnswer' : 'worksheets.seeNote';
+function describeAnswer(question: Question | null, t: Translate): string {
+  if (!question) return t('worksheets.questionDeleted');
+  if (question.correctAnswer !== null) return question.correctAnswer;
+  if (question.solutionPhoto) return t('worksheets.seeSolution');
+  return question.note === null ? '—' : t('worksheets.seeNote');
 }
 
 const styles = StyleSheet.create({

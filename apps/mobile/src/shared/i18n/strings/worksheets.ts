@@ -79,7 +79,7 @@ export const worksheets = phrases(
     titleNeeded: 'Bir başlık yaz.',
     leaveChanged: 'Başlıkta ya da sorularda yaptığın değişiklikler kaybolur.',
     mixedTitle: 'Karışık sorular',
-    twoPerPage: 'Sayfada iki soru',
+    twoPerPage: 'Sayfada 2 soru',
     booklet: 'Kitapçık',
     pageCount: '%{count} sayfa',
     paper: 'A4; cevap anahtarı en sonda.',
