@@ -28,7 +28,9 @@ export interface MissedTopic {
 const MAX_TOPICS = 5;
 
 function inScope(column: 'at' | 'created_at', { period, subjectId }: ReportScope): Condition {
-  return allOf(inPeriod(column, period), inSubject(subjectId));
+  const days = inPeriod(column, period);
+  // The + stops SQLite from starting at the subject, whose whole history it would then read.
+  return subjectId === null ? days : allOf(days, { text: '+subject_id = ?', values: [subjectId] });
 }
 
 /** A subquery with a row for each question that was added, and one for each attempt. */
