@@ -26,7 +26,7 @@ export const RANGES = ['recent', 'allTime'] as const;
 export type Range = (typeof RANGES)[number];
 
 const RECENT_WEEKS = 4;
-/** More bars than this could not be told apart. */
+/** The chart has no room for more. */
 const MAX_WEEKS = 104;
 
 export interface TopicProgress {

@@ -1,7 +1,7 @@
 import { space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Polyline } from 'react-native-svg';
 import { LeadCard } from '@/shared/components/display/card';
 import { Legend } from '@/shared/components/display/legend';
 import { Text, TextScaleLimit } from '@/shared/components/display/text';
@@ -12,9 +12,12 @@ import type { ProgressOverview } from './progress-overview';
 
 type Week = ProgressOverview['weeks'][number];
 
+/** The plot stretches from this width to its card's. */
+const WIDTH = 280;
 const HEIGHT = 96;
+const LINE_WIDTH = 2;
 /** With more weeks than this, their figures and dates do not fit under the bars. */
-const MAX_LABELLED_WEEKS = 4;
+const MAX_WEEKS_AS_BARS = 4;
 
 /** As shares of a week's width. */
 const BAR_WIDTH = 0.36;
@@ -23,11 +26,10 @@ const SERIES = [
   { figure: 'closed', color: 'accent', left: 0.52 },
 ] as const;
 
-/** Questions added against questions closed, as a pair of bars for each week. */
+/** Questions added against questions closed: bars for a few weeks, and lines for many. */
 export function WeekChart({ weeks }: { weeks: Week[] }): ReactNode {
   const { t, language } = useTranslation();
   const largest = Math.max(1, ...weeks.flatMap(({ added, closed }) => [added, closed]));
-  const isLabelled = weeks.length <= MAX_LABELLED_WEEKS;
   const spokenWeeks = weeks
     .toReversed()
     .map(({ first, added, closed }) =>
@@ -40,10 +42,12 @@ export function WeekChart({ weeks }: { weeks: Week[] }): ReactNode {
         {t('progress.byWeek')}
       </Text>
       <TextScaleLimit value={textScaleLimits.figure}>
-        <View accessible role="img" aria-label={spokenWeeks.join('. ')} style={styles.chart}>
-          {!isLabelled && <TopLine value={largest} />}
-          <Bars weeks={weeks} largest={largest} />
-          {isLabelled ? <WeekLabels weeks={weeks} /> : <EndLabels weeks={weeks} />}
+        <View accessible role="img" aria-label={spokenWeeks.join('. ')}>
+          {weeks.length <= MAX_WEEKS_AS_BARS ? (
+            <WeekBars weeks={weeks} largest={largest} />
+          ) : (
+            <WeekLines weeks={weeks} largest={largest} />
+          )}
         </View>
       </TextScaleLimit>
       <Legend
@@ -53,14 +57,20 @@ export function WeekChart({ weeks }: { weeks: Week[] }): ReactNode {
   );
 }
 
+interface PlotProps {
+  weeks: Week[];
+  largest: number;
+}
+
 /** Draws in units of one week across and one question down. */
-function Bars({ weeks, largest }: { weeks: Week[]; largest: number }): ReactNode {
+function WeekBars({ weeks, largest }: PlotProps): ReactNode {
+  const { language } = useTranslation();
   const colors = useColors();
   const bar = (x: number, count: number): string =>
     `M${x} ${largest} v${-count} h${BAR_WIDTH} v${count} Z`;
 
   return (
-    <View style={[styles.baseline, { borderBottomColor: colors.edge }]}>
+    <>
       <Svg
         width="100%"
         height={HEIGHT}
@@ -75,72 +85,87 @@ function Bars({ weeks, largest }: { weeks: Week[]; largest: number }): ReactNode
           />
         ))}
       </Svg>
-    </View>
-  );
-}
-
-/** Marks the height of the tallest bar. */
-function TopLine({ value }: { value: number }): ReactNode {
-  const colors = useColors();
-  return (
-    <View style={[styles.topLine, { borderBottomColor: colors.rule }]}>
-      <Text kind="count" color="textHint">
-        {value}
-      </Text>
-    </View>
-  );
-}
-
-function WeekLabels({ weeks }: { weeks: Week[] }): ReactNode {
-  const { language } = useTranslation();
-  return (
-    <View style={styles.row}>
-      {weeks.map((week) => (
-        <View key={week.first} style={styles.fill}>
-          <View style={styles.figures}>
-            {SERIES.map(({ figure }) => (
-              <Text
-                key={figure}
-                kind="count"
-                isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.fill}
-              >
-                {week[figure]}
-              </Text>
-            ))}
+      <View style={[styles.axis, { borderTopColor: colors.edge }]}>
+        {weeks.map((week) => (
+          <View key={week.first} style={styles.fill}>
+            <View style={styles.figures}>
+              {SERIES.map(({ figure }) => (
+                <Text
+                  key={figure}
+                  kind="count"
+                  isCentered
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={styles.fill}
+                >
+                  {week[figure]}
+                </Text>
+              ))}
+            </View>
+            <Text kind="tag" color="textHint" isCentered>
+              {formatDay(week.first, 'short', language)}
+            </Text>
           </View>
-          <Text kind="tag" color="textHint" isCentered>
-            {formatDay(week.first, 'short', language)}
-          </Text>
-        </View>
-      ))}
-    </View>
+        ))}
+      </View>
+    </>
   );
 }
 
-function EndLabels({ weeks: [oldest] }: { weeks: Week[] }): ReactNode {
+function WeekLines({ weeks, largest }: PlotProps): ReactNode {
   const { t, language } = useTranslation();
+  const colors = useColors();
+  const [oldest] = weeks;
+  const xOf = (index: number): number => (WIDTH * index) / (weeks.length - 1);
+  const yOf = (count: number): number =>
+    LINE_WIDTH / 2 + (HEIGHT - LINE_WIDTH) * (1 - count / largest);
+
   return (
-    <View style={styles.row}>
-      {oldest && (
-        <Text kind="tag" color="textHint">
-          {formatDay(oldest.first, 'withYear', language)}
+    <>
+      <View style={[styles.topLine, { borderBottomColor: colors.rule }]}>
+        <Text kind="count" color="textHint">
+          {largest}
         </Text>
-      )}
-      <Text kind="tag" color="textHint">
-        {t('home.thisWeek')}
-      </Text>
-    </View>
+      </View>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {SERIES.map(({ figure, color }) => (
+          <Polyline
+            key={figure}
+            points={weeks.map((week, index) => `${xOf(index)},${yOf(week[figure])}`).join(' ')}
+            fill="none"
+            stroke={colors[color]}
+            strokeWidth={LINE_WIDTH}
+            strokeLinejoin="round"
+          />
+        ))}
+      </Svg>
+      <View style={[styles.axis, { borderTopColor: colors.edge }]}>
+        {oldest && (
+          <Text kind="tag" color="textHint">
+            {formatDay(oldest.first, 'withYear', language)}
+          </Text>
+        )}
+        <Text kind="tag" color="textHint">
+          {t('home.thisWeek')}
+        </Text>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.s4 },
-  baseline: { borderBottomWidth: 1 },
-  topLine: { borderBottomWidth: 1, marginBottom: -space.s4 },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  topLine: { borderBottomWidth: 1 },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: space.s4,
+    borderTopWidth: 1,
+  },
   fill: { flex: 1 },
   figures: { flexDirection: 'row', alignSelf: 'center', width: '80%' },
 });
