@@ -9,11 +9,11 @@ import { Button } from '@/shared/components/controls/button';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Card } from '@/shared/components/display/card';
 import { Text } from '@/shared/components/display/text';
-import { Screen } from '@/shared/components/layout/screen';
+import { Column, Screen } from '@/shared/components/layout/screen';
 import { Section } from '@/shared/components/layout/section';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
-import { Loaded } from '@/shared/components/status/loaded';
+import { NotLoaded } from '@/shared/components/status/loaded';
 import {
   DAYS_IN_WEEK,
   daysAfter,
@@ -48,8 +48,8 @@ export function ReportScreen(): ReactNode {
     [{ monday, subjectId }, today, language],
     { keepsPreviousData: true },
   );
-  const subjects = query.data?.subjects ?? [];
-  const hasQuestions = Boolean(query.data?.bySubject.length);
+  const report = query.data;
+  const hasQuestions = Boolean(report?.bySubject.length);
 
   function showWeek(nextMonday: Day): void {
     setWeeksBack(daysBetween(nextMonday, mondayOf(today)) / DAYS_IN_WEEK);
@@ -67,25 +67,34 @@ export function ReportScreen(): ReactNode {
         />
       }
     >
-      <QuestionGrid
-        filter={filter}
-        renderTile={(question) => (
-          <QuestionTile question={question} subject={nameOf(subjects, question.subjectId)} />
-        )}
-        header={
-          <Loaded query={query} skeleton={[44, 148, 160]}>
-            {(report) => (
-              <>
-                <SubjectFilter subjects={subjects} subjectId={subjectId} onChange={setSubjectId} />
-                <FiguresCard report={report} today={today} monday={monday} onShowWeek={showWeek} />
-                {hasQuestions && <TallyCards report={report} />}
-                {hasQuestions && <Section title={t('report.questions')} />}
-              </>
-            )}
-          </Loaded>
-        }
-      />
-      {query.data && <ShareSheet overlay={shareSheet} report={query.data} />}
+      {report && !query.isError ? (
+        <QuestionGrid
+          filter={filter}
+          renderTile={(question) => (
+            <QuestionTile
+              question={question}
+              subject={nameOf(report.subjects, question.subjectId)}
+            />
+          )}
+          header={
+            <>
+              <SubjectFilter
+                subjects={report.subjects}
+                subjectId={subjectId}
+                onChange={setSubjectId}
+              />
+              <FiguresCard report={report} today={today} monday={monday} onShowWeek={showWeek} />
+              {hasQuestions && <TallyCards report={report} />}
+              {hasQuestions && <Section title={t('report.questions')} />}
+            </>
+          }
+        />
+      ) : (
+        <Column>
+          <NotLoaded query={query} skeleton={[44, 320, 160]} />
+        </Column>
+      )}
+      {report && <ShareSheet overlay={shareSheet} report={report} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { readLabels, withNoReason } from '@/application/labels/read-labels';
 import type { DayCount } from '@/infrastructure/database/due-questions';
 import {
-  countAddedOrAttempted,
+  countWeekByDay,
   countWeekByGroup,
   findLastWorkBefore,
   listMostMissedTopics,
@@ -14,7 +14,6 @@ import {
   dayOf,
   DAYS_IN_WEEK,
   daysAfter,
-  daysFrom,
   mondayOf,
   weekFrom,
   type Day,
@@ -85,7 +84,7 @@ export async function readWeekReport(
     subject: subjects.find(({ id }) => id === subjectId) ?? null,
     figures,
     change,
-    days: await readDays(sql, scope),
+    days: await countWeekByDay(sql, scope),
     lastActiveMonday: lastWork && mondayOf(dayOf(lastWork)),
     bySubject: ranked(
       coveredSubjects.map(({ id, name }) => ({
@@ -111,15 +110,6 @@ function weekEarlier({ first, last }: Period, today: Day): Period {
     first: daysAfter(first, -DAYS_IN_WEEK),
     last: daysAfter(today < last ? today : last, -DAYS_IN_WEEK),
   };
-}
-
-function readDays(sql: SqlReader, { period, subjectId }: ReportScope): Promise<DayCount[]> {
-  return Promise.all(
-    daysFrom(period.first, DAYS_IN_WEEK).map(async (day) => ({
-      day,
-      count: await countAddedOrAttempted(sql, { period: { first: day, last: day }, subjectId }),
-    })),
-  );
 }
 
 async function readTopics(

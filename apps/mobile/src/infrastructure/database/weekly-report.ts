@@ -1,8 +1,9 @@
-import { startOf, type Instant, type Period } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysFrom, startOf, type Instant, type Period } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import type { SqlReader } from '../ports/connection';
 import { addedOrAttemptedIn, allOf, inPeriod, inSubject, type Condition } from './conditions';
 import { getRow } from './database';
+import type { DayCount } from './due-questions';
 import type { AddedAndClosed } from './progress';
 
 export interface ReportScope {
@@ -66,14 +67,22 @@ export async function readWeekFigures(sql: SqlReader, scope: ReportScope): Promi
   return { ...questions, ...attempts };
 }
 
-export async function countAddedOrAttempted(sql: SqlReader, scope: ReportScope): Promise<number> {
-  const work = workIn(scope);
-  const { count } = await getRow<{ count: number }>(
-    sql,
-    `SELECT COUNT(DISTINCT question_id) AS count FROM (${work.text})`,
-    work.values,
+/** The questions that were added or attempted on each day of the week. */
+export function countWeekByDay(
+  sql: SqlReader,
+  { period, subjectId }: ReportScope,
+): Promise<DayCount[]> {
+  const days = daysFrom(period.first, DAYS_IN_WEEK).map((day) => ({
+    day,
+    work: workIn({ period: { first: day, last: day }, subjectId }),
+  }));
+  const counts = days.map(
+    ({ work }) => `SELECT ? AS day, COUNT(DISTINCT question_id) AS count FROM (${work.text})`,
   );
-  return count;
+  return sql.getAllAsync<DayCount>(
+    `${counts.join(' UNION ALL ')} ORDER BY day`,
+    days.flatMap(({ day, work }) => [day, ...work.values]),
+  );
 }
 
 export function countWeekByGroup(sql: SqlReader, week: Period): Promise<LabelGroup[]> {
