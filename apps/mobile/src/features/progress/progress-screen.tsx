@@ -8,7 +8,12 @@ import { TopBar } from '@/shared/components/navigation/top-bar';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { RANGES, readProgressOverview, type Range } from './progress-overview';
+import {
+  RANGES,
+  readProgressOverview,
+  type ProgressOverview,
+  type Range,
+} from './progress-overview';
 import { SubjectList } from './subject-list';
 import { WeekChart } from './week-chart';
 
@@ -24,50 +29,58 @@ export function ProgressScreen(): ReactNode {
     <Screen topBar={<TopBar title={t('progress.title')} />}>
       <Column>
         <Loaded query={query} skeleton={[44, 236, 200]}>
-          {({ weeks, subjects, isArchiveEmpty }) =>
-            isArchiveEmpty ? (
-              <EmptyMessage
-                icon="trend"
-                title={t('progress.emptyTitle')}
-                message={t('progress.empty')}
-                action={{
-                  label: t('common.addQuestion'),
-                  onPress: () => router.navigate('/draft'),
-                }}
-              />
-            ) : (
-              <>
-                <ChipWrap>
-                  {RANGES.map((choice) => (
-                    <Chip
-                      key={choice}
-                      label={t(`progress.${choice}`)}
-                      isOn={choice === range}
-                      onPress={() => setRange(choice)}
-                    />
-                  ))}
-                </ChipWrap>
-                {subjects.length === 0 ? (
-                  <EmptyMessage
-                    icon="trend"
-                    title={t('progress.recent')}
-                    message={t('progress.quiet')}
-                    action={{
-                      label: t('progress.showAllTime'),
-                      onPress: () => setRange('allTime'),
-                    }}
-                  />
-                ) : (
-                  <>
-                    <WeekChart weeks={weeks} />
-                    <SubjectList subjects={subjects} range={range} />
-                  </>
-                )}
-              </>
-            )
-          }
+          {(overview) => <Content overview={overview} range={range} onChooseRange={setRange} />}
         </Loaded>
       </Column>
     </Screen>
+  );
+}
+
+interface ContentProps {
+  overview: ProgressOverview;
+  range: Range;
+  onChooseRange: (range: Range) => void;
+}
+
+function Content({ overview, range, onChooseRange }: ContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { weeks, subjects, isArchiveEmpty } = overview;
+
+  if (isArchiveEmpty) {
+    return (
+      <EmptyMessage
+        icon="trend"
+        title={t('progress.emptyTitle')}
+        message={t('progress.empty')}
+        action={{ label: t('common.addQuestion'), onPress: () => router.navigate('/draft') }}
+      />
+    );
+  }
+  return (
+    <>
+      <ChipWrap>
+        {RANGES.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`progress.${choice}`)}
+            isOn={choice === range}
+            onPress={() => onChooseRange(choice)}
+          />
+        ))}
+      </ChipWrap>
+      {subjects.length === 0 ? (
+        <EmptyMessage
+          icon="trend"
+          title={t('progress.recent')}
+          message={t('progress.quiet')}
+          action={{ label: t('progress.showAllTime'), onPress: () => onChooseRange('allTime') }}
+        />
+      ) : (
+        <>
+          <WeekChart weeks={weeks} />
+          <SubjectList subjects={subjects} range={range} />
+        </>
+      )}
+    </>
   );
 }
