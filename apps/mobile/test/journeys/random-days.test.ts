@@ -69,15 +69,17 @@ async function review(play) {
   const { app, notebook, day } = play;
   const queue = await listDueIds(app.database, dayOf(app.clock.now()), EVERYTHING_DUE);
   expect(queue).toEqual(notebook.queueOn(day));
-  await playQuiz(play, queue, false);
+  await playQuiz(play, { kind: 'due', filter: EVERYTHING_DUE }, queue);
 }
 
 function studyFreely(play) {
-  return playQuiz(play, play.notebook.ids().slice(-3), true);
+  const ids = play.notebook.ids().slice(-3);
+  return playQuiz(play, { kind: 'free', ids }, ids);
 }
 
-async function playQuiz({ app, notebook, random, day }, ids, isFree) {
-  const store = createQuizStore(app, ids, isFree);
+async function playQuiz({ app, notebook, random, day }, plan, ids) {
+  const store = createQuizStore(app, plan, ids);
+  const isFree = plan.kind === 'free';
   const earlierPages = [];
 
   for (let quiz = store.getState(); quiz.position < ids.length; quiz = store.getState()) {
@@ -90,8 +92,8 @@ async function playQuiz({ app, notebook, random, day }, ids, isFree) {
       if (earlierPages.length > 0) notebook.put(earlierPages.pop());
     } else {
       const hasInk = random.below(4) === 0;
-      const step = await readQuizQuestion(app.database, id, isFree, dayOf(app.clock.now()));
-      await quiz.record({ ...step, result: move }, hasInk ? async () => INK : undefined);
+      const step = await readQuizQuestion(app.database, id, plan.kind, dayOf(app.clock.now()));
+      await quiz.record(step, move, hasInk ? async () => INK : undefined);
       earlierPages.push(notebook.get(id));
       notebook.attempt(id, day, { isFree, isSolved: move === 'solved', hasInk });
     }
