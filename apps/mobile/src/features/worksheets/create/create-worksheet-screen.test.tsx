@@ -198,6 +198,15 @@ describe('the list of questions', () => {
     expect(await printAfter('Group by subject')).toEqual(['1. A', '2. A', '3. B']);
   });
 
+  test('can be shuffled', async () => {
+    let rank = 1;
+    const random = jest.spyOn(Math, 'random').mockImplementation(() => (rank *= 0.999));
+
+    const key = await printAfter('Group by subject', 'Shuffle').finally(() => random.mockRestore());
+
+    expect(key).toEqual(['1. B', '2. A', '3. A']);
+  });
+
   test('can be reset', async () => {
     expect(await printAfter('Remove question 1', 'Reset')).toEqual(['1. A', '2. B', '3. A']);
   });

@@ -1,7 +1,7 @@
 import { fonts, palettes, paperColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Line, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Rect as SvgRect, Text as SvgText } from 'react-native-svg';
 import { useApp } from '@/application/app';
 import type { QuestionPage } from '@/application/printing/layout/lay-out-worksheet';
 import { HEADER_HEIGHT, PAGE } from '@/application/printing/layout/page';
@@ -15,8 +15,10 @@ const VIEW_BOX = [-PAGE_MARGIN_POINTS, -PAGE_MARGIN_POINTS, A4_POINTS.width, A4_
   ' ',
 );
 const HEADER_LINE: Rect = { x: 0, y: HEADER_HEIGHT, width: PAGE.width, height: 0 };
-/** Thicker than in print, where a hairline would vanish at this size. */
+/** Thicker than in print, since a hairline would vanish at this size. */
 const STROKE = { stroke: paperColors.smallPrint, strokeWidth: 1.5 };
+const PRINT = { fontFamily: fonts.serif, fill: paperColors.print };
+const NUMBER_SIZE = 12;
 
 interface PagePreviewProps {
   title: string;
@@ -39,22 +41,33 @@ export function PagePreview({ title, page }: PagePreviewProps): ReactNode {
         />
       ))}
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
-        <SvgText
-          dy={titleSize(title)}
-          fontFamily={fonts.serif}
-          fontSize={titleSize(title)}
-          fill={paperColors.print}
-        >
+        <SvgText dy={titleSize(title)} fontSize={titleSize(title)} {...PRINT}>
           {title}
         </SvgText>
         {[HEADER_LINE, ...page.lines].map(({ x, y, width, height }, index) => (
           <Line key={index} x1={x} y1={y} x2={x + width} y2={y + height} {...STROKE} />
         ))}
         {page.questions.map(({ number, numberBox }) => (
-          <SvgRect key={number} {...numberBox} fill="none" {...STROKE} />
+          <QuestionNumber key={number} number={number} box={numberBox} />
         ))}
       </Svg>
     </View>
+  );
+}
+
+function QuestionNumber({ number, box }: { number: number; box: Rect }): ReactNode {
+  return (
+    <G transform={`translate(${box.x} ${box.y})`}>
+      <SvgRect width={box.width} height={box.height} fill="none" {...STROKE} />
+      <SvgText
+        transform={`translate(${box.width / 2} ${NUMBER_SIZE})`}
+        textAnchor="middle"
+        fontSize={NUMBER_SIZE}
+        {...PRINT}
+      >
+        {number}
+      </SvgText>
+    </G>
   );
 }
 

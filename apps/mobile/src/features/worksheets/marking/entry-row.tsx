@@ -19,7 +19,7 @@ import { MarkBubble } from './mark-bubble';
 
 /** In the same order as on the solving screen. */
 const CHOICES: Result[] = ['unsolved', 'solved'];
-/** A longer answer is set smaller. */
+/** A longer answer is set smaller, and takes the topic's place. */
 const SHORT_ANSWER = 6;
 
 interface EntryRowProps {
@@ -37,6 +37,7 @@ export const EntryRow = memo(function EntryRow({
   const { t } = useTranslation();
   const { number, question, mark } = entry;
   const answer = describeAnswer(question, t);
+  const isShort = lengthOf(answer) <= SHORT_ANSWER;
 
   const toggle = useAction('mark worksheet', (result: Result) => {
     haptics.picked();
@@ -55,15 +56,11 @@ export const EntryRow = memo(function EntryRow({
           <Text kind="count" color="textMuted" style={styles.number}>
             {number}
           </Text>
-          <Text
-            kind={lengthOf(answer) > SHORT_ANSWER ? 'small' : 'heading'}
-            numberOfLines={2}
-            style={styles.answer}
-          >
+          <Text kind={isShort ? 'heading' : 'small'} numberOfLines={2} style={styles.answer}>
             {answer}
           </Text>
           <Note numberOfLines={1} style={styles.topic}>
-            {question?.topic ?? ''}
+            {isShort && question?.topic ? question.topic : ''}
           </Note>
           {question && <Icon name="forward" color="textHint" size={sizes.smallIcon} />}
         </Touchable>

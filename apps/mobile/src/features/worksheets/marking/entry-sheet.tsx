@@ -2,8 +2,9 @@ import { sizes } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { useToday } from '@/application/calendar/today';
-import { shownPhoto, solutionUri } from '@/application/questions/shown-photo';
-import { Answer } from '@/shared/components/display/answer';
+import { originalUriOf } from '@/application/questions/original-uri';
+import { QuestionAnswer } from '@/application/questions/question-answer';
+import { shownPhoto } from '@/application/questions/shown-photo';
 import { Note } from '@/shared/components/display/text';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
@@ -35,13 +36,10 @@ export function EntrySheet({ overlay, entry }: EntrySheetProps): ReactNode {
       <EnlargeablePhoto
         label={t('common.questionPhoto')}
         photo={photo}
+        originalUri={originalUriOf(files, question.photo)}
         style={{ height: Math.max(sizes.target, photo.height * scaleToFit(photo, PHOTO_BOX)) }}
       />
-      <Answer
-        answer={question.correctAnswer}
-        note={question.note}
-        solutionUri={solutionUri(files, question)}
-      />
+      <QuestionAnswer question={question} />
       <Note>
         {mark
           ? t('worksheets.recorded', { result: t(`common.${mark}`) })
