@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.column,
     gap: space.s8,
-    paddingHorizontal: space.s16,
+    paddingHorizontal: space.s12,
     paddingTop: space.s4,
     paddingBottom: space.s8,
   },
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   toggle: {
     flexGrow: 1,
-    flexBasis: 104,
+    flexBasis: 112,
     minHeight: sizes.target,
     paddingHorizontal: 0,
     paddingVertical: 0,

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import type { Point } from '@/shared/core/canvas/geometry';
 import {
   movedOrFitted,
-  panned,
   pinched,
   type FingerPair,
   type Scene,
@@ -12,8 +10,6 @@ import {
 export interface Zoom {
   viewport: Viewport;
   pinch: (from: FingerPair, to: FingerPair) => void;
-  pan: (from: Point, to: Point) => void;
-  fit: () => void;
 }
 
 /** Renders at every move, for a page with handles that must keep their size. Others use `useLiveZoom`. */
@@ -24,7 +20,5 @@ export function useZoom(scene: Scene): Zoom {
   return {
     viewport: shown(moved),
     pinch: (from, to) => setMoved((current) => pinched(shown(current), from, to, scene)),
-    pan: (from, to) => setMoved((current) => panned(shown(current), from, to, scene)),
-    fit: () => setMoved(null),
   };
 }

@@ -49,7 +49,7 @@ export function Photo({ photo, style }: PhotoProps): ReactNode {
 }
 
 /** The white patches of a photo, for an `Svg` whose units are the photo's pixels. */
-export function Covers({ photo }: { photo: ShownPhoto }): ReactNode {
+function Covers({ photo }: { photo: ShownPhoto }): ReactNode {
   return photo.covers.map((cover, index) => (
     <Rect key={index} testID="cover" {...regionOn(photo, cover)} fill={paperColors.photoGround} />
   ));
