@@ -95,6 +95,8 @@ function FadingContent({
 
   return (
     <Animated.View
+      // Android would fade each view by itself, and a photo would show through its covers.
+      needsOffscreenAlphaCompositing
       style={[
         styles.fill,
         { opacity: visibility, backgroundColor: colors.scrim },
