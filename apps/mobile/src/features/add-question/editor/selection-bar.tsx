@@ -8,7 +8,7 @@ import type { PageFrame } from '@/shared/core/draft/records';
 import type { Translate } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { isLongPicture } from './editor-canvas';
-import type { Editor } from './editor-store';
+import { selectedArea, type Editor } from './editor-store';
 import { optionsOfFrame, type FrameOptions } from './frame-labels';
 import { isWholePage, untakenFrames, withFrame } from './markup';
 
@@ -23,7 +23,7 @@ export function SelectionBar({ editor, pageId, groups }: SelectionBarProps): Rea
   const { t } = useTranslation();
   const { tool, markup, selected } = editor;
 
-  if (tool === 'crop' || selected === null) {
+  if (tool === 'crop' || selected === null || !selectedArea(editor)) {
     return (
       <View style={styles.bar}>
         <Note isCentered style={styles.hint}>
@@ -102,5 +102,5 @@ function hintFor({ tool, markup }: Editor, t: Translate): string {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', gap: space.s4, minHeight: sizes.target },
   hint: { flex: 1, alignSelf: 'center' },
-  key: { flexBasis: 0, maxWidth: '34%' },
+  key: { flexShrink: 1, maxWidth: '34%' },
 });

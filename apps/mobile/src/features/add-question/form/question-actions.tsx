@@ -11,15 +11,20 @@ import { SourceSheet } from '../photo/photo-source';
 import { SolutionSheet } from '../photo/solution-sheet';
 import { AnswerField } from './answer-field';
 import { NoteSheet } from './note-sheet';
-import { useSaveDraft } from './use-save-draft';
+import type { Saving } from './use-save-draft';
 
 /** What stays within reach of the thumb, and above the keyboard. */
-export function QuestionActions({ question }: { question: DraftQuestion }): ReactNode {
+export function QuestionActions({
+  question,
+  save,
+}: {
+  question: DraftQuestion;
+  save: Saving;
+}): ReactNode {
   const { t } = useTranslation();
   const sourceSheet = useOverlay();
   const solutionSheet = useOverlay();
   const noteSheet = useOverlay();
-  const save = useSaveDraft(question);
   const hasSolution = question.solutionId !== null;
 
   return (

@@ -17,6 +17,7 @@ import { PhotoCard } from '../photo/photo-card';
 import { SourceSheet, WholePagesSwitch } from '../photo/photo-source';
 import { DraftStrip } from './draft-strip';
 import { QuestionActions } from './question-actions';
+import { useSaveDraft } from './use-save-draft';
 
 export function QuestionStep({
   question,
@@ -29,18 +30,25 @@ export function QuestionStep({
   const colors = useColors();
   const column = useColumnStyle();
   const scrollView = useRef<ScrollView>(null);
+  const save = useSaveDraft(question);
   const addSheet = useOverlay();
   const [target, setTarget] = useState(NEW_QUESTIONS);
 
   useEffect(() => scrollView.current?.scrollTo({ y: 0 }), [question.id]);
 
+  // The error takes room from the form, which on a small phone would hide the subjects.
+  function keepSubjectsInView(): void {
+    if (save.needsSubject) scrollView.current?.scrollToEnd();
+  }
+
   return (
     <Screen
       topBar={<FormBar onAdd={addSheet.open} />}
-      actions={<QuestionActions question={question} />}
+      actions={<QuestionActions question={question} save={save} />}
     >
       <ScrollView
         ref={scrollView}
+        onLayout={keepSubjectsInView}
         keyboardShouldPersistTaps="handled"
         style={[styles.scroll, { borderColor: colors.rule }]}
         contentContainerStyle={[column, styles.content]}

@@ -22,11 +22,13 @@ import { haptics } from '@/shared/theme/haptics';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { namePhotos } from './name-photos';
 
-interface Saving {
+export interface Saving {
   button: { label: string; disabled: boolean; isBusy: boolean; onPress: () => void };
   /** Names the photos that will be left out. */
   warning: string | null;
   error: string | null;
+  /** Save was refused, and the open question still has no subject. */
+  needsSubject: boolean;
 }
 
 /** A question that cannot be saved opens instead, and its error shows until it is corrected. */
@@ -82,6 +84,7 @@ export function useSaveDraft(open: DraftQuestion): Saving {
     },
     warning: leftOut.length > 0 ? t('draft.willBeLeftOut', { names }) : null,
     error: problem ? describeProblem(problem, t) : save.message,
+    needsSubject: problem === 'noSubject',
   };
 }
 

@@ -12,6 +12,7 @@ import type { DraftLabels } from '@/shared/core/draft/draft';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { nameOf } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { LabelPickers } from './label-pickers';
 import type { LabelChoices } from './use-choices';
@@ -66,6 +67,9 @@ export function QuestionLabels({ question, choices }: QuestionLabelsProps): Reac
           choices={choices}
           onChange={changeDefaults}
         />
+        {(hasOwnLabels || labels.subject !== defaults.subject) && (
+          <Note style={styles.note}>{t('draft.ownComeFirst')}</Note>
+        )}
       </View>
     );
   }
@@ -101,18 +105,21 @@ function DefaultsHeading({ onDone }: { onDone: (() => void) | null }): ReactNode
 
 function DefaultsLine({ summary, onPress }: { summary: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   return (
     <Touchable
       label={`${t('draft.forAll')}, ${summary}`}
       onPress={onPress}
       style={[styles.line, styles.foot]}
     >
-      <Text kind="overline" color="accent">
-        {t('draft.forAll')}
-      </Text>
-      <Note numberOfLines={2} style={styles.rest}>
-        {summary}
-      </Note>
+      <View style={[styles.rest, !hasLargeText && styles.line]}>
+        <Text kind="overline" color="accent">
+          {t('draft.forAll')}
+        </Text>
+        <Note numberOfLines={2} style={styles.summary}>
+          {summary}
+        </Note>
+      </View>
       <Icon name="edit" color="accent" size={sizes.smallIcon} />
     </Touchable>
   );
@@ -128,6 +135,8 @@ const styles = StyleSheet.create({
   // Their own height is room enough, so they take back the form’s spacing.
   heading: { marginTop: -space.s8 },
   foot: { marginBottom: -space.s8 },
+  note: { marginTop: space.s8 },
+  summary: { flexShrink: 1 },
   rest: { flex: 1 },
   done: { minHeight: sizes.target, marginRight: -space.s12 },
 });

@@ -47,7 +47,7 @@ export function PageListSheet({
             pageId={id}
             number={index + 1}
             isOpen={id === openId}
-            onPress={() => open(id)}
+            onPress={() => (id === openId ? void overlay.close() : open(id))}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { sizes, space } from '@ramak/tokens';
+import { paperColors, sizes, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isIllegible } from '@/application/draft/stored-photo';
@@ -44,20 +44,24 @@ export function PhotoCard({ question }: { question: DraftQuestion }): ReactNode 
       <Banner kind="info" message={isIllegible(photo) ? t('draft.illegible') : null} />
       <View style={[cardSurface(colors), styles.card]}>
         <SeveralQuestionsRow photo={photo} page={page} />
-        <View style={[styles.pictures, { backgroundColor: colors.rule, borderColor: colors.rule }]}>
-          <EnlargeableDraftPhoto
-            photoId={photo.id}
-            label={t('common.questionPhoto')}
-            style={styles.question}
-          />
-          {question.solutionId !== null && (
+        {photo.status !== 'failed' && (
+          <View
+            style={[styles.pictures, { backgroundColor: colors.rule, borderColor: colors.rule }]}
+          >
             <EnlargeableDraftPhoto
-              photoId={question.solutionId}
-              label={t('common.solutionPhoto')}
-              style={styles.solution}
+              photoId={photo.id}
+              label={t('common.questionPhoto')}
+              style={styles.question}
             />
-          )}
-        </View>
+            {question.solutionId !== null && (
+              <EnlargeableDraftPhoto
+                photoId={question.solutionId}
+                label={t('common.solutionPhoto')}
+                style={styles.solution}
+              />
+            )}
+          </View>
+        )}
         <PhotoTools question={question} photo={photo} page={page} onReplace={replaceSheet.open} />
       </View>
     </>
@@ -97,8 +101,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_PICTURE_HEIGHT,
     borderBottomWidth: 1,
   },
-  question: { flex: 3 },
-  solution: { flex: 1 },
+  question: { flex: 3, padding: space.s4, backgroundColor: paperColors.photoGround },
+  solution: { flex: 1, backgroundColor: paperColors.photoGround },
   notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.s12 },
   noticeText: { flex: 1 },
   choose: { minHeight: sizes.target },
