@@ -8,19 +8,15 @@ import { Field, TextField } from '@/shared/components/controls/text-field';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { Text } from '@/shared/components/display/text';
+import { letterOf } from '@/shared/core/answers';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { LETTERS, type Letter } from '@/shared/core/question';
-import { normalizeText, TEXT_LIMITS } from '@/shared/core/text';
+import { TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { haptics } from '@/shared/theme/haptics';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 
 const MAX_FIELD_HEIGHT = 2 * sizes.control;
-
-export function letterIn(answer: string): Letter | undefined {
-  const typed = normalizeText(answer).toUpperCase();
-  return LETTERS.find((letter) => letter === typed);
-}
 
 /** A to E, or a text field for any other answer. Giving the answer opens the next question. */
 export function AnswerField({ question: { id, answer } }: { question: DraftQuestion }): ReactNode {
@@ -32,7 +28,7 @@ export function AnswerField({ question: { id, answer } }: { question: DraftQuest
     id: null,
     isTyping: false,
   });
-  const chosen = letterIn(answer);
+  const chosen = letterOf(answer);
   const isTyping = choice.id === id ? choice.isTyping : answer !== '' && !chosen;
 
   function pick(letter: Letter): void {

@@ -6,13 +6,13 @@ import { openIndexOf } from '@/application/draft/draft-store';
 import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { Text, TextScaleLimit } from '@/shared/components/display/text';
+import { letterOf } from '@/shared/core/answers';
 import { normalizeText } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftQuestion, useDraftStore } from '../draft/draft-context';
-import { DraftPhotoView, FRAMELESS } from '../photo/draft-picture';
-import { letterIn } from './answer-field';
+import { DraftPhotoView, FRAMELESS } from '../photo/draft-photo-view';
 
 const TILE = { width: 52, height: 56 };
 const STRIDE = TILE.width + space.s4;
@@ -65,7 +65,7 @@ const Tile = memo(function Tile({ questionId, number, isOpen }: TileProps): Reac
   const question = useDraftQuestion(questionId);
   if (!question) return null;
   const isAnswered = normalizeText(question.answer) !== '';
-  const letter = letterIn(question.answer);
+  const letter = letterOf(question.answer);
 
   return (
     <Touchable

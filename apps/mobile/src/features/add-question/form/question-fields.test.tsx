@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
@@ -7,6 +7,8 @@ import { pickPhotos } from '@test/support/journeys';
 import { anApp } from '@test/support/launch';
 import { controlNames, tap, type } from '@test/support/student';
 import { choose } from '@test/support/whole-pages';
+
+const ANSWER = 'Correct answer (optional)';
 
 let app;
 
@@ -115,7 +117,7 @@ test('a keystroke reads nothing from the database', async () => {
   await tap('Type the answer');
   const read = jest.spyOn(app.connection, 'getAllAsync');
 
-  await type('Correct answer (optional)', '4');
+  await type(ANSWER, '4');
 
   expect(read).not.toHaveBeenCalled();
 });
@@ -140,4 +142,15 @@ test('a look can be given to the whole batch', async () => {
   await tap('Use for all 2 questions');
 
   expect((await save()).map(({ photo }) => photo.look)).toEqual(['noMarks', 'noMarks']);
+});
+
+test('the return key goes on to type the next question’s answer', async () => {
+  await openMathForm({}, {});
+  await tap('Type the answer');
+  await type(ANSWER, '12');
+
+  fireEvent(screen.getByLabelText(ANSWER), 'submitEditing');
+  await type(ANSWER, 'x = 3');
+
+  expect(await save()).toMatchObject([{ correctAnswer: '12' }, { correctAnswer: 'x = 3' }]);
 });

@@ -8,7 +8,7 @@ import { findNameProblem, isTooLong, nameKey, normalizeText } from '@/shared/cor
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { narrowed } from './choices';
 
-interface ChoiceSheetProps {
+export interface ChoiceSheetProps {
   overlay: Overlay;
   title: string;
   fieldLabel: string;

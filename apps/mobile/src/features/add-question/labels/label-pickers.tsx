@@ -12,7 +12,7 @@ import { TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftStore } from '../draft/draft-context';
-import { ChoiceSheet } from './choice-sheet';
+import { ChoiceSheet, type ChoiceSheetProps } from './choice-sheet';
 import { SubjectField } from './subject-field';
 import { useTopicChoices, type LabelChoices } from './use-choices';
 
@@ -76,19 +76,10 @@ function TopicField({
   style,
 }: Pick<LabelPickersProps, 'labels' | 'onChange'> & { style: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
-  const sheet = useOverlay();
   const topics = useTopicChoices(labels.subject);
-
   return (
     <View style={style}>
-      <PickerField
-        label={t('common.topic')}
-        value={labels.topic}
-        placeholder={t('draft.optional')}
-        onPress={sheet.open}
-      />
-      <ChoiceSheet
-        overlay={sheet}
+      <OptionalField
         title={t('common.topic')}
         fieldLabel={t('draft.topicName')}
         limit={TEXT_LIMITS.topic}
@@ -103,26 +94,31 @@ function TopicField({
 function SourceField({ recent }: { recent: string[] }): ReactNode {
   const { t } = useTranslation();
   const store = useDraftStore();
-  const sheet = useOverlay();
   const source = useDraft((draft) => draft.source);
+  return (
+    <OptionalField
+      title={t('common.source')}
+      fieldLabel={t('draft.sourceName')}
+      limit={TEXT_LIMITS.source}
+      value={source}
+      choices={recent}
+      onChange={(name) => changeFields(store, { source: name })}
+    />
+  );
+}
 
+function OptionalField(props: Omit<ChoiceSheetProps, 'overlay'>): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useOverlay();
   return (
     <>
       <PickerField
-        label={t('common.source')}
-        value={source}
+        label={props.title}
+        value={props.value}
         placeholder={t('draft.optional')}
         onPress={sheet.open}
       />
-      <ChoiceSheet
-        overlay={sheet}
-        title={t('common.source')}
-        fieldLabel={t('draft.sourceName')}
-        limit={TEXT_LIMITS.source}
-        value={source}
-        choices={recent}
-        onChange={(name) => changeFields(store, { source: name })}
-      />
+      <ChoiceSheet overlay={sheet} {...props} />
     </>
   );
 }

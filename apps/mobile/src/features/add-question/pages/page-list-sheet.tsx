@@ -11,7 +11,7 @@ import { Photo } from '@/shared/components/photos/photo';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useDraft, useDraftPage } from '../draft/draft-context';
-import { DraftPhotoView } from '../photo/draft-picture';
+import { DraftPhotoView } from '../photo/draft-photo-view';
 
 interface PageListSheetProps {
   overlay: Overlay;

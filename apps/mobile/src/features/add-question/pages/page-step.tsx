@@ -28,7 +28,7 @@ import { PageEditor } from '../editor/page-editor';
 import { useApplyEdit } from '../editor/use-apply-edit';
 import type { SubjectChoices } from '../labels/choices';
 import { SubjectField } from '../labels/subject-field';
-import { PhotoProblemBanner } from '../photo/draft-picture';
+import { PhotoProblemBanner } from '../photo/draft-photo-view';
 import { SourceSheet } from '../photo/photo-source';
 import { PageListSheet } from './page-list-sheet';
 

@@ -12,7 +12,7 @@ import type { DraftQuestion } from '@/shared/core/draft/records';
 import { LOOKS, type Look } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraft, useDraftPhoto, useDraftStore } from '../draft/draft-context';
-import { DraftPhotoView } from './draft-picture';
+import { DraftPhotoView } from './draft-photo-view';
 
 const PREVIEW = { height: 220 };
 

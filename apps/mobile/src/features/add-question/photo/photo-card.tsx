@@ -17,7 +17,7 @@ import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
 import { useDraftPage, useDraftPhoto, useDraftStore } from '../draft/draft-context';
 import { openEditor } from '../editor/open-editor';
-import { EnlargeableDraftPhoto, PhotoProblemBanner } from './draft-picture';
+import { EnlargeableDraftPhoto, PhotoProblemBanner } from './draft-photo-view';
 import { SourceSheet } from './photo-source';
 import { PhotoTools } from './photo-tools';
 

@@ -19,7 +19,7 @@ import { useDraftPage, useDraftPhoto, useDraftStore } from '../draft/draft-conte
 
 const PROBLEM_MESSAGES = { unreadable: 'draft.unreadable', diskFull: 'failure.diskFull' } as const;
 
-interface DraftPictureProps {
+interface DraftPhotoProps {
   photoId: number;
   style: ViewStyle;
 }
@@ -40,7 +40,7 @@ function useShownPhoto(photo: DraftPhoto | undefined): ShownPhoto | { uri: strin
 }
 
 /** Shows the prepared photo and not the original, so the student sees what will be stored. */
-export function DraftPhotoView({ photoId, style }: DraftPictureProps): ReactNode {
+export function DraftPhotoView({ photoId, style }: DraftPhotoProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const photo = useDraftPhoto(photoId);
@@ -70,7 +70,7 @@ export function EnlargeableDraftPhoto({
   photoId,
   label,
   style,
-}: DraftPictureProps & { label: string }): ReactNode {
+}: DraftPhotoProps & { label: string }): ReactNode {
   const viewer = useOverlay();
   const shown = useShownPhoto(useDraftPhoto(photoId));
   const [measuredSize, setMeasuredSize] = useState(STORED_PHOTO_BOX);
