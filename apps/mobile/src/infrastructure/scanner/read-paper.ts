@@ -3,22 +3,15 @@ import { findBlackPoint } from '@/shared/core/scan/clean/black-point';
 import { mapPaper } from '@/shared/core/scan/clean/paper-map';
 import { isScreenshot } from '@/shared/core/scan/clean/screenshot';
 import type { Lighting } from '@/shared/core/scan/page-scan';
-import { shrunkBy, shrunkToArea } from '@/shared/core/scan/pixels';
-import { findPrint, placesOfText, type Print } from '@/shared/core/scan/print/find-print';
-import {
-  chain,
-  fromFractionsOf,
-  inverseOf,
-  transformPoint,
-  turning,
-} from '@/shared/core/scan/transform';
+import { shrunkToArea } from '@/shared/core/scan/pixels';
+import { findPrint, type Print } from '@/shared/core/scan/print/find-print';
+import { fromFractionsOf, inverseOf, turning } from '@/shared/core/scan/transform';
 import { divide } from './draw-page';
 import { yieldToScreen } from './engine';
 import type { Bitmap, Drawing, Workspace } from './workspace';
 
 const SMALL_COPY_PIXELS = 330 * 440;
-/** The paper map's sides, as a share of the small copy's. */
-const PAPER_MAP_SCALE = 0.6;
+const PAPER_MAP_PIXELS = 210 * 280;
 /** Enough to tell the lines of a whole page apart. */
 const TEXT_COPY_PIXELS = 720 * 960;
 /** One after another, these shifts reach 3 px to each side, which is more than any stroke of print. */
@@ -38,27 +31,27 @@ export async function readPaper(
   photo: Bitmap,
   quarterTurns: number,
 ): Promise<Paper | null> {
-  const small = workspace.copy(photo, shrunkToArea(photo, SMALL_COPY_PIXELS));
-  if (isScreenshot(small.read())) return null;
-  eraseWriting(small);
-  const background = small.snapshot();
-  await yieldToScreen();
-
   const turn = turning(quarterTurns);
   const text = workspace.newDrawing(
     turnedSize(shrunkToArea(photo, TEXT_COPY_PIXELS), quarterTurns),
   );
   text.draw(photo, turn);
-  divide(workspace, text, background, turn);
+  const small = workspace.copy(text.snapshot(), shrunkToArea(text, SMALL_COPY_PIXELS));
+  if (isScreenshot(small.read())) return null;
+  eraseWriting(small);
+  const background = small.snapshot();
+  await yieldToScreen();
+
+  divide(workspace, text, background);
   const pixels = text.read();
   const blackPoint = findBlackPoint(pixels);
   const print = findPrint(pixels, blackPoint);
   await yieldToScreen();
 
-  const cells = workspace.copy(background, shrunkBy(background, PAPER_MAP_SCALE)).read();
-  const toCells = chain(inverseOf(turn), fromFractionsOf(cells));
-  const textCells = print ? placesOfText(print).map((place) => transformPoint(toCells, place)) : [];
-  const paperMap = workspace.bitmapOf(mapPaper(cells, textCells)).toJpegBase64(PAPER_MAP_QUALITY);
+  const cells = workspace.copy(background, shrunkToArea(background, PAPER_MAP_PIXELS)).read();
+  const map = workspace.newDrawing(turnedSize(cells, quarterTurns));
+  map.draw(workspace.bitmapOf(mapPaper(cells, print)), inverseOf(turn));
+  const paperMap = map.snapshot().toJpegBase64(PAPER_MAP_QUALITY);
   await yieldToScreen();
   return { lighting: { paperMap, blackPoint }, print };
 }

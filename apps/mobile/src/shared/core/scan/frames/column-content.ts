@@ -1,6 +1,6 @@
 import type { InkBlob } from '../print/blobs';
 import { heightOf, widthOf, type Box } from '../print/box';
-import { isSentence, type Print } from '../print/find-print';
+import { isFigure, isSentence, type Print } from '../print/find-print';
 import { printedLines } from '../print/handwriting';
 import { indentOf } from '../print/margins';
 import type { NumberedColumn } from './numbered-columns';
@@ -9,9 +9,7 @@ import type { NumberedColumn } from './numbered-columns';
 const CIRCLE_REACH_EM = 1.6;
 /** Anything smaller both ways is grain or a full stop. */
 const MIN_SIGN_SIZE_EM = 0.4;
-/** A figure is larger than a circled option: as tall as this, or less tall but this wide. */
-const MIN_FIGURE_HEIGHT_EM = 3.4;
-const MIN_FIGURE_WIDTH_EM = 2.5;
+const MAX_SIGN_HEIGHT_EM = 3.4;
 /** Whatever reaches this far beyond a column runs across the page, as a heading's rule does. */
 const MAX_OVERRUN_EM = 3;
 const MAX_TEXT_INDENT_EM = 2;
@@ -59,11 +57,9 @@ export function contentOf(print: Print, { edge, hang, reach }: NumberedColumn): 
 
 /** A speck gives none, and nor does an upright rule or the page's edge. */
 function piecesOfBlob(blob: InkBlob, em: number): Piece[] {
-  const width = widthOf(blob) / em;
-  const height = heightOf(blob) / em;
-  if (height >= MIN_FIGURE_HEIGHT_EM)
-    return width >= MIN_FIGURE_WIDTH_EM ? [pieceOf(blob, 'figure')] : [];
-  return Math.max(width, height) >= MIN_SIGN_SIZE_EM ? [pieceOf(blob, 'ink')] : [];
+  if (isFigure(blob, em)) return [pieceOf(blob, 'figure')];
+  const isSpeck = Math.max(widthOf(blob), heightOf(blob)) < MIN_SIGN_SIZE_EM * em;
+  return isSpeck || heightOf(blob) > MAX_SIGN_HEIGHT_EM * em ? [] : [pieceOf(blob, 'ink')];
 }
 
 function pieceOf({ left, top, right, bottom }: Box, kind: Piece['kind']): Piece {

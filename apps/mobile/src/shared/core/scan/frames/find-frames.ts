@@ -15,10 +15,9 @@ const BOTTOM_PADDING_EM = 0.35;
 export function findFrames(print: Print): FoundFrame[] {
   return findNumberedColumns(print).flatMap((column) => {
     const pieces = contentOf(print, column);
-    const numbers = column.marks.filter(({ isNumber }) => isNumber);
     const blocks =
-      numbers.length > 0
-        ? blocksByNumbers(pieces, numbers, print.em)
+      column.score > 0
+        ? blocksByNumbers(pieces, column.marks, print.em)
         : blocksByGaps(pieces, print.em);
     return framesAround(blocks, print);
   });

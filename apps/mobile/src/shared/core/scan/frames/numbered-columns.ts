@@ -7,10 +7,12 @@ import { bestOf } from '../statistics';
 import { findNumbering, type Numbering } from './numbers';
 
 /** What straightening may have left, in pixels across for each pixel down. */
-const MAX_LEAN = 0.02;
+const MAX_LEAN = 0.03;
 /** Passages may start this far left of the questions' text, and options this far right of it. */
 const MAX_INDENT_EM = 4.5;
 const MIN_INDENT_EM = 0.7;
+/** The questions' margin has at least this share of the text of the column's fullest margin. */
+const MIN_TEXT_SHARE = 0.25;
 /** A column with less than this share of its width in the picture belongs to the facing page. */
 const MIN_VISIBLE_SHARE = 0.8;
 /** The least blank between a column and the next one's numbers. A rule or a logo may lie in it. */
@@ -42,6 +44,10 @@ export function findNumberedColumns(print: Print): NumberedColumn[] {
   });
 }
 
+function textAt({ lines }: Margin): number {
+  return sumOf(lines.map(widthOf));
+}
+
 function leftOf({ lines }: Margin): number {
   return boxAround(lines).left;
 }
@@ -58,10 +64,10 @@ function withNumbers(print: Print, column: Column): Margin & Numbering {
       const indent = (side * indentOf(line, column.edge)) / em;
       return indent > MIN_INDENT_EM && indent < MAX_INDENT_EM;
     });
-    return findMargin(nearby, em, MAX_LEAN) ?? [];
+    const margin = findMargin(nearby, em, MAX_LEAN);
+    return margin && textAt(margin) >= MIN_TEXT_SHARE * textAt(column) ? [margin] : [];
   });
   const own = numbered(column);
-  const weigh = (margin: Margin & Numbering): number =>
-    margin.score * sumOf(margin.lines.map(widthOf));
+  const weigh = (margin: Margin & Numbering): number => margin.score * textAt(margin);
   return bestOf([own, ...neighbors.map(numbered)], weigh) ?? own;
 }

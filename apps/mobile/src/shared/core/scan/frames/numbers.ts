@@ -18,12 +18,12 @@ const NEAR_BEST_SHARE = 0.93;
 const MARK_GAP_EM = 0.9;
 const MIN_MARK_HEIGHT_EM = 0.5;
 /** A number, with a circle around it or a tick under it. */
-const MAX_NUMBER_HEIGHT_EM = 5;
+const MAX_NUMBER_SIZE_EM = 5;
 /** In square em. A "1" has a little more ink than the least, and a bold "20" has the most. */
 const MIN_MARK_AREA = 0.06;
 const MAX_MARK_AREA = 0.25;
 /** A line that starts in the strip and has no space this wide before the margin has no number. */
-const NUMBER_SPACE_EM = 0.5;
+const NUMBER_SPACE_EM = 0.35;
 /** The shortest question is a line of text and a line of options. */
 const MIN_QUESTION_HEIGHT_EM = 3;
 const MIN_QUESTION_TEXT_EM = 5;
@@ -57,6 +57,7 @@ export function findNumbering(print: Print, margin: Margin): Numbering {
     .filter(isBeside)
     .flatMap((blob) => blob.runs)
     .filter(isBeside);
+  const bannerRuns = runs.filter((run) => widthOf(run) > MAX_NUMBER_SIZE_EM * em);
   const flushLines = print.lines.filter((line) => isBeside(line) && crosses(line, margin, em));
 
   const numberings = stepsBetween(MIN_HANG_EM * em, MAX_HANG_EM * em, HANG_STEP_EM * em).map(
@@ -66,6 +67,7 @@ export function findNumbering(print: Print, margin: Margin): Numbering {
         ...mark,
         isNumber:
           mark.isNumber &&
+          bannerRuns.filter((run) => spans(mark, run.top)).length < MIN_MARK_HEIGHT_EM * em &&
           !flushLines.some((line) => spans(mark, centerOf(line).y)) &&
           opensText(mark, found[index + 1]?.top ?? Infinity, margin, em),
       }));
@@ -90,7 +92,7 @@ function marksInStrip(runs: Box[], { edge }: Margin, hang: number, em: number): 
   return groupByGaps(inStrip, MARK_GAP_EM * em)
     .map((group) => {
       const box = boxAround(group);
-      const isNumber = heightOf(box) <= MAX_NUMBER_HEIGHT_EM * em;
+      const isNumber = heightOf(box) <= MAX_NUMBER_SIZE_EM * em;
       return { ...box, isNumber, area: sumOf(group.map(widthOf)) / em ** 2 };
     })
     .filter((mark) => mark.area >= MIN_MARK_AREA && heightOf(mark) >= MIN_MARK_HEIGHT_EM * em);

@@ -1,9 +1,7 @@
-import type { Point } from '../../canvas/geometry';
 import { WHITE, type Pixels } from '../pixels';
 import { mean, median, stepsBetween } from '../statistics';
-import { toFractionsOf, transformPoint } from '../transform';
 import { countInk, findBlobs, type Ink, type InkBlob } from './blobs';
-import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
+import { boxAround, heightOf, widthOf, type Box } from './box';
 import { findTextLines, type TextLine } from './text-lines';
 
 /** Ink is darker than this share of the way from black to white. */
@@ -28,6 +26,10 @@ const MIN_PIECES = 2;
 /** Shorter lines may be labels inside a figure. */
 const MIN_SENTENCE_WIDTH_EM = 8;
 
+/** A figure is taller than a circled option, and wider than a rule. */
+const MIN_FIGURE_HEIGHT_EM = 3.4;
+const MIN_FIGURE_WIDTH_EM = 2.5;
+
 export interface Print {
   ink: Ink;
   blobs: InkBlob[];
@@ -45,7 +47,7 @@ export function findPrint(pixels: Pixels, blackPoint = 0): Print | null {
 
   const roughEm = median(letterHeights) / ASCENT_EM;
   const ascents = findTextLines(blobs, roughEm)
-    .flatMap((line) => piecesOf(line, PIECE_WIDTH_EM * roughEm))
+    .flatMap((line) => piecesOf(line, countPieces(line, roughEm)))
     .map((piece) => ascentOf(ink, piece));
   if (ascents.length < MIN_PIECES) return null;
 
@@ -55,17 +57,16 @@ export function findPrint(pixels: Pixels, blackPoint = 0): Print | null {
   return { ink, blobs, lines: findTextLines(blobs, em), em };
 }
 
+export function isFigure(blob: Box, em: number): boolean {
+  return heightOf(blob) >= MIN_FIGURE_HEIGHT_EM * em && widthOf(blob) >= MIN_FIGURE_WIDTH_EM * em;
+}
+
 export function isSentence(line: Box, em: number): boolean {
   return widthOf(line) >= MIN_SENTENCE_WIDTH_EM * em;
 }
 
 export function sentencesOf({ lines, em }: Pick<Print, 'lines' | 'em'>): TextLine[] {
   return lines.filter((line) => isSentence(line, em));
-}
-
-/** The middle of each sentence, in fractions of the picture. */
-export function placesOfText(print: Print): Point[] {
-  return sentencesOf(print).map((line) => transformPoint(toFractionsOf(print.ink), centerOf(line)));
 }
 
 function isLetterOrWord(blob: InkBlob): boolean {
@@ -77,17 +78,29 @@ function isLetterOrWord(blob: InkBlob): boolean {
   );
 }
 
+function countPieces(line: Box, em: number): number {
+  return Math.floor(widthOf(line) / (PIECE_WIDTH_EM * em));
+}
+
 /** The box of a whole tilted line would take in its neighbours, so each piece has its own. */
-function piecesOf(line: TextLine, width: number): Box[] {
-  return stepsBetween(line.left, line.right - width, width).map((left) => {
+function piecesOf(line: TextLine, count: number): Box[] {
+  const width = widthOf(line) / count;
+  return Array.from({ length: count }, (_, index) => {
+    const left = line.left + index * width;
     const right = left + width;
     const blobs = line.blobs.filter((blob) => blob.left < right && blob.right > left);
     return { ...boxAround(blobs), left, right };
   });
 }
 
+/** Measured in pieces, so that a bend in the page or one raised sign does not count. */
+export function ascentOfLine({ ink, em }: Print, line: TextLine): number {
+  const pieces = piecesOf(line, Math.max(countPieces(line, em), 1));
+  return median(pieces.map((piece) => ascentOf(ink, piece)));
+}
+
 /** From the top of the ink in a box down to its baseline. */
-export function ascentOf(ink: Ink, { left, top, right, bottom }: Box): number {
+function ascentOf(ink: Ink, { left, top, right, bottom }: Box): number {
   const counts = stepsBetween(top, bottom - 1, 1).map((y) => countInk(ink, y, left, right));
   const fullest = Math.max(...counts);
   const baseline = counts.findLastIndex((count) => count > MAX_TAIL_SHARE * fullest) + 1;

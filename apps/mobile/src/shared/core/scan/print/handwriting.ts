@@ -2,8 +2,8 @@ import { sumOf } from '../../lists';
 import { colorSpreadAt } from '../pixels';
 import { median } from '../statistics';
 import { strokeOffsets, type Ink } from './blobs';
-import { centerOf, widthOf, type Box } from './box';
-import { ascentOf, sentencesOf, type Print } from './find-print';
+import { centerOf, widthOf } from './box';
+import { ascentOfLine, sentencesOf, type Print } from './find-print';
 import type { TextLine } from './text-lines';
 
 /** Brackets and accents reach this far above the baseline. Handwriting is larger. */
@@ -16,8 +16,8 @@ const ROW_TOLERANCE_EM = 0.6;
 const MIN_ROW_WIDTH_EM = 1.5;
 const MIN_PRINTED_SHARE = 0.6;
 
-export function isLargerThanPrint({ ink, em }: Print, line: Box): boolean {
-  return ascentOf(ink, line) > MAX_PRINT_ASCENT_EM * em;
+export function isLargerThanPrint(print: Print, line: TextLine): boolean {
+  return ascentOfLine(print, line) > MAX_PRINT_ASCENT_EM * print.em;
 }
 
 /** Those of a column's lines that are printed. A small handwritten sign goes with its row. */

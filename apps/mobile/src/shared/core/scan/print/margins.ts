@@ -3,12 +3,16 @@ import { boxAround, centerOf, heightOf, widthOf, type Box } from './box';
 
 /** How far from a margin a line may start. */
 const MARGIN_TOLERANCE_EM = 0.4;
+/** The search is stricter, or a leaning edge could collect the lines of two upright margins. */
+const SEARCH_TOLERANCE_EM = 0.2;
 /** A line's vote is its length, up to this. */
 const MAX_VOTE_EM = 10;
 /** A margin has more text than one full line. */
 const MIN_VOTES_EM = 11;
 /** Shorter lines are labels and numbers, which start anywhere. */
 const MIN_LINE_WIDTH_EM = 1.6;
+/** The share of its votes that an edge loses for a lean of 1, since indents line up by chance. */
+const LEAN_PENALTY = 2.5;
 /** Lines that span less height than this say little about a lean. */
 const MIN_LEAN_SPAN_EM = 1;
 
@@ -23,7 +27,7 @@ export interface Margin {
 export function findMargin(allLines: Box[], em: number, maxLean: number): Margin | null {
   const lines = allLines.filter((line) => widthOf(line) >= MIN_LINE_WIDTH_EM * em);
   if (lines.length === 0) return null;
-  const tolerance = MARGIN_TOLERANCE_EM * em;
+  const tolerance = SEARCH_TOLERANCE_EM * em;
   const voteOf = (line: Box): number => Math.min(widthOf(line) / em, MAX_VOTE_EM);
   const startOf = (line: Box): Sample => ({
     at: centerOf(line).y,
@@ -36,10 +40,12 @@ export function findMargin(allLines: Box[], em: number, maxLean: number): Margin
   const edges = leans
     .flatMap((lean) => [lean, -lean])
     .map((lean) => bestEdge(starts, lean, tolerance));
-  const rough = bestOf(edges, ({ votes }) => votes);
+  const rough = bestOf(edges, ({ votes, rate }) => votes * (1 - LEAN_PENALTY * Math.abs(rate)));
   if (!rough || rough.votes < MIN_VOTES_EM) return null;
 
-  const aligned = lines.filter((line) => Math.abs(indentOf(line, rough)) <= tolerance);
+  const aligned = lines.filter(
+    (line) => Math.abs(indentOf(line, rough)) <= MARGIN_TOLERANCE_EM * em,
+  );
   const pull = { base: 0, rate: MAX_VOTE_EM * (MIN_LEAN_SPAN_EM * em) ** 2 };
   return {
     edge: fitTrend(aligned.map(startOf), pull),

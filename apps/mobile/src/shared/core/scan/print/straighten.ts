@@ -14,7 +14,8 @@ import {
 import { centerOf, widthOf, type Box } from './box';
 import { findColumns } from './columns';
 import type { Print } from './find-print';
-import type { TextLine } from './text-lines';
+import { isLargerThanPrint } from './handwriting';
+import { afterNumber, type TextLine } from './text-lines';
 
 /** Shorter lines do not show their slope. */
 const MIN_ROW_WIDTH_EM = 7;
@@ -49,7 +50,9 @@ export function findStraightening(print: Print): Transform | null {
   const slopes = fitRows(print, centering);
   if (!slopes) return null;
   const leveled = chain(centering, leveling(slopes));
-  const leans = fitMargins(print.lines, leveled, print.em / side);
+  const printed = print.lines.filter((line) => !isLargerThanPrint(print, line));
+  const numbered = printed.flatMap((line) => afterNumber(line, print.em) ?? []);
+  const leans = fitMargins([...printed, ...numbered], leveled, print.em / side);
   const transform = chain(leveled, makingUpright(leans), inverseOf(centering));
   if (!isWorthApplying(transform, print.ink)) return null;
   return chain(fromFractionsOf(print.ink), transform, toFractionsOf(print.ink));
