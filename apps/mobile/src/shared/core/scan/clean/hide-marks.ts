@@ -1,13 +1,26 @@
-import { brightestAt, BYTES_PER_PIXEL, darkestAt, setGrey, WHITE, type Pixels } from '../pixels';
-import type { Ink, InkBlob } from '../print/blobs';
+import type { Size } from '../../canvas/geometry';
+import {
+  brightestAt,
+  BYTES_PER_PIXEL,
+  colorSpreadAt,
+  darkestAt,
+  setGrey,
+  WHITE,
+  type Pixels,
+} from '../pixels';
+import type { Ink } from '../print/blobs';
+import type { Box } from '../print/box';
 import { findPrint } from '../print/find-print';
 import { findPencil } from './pencil';
 
-/** A pixel is coloured if its channels are further apart than noise, plus a share of its darkness. */
-const COLOR_NOISE_LEVELS = 10;
+/** The channels in the middle of a pen stroke are this far apart. Print in a shadow is less tinted. */
+const MIN_PEN_SPREAD = 85;
+/** Beside such a stroke, a pixel is pen if its spread exceeds noise plus a share of its darkness. */
+const COLOR_NOISE_LEVELS = 6;
 const COLOR_PER_DARKNESS = 0.24;
 /** The blurred edge around a stroke. */
-const EDGE_PX = 2;
+const PEN_EDGE_PX = 3;
+const PENCIL_EDGE_PX = 2;
 
 /** A cleaned picture in grey, without its colours and the pencil that can be told from print. */
 export function hideMarks(cleaned: Pixels): Pixels {
@@ -16,32 +29,70 @@ export function hideMarks(cleaned: Pixels): Pixels {
   return print ? erase(print.ink, findPencil(print)) : grey;
 }
 
-function dropColor({ width, height, data: source }: Pixels): Pixels {
-  const data = source.slice();
-  const wholePixels = new Int32Array(data.buffer);
-  for (let index = 0; index < wholePixels.length; index += 1) {
-    // Most pixels are white, with every bit set.
-    if (wholePixels[index] === -1) continue;
-    const offset = index * BYTES_PER_PIXEL;
-    const brightest = brightestAt(data, offset);
-    const darkest = darkestAt(data, offset);
-    const isColored =
-      brightest - darkest > COLOR_NOISE_LEVELS + COLOR_PER_DARKNESS * (WHITE - darkest);
-    setGrey(data, offset, isColored ? WHITE : brightest);
+function dropColor({ data: colors, ...size }: Pixels): Pixels {
+  const data = colors.slice();
+  const isNearPen = new Uint8Array(size.width * size.height);
+  const marked = pixelsOtherThanWhite(data);
+  for (const pixel of marked) {
+    if (colorSpreadAt(colors, pixel * BYTES_PER_PIXEL) < MIN_PEN_SPREAD) continue;
+    const left = pixel % size.width;
+    const top = Math.floor(pixel / size.width);
+    const spot = { left, top, right: left + 1, bottom: top + 1 };
+    forRowsAround(size, spot, PEN_EDGE_PX, (start, end) => isNearPen.fill(1, start, end));
   }
-  return { width, height, data };
+  for (const pixel of marked) {
+    const offset = pixel * BYTES_PER_PIXEL;
+    const isPen = isNearPen[pixel] === 1 && isColored(colors, offset);
+    setGrey(data, offset, isPen ? WHITE : brightestAt(colors, offset));
+  }
+  return { ...size, data };
 }
 
-function erase({ width, height, data: source, level }: Ink, blobs: InkBlob[]): Pixels {
-  const data = source.slice();
-  for (const { left, right, top } of blobs.flatMap(({ runs }) => runs)) {
-    for (let y = Math.max(top - EDGE_PX, 0); y <= Math.min(top + EDGE_PX, height - 1); y += 1) {
-      for (let x = Math.max(left - EDGE_PX, 0); x < Math.min(right + EDGE_PX, width); x += 1) {
-        const offset = (y * width + x) * BYTES_PER_PIXEL;
-        const isOwnInk = y === top && x >= left && x < right;
-        if (isOwnInk || darkestAt(data, offset) >= level) setGrey(data, offset, WHITE);
-      }
-    }
+function pixelsOtherThanWhite({ buffer }: Uint8Array): number[] {
+  const values = new Uint32Array(buffer);
+  const pixels: number[] = [];
+  for (let pixel = 0; pixel < values.length; pixel += 1) {
+    if (values[pixel] !== 0xffffffff) pixels.push(pixel);
   }
-  return { width, height, data };
+  return pixels;
+}
+
+/** Print that pen has crossed is dark in every channel, so it does not count. */
+function isColored(data: Uint8Array, offset: number): boolean {
+  const darkness = WHITE - darkestAt(data, offset);
+  return colorSpreadAt(data, offset) > COLOR_NOISE_LEVELS + COLOR_PER_DARKNESS * darkness;
+}
+
+/** Whitens runs of ink with their pale edges, and leaves any other ink beside them. */
+function erase({ data: source, level, ...size }: Ink, runs: Box[]): Pixels {
+  const data = source.slice();
+  for (const run of runs) {
+    forRowsAround(size, run, 0, (start, end) =>
+      data.fill(WHITE, start * BYTES_PER_PIXEL, end * BYTES_PER_PIXEL),
+    );
+    forRowsAround(size, run, PENCIL_EDGE_PX, (start, end) => {
+      for (
+        let offset = start * BYTES_PER_PIXEL;
+        offset < end * BYTES_PER_PIXEL;
+        offset += BYTES_PER_PIXEL
+      ) {
+        if (darkestAt(data, offset) >= level) setGrey(data, offset, WHITE);
+      }
+    });
+  }
+  return { ...size, data };
+}
+
+/** Visits each row of a box grown by `edge`, as a range of the picture's pixels. */
+function forRowsAround(
+  { width, height }: Size,
+  box: Box,
+  edge: number,
+  visit: (start: number, end: number) => void,
+): void {
+  const left = Math.max(box.left - edge, 0);
+  const right = Math.min(box.right + edge, width);
+  const bottom = Math.min(box.bottom + edge, height);
+  for (let y = Math.max(box.top - edge, 0); y < bottom; y += 1)
+    visit(y * width + left, y * width + right);
 }

@@ -1,13 +1,18 @@
 /** Thin print is as light as pencil, so pencil must differ from print in both shade and shape. */
+import { distanceBetween } from '../../canvas/geometry';
 import { brightestAt, WHITE } from '../pixels';
-import { strokeOffsets, type Ink, type InkBlob } from '../print/blobs';
+import { countInk, strokeOffsets, type Ink, type InkBlob } from '../print/blobs';
 import { centerOf, heightOf, widthOf, type Box } from '../print/box';
 import type { Print } from '../print/find-print';
 import { isLargerThanPrint, printedLines } from '../print/handwriting';
 import { percentile } from '../statistics';
 
-/** The shade of some ink is that of its darkest strokes, which are this share of them. */
-const DARKEST_SHARE = 0.2;
+/** A line's shade is that of its darkest strokes, which are this share of them. */
+const DARKEST_IN_LINE = 0.2;
+/** A stroke may have joined a printed letter, so more of it may be dark. */
+const DARKEST_IN_STROKE = 0.4;
+/** The pale parts of a printed letter are at most this far from its dark ones. */
+const LETTER_SIZE_EM = 0.7;
 /** The print's shade is that of its lighter lines, with this share of the lines darker. */
 const DARKER_LINES_SHARE = 0.7;
 /** Pencil is more than this share of the way from the print's shade to white. */
@@ -22,30 +27,41 @@ const MAX_CIRCLE_EM = 3.6;
 /** A printed box or root sign has a level stroke of more than this share of its width. */
 const MAX_LEVEL_STROKE_SHARE = 0.6;
 
-/** Pencilled working and circles. A stroke that touches print is left, so the print stays whole. */
-export function findPencil(print: Print): InkBlob[] {
+/** The runs of pencilled working and circles. Where they touch print they are left. */
+export function findPencil(print: Print): Box[] {
   const { ink, blobs, lines, em } = print;
   const printed = printedLines(print, lines);
   if (printed.length === 0) return [];
 
-  const printShade = percentile(
-    printed.map((line) => shadeOf(ink, line.blobs)),
-    DARKER_LINES_SHARE,
+  const shades = printed.map((line) => shadeOf(ink, line.blobs, DARKEST_IN_LINE));
+  const printShade = percentile(shades, DARKER_LINES_SHARE);
+  const pencilShade = printShade + MIN_PENCIL_FADE * (WHITE - printShade);
+  const working = lines.filter(
+    (line) =>
+      isLargerThanPrint(print, line) && shadeOf(ink, line.blobs, DARKEST_IN_LINE) > pencilShade,
   );
-  const isLight = (strokes: InkBlob[]): boolean =>
-    shadeOf(ink, strokes) > printShade + MIN_PENCIL_FADE * (WHITE - printShade);
-  const working = lines.filter((line) => isLargerThanPrint(print, line) && isLight(line.blobs));
   const printedBlobs = new Set(printed.flatMap((line) => line.blobs));
 
   return blobs
     .filter((blob) => !printedBlobs.has(blob))
     .filter((blob) => isCircle(blob, em) || working.some((line) => isSignOf(line, blob, em)))
-    .filter((blob) => isLight([blob]));
+    .filter((blob) => shadeOf(ink, [blob], DARKEST_IN_STROKE) > pencilShade)
+    .flatMap((blob) => runsClearOfPrint(print, blob, pencilShade));
 }
 
-function shadeOf(ink: Ink, blobs: InkBlob[]): number {
+function runsClearOfPrint({ ink, em }: Print, blob: InkBlob, pencilShade: number): Box[] {
+  const darkInk = { ...ink, level: pencilShade };
+  const dark = blob.runs
+    .filter(({ top, left, right }) => countInk(darkInk, top, left, right) > 0)
+    .map(centerOf);
+  return blob.runs.filter((run) =>
+    dark.every((point) => distanceBetween(point, centerOf(run)) > LETTER_SIZE_EM * em),
+  );
+}
+
+function shadeOf(ink: Ink, blobs: InkBlob[], darkestShare: number): number {
   const levels = strokeOffsets(ink, blobs).map((offset) => brightestAt(ink.data, offset));
-  return percentile(levels, DARKEST_SHARE);
+  return percentile(levels, darkestShare);
 }
 
 function isCircle(blob: InkBlob, em: number): boolean {

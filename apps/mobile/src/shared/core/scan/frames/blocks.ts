@@ -1,30 +1,17 @@
-import { sumOf } from '../../lists';
 import type { FoundFrame } from '../page-scan';
-import { boxAround, centerOf, groupByGaps, heightOf, widthOf, type Box } from '../print/box';
+import { boxAround, centerOf, type Box } from '../print/box';
 import { isPrinted, isText, type Piece } from './column-content';
 import type { Mark } from './numbers';
+import { boxOfPrint, hasSeveralLines, isPassage, paragraphsOf, TOUCHING_EM } from './paragraphs';
 
 /** A question starts this far above the middle of its number, */
 const FIRST_LINE_RISE_EM = 0.8;
 /** or up to this far if a fraction or a figure beside the number reaches higher. */
 const MAX_RISE_EM = 3;
-/** Lines of one paragraph, and the parts of a fraction, are closer together than this. */
-const TOUCHING_EM = 0.45;
-/** A label is at most this far from what it names. */
-const LABEL_GAP_EM = 1;
-/** A larger blank divides a question from what may be something else. */
-const PARAGRAPH_GAP_EM = 2.2;
 /** No question has a larger blank inside it. */
 const MAX_INNER_GAP_EM = 9;
 /** The height of a paragraph's first two lines. */
 const OPENING_EM = 2.5;
-/** Unlike options, a passage is closely set, and has several lines about as long as its longest. */
-const MAX_PASSAGE_PITCH_EM = 1.55;
-const MIN_PASSAGE_LINES = 4;
-const FULL_LINE_SHARE = 0.85;
-/** Ink further right of the print than this is the page's edge or the desk. */
-const SIDE_REACH_EM = 2;
-const MIN_CONTINUATION_LINES = 2;
 
 export interface Block extends Box {
   role: FoundFrame['role'];
@@ -33,17 +20,15 @@ export interface Block extends Box {
 /** Divides a column at its numbers. */
 export function blocksByNumbers(pieces: Piece[], marks: Mark[], em: number): Block[] {
   const numbers = marks.filter(({ isNumber }) => isNumber);
+  const otherMarks = marks.filter(({ isNumber }) => !isNumber);
   // What runs past a number is a rule or the page's edge.
   const content = pieces.filter((piece) => !numbers.some((number) => runsPast(piece, number, em)));
   const tops = numbers.map((number) => topOfQuestion(content, number, em));
 
   const questions = numbers.flatMap((number, index): Block[] => {
     const section = between(content, tops[index], tops[index + 1]);
-    const end = endOfQuestion(
-      section,
-      marks.filter(({ top }) => top > number.top),
-      em,
-    );
+    const laterMarks = between(otherMarks, number.top, tops[index + 1]);
+    const end = endOfQuestion(section, laterMarks, em);
     const question = questionIn(between(section, 0, end), number, em);
     const passages = unnumberedBlocks(between(section, end), em).filter(
       ({ role }) => role === 'passage',
@@ -66,16 +51,12 @@ export function blocksByGaps(pieces: Piece[], em: number): Block[] {
     .map((question) => ({ ...boxOfPrint(question, em), role: 'question' }));
 }
 
-function between(pieces: Piece[], top = 0, bottom = Infinity): Piece[] {
-  return pieces.filter((piece) => centerOf(piece).y >= top && centerOf(piece).y < bottom);
+function between<Item extends Box>(boxes: Item[], top = 0, bottom = Infinity): Item[] {
+  return boxes.filter((box) => centerOf(box).y >= top && centerOf(box).y < bottom);
 }
 
 function runsPast(piece: Box, number: Box, em: number): boolean {
   return piece.top < number.top - MAX_RISE_EM * em && piece.bottom > number.bottom;
-}
-
-function paragraphsOf(pieces: Piece[], em: number): Piece[][] {
-  return groupByGaps(pieces, PARAGRAPH_GAP_EM * em);
 }
 
 function topOfQuestion(pieces: Piece[], number: Box, em: number): number {
@@ -86,10 +67,9 @@ function topOfQuestion(pieces: Piece[], number: Box, em: number): number {
   return Math.min(middle - FIRST_LINE_RISE_EM * em, boxAround(beside).top);
 }
 
-/** A page's heading or footer is too short to make one. */
 function unnumberedBlocks(pieces: Piece[], em: number): Block[] {
   return paragraphsOf(pieces, em)
-    .filter((paragraph) => paragraph.filter(isText).length >= MIN_CONTINUATION_LINES)
+    .filter((paragraph) => hasSeveralLines(paragraph, em))
     .map((paragraph) => ({
       ...boxOfPrint(paragraph, em),
       role: isPassage(paragraph, em) ? 'passage' : 'continuation',
@@ -98,13 +78,14 @@ function unnumberedBlocks(pieces: Piece[], em: number): Block[] {
 
 /** Where a passage, the page's footer or a question that the photo cuts off begins, if one does. */
 function endOfQuestion(section: Piece[], laterMarks: Box[], em: number): number {
-  const parts = groupByGaps(section.filter(isPrinted), LABEL_GAP_EM * em);
-  for (const [index, part] of parts.entries()) {
-    const { top } = boxAround(part);
-    const rest = parts.slice(index).flat();
-    const startsAtMark = laterMarks.some((mark) => Math.abs(mark.top - top) <= LABEL_GAP_EM * em);
-    const isOther = isPassage(rest, em) || rest.filter(isText).length < MIN_CONTINUATION_LINES;
-    if (index > 0 && startsAtMark && isOther) return top - TOUCHING_EM * em;
+  const printed = section.filter(isPrinted);
+  for (const mark of laterMarks) {
+    const end = mark.top - TOUCHING_EM * em;
+    const isAfterBlank = !printed.some(
+      ({ top, bottom }) => top < end && bottom > end - TOUCHING_EM * em,
+    );
+    const rest = between(printed, end);
+    if (isAfterBlank && (isPassage(rest, em) || !hasSeveralLines(rest, em))) return end;
   }
   const last = paragraphsOf(section, em).slice(1).at(-1);
   return last && isPassage(last, em) ? boxAround(last).top : Infinity;
@@ -119,30 +100,4 @@ function questionIn(section: Piece[], number: Box, em: number): Piece[] {
     if (isPart && gap <= MAX_INNER_GAP_EM * em) question.push(...paragraph);
   }
   return question;
-}
-
-function isPassage(pieces: Piece[], em: number): boolean {
-  // The tails of one row may reach into the next.
-  const rows = groupByGaps(pieces.filter(isPrinted), -TOUCHING_EM * em);
-  const widths = rows.map((row) => sumOf(row.map(widthOf)));
-  const full = widths.filter((width) => width >= FULL_LINE_SHARE * Math.max(...widths));
-  const pitch = heightOf(boxAround(rows.flat())) / rows.length;
-  return full.length >= MIN_PASSAGE_LINES && pitch <= MAX_PASSAGE_PITCH_EM * em;
-}
-
-/** The box around the print and any ink level with it, so that working under it is left out. */
-function boxOfPrint(pieces: Piece[], em: number): Box {
-  const parts = groupByGaps(pieces.filter(isPrinted), LABEL_GAP_EM * em);
-  // A label or two alone at the end is the page's number or footer.
-  const end = parts.findLastIndex(
-    (part) => part.length > 2 || part.some(({ kind }) => kind !== 'label'),
-  );
-  const print = boxAround(parts.slice(0, Math.max(end, 0) + 1).flat());
-  return boxAround(
-    pieces.filter(
-      (piece) =>
-        centerOf(piece).y < print.bottom + TOUCHING_EM * em &&
-        piece.left < print.right + SIDE_REACH_EM * em,
-    ),
-  );
 }

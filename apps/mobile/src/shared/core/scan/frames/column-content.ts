@@ -12,7 +12,8 @@ const MIN_SIGN_SIZE_EM = 0.4;
 const MAX_SIGN_HEIGHT_EM = 3.4;
 /** Whatever reaches this far beyond a column runs across the page, as a heading's rule does. */
 const MAX_OVERRUN_EM = 3;
-const MAX_TEXT_INDENT_EM = 2;
+/** A circle around an option's letter may take in the start of its text. */
+const MAX_TEXT_INDENT_EM = 3.5;
 
 /**
  * A `sentence` and `text` are printed lines that start near the margin, long and short. A `label`

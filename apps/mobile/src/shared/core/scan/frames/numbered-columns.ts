@@ -57,7 +57,7 @@ function withNumbers(print: Print, column: Column): Margin & Numbering {
   const { lines, em } = print;
   const numbered = (margin: Margin): Margin & Numbering => ({
     ...margin,
-    ...findNumbering(print, margin),
+    ...findNumbering(print, margin.edge),
   });
   const neighbors = [-1, 1].flatMap((side) => {
     const nearby = lines.filter((line) => {

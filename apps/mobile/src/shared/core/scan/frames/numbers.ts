@@ -2,9 +2,9 @@
 import { sumOf } from '../../lists';
 import { boxAround, centerOf, groupByGaps, heightOf, widthOf, type Box } from '../print/box';
 import type { Print } from '../print/find-print';
-import { indentOf, type Margin } from '../print/margins';
-import type { TextLine } from '../print/text-lines';
-import { stepsBetween, trendAt } from '../statistics';
+import { indentOf, startsAt } from '../print/margins';
+import { afterNumber, type TextLine } from '../print/text-lines';
+import { stepsBetween, trendAt, type Trend } from '../statistics';
 
 /** Strips of this width are tried, with their left edge from the least to the most hang. */
 const STRIP_WIDTH_EM = 0.7;
@@ -18,12 +18,15 @@ const NEAR_BEST_SHARE = 0.93;
 const MARK_GAP_EM = 0.9;
 const MIN_MARK_HEIGHT_EM = 0.5;
 /** A number, with a circle around it or a tick under it. */
-const MAX_NUMBER_SIZE_EM = 5;
+const MAX_NUMBER_HEIGHT_EM = 5;
+const MAX_NUMBER_WIDTH_EM = 2.8;
 /** In square em. A "1" has a little more ink than the least, and a bold "20" has the most. */
 const MIN_MARK_AREA = 0.06;
 const MAX_MARK_AREA = 0.25;
 /** A line that starts in the strip and has no space this wide before the margin has no number. */
 const NUMBER_SPACE_EM = 0.35;
+/** Words fill this share of their mark's height. A circle, which may join a number to its text, is taller. */
+const MIN_WORDS_SHARE = 0.7;
 /** The shortest question is a line of text and a line of options. */
 const MIN_QUESTION_HEIGHT_EM = 3;
 const MIN_QUESTION_TEXT_EM = 5;
@@ -44,77 +47,94 @@ export interface Numbering {
   score: number;
 }
 
-/** The strip beside a margin that holds the most numbers. */
-export function findNumbering(print: Print, margin: Margin): Numbering {
-  const { blobs, em } = print;
-  const isBeside = (box: Box): boolean => {
-    const indent = indentOf(box, margin.edge);
-    return (
-      indent < (STRIP_WIDTH_EM - MIN_HANG_EM) * em && indent + widthOf(box) > -MAX_HANG_EM * em
-    );
-  };
-  const runs = blobs
-    .filter(isBeside)
-    .flatMap((blob) => blob.runs)
-    .filter(isBeside);
-  const bannerRuns = runs.filter((run) => widthOf(run) > MAX_NUMBER_SIZE_EM * em);
-  const flushLines = print.lines.filter((line) => isBeside(line) && crosses(line, margin, em));
+/** What lies along a margin. */
+interface Beside {
+  /** The ink in any of the strips. */
+  runs: Box[];
+  /** Lines of words that start in a strip. */
+  flushLines: Box[];
+  /** Lines that start at the margin. */
+  text: Box[];
+}
 
-  const numberings = stepsBetween(MIN_HANG_EM * em, MAX_HANG_EM * em, HANG_STEP_EM * em).map(
-    (hang) => {
-      const found = marksInStrip(runs, margin, hang, em);
-      const marks = found.map((mark, index) => ({
+/** The strip beside a margin that holds the most numbers. */
+export function findNumbering(print: Print, edge: Trend): Numbering {
+  const { em } = print;
+  const beside = findBeside(print, edge);
+  const hangs = stepsBetween(MIN_HANG_EM * em, MAX_HANG_EM * em, HANG_STEP_EM * em);
+
+  const numberings = hangs.map((hang) => {
+    const found = inkInStrip(beside.runs, edge, hang, em);
+    const marks = found.map((mark, index) => {
+      const room = { ...mark, bottom: found[index + 1]?.top ?? Infinity };
+      return {
         ...mark,
-        isNumber:
-          mark.isNumber &&
-          bannerRuns.filter((run) => spans(mark, run.top)).length < MIN_MARK_HEIGHT_EM * em &&
-          !flushLines.some((line) => spans(mark, centerOf(line).y)) &&
-          opensText(mark, found[index + 1]?.top ?? Infinity, margin, em),
-      }));
-      const areas = marks
-        .filter(({ isNumber }) => isNumber)
-        .map(({ area }) => Math.min(area, MAX_MARK_AREA));
-      return { hang, marks, score: sumOf(areas) };
-    },
-  );
+        isNumber: standsAlone(mark, beside, em) && holdsQuestion(room, beside, em),
+      };
+    });
+    const numbers = marks.filter(({ isNumber }) => isNumber);
+    return { hang, marks, score: sumOf(numbers.map(({ area }) => Math.min(area, MAX_MARK_AREA))) };
+  });
   const bestScore = Math.max(...numberings.map(({ score }) => score));
   const leftmost = numberings.findLast(({ score }) => score > NEAR_BEST_SHARE * bestScore);
   return leftmost ?? { hang: 0, marks: [], score: 0 };
 }
 
-function marksInStrip(runs: Box[], { edge }: Margin, hang: number, em: number): Mark[] {
-  const inStrip = runs.flatMap(({ top, bottom, ...run }) => {
-    const start = trendAt(edge, top) - hang;
+function findBeside({ blobs, lines, em }: Print, edge: Trend): Beside {
+  function isInStrips(box: Box): boolean {
+    const indent = indentOf(box, edge) / em;
+    return indent < STRIP_WIDTH_EM - MIN_HANG_EM && indent + widthOf(box) / em > -MAX_HANG_EM;
+  }
+  const hanging = lines.filter(isInStrips);
+  const numbered = hanging.flatMap((line) => afterNumber(line, em) ?? []);
+  return {
+    runs: blobs.filter(isInStrips).flatMap(({ runs }) => runs.filter(isInStrips)),
+    flushLines: hanging.filter((line) => startsWithWord(line, edge, em)),
+    text: [...lines, ...numbered].filter((line) => startsAt(line, edge, em)),
+  };
+}
+
+function inkInStrip(runs: Box[], edge: Trend, hang: number, em: number): Omit<Mark, 'isNumber'>[] {
+  const inStrip = runs.flatMap((run) => {
+    const start = trendAt(edge, run.top) - hang;
     const left = Math.max(run.left, start);
     const right = Math.min(run.right, start + STRIP_WIDTH_EM * em);
-    return left < right ? [{ left, top, right, bottom }] : [];
+    return left < right ? [{ left, top: run.top, right, bottom: run.bottom }] : [];
   });
   return groupByGaps(inStrip, MARK_GAP_EM * em)
-    .map((group) => {
-      const box = boxAround(group);
-      const isNumber = heightOf(box) <= MAX_NUMBER_SIZE_EM * em;
-      return { ...box, isNumber, area: sumOf(group.map(widthOf)) / em ** 2 };
-    })
+    .map((group) => ({ ...boxAround(group), area: sumOf(group.map(widthOf)) / em ** 2 }))
     .filter((mark) => mark.area >= MIN_MARK_AREA && heightOf(mark) >= MIN_MARK_HEIGHT_EM * em);
 }
 
-/** Whether a line runs on across the margin, as a heading or a passage does. */
-function crosses(line: TextLine, { edge }: Margin, em: number): boolean {
+/** Whether what hangs left of the margin is a word, as in a heading or a passage. */
+function startsWithWord({ blobs }: TextLine, edge: Trend, em: number): boolean {
   const space = NUMBER_SPACE_EM * em;
-  const hanging = line.blobs.filter((blob) => indentOf(blob, edge) < -space);
-  const next = line.blobs[hanging.length];
-  return next !== undefined && next.left - boxAround(hanging).right < space;
+  const hanging = blobs.filter((blob) => indentOf(blob, edge) < -space);
+  const start = boxAround(hanging);
+  const gap = (blobs[hanging.length]?.left ?? Infinity) - start.right;
+  return gap < space || widthOf(start) > MAX_NUMBER_WIDTH_EM * em;
 }
 
 function spans({ top, bottom }: Box, y: number): boolean {
   return y >= top && y <= bottom;
 }
 
-function opensText(mark: Box, nextTop: number, { lines }: Margin, em: number): boolean {
-  const room = { ...mark, bottom: nextTop };
-  const text = lines.filter((line) => spans(room, line.bottom));
+/** Whether a mark is no part of a word, a rule or a heading's banner. */
+function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boolean {
+  const words = flushLines.filter((line) => spans(mark, centerOf(line).y));
+  const longRuns = runs.filter(
+    (run) => spans(mark, run.top) && widthOf(run) > MAX_NUMBER_WIDTH_EM * em,
+  );
   return (
-    heightOf(room) >= MIN_QUESTION_HEIGHT_EM * em &&
-    sumOf(text.map(widthOf)) >= MIN_QUESTION_TEXT_EM * em
+    heightOf(mark) <= MAX_NUMBER_HEIGHT_EM * em &&
+    longRuns.length < MIN_MARK_HEIGHT_EM * em &&
+    heightOf(boxAround(words)) < MIN_WORDS_SHARE * heightOf(mark)
+  );
+}
+
+function holdsQuestion(room: Box, { text }: Beside, em: number): boolean {
+  const widths = text.filter((line) => spans(room, line.bottom)).map(widthOf);
+  return (
+    heightOf(room) >= MIN_QUESTION_HEIGHT_EM * em && sumOf(widths) >= MIN_QUESTION_TEXT_EM * em
   );
 }

@@ -2,12 +2,15 @@ import { sumOf } from '../../lists';
 import { colorSpreadAt } from '../pixels';
 import { median } from '../statistics';
 import { strokeOffsets, type Ink } from './blobs';
-import { centerOf, widthOf } from './box';
+import { centerOf, heightOf, widthOf } from './box';
 import { ascentOfLine, sentencesOf, type Print } from './find-print';
 import type { TextLine } from './text-lines';
 
 /** Brackets and accents reach this far above the baseline. Handwriting is larger. */
 const MAX_PRINT_ASCENT_EM = 0.98;
+/** A line with this many small letters is print, even if a circle has joined some others. */
+const MIN_SMALL_LETTERS = 4;
+const SMALL_LETTER_SHARE = 0.75;
 /** Pen is more colourful than the page's print by over this many levels. */
 const MAX_EXTRA_COLOR = 50;
 /** Lines whose middles are this close in height are in one row. */
@@ -17,6 +20,9 @@ const MIN_ROW_WIDTH_EM = 1.5;
 const MIN_PRINTED_SHARE = 0.6;
 
 export function isLargerThanPrint(print: Print, line: TextLine): boolean {
+  const letters = line.blobs.filter((blob) => heightOf(blob) <= MAX_PRINT_ASCENT_EM * print.em);
+  if (letters.length >= Math.max(MIN_SMALL_LETTERS, SMALL_LETTER_SHARE * line.blobs.length))
+    return false;
   return ascentOfLine(print, line) > MAX_PRINT_ASCENT_EM * print.em;
 }
 

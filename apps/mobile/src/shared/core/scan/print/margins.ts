@@ -43,14 +43,17 @@ export function findMargin(allLines: Box[], em: number, maxLean: number): Margin
   const rough = bestOf(edges, ({ votes, rate }) => votes * (1 - LEAN_PENALTY * Math.abs(rate)));
   if (!rough || rough.votes < MIN_VOTES_EM) return null;
 
-  const aligned = lines.filter(
-    (line) => Math.abs(indentOf(line, rough)) <= MARGIN_TOLERANCE_EM * em,
-  );
   const pull = { base: 0, rate: MAX_VOTE_EM * (MIN_LEAN_SPAN_EM * em) ** 2 };
-  return {
-    edge: fitTrend(aligned.map(startOf), pull),
-    lines: aligned,
-  };
+  function fitNear(edge: Trend): Margin {
+    const aligned = lines.filter((line) => startsAt(line, edge, em));
+    return { edge: fitTrend(aligned.map(startOf), pull), lines: aligned };
+  }
+  // The first fit may bring more lines within reach.
+  return fitNear(fitNear(rough).edge);
+}
+
+export function startsAt(box: Box, edge: Trend, em: number): boolean {
+  return Math.abs(indentOf(box, edge)) <= MARGIN_TOLERANCE_EM * em;
 }
 
 /** How far right of an edge a box starts. */

@@ -20,7 +20,7 @@ import { afterNumber, type TextLine } from './text-lines';
 /** Shorter lines do not show their slope. */
 const MIN_ROW_WIDTH_EM = 7;
 /** The usual error in the height of a line's end, and in the place of its start. */
-const PLACE_ERROR_EM = 0.15;
+const PLACE_ERROR_EM = 0.1;
 /** The fit is repeated without the rows whose slope is further off it than each of these. */
 const SLOPE_TOLERANCES = [0.12, 0.04, 0.02];
 /** If fewer of the rows agree, they are not lines of print. */
