@@ -31,7 +31,7 @@ export async function drawPart(
   const transform = chain(scan.transform, toFractionsOf(frame));
   const scale = size.width / (frame.width * scan.size.width);
   const drawing = workspace.newDrawing(size);
-  drawing.draw(halvedFor(workspace, photo, scale), transform);
+  drawing.draw(halvedFor(workspace, photo, scale), transform, 'Src');
   const original = drawing.snapshot();
   await yieldToScreen();
   if (look === 'original' || !scan.lighting) return { original, cleaned: null };

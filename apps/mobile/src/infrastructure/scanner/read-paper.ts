@@ -10,12 +10,11 @@ import { divide } from './draw-page';
 import { yieldToScreen } from './engine';
 import type { Bitmap, Drawing, Workspace } from './workspace';
 
-const SMALL_COPY_PIXELS = 330 * 440;
-const PAPER_MAP_PIXELS = 210 * 280;
+const PAPER_MAP_PIXELS = 216 * 288;
 /** Enough to tell the lines of a whole page apart. */
 const TEXT_COPY_PIXELS = 720 * 960;
-/** One after another, these shifts reach 3 px to each side, which is more than any stroke of print. */
-const SHIFTS_PX = [1, 2, -3];
+/** One after another, these shifts reach 2 px to each side, which is more than any stroke of print. */
+const SHIFTS_PX = [1, 1, -2];
 /** In a deep shadow, an error of two levels in the map would show as grey. */
 const PAPER_MAP_QUALITY = 0.98;
 
@@ -35,8 +34,8 @@ export async function readPaper(
   const text = workspace.newDrawing(
     turnedSize(shrunkToArea(photo, TEXT_COPY_PIXELS), quarterTurns),
   );
-  text.draw(photo, turn);
-  const small = workspace.copy(text.snapshot(), shrunkToArea(text, SMALL_COPY_PIXELS));
+  text.draw(photo, turn, 'Src');
+  const small = workspace.copy(text.snapshot(), shrunkToArea(text, PAPER_MAP_PIXELS));
   if (isScreenshot(small.read())) return null;
   eraseWriting(small);
   const background = small.snapshot();
@@ -48,9 +47,8 @@ export async function readPaper(
   const print = findPrint(pixels, blackPoint);
   await yieldToScreen();
 
-  const cells = workspace.copy(background, shrunkToArea(background, PAPER_MAP_PIXELS)).read();
-  const map = workspace.newDrawing(turnedSize(cells, quarterTurns));
-  map.draw(workspace.bitmapOf(mapPaper(cells, print)), inverseOf(turn));
+  const map = workspace.newDrawing(turnedSize(small, quarterTurns));
+  map.draw(workspace.bitmapOf(mapPaper(small.read(), print)), inverseOf(turn));
   const paperMap = map.snapshot().toJpegBase64(PAPER_MAP_QUALITY);
   await yieldToScreen();
   return { lighting: { paperMap, blackPoint }, print };

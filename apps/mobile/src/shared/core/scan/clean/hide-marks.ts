@@ -18,6 +18,9 @@ const MIN_PEN_SPREAD = 85;
 /** Beside such a stroke, a pixel is pen if its spread exceeds noise plus a share of its darkness. */
 const COLOR_NOISE_LEVELS = 6;
 const COLOR_PER_DARKNESS = 0.24;
+/** A light colour needs less spread to be told from print. */
+const MIN_TINT_LEVEL = 175;
+const MIN_TINT_SPREAD = 30;
 /** The blurred edge around a stroke. */
 const PEN_EDGE_PX = 3;
 const PENCIL_EDGE_PX = 2;
@@ -43,7 +46,7 @@ function dropColor({ data: colors, ...size }: Pixels): Pixels {
   for (const pixel of marked) {
     const offset = pixel * BYTES_PER_PIXEL;
     const isPen = isNearPen[pixel] === 1 && isColored(colors, offset);
-    setGrey(data, offset, isPen ? WHITE : brightestAt(colors, offset));
+    setGrey(data, offset, isPen || isTint(colors, offset) ? WHITE : brightestAt(colors, offset));
   }
   return { ...size, data };
 }
@@ -61,6 +64,12 @@ function pixelsOtherThanWhite({ buffer }: Uint8Array): number[] {
 function isColored(data: Uint8Array, offset: number): boolean {
   const darkness = WHITE - darkestAt(data, offset);
   return colorSpreadAt(data, offset) > COLOR_NOISE_LEVELS + COLOR_PER_DARKNESS * darkness;
+}
+
+function isTint(data: Uint8Array, offset: number): boolean {
+  return (
+    brightestAt(data, offset) >= MIN_TINT_LEVEL && colorSpreadAt(data, offset) >= MIN_TINT_SPREAD
+  );
 }
 
 /** Whitens runs of ink with their pale edges, and leaves any other ink beside them. */

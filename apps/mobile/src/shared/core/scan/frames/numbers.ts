@@ -121,15 +121,16 @@ function spans({ top, bottom }: Box, y: number): boolean {
 
 /** Whether a mark is no part of a word, a rule or a heading's banner. */
 function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boolean {
-  const words = flushLines.filter((line) => spans(mark, centerOf(line).y));
   const longRuns = runs.filter(
     (run) => spans(mark, run.top) && widthOf(run) > MAX_NUMBER_WIDTH_EM * em,
   );
-  return (
-    heightOf(mark) <= MAX_NUMBER_HEIGHT_EM * em &&
-    longRuns.length < MIN_MARK_HEIGHT_EM * em &&
-    heightOf(boxAround(words)) < MIN_WORDS_SHARE * heightOf(mark)
-  );
+  const isBanner = longRuns.length >= MIN_MARK_HEIGHT_EM * em;
+  if (isBanner || heightOf(mark) > MAX_NUMBER_HEIGHT_EM * em) return false;
+
+  const words = flushLines.filter((line) => spans(mark, centerOf(line).y));
+  const isCircled =
+    longRuns.length === 0 && heightOf(boxAround(words)) < MIN_WORDS_SHARE * heightOf(mark);
+  return words.length === 0 || isCircled;
 }
 
 function holdsQuestion(room: Box, { text }: Beside, em: number): boolean {

@@ -1,5 +1,8 @@
-import { BYTES_PER_PIXEL, GREEN, WHITE, type Pixels } from '../pixels';
+import { BYTES_PER_PIXEL, GREEN, type Pixels } from '../pixels';
 import { boxAround, type Box } from './box';
+
+/** An imported constant is looked up at each use, which is slow in a loop over every pixel. */
+const STEP = BYTES_PER_PIXEL;
 
 /** A picture with white paper, in which every pixel under `level` is ink. */
 export interface Ink extends Pixels {
@@ -42,10 +45,11 @@ export function countInk(
   left: number,
   right: number,
 ): number {
-  const end = Math.min(Math.round(right), width);
+  const start = (y * width + Math.round(left)) * STEP + GREEN;
+  const end = (y * width + Math.round(right)) * STEP;
   let count = 0;
-  for (let x = Math.max(Math.round(left), 0); x < end; x += 1) {
-    if ((data[(y * width + x) * BYTES_PER_PIXEL + GREEN] ?? WHITE) < level) count += 1;
+  for (let offset = start; offset < end; offset += STEP) {
+    if ((data[offset] ?? 0) < level) count += 1;
   }
   return count;
 }
@@ -61,15 +65,13 @@ export function strokeOffsets({ width }: Ink, blobs: InkBlob[]): number[] {
 
 function runsInRow({ data, width, level }: Ink, y: number): Run[] {
   const runs: Run[] = [];
-  // An imported constant is looked up at each use, which is slow in a loop over every pixel.
-  const step = BYTES_PER_PIXEL;
-  const start = y * width * step + GREEN;
-  const end = start + width * step;
-  for (let offset = start; offset < end; offset += step) {
+  const start = y * width * STEP + GREEN;
+  const end = start + width * STEP;
+  for (let offset = start; offset < end; offset += STEP) {
     if ((data[offset] ?? 0) >= level) continue;
-    const left = (offset - start) / step;
-    while (offset < end && (data[offset] ?? 0) < level) offset += step;
-    runs.push({ left, top: y, right: (offset - start) / step, bottom: y + 1, parent: null });
+    const left = (offset - start) / STEP;
+    while (offset < end && (data[offset] ?? 0) < level) offset += STEP;
+    runs.push({ left, top: y, right: (offset - start) / STEP, bottom: y + 1, parent: null });
   }
   return runs;
 }

@@ -13,6 +13,8 @@ const MIN_SMALL_LETTERS = 4;
 const SMALL_LETTER_SHARE = 0.75;
 /** Pen is more colourful than the page's print by over this many levels. */
 const MAX_EXTRA_COLOR = 50;
+/** A few letters show a line's colour. The last are taken, since circles touch the first. */
+const COLOR_SAMPLE_BLOBS = 5;
 /** Lines whose middles are this close in height are in one row. */
 const ROW_TOLERANCE_EM = 0.6;
 /** The shortest printed row is an option of one digit. */
@@ -46,5 +48,9 @@ export function printedLines(print: Print, lines: TextLine[]): TextLine[] {
 }
 
 function colorOf(ink: Ink, { blobs }: TextLine): number {
-  return median(strokeOffsets(ink, blobs).map((offset) => colorSpreadAt(ink.data, offset)));
+  return median(
+    strokeOffsets(ink, blobs.slice(-COLOR_SAMPLE_BLOBS)).map((offset) =>
+      colorSpreadAt(ink.data, offset),
+    ),
+  );
 }
