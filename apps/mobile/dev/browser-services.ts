@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { network } from '@/infrastructure/device/account/network';
 import { camera } from '@/infrastructure/device/photos/camera';
 import { convertPhoto } from '@/infrastructure/device/photos/convert-photo';
-import { createPhotoProcessor } from '@/infrastructure/device/photos/photo-processor';
 import { screenshots } from '@/infrastructure/device/photos/screenshots';
 import { documentPicker } from '@/infrastructure/device/storage/document-picker';
 import { createErrorLog } from '@/infrastructure/device/system/error-log';
@@ -43,7 +42,6 @@ export async function createServices(): Promise<HostServices> {
     files,
     camera,
     photoPicker,
-    photoProcessor: createPhotoProcessor(files),
     scanner: createScanner({
       graphics,
       cache: photoCache,

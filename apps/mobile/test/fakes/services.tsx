@@ -6,7 +6,7 @@ import { createFaults } from './faults';
 import { createFakeFiles } from './files';
 import { createFakeNotifications } from './notifications';
 import { createFakeOnlineServices } from './online-services';
-import { createFakePhotoPicker, createFakePhotoProcessor, pictureBytes } from './photos';
+import { createFakePhotoPicker, pictureBytes } from './photos';
 import { createFakeScanner } from './scanner';
 import { createFakeDatabaseFile, openSqlite } from './sqlite';
 
@@ -46,7 +46,6 @@ export async function createFakeServices({ now = NOW, language = 'en' } = {}) {
     files,
     camera: createFakeCamera(files),
     photoPicker: createFakePhotoPicker(files),
-    photoProcessor: createFakePhotoProcessor(files),
     scanner: createFakeScanner(files),
     screenshots: {
       ofDrawing: jest.fn(async () => btoa('ink')),

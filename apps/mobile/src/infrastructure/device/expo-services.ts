@@ -8,7 +8,6 @@ import { convertPhoto } from './photos/convert-photo';
 import { gallery } from './photos/gallery';
 import { photoCache } from './photos/photo-cache';
 import { photoPicker } from './photos/photo-picker';
-import { createPhotoProcessor } from './photos/photo-processor';
 import { screenshots } from './photos/screenshots';
 import { documentPicker } from './storage/document-picker';
 import { files } from './storage/files';
@@ -32,7 +31,6 @@ export const expoServices = {
   files,
   camera,
   photoPicker,
-  photoProcessor: createPhotoProcessor(files),
   scanner: createScanner({ graphics, cache: photoCache, convertPhoto, errorLog }),
   screenshots,
   printer,

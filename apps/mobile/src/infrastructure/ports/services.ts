@@ -10,7 +10,7 @@ import type { Files } from './files';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewerProps, Printer } from './pdf';
-import type { PhotoPicker, PhotoProcessor } from './photos';
+import type { PhotoPicker } from './photos';
 import type { Scanner } from './scanner';
 import type { Screenshots } from './screenshots';
 import type { DocumentPicker, Gallery, Sharing } from './sharing';
@@ -37,7 +37,6 @@ export interface Services extends OnlineServices {
   files: Files;
   camera: Camera;
   photoPicker: PhotoPicker;
-  photoProcessor: PhotoProcessor;
   scanner: Scanner;
   screenshots: Screenshots;
   printer: Printer;
