@@ -97,7 +97,8 @@ function lampWithShadow({ x, y }) {
 }
 
 /** `tilt` leads from fractions of the page to fractions of the photo. */
-export function photograph(page, tilt, { width, height } = page) {
+export function photograph(page, tilt, { size = page, lightAt = lampWithShadow } = {}) {
+  const { width, height } = size;
   const photo = aPage(width, height);
   const toPage = inverseOf(tilt);
   for (let pixel = 0; pixel < width * height; pixel += 1) {
@@ -108,7 +109,7 @@ export function photograph(page, tilt, { width, height } = page) {
     const { x, y } = transformPoint(toPage, place);
     const color = x < 0 || y < 0 || x >= 1 || y >= 1 ? WHITE : colorAt(page, x * width, y * height);
     const grain = (pixel ** 2 % 7) - 3;
-    lampWithShadow(place).forEach((share, channel) => {
+    lightAt(place).forEach((share, channel) => {
       photo.data[pixel * 4 + channel] = color[channel] * share + grain;
     });
   }

@@ -6,7 +6,7 @@ import { scanAsTaken } from '@/shared/core/scan/page-scan';
 import { shrunkBy } from '@/shared/core/scan/pixels';
 import { layOutStack, type PagePart } from '@/shared/core/scan/stack-layout';
 import { logAs } from '../ports/error-log';
-import type { ScannedPicture, Scanner } from '../ports/scanner';
+import type { ScannedPicture, Scanner, ScanOptions } from '../ports/scanner';
 import { drawPart, inLook } from './draw-page';
 import type { Engine } from './engine';
 import { flatten } from './flatten';
@@ -18,6 +18,11 @@ import { withWorkspace, type Bitmap, type Workspace } from './workspace';
 
 const IN_PLACE = { quarterTurns: 0, shouldStraighten: false };
 const AS_QUESTION = { quarterTurns: 0, shouldStraighten: true, content: 'question' } as const;
+
+/** A solution is all marks, so hiding them would leave nothing. */
+function lookFor({ look, content }: Pick<ScanOptions, 'look' | 'content'>): Look {
+  return content === 'solution' && look === 'noMarks' ? 'clean' : look;
+}
 
 export function createScanner(engine: Engine): Scanner {
   const { graphics, errorLog } = engine;
@@ -50,7 +55,7 @@ export function createScanner(engine: Engine): Scanner {
           (await scanPage(workspace, photo, options).catch(logAs(errorLog, 'scan photo'))) ??
           (await drawPage(workspace, photo, scanAsTaken(photo, options.quarterTurns)));
         const { textHeight } = layOutStack([{ scan: page.scan, frame: WHOLE_PHOTO }]);
-        const preview = await saveLook(save, inLook(workspace, page, options.look), textHeight);
+        const preview = await saveLook(save, inLook(workspace, page, lookFor(options)), textHeight);
         return { scan: page.scan, preview };
       }),
 
@@ -76,7 +81,11 @@ export function createScanner(engine: Engine): Scanner {
           logAs(errorLog, 'clean photo'),
         );
         if (!scan) return null;
-        const { shown } = inLook(workspace, await drawPage(workspace, photo, scan), look);
+        const { shown } = inLook(
+          workspace,
+          await drawPage(workspace, photo, scan),
+          lookFor({ look, content }),
+        );
         return shown && save(shown);
       }),
 

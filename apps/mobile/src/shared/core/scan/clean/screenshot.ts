@@ -38,7 +38,7 @@ function hasFlatBackground({ data }: Pixels): boolean {
 }
 
 /** Writing covers less than its background does, so a strip's mean lies nearer the background. */
-export function isLightOnDark({ data, width, height }: Pixels): boolean {
+function isLightOnDark({ data, width, height }: Pixels): boolean {
   const columns = stepsBetween(0, STRIP_PX - 1, 1);
   let writtenCount = 0;
   let darkCount = 0;

@@ -1,7 +1,7 @@
 /** Booklets hang each question's number to the left of the margin of its text. */
 import { sumOf } from '../../lists';
 import { boxAround, centerOf, groupByGaps, heightOf, widthOf, type Box } from '../print/box';
-import type { Print } from '../print/find-print';
+import { isSentence, type Print } from '../print/find-print';
 import { indentOf, startsAt } from '../print/margins';
 import { afterNumber, type TextLine } from '../print/text-lines';
 import { stepsBetween, trendAt, type Trend } from '../statistics';
@@ -25,8 +25,7 @@ const MIN_MARK_AREA = 0.06;
 const MAX_MARK_AREA = 0.25;
 /** A line that starts in the strip and has no space this wide before the margin has no number. */
 const NUMBER_SPACE_EM = 0.35;
-/** Words fill this share of their mark's height. A circle, which may join a number to its text, is taller. */
-const MIN_WORDS_SHARE = 0.7;
+const MIN_CIRCLE_HEIGHT_EM = 1.4;
 /** The shortest question is a line of text and a line of options. */
 const MIN_QUESTION_HEIGHT_EM = 3;
 const MIN_QUESTION_TEXT_EM = 5;
@@ -128,9 +127,9 @@ function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boole
   if (isBanner || heightOf(mark) > MAX_NUMBER_HEIGHT_EM * em) return false;
 
   const words = flushLines.filter((line) => spans(mark, centerOf(line).y));
-  const isCircled =
-    longRuns.length === 0 && heightOf(boxAround(words)) < MIN_WORDS_SHARE * heightOf(mark);
-  return words.length === 0 || isCircled;
+  const isCircled = longRuns.length === 0 && heightOf(mark) >= MIN_CIRCLE_HEIGHT_EM * em;
+  // A circle may join a number to its first line, which then seems to start with a word.
+  return isCircled ? words.filter((line) => isSentence(line, em)).length <= 1 : words.length === 0;
 }
 
 function holdsQuestion(room: Box, { text }: Beside, em: number): boolean {

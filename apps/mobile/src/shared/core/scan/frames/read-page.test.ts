@@ -1,0 +1,167 @@
+import {
+  aBox,
+  aPage,
+  circle,
+  EM,
+  outline,
+  paint,
+  PENCIL,
+  RED_PEN,
+  writeLine,
+  writeLines,
+  writeOptions,
+  writeQuestion,
+} from '@test/support/pages';
+import { regionOn } from '../../canvas/geometry';
+import { scanAsTaken } from '../page-scan';
+import { boxAround } from '../print/box';
+import { readPage } from './read-page';
+
+const MARGIN = 80;
+const WIDTH = 20 * EM;
+
+const aColumn = () => aPage(460, 520);
+const read = (page) => readPage(scanAsTaken(page, 0), page);
+const rolesOf = (page) => read(page).frames.map(({ role }) => role);
+
+/** For each frame, the index of the box that it holds with at most `slack` to spare, or -1. */
+function framed(page, boxes, slack = EM) {
+  return read(page).frames.map(({ region }) => {
+    const { x, y, width, height } = regionOn(page, region);
+    return boxes.findIndex(({ left, top, right, bottom }) =>
+      [left - x, top - y, x + width - right, y + height - bottom].every(
+        (spare) => spare >= 0 && spare <= slack,
+      ),
+    );
+  });
+}
+
+test('frames run down the left column before the right', () => {
+  const page = aPage(820, 360);
+  const questions = [MARGIN, 460].flatMap((left) =>
+    [40, 200].map((top) => writeQuestion(page, left, top)),
+  );
+
+  expect(framed(page, questions)).toEqual([0, 1, 2, 3]);
+});
+
+test.each([
+  ['large pencil', { em: 1.7 * EM, color: PENCIL }],
+  ['small red pen', { color: RED_PEN }],
+])('a frame ends above working in %s', (_, hand) => {
+  const page = aColumn();
+  const question = writeQuestion(page, MARGIN, 40);
+  writeLine(page, MARGIN, question.bottom + EM, 7 * EM, hand);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('a question may open with a figure', () => {
+  const page = aColumn();
+  const question = boxAround([
+    writeLine(page, MARGIN - 2.2 * EM, 40, EM),
+    outline(page, aBox(160, 40, 120, 120)),
+    writeLines(page, MARGIN, 180, WIDTH, 3),
+  ]);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('a circled number still starts a question', () => {
+  const page = aColumn();
+  const questions = [40, 200].map((top) => writeQuestion(page, MARGIN, top));
+  circle(page, MARGIN - 1.6 * EM, 205, 1.3 * EM, RED_PEN);
+
+  expect(framed(page, questions, 2 * EM)).toEqual([0, 1]);
+});
+
+test('a circled option starts none', () => {
+  const page = aColumn();
+  const questions = [40, 200].map((top) => writeQuestion(page, MARGIN, top));
+  circle(page, MARGIN + 0.4 * EM, questions[0].bottom - 0.4 * EM, 1.1 * EM, RED_PEN);
+
+  expect(framed(page, questions, 2 * EM)).toEqual([0, 1]);
+});
+
+test('the page’s heading is in no frame', () => {
+  const page = aColumn();
+  writeLine(page, MARGIN - 2.2 * EM, 20, 12 * EM);
+  paint(page, aBox(MARGIN - 2.2 * EM, 45, 400, 2));
+  const question = writeQuestion(page, MARGIN, 80);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('the page’s footer is in no frame', () => {
+  const page = aColumn();
+  const question = writeQuestion(page, MARGIN, 40);
+  writeLine(page, MARGIN - 2.2 * EM, question.bottom + 2 * EM, 10 * EM);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('a strip of the facing page is in no frame', () => {
+  const page = aPage(660, 200);
+  const question = writeQuestion(page, MARGIN, 40);
+  writeQuestion(page, 520, 40, 9 * EM);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test.each([
+  ['the text', MARGIN],
+  ['the numbers', MARGIN - 2.2 * EM],
+])('a passage that is flush with %s has its own frame', (_, left) => {
+  const page = aColumn();
+  const blocks = [
+    writeLines(page, left, 30, WIDTH, 9),
+    writeQuestion(page, MARGIN, 240),
+    writeQuestion(page, MARGIN, 380),
+  ];
+
+  expect(framed(page, blocks)).toEqual([0, 1, 2]);
+});
+
+test('a passage between two questions is not part of the first', () => {
+  const page = aColumn();
+  writeQuestion(page, MARGIN, 30);
+  writeLines(page, MARGIN, 170, WIDTH, 6);
+  writeQuestion(page, MARGIN, 330);
+
+  expect(rolesOf(page)).toEqual(['question', 'passage', 'question']);
+});
+
+test('options above a column’s first number are a continuation', () => {
+  const page = aColumn();
+  writeLine(page, MARGIN, 30, WIDTH);
+  writeOptions(page, MARGIN, 58, WIDTH);
+  writeQuestion(page, MARGIN, 120);
+
+  expect(rolesOf(page)).toEqual(['continuation', 'question']);
+});
+
+test('questions whose numbers do not hang are told apart by the blank between them', () => {
+  const page = aColumn();
+  const questions = [40, 200].map((top) =>
+    boxAround([
+      writeLines(page, MARGIN, top, WIDTH, 3),
+      writeOptions(page, MARGIN, top + 70, WIDTH),
+    ]),
+  );
+
+  expect(framed(page, questions)).toEqual([0, 1]);
+});
+
+test('a blank page has no frames', () => {
+  expect(read(aColumn()).frames).toEqual([]);
+});
+
+test.each([
+  ['closeUp', 35],
+  ['page', 80],
+])('a picture is a %s if it is %i times as tall as its print', (kind, heightEm) => {
+  const page = aPage(460, heightEm * EM);
+  writeQuestion(page, MARGIN, 40);
+
+  expect(read(page).kind).toBe(kind);
+});
