@@ -1,7 +1,7 @@
 import { sumOf } from '../../lists';
-import { boxAround, widthOf } from '../print/box';
+import { boxAround, centerOf, widthOf, type Box } from '../print/box';
 import { findColumns, type Column } from '../print/columns';
-import type { Print } from '../print/find-print';
+import { isSentence, type Print } from '../print/find-print';
 import { findMargin, indentOf, type Margin } from '../print/margins';
 import { bestOf } from '../statistics';
 import { findNumbering, type Numbering } from './numbers';
@@ -19,6 +19,9 @@ const MIN_VISIBLE_SHARE = 0.8;
 const GUTTER_EM = 2.5;
 /** How far options and figures may reach beyond the text of the last column. */
 const OVERHANG_EM = 5;
+const MIN_OPTIONS_IN_ROW = 4;
+/** No gap in a row of options is more than this many times the first. */
+const MAX_OPTION_GAP_GROWTH = 1.3;
 
 export interface NumberedColumn extends Margin, Numbering {
   /** Whatever starts within this many pixels of the margin belongs to the column. */
@@ -39,9 +42,33 @@ export function findNumberedColumns(print: Print): NumberedColumn[] {
     const next = all[index + 1];
     const reach = next
       ? leftOf(next) - next.hang - GUTTER_EM * em - leftOf(column)
-      : widest + OVERHANG_EM * em;
+      : Math.max(widest + OVERHANG_EM * em, widestRow(print, column));
     return { ...column, reach };
   });
+}
+
+/** Options may spread over a page on which every sentence is short. */
+function widestRow({ lines, em }: Print, margin: Margin): number {
+  const ends = lines
+    .filter((line) => Math.abs(indentOf(line, margin.edge)) < MAX_INDENT_EM * em)
+    .map((first) => (isSentence(first, em) ? first.right : endOfOptions(first, lines, em)));
+  return Math.max(...ends) - leftOf(margin);
+}
+
+/** Options are evenly spaced, so a wider gap leads to something else, such as the facing page. */
+function endOfOptions(first: Box, lines: Box[], em: number): number {
+  const { y } = centerOf(first);
+  const [second, ...rest] = lines.filter(
+    (line) => line.left > first.right && line.top < y && line.bottom > y && !isSentence(line, em),
+  );
+  if (!second) return first.right;
+
+  const maxGap = MAX_OPTION_GAP_GROWTH * (second.left - first.right);
+  const options = [first, second];
+  for (const line of rest) {
+    if (line.left - boxAround(options).right <= maxGap) options.push(line);
+  }
+  return options.length >= MIN_OPTIONS_IN_ROW ? boxAround(options).right : first.right;
 }
 
 function textAt({ lines }: Margin): number {

@@ -67,6 +67,17 @@ test('a question may open with a figure', () => {
   expect(framed(page, [question])).toEqual([0]);
 });
 
+test('options may spread far beyond a short text', () => {
+  const page = aPage(720, 200);
+  const question = boxAround([
+    writeLine(page, MARGIN - 2.2 * EM, 40, EM),
+    writeLines(page, MARGIN, 40, 12 * EM, 2),
+    writeOptions(page, MARGIN, 90, 40 * EM),
+  ]);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
 test('a circled number still starts a question', () => {
   const page = aColumn();
   const questions = [40, 200].map((top) => writeQuestion(page, MARGIN, top));

@@ -18,7 +18,7 @@ export interface TextLine extends Box {
   blobs: InkBlob[];
 }
 
-/** Chains letter-sized blobs from left to right. It follows a tilted line too. */
+/** Chains letter-sized blobs into lines, tilted ones too. The leftmost lines come first. */
 export function findTextLines(blobs: InkBlob[], em: number): TextLine[] {
   const letters = blobs
     .filter((blob) => heightOf(blob) >= MIN_LETTER_HEIGHT_EM * em)
