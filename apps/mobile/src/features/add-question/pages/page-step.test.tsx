@@ -92,3 +92,12 @@ test('an unreadable page can be removed', async () => {
 
   expect(screen.getByText('Page 1 / 1')).toBeOnTheScreen();
 });
+
+test('the camera takes whole pages too', async () => {
+  await renderApp(await anApp(), '/draft');
+  await tap(/^Whole pages/);
+
+  for (const name of ['Camera', 'Take photo', 'Take photo', 'Done (2)']) await tap(name);
+
+  expect(screen.getByText('Page 1 / 2')).toBeOnTheScreen();
+});
