@@ -117,8 +117,11 @@ describe('a worksheet of four questions', () => {
   before(async () => {
     const page = await preview.open();
     await fillInForm(page, sampleQuestionFiles.slice(0, 4));
-    await tap(page, 'C', 3);
-    await page.getByLabel('Correct answer (optional)').nth(1).fill('x<y & ş');
+    await tap(page, 'Question 2, no answer yet');
+    await tap(page, 'Type the answer');
+    await page.getByLabel('Correct answer (optional)').fill('x<y & ş');
+    await tap(page, 'Question 4, no answer yet');
+    await tap(page, 'C');
     await tap(page, 'Save 4 questions');
     for (const name of ['Archive', 'Select', 'Select all', 'Create PDF']) await tap(page, name);
     await page.getByLabel('Title').fill(TITLE);

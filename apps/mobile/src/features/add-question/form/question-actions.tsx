@@ -8,6 +8,7 @@ import { Banner } from '@/shared/components/status/banner';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { SourceSheet } from '../photo/photo-source';
+import { PickStatus } from '../photo/pick-provider';
 import { SolutionSheet } from '../photo/solution-sheet';
 import { AnswerField } from './answer-field';
 import { NoteSheet } from './note-sheet';
@@ -34,6 +35,7 @@ export function QuestionActions({
         title={t('common.solutionPhoto')}
         target={{ slot: 'solution', questionId: question.id }}
       />
+      <PickStatus />
       <Banner message={save.warning} />
       <Banner message={save.error} />
       <AnswerField question={question} />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { InjectedFault } from '@test/fakes/faults';
 import { UNREADABLE } from '@test/fakes/photos';
 import { anApp, renderApp } from '@test/support/app';
 import { storedQuestions } from '@test/support/archive';
@@ -170,6 +171,18 @@ describe('photos', () => {
     await wait(6000);
 
     expect(app.scanner.maxDecodedAtOnce).toBe(1);
+  });
+
+  test('a pick that fails after its first photo says so', async () => {
+    const { copyIn } = app.files;
+    jest
+      .spyOn(app.files, 'copyIn')
+      .mockImplementationOnce(copyIn)
+      .mockRejectedValueOnce(new InjectedFault('Could not copy.'));
+
+    await openForm({}, {});
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not hand over/);
   });
 
   test('a pick past the batch limit is refused', async () => {

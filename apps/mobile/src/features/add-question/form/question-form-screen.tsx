@@ -10,6 +10,7 @@ import { useDraft, useDraftQuestion, useDraftStore } from '../draft/draft-contex
 import { useLabelChoices } from '../labels/use-choices';
 import { PageStep } from '../pages/page-step';
 import { FirstSourceChoice } from '../photo/first-source-choice';
+import { PickProvider } from '../photo/pick-provider';
 import { KeepDraftSheet } from './keep-draft-sheet';
 import { QuestionStep } from './question-step';
 
@@ -20,10 +21,10 @@ export function QuestionFormScreen(): ReactNode {
   useLeaveGuard(useDraft(hasUnsavedWork) && !isNew, t('draft.leaveEdit'));
 
   return (
-    <>
+    <PickProvider>
       <CurrentStep />
       {isNew && <KeepDraftSheet />}
-    </>
+    </PickProvider>
   );
 }
 

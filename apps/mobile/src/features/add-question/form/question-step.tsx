@@ -34,7 +34,9 @@ export function QuestionStep({
   const addSheet = useOverlay();
   const [target, setTarget] = useState(NEW_QUESTIONS);
 
-  useEffect(() => scrollView.current?.scrollTo({ y: 0 }), [question.id]);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0 });
+  }, [question.id]);
 
   // The error takes room from the form, which on a small phone would hide the subjects.
   function keepSubjectsInView(): void {

@@ -30,6 +30,7 @@ import type { SubjectChoices } from '../labels/choices';
 import { SubjectField } from '../labels/subject-field';
 import { PhotoProblemBanner } from '../photo/draft-photo-view';
 import { SourceSheet } from '../photo/photo-source';
+import { PickStatus } from '../photo/pick-provider';
 import { PageListSheet } from './page-list-sheet';
 
 /** One whole page after another, to take the missed questions from. */
@@ -77,6 +78,7 @@ export function PageStep({
       actions={
         <>
           <SourceSheet overlay={addSheet} title={t('pages.add')} target={WHOLE_PAGES} />
+          <PickStatus />
           <Banner message={open.message} />
           <DoubleTapGuard step={pageId} style={styles.buttons}>
             {previousId !== undefined && (

@@ -9,18 +9,19 @@ import { Note, Text } from '@/shared/components/display/text';
 import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
-import { usePhotoSources, WholePagesSwitch } from './photo-source';
+import { WholePagesSwitch } from './photo-source';
+import { PickStatus, usePhotoSources } from './pick-provider';
 
 /** Fills the form while it has no photo. iOS would refuse a sheet while the form slides in. */
 export function FirstSourceChoice(): ReactNode {
   const [target, setTarget] = useState(NEW_QUESTIONS);
-  const { openCamera, openGallery, status } = usePhotoSources(target);
+  const { openCamera, openGallery } = usePhotoSources(target);
   return (
     <DoubleTapGuard style={styles.choices}>
       <SourceCard source="camera" onPress={openCamera} />
       <SourceCard source="gallery" onPress={openGallery} />
       <WholePagesSwitch target={target} onChange={setTarget} />
-      {status}
+      <PickStatus />
     </DoubleTapGuard>
   );
 }

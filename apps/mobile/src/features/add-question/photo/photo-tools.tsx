@@ -35,6 +35,7 @@ export function PhotoTools({ question, photo, page, onReplace }: PhotoToolsProps
   const lookSheet = useOverlay();
   const isNew = store.kind === 'new';
   const hasFailed = photo.status === 'failed';
+  const canReplace = !isNew || (hasFailed && page.role === 'question');
 
   const replace = useAction('replace photo', async () => {
     const count = questionPhotoOf(store, photo)?.covers.length ?? 0;
@@ -84,7 +85,7 @@ export function PhotoTools({ question, photo, page, onReplace }: PhotoToolsProps
             <ToolButton icon="look" caption={t('draft.look')} onPress={lookSheet.open} />
           </>
         )}
-        {(!isNew || hasFailed) && (
+        {canReplace && (
           <ToolButton icon="photo" caption={t('draft.replace')} onPress={replace.run} />
         )}
         {isNew && (
