@@ -90,9 +90,10 @@ export function writeQuestion(page, left, top, width = 20 * EM) {
   ]);
 }
 
-/** A warm lamp, and a hand's shadow over the bottom left corner. */
+/** A warm lamp above the page, and a hand's shadow over the bottom left corner. */
 function lampWithShadow({ x, y }) {
-  const shade = 1 - 0.4 / (1 + Math.exp((x - y + 0.25) * 30));
+  const shadow = 0.4 / (1 + Math.exp((x - y + 0.25) * 30));
+  const shade = (1 - 0.1 * y) * (1 - shadow);
   return [0.8 * shade, 0.7 * shade, 0.55 * shade];
 }
 

@@ -1,7 +1,8 @@
 import { WHOLE_PHOTO, type Size } from '@/shared/core/canvas/geometry';
+import { isMostlyDark } from '@/shared/core/scan/clean/screenshot';
 import { readPage } from '@/shared/core/scan/frames/read-page';
 import { scanAsTaken, straightened, type PageScan } from '@/shared/core/scan/page-scan';
-import { shrunkToArea } from '@/shared/core/scan/pixels';
+import { shrunkToArea, type Pixels } from '@/shared/core/scan/pixels';
 import { findStraightening } from '@/shared/core/scan/print/straighten';
 import { layOutStack } from '@/shared/core/scan/stack-layout';
 import type { ScanOptions } from '../ports/scanner';
@@ -29,11 +30,21 @@ export async function scanPage(
 
   // The preview serves, unless the photo is so long that its print has become too small there.
   const size = shrunkToArea(page.scan.size, MIN_FRAMING_PIXELS);
-  const { original, cleaned } =
+  const copy =
     size.width <= page.original.width ? page : await drawPage(workspace, photo, page.scan, size);
-  const scan = readPage(page.scan, (cleaned ?? workspace.copy(original, original)).read());
+  const scan = readPage(page.scan, readDarkOnLight(workspace, copy));
   await yieldToScreen();
   return { ...page, scan };
+}
+
+/** A dark screenshot is read inverted. */
+function readDarkOnLight(workspace: Workspace, { original, cleaned }: DrawnPart): Pixels {
+  if (cleaned) return cleaned.read();
+  const copy = workspace.copy(original, original);
+  const pixels = copy.read();
+  if (!isMostlyDark(pixels)) return pixels;
+  copy.fill(1, 'Difference');
+  return copy.read();
 }
 
 /** The whole page, at stored size unless another is given. */

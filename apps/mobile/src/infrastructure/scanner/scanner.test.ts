@@ -129,6 +129,15 @@ test('a screenshot keeps its look', async () => {
   expect(preview).toMatchObject({ look: 'original', originalUri: null, width: 400 });
 });
 
+test('a dark screenshot has its text measured', async () => {
+  const screen = aPage(200, 100, [20, 20, 30]);
+  writeLines(screen, 20, 20, 160, 3, { color: [240, 240, 240] });
+
+  const { scan } = await scanner.scan(await real.addPhoto(screen), AS_QUESTION);
+
+  expect(Math.abs(scan.textHeight - EM)).toBeLessThan(EM / 10);
+});
+
 test('transparency becomes white', async () => {
   const { preview } = await scanner.scan(await addClearPng(), AS_QUESTION);
 

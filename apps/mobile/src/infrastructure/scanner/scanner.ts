@@ -81,11 +81,8 @@ export function createScanner(engine: Engine): Scanner {
           logAs(errorLog, 'clean photo'),
         );
         if (!scan) return null;
-        const { shown } = inLook(
-          workspace,
-          await drawPage(workspace, photo, scan),
-          lookFor({ look, content }),
-        );
+        const page = await drawPage(workspace, photo, scan);
+        const { shown } = inLook(workspace, page, lookFor({ look, content }));
         return shown && save(shown);
       }),
 

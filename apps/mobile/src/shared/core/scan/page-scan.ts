@@ -33,7 +33,7 @@ const lightingSchema = z.object({
   blackPoint: z.number(),
 });
 
-/** Plain JSON of about 10 KB, for a draft to store. */
+/** Plain JSON of about 20 KB, for a draft to store. */
 export const pageScanSchema = z.object({
   /** A `closeUp` is any photo that is not a whole page of print. */
   kind: z.enum(['page', 'closeUp', 'screenshot']),

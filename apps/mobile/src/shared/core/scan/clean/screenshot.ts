@@ -1,8 +1,9 @@
-import { BYTES_PER_PIXEL, darkestAt, GREEN, type Pixels } from '../pixels';
-import { mean, stepsBetween } from '../statistics';
+import { BYTES_PER_PIXEL, darkestAt, GREEN, WHITE, type Pixels } from '../pixels';
+import { mean, median, stepsBetween } from '../statistics';
 
 /** Every nth pixel is counted. A prime does not fall in step with the rows. */
 const SAMPLE_STEP = 13;
+const DARKNESS_SAMPLE_STEP = 499;
 /** A screen has one exact colour on this share of it. Lit paper never has. */
 const MIN_BACKGROUND_SHARE = 0.6;
 /** Less is enough if that colour is almost white, as a photo of paper seldom is. */
@@ -18,6 +19,11 @@ const MIN_DARK_STRIP_SHARE = 0.7;
 /** Whether a small copy shows a screen or a blackboard, which cleaning would spoil. */
 export function isScreenshot(pixels: Pixels): boolean {
   return hasFlatBackground(pixels) || isLightOnDark(pixels);
+}
+
+export function isMostlyDark({ data }: Pixels): boolean {
+  const offsets = stepsBetween(GREEN, data.length - 1, DARKNESS_SAMPLE_STEP * BYTES_PER_PIXEL);
+  return median(offsets.map((offset) => data[offset] ?? 0)) < WHITE / 2;
 }
 
 function hasFlatBackground({ data }: Pixels): boolean {
