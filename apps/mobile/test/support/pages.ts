@@ -108,7 +108,8 @@ export function photograph(page, tilt, { size = page, lightAt = lampWithShadow }
       y: (Math.floor(pixel / width) + 0.5) / height,
     };
     const { x, y } = transformPoint(toPage, place);
-    const color = x < 0 || y < 0 || x >= 1 || y >= 1 ? WHITE : colorAt(page, x * width, y * height);
+    const color =
+      x < 0 || y < 0 || x >= 1 || y >= 1 ? WHITE : colorAt(page, x * page.width, y * page.height);
     const grain = (pixel ** 2 % 7) - 3;
     lightAt(place).forEach((share, channel) => {
       photo.data[pixel * 4 + channel] = color[channel] * share + grain;
