@@ -7,6 +7,7 @@ import type { FrameGroup } from '@/shared/core/draft/frame-groups';
 import type { PageFrame } from '@/shared/core/draft/records';
 import type { Translate } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { useLayout } from '@/shared/theme/use-layout';
 import { isLongPicture } from './editor-canvas';
 import { selectedArea, type Editor } from './editor-store';
 import { optionsOfFrame, type FrameOptions } from './frame-labels';
@@ -45,11 +46,10 @@ export function SelectionBar({ editor, pageId, groups }: SelectionBarProps): Rea
           }
         />
       )}
-      <ChoiceKey
+      <BarKey
         label={t('common.remove')}
-        textKind="tag"
+
         onPress={editor.removeSelected}
-        style={styles.key}
       />
     </View>
   );
@@ -64,30 +64,34 @@ interface FrameRoleKeysProps {
 function FrameRoleKeys({ role, options, onChange }: FrameRoleKeysProps): ReactNode {
   const { t } = useTranslation();
   const roleKey = (name: 'continuation' | 'passage'): ReactNode => (
-    <ChoiceKey
+    <BarKey
       label={t(`editor.${name}`)}
-      textKind="tag"
+
       isOn={role === name}
       onPress={() => onChange({ role: role === name ? 'question' : name })}
-      style={styles.key}
     />
   );
 
   return (
     <>
       {options.canHavePassage && (
-        <ChoiceKey
+        <BarKey
           label={t('editor.withPassage')}
-          textKind="tag"
+
           isOn={options.hasPassage}
           onPress={() => onChange({ hasPassage: !options.hasPassage })}
-          style={styles.key}
         />
       )}
       {options.canContinue && roleKey('continuation')}
       {roleKey('passage')}
     </>
   );
+}
+
+/** Four fit in a row of the narrowest phone, or two in large text. */
+function BarKey(props: { label: string; isOn?: boolean; onPress: () => void }): ReactNode {
+  const { hasLargeText } = useLayout();
+  return <ChoiceKey {...props} textKind="tag" style={hasLargeText ? styles.wideKey : styles.key} />;
 }
 
 function hintFor({ tool, markup }: Editor, t: Translate): string {
@@ -100,7 +104,14 @@ function hintFor({ tool, markup }: Editor, t: Translate): string {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'center', gap: space.s4, minHeight: sizes.target },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.s4,
+    minHeight: sizes.target,
+  },
   hint: { flex: 1, alignSelf: 'center' },
-  key: { flexShrink: 1, maxWidth: '34%' },
+  key: { flexBasis: 0, maxWidth: '34%' },
+  wideKey: { flexBasis: '40%' },
 });
