@@ -56,7 +56,7 @@ async function goThroughPages() {
       await take(CONTINUATION);
       await tap('Joins previous');
     }
-    await tap(/^(Next page|Go on with 30 questions)$/);
+    await tap(/^(Next page|Continue with 30 questions)$/);
   }
 }
 

@@ -52,22 +52,22 @@ const tr: typeof en = {
   notFound:
     'Bu Google hesabına bağlı bir Ramak hesabı bulunamadı, hiçbir şey silinmedi. Başka bir Google hesabıyla ya da Apple ile giriş yapmış olabilirsin.',
   chooseAnother: 'Başka hesap seç',
-  failed: 'İşlem tamamlanamadı. Bağlantını kontrol edip tekrar dene.',
-  retry: 'Tekrar dene',
+  failed: 'İşlem tamamlanamadı. Bağlantını kontrol edip yeniden dene.',
+  retry: 'Yeniden dene',
   topics: [
     {
       heading: 'Hemen silinenler',
       points: [
         'Kullanıcı kimliğin ve adın.',
         'Tüm cihazlardaki oturumların.',
-        'Hesabınla Pro satın alman arasındaki bağlantı.',
+        'Hesabınla aldığın Pro arasındaki bağlantı.',
       ],
     },
     {
       heading: 'Sende kalanlar',
       points: [
         'Telefonundaki arşivin. Onu da silmek için uygulamayı kaldır.',
-        'Pro satın alman. Ödemeyi yaptığın mağaza hesabından geri yükleyebilirsin.',
+        'Aldığın Pro. Ödemeyi yaptığın mağaza hesabından geri yükleyebilirsin.',
       ],
     },
   ],

@@ -14,7 +14,7 @@ const en = {
 const tr: typeof en = {
   title: 'Yanlışlarından öğren',
   summary:
-    'Ramak, öğrenciler için bir telefon uygulaması. Yanlış yaptığın soruların fotoğrafını çek, zamanı gelince yeniden çöz. Arşivin telefonunda kalır.',
+    'Ramak, öğrenciler için bir telefon uygulaması. Yanlış yaptığın soruların fotoğrafını çek, günü gelince yeniden çöz. Arşivin telefonunda kalır.',
   notFound: 'Sayfa bulunamadı',
   notFoundHint: 'Bu adreste bir sayfa yok. Aradığın bunlardan biri olabilir.',
   privacy: 'Gizlilik politikası',

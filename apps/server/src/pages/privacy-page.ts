@@ -50,8 +50,8 @@ const tr: typeof en = {
     {
       heading: 'Telefonunda',
       points: [
-        'Fotoğrafların, cevapların, ilerlemen ve çalışma kâğıtların yalnızca cihazında saklanır. Bize hiçbir zaman ulaşmaz.',
-        'Bunlar ancak sen bir dosya paylaştığında ya da yedek aldığında cihazından çıkar.',
+        'Fotoğrafların, cevapların, ilerlemen ve PDF’lerin yalnızca telefonunda saklanır. Bize hiçbir zaman ulaşmaz.',
+        'Bunlar ancak sen bir dosya paylaştığında ya da yedek aldığında telefonundan çıkar.',
         'Ramak kamerayı sen fotoğraf çekerken kullanır, galeriden yalnızca seçtiğin fotoğrafları okur.',
       ],
     },
@@ -62,22 +62,22 @@ const tr: typeof en = {
         'Seni başka bir telefonda tanıyabilmek için Google ya da Apple’ın verdiği kullanıcı kimliğini, adını, katıldığın tarihi ve açık oturumlarını saklarız.',
         'E-posta adresini saklamayız, şifreni hiçbir zaman görmeyiz.',
         'Sunucumuz kötüye kullanımı sınırlamak için IP adresini bellekte tutar, kaydetmez.',
-        'Google ile giriş yaptığında Google bir kullanıcı kimliğini ve IP adresini toplayabilir.',
+        'Google ile giriş yaptığında Google, kullanıcı kimliğini ve IP adresini toplayabilir.',
       ],
     },
     {
       heading: 'Pro’yu satın alırsan',
       points: [
         'Ödemeyi App Store ya da Google Play alır. Kart bilgilerini görmeyiz.',
-        'Giriş yaptıysan, Pro hesabına bağlı kalsın diye mağazanın satın alma kimliğini, satın alma tarihini ve onu en son ne zaman taşıdığını saklarız.',
-        'Hiç giriş yapmamış olsan da mağazalar her iadeyi bize bildirir. Pro’yu yeniden açamasın diye satın alma kimliğini ve iade tarihini saklarız. Bu kayıtta hesap bilgisi yoktur ve kayıt, hesap silindikten sonra da kalır.',
+        'Giriş yaptıysan, Pro hesabına bağlı kalsın diye mağazanın satın alım numarasını, satın alım tarihini ve onu en son ne zaman taşıdığını saklarız.',
+        'Hiç giriş yapmamış olsan da mağazalar her iadeyi bize bildirir. Pro’yu yeniden açamasın diye satın alım numarasını ve iade tarihini saklarız. Bu kayıtta hesap bilgisi yoktur ve kayıt, hesap silindikten sonra da kalır.',
       ],
     },
     {
       heading: 'Ne kadar saklarız',
       points: [
         'Oturumun, çıkış yaptığında ya da 180 gün kullanılmadığında kapanır.',
-        'Hesabını sildikten sonra, telefonların silindiğini doğrulayabilsin diye her oturum için bir kodu 30 gün saklarız. Bu kod kim olduğunu göstermez.',
+        'Hesabını sildikten sonra, telefonların hesabın silindiğini doğrulayabilsin diye her oturum için bir kodu 30 gün saklarız. Bu kod kim olduğunu göstermez.',
         'Diğer bilgileri sen hesabını silene kadar saklarız. Bunları satmayız, başka bir amaçla kullanmayız.',
       ],
     },

@@ -109,7 +109,7 @@ test('a restart in the middle returns to recovery', async () => {
 
 test('going on without is remembered', async () => {
   const { app } = await openAfter(removed, await aPhoneWithQuestions());
-  await tap('Go on with an empty archive');
+  await tap('Continue with an empty archive');
 
   const view = await restart(app);
 
@@ -118,7 +118,7 @@ test('going on without is remembered', async () => {
 
 test('after going on without, the backup screen still offers the photos', async () => {
   await openAfter(removed, await aPhoneWithQuestions());
-  await tap('Go on with an empty archive');
+  await tap('Continue with an empty archive');
 
   await tap('I have a backup');
 

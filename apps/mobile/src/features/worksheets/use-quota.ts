@@ -3,7 +3,6 @@ import { useProfile } from '@/application/profile/profile';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { readFreeWorksheetsLeft } from '@/application/worksheets/worksheets';
 import { firstOfNextMonth, type Day } from '@/shared/core/days';
-import { FREE_WORKSHEETS_A_MONTH } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 export interface Quota {
@@ -19,8 +18,7 @@ export function useQuota(): Quota {
   const { isPro } = useProfile();
   const today = useToday();
   const { data: left } = useDatabaseQuery('quota', readFreeWorksheetsLeft, [today]);
-  const freeSummary =
-    left === undefined ? ' ' : t('worksheets.quota', { left, limit: FREE_WORKSHEETS_A_MONTH });
+  const freeSummary = left === undefined ? ' ' : t('worksheets.quota', { count: left });
 
   return {
     summary: isPro ? t('worksheets.unlimited') : freeSummary,

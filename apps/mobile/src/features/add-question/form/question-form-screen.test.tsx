@@ -182,7 +182,7 @@ describe('photos', () => {
 
     await openForm({}, {});
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/could not hand over/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be loaded/);
   });
 
   test('a pick past the batch limit is refused', async () => {

@@ -31,7 +31,7 @@ test('a restart comes back to the open page, with the frames taken on it', async
   await renderApp(await killApp(app));
   await tap('Continue');
 
-  expect(screen.getByText('Go on with 2 questions')).toBeOnTheScreen();
+  expect(screen.getByText('Continue with 2 questions')).toBeOnTheScreen();
 });
 
 test('any page can be opened from the list', async () => {
@@ -47,12 +47,12 @@ test('going back to a page keeps the answers of its questions', async () => {
   await start(aPage('one', FIRST, SECOND));
   await choose('Subject', 'Math');
   await take(SECOND);
-  await tap('Go on with 1 question');
+  await tap('Continue with 1 question');
   await tap('D');
 
   await tap('Pages');
   await take(FIRST);
-  await tap('Go on with 2 questions');
+  await tap('Continue with 2 questions');
   await tap('Save 2 questions');
 
   expect(await storedQuestions(app)).toMatchObject([
@@ -67,7 +67,7 @@ test('Save goes to the question that has no subject', async () => {
   await tap('Next page');
   await choose('Subject', 'Math');
   await take(FIRST);
-  await tap('Go on with 2 questions');
+  await tap('Continue with 2 questions');
   await tap('A');
 
   await tap('Save 2 questions');
@@ -80,7 +80,7 @@ test('the form says when stacked parts will be too small to read', async () => {
   await take(FIRST, SECOND);
 
   await tap('Joins previous');
-  await tap('Go on with 1 question');
+  await tap('Continue with 1 question');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/too small to read/);
 });

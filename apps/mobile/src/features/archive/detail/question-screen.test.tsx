@@ -106,7 +106,7 @@ test.each([
   await tap(label);
   await layOutCanvas();
 
-  await tap('Uncleaned photo');
+  await tap('Original photo');
 
   expect(imagesOnCanvas()).toEqual([app.files.uriOf(question[field].originalPath)]);
 });

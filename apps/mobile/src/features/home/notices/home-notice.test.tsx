@@ -3,7 +3,7 @@ import { anApp, renderApp } from '@test/support/app';
 import { seedQuestions } from '@test/support/archive';
 import { control, controls, tap } from '@test/support/student';
 
-const NUDGE = '20 questions are in no backup.';
+const NUDGE = '20 questions are not backed up.';
 
 async function homeWith(count, fields) {
   const app = await anApp();

@@ -173,7 +173,7 @@ test.each([
 describe('the uncleaned photo', () => {
   beforeEach(async () => {
     await tap('Options');
-    await tap(/Uncleaned photo/);
+    await tap(/Original photo/);
     await tap('Close');
   });
 

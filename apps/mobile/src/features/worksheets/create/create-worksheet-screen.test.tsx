@@ -119,7 +119,7 @@ test('a cancel while the printer works spends nothing', async () => {
   await tap('Cancel');
   await wait(9000);
 
-  expect(screen.getByText('3 of 3 free PDFs left this month')).toBeOnTheScreen();
+  expect(screen.getByText('3 free PDFs left this month')).toBeOnTheScreen();
 });
 
 describe('the layouts', () => {

@@ -74,7 +74,7 @@ test('an opened question says what its mark will count as', async () => {
 
   await tap(/^Question 2,/);
 
-  expect(front().getByText('Counts as practice')).toBeOnTheScreen();
+  expect(front().getByText('Counts as free study')).toBeOnTheScreen();
 });
 
 test('a question deleted since is shown as such', async () => {

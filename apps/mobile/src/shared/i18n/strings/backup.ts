@@ -68,7 +68,7 @@ export const backup = phrases(
       other: '%{count} photos or files are damaged',
     },
     damagedMessage:
-      'The rest of this backup is sound. If you have another copy, try that one first.',
+      'The rest of this backup is fine. If you have another copy, try that one first.',
     importRest: 'Import the rest',
     importing: 'Importing your backup',
     importCancelled: 'Import cancelled. Nothing was changed.',
@@ -102,18 +102,20 @@ export const backup = phrases(
     title: 'Yedek',
     onThisPhone: 'Bu telefonda',
     questions: 'Soru',
-    attempts: 'Çözüm',
+    attempts: 'Sonuç',
     worksheets: 'PDF',
     keepOpen: 'Bitene kadar Ramak’ı açık tut.',
 
     export: 'Yedek al',
-    exportNote: 'Hepsi, fotoğrafların ve ayarlarınla birlikte tek bir zip dosyasında toplanır.',
+    exportNote:
+      'Tüm bunlar, fotoğrafların ve ayarlarınla birlikte tek bir zip dosyasında toplanır.',
     onlyHere:
-      'Arşivin sadece bu telefonda duruyor. Yedek alıp bir kopyasını başka bir yerde sakla.',
-    keepElsewhere: 'Telefonun kaybolursa bu yedek de gider. Bir kopyasını telefon dışında sakla.',
+      'Arşivin yalnızca bu telefonda duruyor. Yedek alıp bir kopyasını başka bir yerde sakla.',
+    keepElsewhere:
+      'Telefonun kaybolursa bu yedek de kaybolur. Bir kopyasını başka bir yerde sakla.',
     exporting: 'Yedeğin hazırlanıyor',
     exportCancelled: 'Yedek alınmadı. Hiçbir şey değişmedi.',
-    notExported: 'Yedek alınamadı. Telefonunda yer olduğundan emin olup tekrar dene.',
+    notExported: 'Yedek alınamadı. Telefonunda yer olduğundan emin olup yeniden dene.',
     missingOnPhone: 'Telefonundaki %{count} fotoğraf ya da dosya eksik veya okunamıyor.',
     exportRestTitle: 'Geri kalanı yedeklensin mi?',
     exportRestMessage: 'Geri kalan her şey yedekte olacak.',
@@ -127,15 +129,15 @@ export const backup = phrases(
     cannotOpen: 'Açılamıyor',
     latest: 'Son yedek',
     noneKept: 'Bu telefonda yedek yok',
-    shareAgain: 'Tekrar paylaş',
+    shareAgain: 'Yedeği paylaş',
     delete: 'Yedeği sil',
     deleteTitle: 'Bu yedek silinsin mi?',
     deleteMessage: 'Arşivin ve başka yere gönderdiğin kopyalar silinmez.',
-    notDeleted: 'Yedek silinemedi. Tekrar dene.',
+    notDeleted: 'Yedek silinemedi. Yeniden dene.',
 
     import: 'Yedekten geri yükle',
     importNote:
-      'Yedek, bunların ve ayarlarının yerini alır. Pro, hesabın ve PDF hakların aynı kalır.',
+      'Arşivinin ve ayarlarının yerine yedektekiler gelir. Pro, hesabın ve PDF hakların aynı kalır.',
     findTitle: 'Hangi dosya?',
     findDetail:
       'Adında “ramak” ve tarih yazan zip dosyasını seç. Yüklemeden önce içinde ne olduğunu göreceksin.',
@@ -163,7 +165,7 @@ export const backup = phrases(
     notFetched: 'Dosya okunamadı. Buluttaysa önce telefonuna indir.',
     notZip: 'Bu bir zip dosyası değil. Ramak’tan aldığın yedeği seç.',
     foreign: 'Bu zip bir Ramak yedeği değil. Ramak’tan aldığın yedeği seç.',
-    several: 'Bu zip’te birden fazla yedek var. Sadece istediğin yedeği sıkıştırıp tekrar dene.',
+    several: 'Bu zip’te birden fazla yedek var. Yalnızca istediğin yedeği sıkıştırıp yeniden dene.',
     damaged: 'Bu dosya yarım kalmış ya da bozulmuş. Yeniden indir ya da başka bir kopyasını dene.',
     locked:
       'Bu zip şifreli ya da Ramak’ın açamadığı bir yöntemle sıkıştırılmış. Yedeğin orijinalini kullan.',
@@ -174,7 +176,7 @@ export const backup = phrases(
     brokenLinks:
       'Bu yedekteki bazı kayıtlar, yedekte olmayan kayıtlara bağlı. Yedeğin orijinalini kullan.',
     tooLarge: 'Bu kadarı bir yedeğe sığmaz. Sınır toplam 4 GB, 65.000 dosya ve dosya başına 64 MB.',
-    noSpace: 'Telefonunda yeterli yer yok. %{megabytes} MB yer açıp tekrar dene.',
-    notImported: 'Yedek geri yüklenemedi. Telefonunda yer olduğundan emin olup tekrar dene.',
+    noSpace: 'Telefonunda yeterli yer yok. %{megabytes} MB yer açıp yeniden dene.',
+    notImported: 'Yedek geri yüklenemedi. Telefonunda yer olduğundan emin olup yeniden dene.',
   },
 );

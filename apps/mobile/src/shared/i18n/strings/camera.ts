@@ -14,13 +14,13 @@ export const camera = phrases(
   },
   {
     shutter: 'Fotoğraf çek',
-    torch: 'Fener',
+    torch: 'Flaş',
     done: 'Bitti (%{count})',
     deniedTitle: 'Kamera izni kapalı',
-    denied: 'Soru çekmek için Ayarlar’dan kameraya izin ver. Fotoğrafların bu telefonda kalır.',
+    denied: 'Fotoğraf çekmek için Ayarlar’dan kameraya izin ver. Fotoğrafların bu telefonda kalır.',
     brokenTitle: 'Kamera açılamadı',
     broken: 'Başka bir uygulama kullanıyor olabilir.',
-    notTaken: 'Fotoğraf çekilemedi. Tekrar dene.',
+    notTaken: 'Fotoğraf çekilemedi. Yeniden dene.',
     chooseFromGallery: 'Galeriden seç',
   },
 );

@@ -20,12 +20,12 @@ export const guide = phrases(
     page: 'Kart %{number}, toplam %{total}',
     addTitle: 'Ramak mı kaldı?',
     addText:
-      'Yanlış yaptığın ya da boş bıraktığın sorunun fotoğrafını çek. Hepsi telefonunda kalır.',
+      'Yanlış yaptığın ya da boş bıraktığın sorunun fotoğrafını çek. Fotoğraflar telefonunda kalır.',
     reviewTitle: 'Günü gelince çöz',
-    reviewText: 'Her soru, sen çözene kadar geri gelir. Sonra bir kez de kontrol için.',
+    reviewText: 'Her soru, çözene kadar karşına çıkar. Sonra bir kez de kontrol edersin.',
     penTitle: 'Ekranda çöz',
     penText: 'Sorunun üstüne tek parmakla yaz, iki parmakla yakınlaştır.',
     printTitle: 'İstersen kâğıtta',
-    printText: 'Seçtiğin sorulardan cevap anahtarlı bir A4 çalışma kâğıdı hazırla.',
+    printText: 'Seçtiğin sorulardan cevap anahtarlı bir PDF oluştur, yazdırıp çöz.',
   },
 );

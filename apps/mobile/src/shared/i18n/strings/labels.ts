@@ -32,7 +32,7 @@ export const labels = phrases(
     nowhereToMove:
       '%{name} dersinde hâlâ soru var. Taşımak için başka bir ders ekle ya da soruları arşivden sil.',
     moveAndDelete: 'Taşı ve sil',
-    builtInNote: 'Kilitli nedenler uygulamayla birlikte gelir, değiştirilemez.',
+    builtInNote: 'Kilitli olanlar hazır nedenlerdir, değiştirilemez.',
     deleteReasonTitle: 'Bu hata nedeni silinsin mi?',
     deleteReasonMessage: 'Sorular arşivinde kalır, yalnızca hata nedeni kaldırılır.',
     deleteReason: 'Nedeni sil',

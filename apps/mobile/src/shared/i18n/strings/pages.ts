@@ -13,7 +13,7 @@ export const pages = phrases(
     previous: 'Previous page',
     next: 'Next page',
     takeOne: 'Choose a question first',
-    finish: { one: 'Go on with 1 question', other: 'Go on with %{count} questions' },
+    finish: { one: 'Continue with 1 question', other: 'Continue with %{count} questions' },
     add: 'Add pages',
     remove: 'Remove page',
   },

@@ -39,7 +39,7 @@ export const progress = phrases(
     bySubject: 'Dersler ve konular',
     recentScope: 'Bu haftalarda eklediğin ya da çalıştığın sorular.',
     open: '%{total} soru, %{open} açık',
-    allClosed: { one: '1 soru, kapandı', other: '%{count} soru, hepsi kapandı' },
+    allClosed: { one: '1 soru, kapandı', other: '%{count} soru, tümü kapandı' },
     mostly: 'çoğunlukla %{reason}',
     solveNamed: '%{name} sorularını çöz',
     moreTopics: '%{count} konu daha göster',

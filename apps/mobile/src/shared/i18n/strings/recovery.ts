@@ -8,7 +8,7 @@ export const recovery = phrases(
       'The file that lists your questions is damaged or missing. Ramak has deleted none of your photos or backups.',
     chooseDetail: 'A zip that you saved elsewhere',
     later: 'You can also do this later, under Backup in Profile.',
-    skip: 'Go on with an empty archive',
+    skip: 'Continue with an empty archive',
 
     straysTitle: 'Files set aside',
     straysDetail: 'On this phone, but not in your archive: %{files}.',
@@ -51,13 +51,13 @@ export const recovery = phrases(
     straysTitle: 'Kenara ayrılan dosyalar',
     straysDetail: 'Telefonunda olup arşivinde olmayanlar: %{files}.',
     photos: '%{count} fotoğraf',
-    ink: '%{count} çizim',
+    ink: '%{count} sayfa el yazısı',
     worksheets: '%{count} PDF',
 
     bringBack: 'Fotoğrafları geri getir',
     bringBackTitle: 'Fotoğraflar geri getirilsin mi?',
     bringBackMessage:
-      'Her fotoğraf “%{subject}” dersinde yeni bir soru olur. Cevabı, geçmişi ve çizimleri geri gelmez. PDF’ler listene döner.',
+      'Her fotoğraf “%{subject}” dersinde yeni bir soru olur. Cevabı, sonuçların ve yazdıkların geri gelmez. PDF’ler listene döner.',
     bringBackConfirm: 'Geri getir',
     bringingBack: 'Fotoğrafların geri getiriliyor',
     broughtBack: '%{count} soru geri geldi.',
@@ -69,6 +69,6 @@ export const recovery = phrases(
     deleteTitle: 'Kenara ayrılan dosyalar silinsin mi?',
     deleteMessage: '%{files} kalıcı olarak silinecek. Arşivin olduğu gibi kalır.',
     deleteConfirm: 'Dosyaları sil',
-    notDeleted: 'Bazı dosyalar silinemedi. Tekrar dene.',
+    notDeleted: 'Bazı dosyalar silinemedi. Yeniden dene.',
   },
 );
