@@ -2,13 +2,13 @@ import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { changeFields } from '@/application/draft/change-draft';
+import { asChoices } from '@/application/labels/choices';
 import { ChoiceKey, KeyGrid } from '@/shared/components/controls/choice-key';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
 import { PickerField } from '@/shared/components/controls/picker-field';
 import { Field } from '@/shared/components/controls/text-field';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import type { DraftLabels } from '@/shared/core/draft/draft';
-import { TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftStore } from '../draft/draft-context';
@@ -75,16 +75,13 @@ function TopicField({
   onChange,
   style,
 }: Pick<LabelPickersProps, 'labels' | 'onChange'> & { style: StyleProp<ViewStyle> }): ReactNode {
-  const { t } = useTranslation();
   const topics = useTopicChoices(labels.subject);
   return (
     <View style={style}>
       <OptionalField
-        title={t('common.topic')}
-        fieldLabel={t('draft.topicName')}
-        limit={TEXT_LIMITS.topic}
+        kind="topic"
         value={labels.topic}
-        choices={topics}
+        choices={asChoices(topics)}
         onChange={(topic) => onChange({ topic })}
       />
     </View>
@@ -92,16 +89,13 @@ function TopicField({
 }
 
 function SourceField({ recent }: { recent: string[] }): ReactNode {
-  const { t } = useTranslation();
   const store = useDraftStore();
   const source = useDraft((draft) => draft.source);
   return (
     <OptionalField
-      title={t('common.source')}
-      fieldLabel={t('draft.sourceName')}
-      limit={TEXT_LIMITS.source}
+      kind="source"
       value={source}
-      choices={recent}
+      choices={asChoices(recent)}
       onChange={(name) => changeFields(store, { source: name })}
     />
   );
@@ -113,7 +107,7 @@ function OptionalField(props: Omit<ChoiceSheetProps, 'overlay'>): ReactNode {
   return (
     <>
       <PickerField
-        label={props.title}
+        label={t(`common.${props.kind}`)}
         value={props.value}
         placeholder={t('draft.optional')}
         onPress={sheet.open}

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { findChoice, type SubjectChoices } from '@/application/labels/choices';
+import { ChoiceDot } from '@/application/labels/name-choices';
 import { ChoiceKey, KeyGrid } from '@/shared/components/controls/choice-key';
 import { PickerField } from '@/shared/components/controls/picker-field';
 import { Field } from '@/shared/components/controls/text-field';
-import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
-import { nameKey, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { ChoiceSheet } from './choice-sheet';
-import type { SubjectChoices } from './choices';
 
 interface SubjectFieldProps {
   subject: string;
@@ -30,22 +29,17 @@ export function SubjectField({
   const sheet = useOverlay();
   const all = [...choices.shown, ...choices.more];
 
-  function dotOf(name: string): ReactNode {
-    const choice = all.find((other) => nameKey(other.name) === nameKey(name));
-    return <SubjectDot subjectId={choice?.id ?? null} />;
-  }
-
   return (
     <View style={style}>
       {hasKeys ? (
         <Field label={t('common.subject')}>
           <KeyGrid>
-            {choices.shown.map(({ id, name }) => (
+            {choices.shown.map((choice) => (
               <ChoiceKey
-                key={name}
-                label={name}
-                marker={<SubjectDot subjectId={id} />}
-                onPress={() => onChange(name)}
+                key={choice.name}
+                label={choice.name}
+                marker={<ChoiceDot choice={choice} />}
+                onPress={() => onChange(choice.name)}
               />
             ))}
             <ChoiceKey label={t('draft.otherSubject')} onPress={sheet.open} />
@@ -56,19 +50,15 @@ export function SubjectField({
           label={t('common.subject')}
           value={subject}
           placeholder={t('draft.choose')}
-          marker={dotOf(subject)}
+          marker={<ChoiceDot choice={findChoice(all, subject)} />}
           onPress={sheet.open}
         />
       )}
       <ChoiceSheet
-        isRequired
         overlay={sheet}
-        title={t('common.subject')}
-        fieldLabel={t('draft.subjectName')}
-        limit={TEXT_LIMITS.subject}
+        kind="subject"
         value={subject}
-        choices={all.map(({ name }) => name)}
-        markerOf={dotOf}
+        choices={all}
         onChange={onChange}
       />
     </View>

@@ -1,11 +1,11 @@
 /** The form reads its choices once: every keystroke is a write, and none of those can change them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApp } from '@/application/app';
+import { subjectChoices, topicChoices, type SubjectChoices } from '@/application/labels/choices';
 import { readLabels } from '@/application/labels/read-labels';
 import { listSources, listTopics } from '@/infrastructure/database/question-search';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { subjectChoices, topicChoices, type SubjectChoices } from './choices';
 
 const MAX_RECENT_SOURCES = 8;
 

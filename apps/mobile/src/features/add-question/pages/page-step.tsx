@@ -9,6 +9,7 @@ import {
   subjectOfPage,
 } from '@/application/draft/whole-pages';
 import { useAction } from '@/application/hooks/use-action';
+import type { SubjectChoices } from '@/application/labels/choices';
 import { Button } from '@/shared/components/controls/button';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -26,7 +27,6 @@ import { editOf } from '../editor/markup';
 import { openPage } from '../editor/open-page';
 import { PageEditor } from '../editor/page-editor';
 import { useApplyEdit } from '../editor/use-apply-edit';
-import type { SubjectChoices } from '../labels/choices';
 import { SubjectField } from '../labels/subject-field';
 import { PhotoProblemBanner } from '../photo/draft-photo-view';
 import { SourceSheet } from '../photo/photo-source';

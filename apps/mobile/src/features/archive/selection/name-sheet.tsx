@@ -1,26 +1,23 @@
 import { useState, type ReactNode } from 'react';
+import type { Choice } from '@/application/labels/choices';
+import { NameChoices, type NameKind } from '@/application/labels/name-choices';
 import { Button } from '@/shared/components/controls/button';
-import { ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { TextField } from '@/shared/components/controls/text-field';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import type { NamedAction } from '@/shared/components/status/banner';
-import { findNameProblem, normalizeText, searchKey, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
-const MAX_ROWS = 30;
-
 interface NameSheetProps {
-  kind: 'topic' | 'source' | 'subject';
+  kind: NameKind;
   overlay: Overlay;
   header?: ReactNode;
-  choices: { name: string; marker?: ReactNode }[];
+  choices: Choice[];
   /** Called once the sheet has closed, as is `removal`. */
   onChoose: (name: string) => void;
   removal?: NamedAction;
 }
 
-/** Offers the names in use. Typing narrows them, or gives a new one. */
+/** Gives the selection a subject, topic or source. */
 export function NameSheet({
   kind,
   overlay,
@@ -32,53 +29,30 @@ export function NameSheet({
   const { t } = useTranslation();
   // Kept outside the sheet, so that it is still there after a failed save.
   const [typed, setTyped] = useState('');
-  const limit = TEXT_LIMITS[kind];
-  const canSave = findNameProblem(typed, limit) === null;
-  const typedKey = searchKey(typed);
-  const rows = choices
-    .filter(({ name }) => typedKey === '' || searchKey(name).includes(typedKey))
-    .slice(0, MAX_ROWS);
-
-  function choose(name: string): void {
-    overlay.closeThen(() => onChoose(name));
-  }
-
-  function save(): void {
-    if (canSave) choose(normalizeText(typed));
-  }
 
   return (
     <Sheet
       overlay={overlay}
       title={t(`archive.${kind}Title`)}
       action={
-        removal && typedKey === '' ? (
+        removal &&
+        typed === '' && (
           <Button
             kind="plain"
             label={removal.label}
             onPress={() => overlay.closeThen(removal.onPress)}
           />
-        ) : (
-          <Button label={t('common.save')} disabled={!canSave} onPress={save} />
         )
       }
     >
       {header}
-      <TextField
-        label={t(`common.${kind}`)}
-        placeholder={choices.length > 0 ? t('archive.pickOrType') : undefined}
-        limit={limit}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={save}
+      <NameChoices
+        kind={kind}
+        choices={choices}
+        typed={typed}
+        onType={setTyped}
+        onChoose={(name) => overlay.closeThen(() => onChoose(name))}
       />
-      {rows.length > 0 && (
-        <RowGroup>
-          {rows.map(({ name, marker }) => (
-            <ListRow key={name} label={name} marker={marker} onPress={() => choose(name)} />
-          ))}
-        </RowGroup>
-      )}
     </Sheet>
   );
 }

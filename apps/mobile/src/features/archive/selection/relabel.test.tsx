@@ -3,7 +3,7 @@ import { renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { REASONS } from '@test/support/builders';
 import { anApp } from '@test/support/launch';
-import { control, controls, front, tap, type } from '@test/support/student';
+import { controls, front, tap, type } from '@test/support/student';
 
 let app;
 
@@ -20,10 +20,10 @@ async function stored(field) {
   return (await storedQuestions(app)).map((question) => question[field]);
 }
 
-async function saveTyped(row, field, text) {
+async function saveTyped(row, text) {
   await tap(row);
-  await type(field, text);
-  await tap('Save');
+  await type(/^(Find or add|Exam or book)/, text);
+  await tap(/^Use/);
 }
 
 test('a selection takes an offered topic', async () => {
@@ -31,6 +31,12 @@ test('a selection takes an offered topic', async () => {
   await tap('Limit');
 
   expect(await stored('topic')).toEqual(['Limit', 'Limit', 'Optics']);
+});
+
+test('the curriculum’s topics are offered', async () => {
+  await tap('Set topic');
+
+  expect(controls('Divisibility')).toHaveLength(1);
 });
 
 test('the topics of other subjects are not offered', async () => {
@@ -47,29 +53,29 @@ test('a selection takes a reason', async () => {
 });
 
 test('a typed source is stored without stray spaces', async () => {
-  await saveTyped('Set source', 'Source', '  Mock   12 ');
+  await saveTyped('Set source', '  Mock   12 ');
 
   expect(await stored('source')).toEqual(['Mock 12', 'Mock 12', null]);
 });
 
 test.each(['  ', 'x'.repeat(41)])('the subject [%s] cannot be saved', async (text) => {
   await tap('Move to another subject');
-  await type('Subject', text);
+  await type('Find or add a subject', text);
 
-  expect(control('Save')).toBeDisabled();
+  expect(controls(/^Use/)).toEqual([]);
 });
 
 test.each([
   ['Geometry', [3, 3, 2]],
-  ['physics', [2, 2, 2]],
-])('moving to the typed subject %s gives the subjects %j', async (subject, subjectIds) => {
-  await saveTyped('Move to another subject', 'Subject', subject);
+  ['Physics', [2, 2, 2]],
+])('moving to the offered subject %s gives the subjects %j', async (subject, subjectIds) => {
+  for (const name of ['Move to another subject', subject]) await tap(name);
 
   expect(await stored('subjectId')).toEqual(subjectIds);
 });
 
 test('replacing topics says how many would be lost', async () => {
-  await saveTyped('Set topic', 'Topic', 'Sets');
+  await saveTyped('Set topic', 'Clocks');
 
   expect(front().getByText('1 question will lose its current topic')).toBeOnTheScreen();
 });
@@ -85,15 +91,15 @@ test.each([
 
 test('a failed save keeps what was typed', async () => {
   jest.spyOn(app.database, 'write').mockRejectedValueOnce(new InjectedFault());
-  await saveTyped('Set source', 'Source', 'Mock 12');
+  await saveTyped('Set source', 'Mock 12');
 
-  for (const name of ['Options', 'Set source', 'Save']) await tap(name);
+  for (const name of ['Options', 'Set source', 'Use “Mock 12”']) await tap(name);
 
   expect(await stored('source')).toEqual(['Mock 12', 'Mock 12', null]);
 });
 
 test('a new label ends the selection', async () => {
-  await saveTyped('Set source', 'Source', 'Mock 12');
+  await saveTyped('Set source', 'Mock 12');
 
   expect(controls('Select')).toHaveLength(1);
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
+import { asChoices, subjectChoices, topicChoices } from '@/application/labels/choices';
 import { withNoReason } from '@/application/labels/read-labels';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
-import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
-import { distinctNames } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { ArchiveOverview } from '../list/archive-overview';
 import { NameSheet } from './name-sheet';
@@ -19,16 +18,21 @@ interface SelectionSheetsProps {
 
 /** The Options menu, and the sheet behind each of its rows. */
 export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const topicSheet = useOverlay();
   const reasonSheet = useOverlay();
   const sourceSheet = useOverlay();
   const subjectSheet = useOverlay();
   const { closeThen } = menu.overlay;
-  const subjectIds = menu.subjects.map(({ id }) => id);
-  const topics = overview.topics
-    .filter(({ subjectId }) => subjectIds.includes(subjectId))
-    .flatMap(({ name }) => name ?? []);
+  const { shown, more } = subjectChoices(overview.subjects, language);
+  const topics = menu.subjects.flatMap(({ id, name }) => {
+    const used = overview.topics.filter(({ subjectId }) => subjectId === id);
+    return topicChoices(
+      name,
+      used.flatMap((topic) => topic.name ?? []),
+      language,
+    );
+  });
 
   return (
     <>
@@ -66,7 +70,7 @@ export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps)
       <NameSheet
         kind="topic"
         overlay={topicSheet}
-        choices={distinctNames(topics).map((name) => ({ name }))}
+        choices={asChoices(topics)}
         onChoose={(topic) => menu.relabel('topic', { topic })}
         removal={{
           label: t('archive.topicRemove'),
@@ -89,7 +93,7 @@ export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps)
       <NameSheet
         kind="source"
         overlay={sourceSheet}
-        choices={overview.sources.map((name) => ({ name }))}
+        choices={asChoices(overview.sources)}
         onChoose={(source) => menu.relabel('source', { source })}
         removal={{
           label: t('archive.sourceRemove'),
@@ -100,10 +104,7 @@ export function SelectionSheets({ menu, count, overview }: SelectionSheetsProps)
         kind="subject"
         overlay={subjectSheet}
         header={<SelectionSummary subjects={menu.subjects} />}
-        choices={overview.subjects.map(({ id, name }) => ({
-          name,
-          marker: <SubjectDot subjectId={id} />,
-        }))}
+        choices={[...shown, ...more]}
         onChoose={menu.move}
       />
     </>

@@ -3,6 +3,7 @@ export { account } from './account';
 export { archive } from './archive';
 export { backup } from './backup';
 export { camera } from './camera';
+export { choices } from './choices';
 export { common } from './common';
 export { draft } from './draft';
 export { editor } from './editor';

@@ -1,5 +1,5 @@
 import { isTooLong, TEXT_LIMITS } from '@/shared/core/text';
-import { narrowed, subjectChoices, topicChoices } from './choices';
+import { asChoices, narrowed, subjectChoices, topicChoices } from './choices';
 
 const namesOf = (choices) => choices.map(({ name }) => name);
 
@@ -51,5 +51,7 @@ test('using a topic of the curriculum does not move it', () => {
 });
 
 test('typing narrows by the starts of words, without accents', () => {
-  expect(narrowed(['Üslü Sayılar', 'Köklü Sayılar', 'Sinüs'], 'us say')).toEqual(['Üslü Sayılar']);
+  const choices = asChoices(['Üslü Sayılar', 'Köklü Sayılar', 'Sinüs']);
+
+  expect(namesOf(narrowed(choices, 'us say'))).toEqual(['Üslü Sayılar']);
 });

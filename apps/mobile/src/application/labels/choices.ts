@@ -1,6 +1,6 @@
 import type { Label } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
-import { nameKey, searchKey } from '@/shared/core/text';
+import { distinctNames, nameKey, searchKey } from '@/shared/core/text';
 import { GEOGRAPHY, HISTORY, PHILOSOPHY, RELIGION } from './curriculum/humanities';
 import { ENGLISH, LITERATURE, TURKISH } from './curriculum/languages';
 import { GEOMETRY, MATH } from './curriculum/mathematics';
@@ -10,22 +10,23 @@ import { BIOLOGY, CHEMISTRY, PHYSICS, SCIENCE } from './curriculum/sciences';
 const MAIN_SUBJECTS = [MATH, GEOMETRY, TURKISH, PHYSICS, CHEMISTRY, BIOLOGY, HISTORY, GEOGRAPHY];
 const MORE_SUBJECTS = [LITERATURE, PHILOSOPHY, RELIGION, SCIENCE, ENGLISH];
 
-export interface SubjectChoice {
-  /** `null` until a question has been saved with it. */
-  id: number | null;
+/** A subject, topic or source that is offered. */
+export interface Choice {
   name: string;
+  /** Set for a subject that the archive has. */
+  id?: number;
 }
 
 export interface SubjectChoices {
   /** The main subjects in a fixed order, then the student's others in the order of their first use. */
-  shown: SubjectChoice[];
-  more: SubjectChoice[];
+  shown: Choice[];
+  more: Choice[];
 }
 
 /** A subject that the student has, in either language, takes the place of the offered one. */
 export function subjectChoices(own: Label[], language: Language): SubjectChoices {
-  const choiceFor = ({ names }: CurriculumSubject): SubjectChoice =>
-    own.find(({ name }) => isNamed(names, name)) ?? { id: null, name: nameIn(names, language) };
+  const choiceFor = ({ names }: CurriculumSubject): Choice =>
+    own.find(({ name }) => isNamed(names, name)) ?? { name: nameIn(names, language) };
 
   const main = MAIN_SUBJECTS.map(choiceFor);
   const others = own
@@ -33,7 +34,7 @@ export function subjectChoices(own: Label[], language: Language): SubjectChoices
     .sort((one, other) => one.id - other.id);
   return {
     shown: [...main, ...others],
-    more: MORE_SUBJECTS.map(choiceFor).filter(({ id }) => id === null),
+    more: MORE_SUBJECTS.map(choiceFor).filter(({ id }) => id === undefined),
   };
 }
 
@@ -50,8 +51,17 @@ export function topicChoices(subject: string, used: string[], language: Language
   return [...own.sort(new Intl.Collator(language).compare), ...offered];
 }
 
+export function asChoices(names: string[]): Choice[] {
+  return distinctNames(names).map((name) => ({ name }));
+}
+
+export function findChoice(choices: Choice[], name: string): Choice | undefined {
+  const key = nameKey(name);
+  return choices.find((choice) => nameKey(choice.name) === key);
+}
+
 /** The choices in which every typed word begins a word. */
-export function narrowed(choices: string[], typed: string): string[] {
+export function narrowed(choices: Choice[], typed: string): Choice[] {
   const words = searchKey(typed).split(' ').filter(Boolean);
-  return choices.filter((choice) => words.every((word) => searchKey(choice).includes(` ${word}`)));
+  return choices.filter(({ name }) => words.every((word) => searchKey(name).includes(` ${word}`)));
 }
