@@ -10,13 +10,8 @@ import {
 import type { ScannedFile } from '@/shared/core/question';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
-import {
-  addQuestions,
-  editQuestion,
-  type PhotoFile,
-  type PhotoFiles,
-  type QuestionEntry,
-} from '../questions/save-questions';
+import { addQuestions, editQuestion, type QuestionEntry } from '../questions/save-questions';
+import type { PhotoFile, PhotoFiles } from '../questions/store-photo';
 import { endDraft } from './close-draft';
 import { isDraftFile } from './draft-files';
 import { orderedQuestions, type DraftState, type DraftStore } from './draft-store';

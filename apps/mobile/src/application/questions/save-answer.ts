@@ -1,12 +1,12 @@
 /** Changes to what shows with a question's answer. They leave its schedule and history as they are. */
 import { filePathsOf } from '@/infrastructure/database/file-references';
 import { findQuestion, updateContent } from '@/infrastructure/database/questions';
-import type { Cleaning } from '@/shared/core/cleaned-files';
 import type { QuestionContent } from '@/shared/core/question';
 import { normalizeLines, normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
 import { Failure, failWith } from '../errors/failure';
 import { discardFiles, removeFiles, withNewFiles } from '../files/stored-files';
+import { storePhoto } from './store-photo';
 
 export interface TypedAnswer {
   answer: string;
@@ -29,16 +29,10 @@ export async function saveSolutionPhoto(app: App, id: number, uri: string): Prom
   const scannedUris = [preview.uri, preview.originalUri].filter((scanned) => scanned !== null);
 
   await withNewFiles(app, async (newPath) => {
-    async function store(scannedUri: string, cleaning?: Cleaning): Promise<string> {
-      const path = newPath('photos', cleaning);
-      await app.files.copyIn(scannedUri, path);
-      return path;
-    }
-
-    const originalPath = preview.originalUri && (await store(preview.originalUri));
-    const cleaning = { look: preview.look, originalPath };
-    const path = await store(preview.uri, cleaning);
-    await changeContent(app, id, { solutionPhoto: { ...cleaning, path } });
+    const { look, originalUri } = preview;
+    const originalFile = originalUri === null ? null : { uri: originalUri };
+    const files = { look, file: { uri: preview.uri }, originalFile };
+    await changeContent(app, id, { solutionPhoto: await storePhoto(app, files, newPath) });
   }).finally(() => discardFiles(app, scannedUris));
 }
 

@@ -6,27 +6,17 @@ import {
   findQuestion,
   insertQuestion,
   updateContent,
-  updateSubjectOfQuestions,
 } from '@/infrastructure/database/questions';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
-import { uncleanedPathOf, type Cleaning } from '@/shared/core/cleaned-files';
+import { uncleanedPathOf } from '@/shared/core/cleaned-files';
 import { dayOf } from '@/shared/core/days';
-import type { Look, QuestionContent, QuestionPhoto, ScannedFile } from '@/shared/core/question';
+import type { QuestionContent, QuestionPhoto, ScannedFile } from '@/shared/core/question';
 import { firstSchedule } from '@/shared/core/schedule';
 import { normalizeLines, normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';
-import { Failure, failWith } from '../errors/failure';
+import { Failure } from '../errors/failure';
 import { removeFiles, withNewFiles, type NewPath } from '../files/stored-files';
-
-/** A new photo to copy in, or one that the archive has already. */
-export type PhotoFile = { uri: string } | { path: string };
-
-export interface PhotoFiles {
-  look: Look;
-  file: PhotoFile;
-  /** The same picture uncleaned. `null` when the look is `original`. */
-  originalFile: PhotoFile | null;
-}
+import { storePhoto, type PhotoFiles } from './store-photo';
 
 /** A question as the student entered it. */
 export interface QuestionEntry {
@@ -96,11 +86,6 @@ export async function editQuestion(
   await removeFiles(app, replacedPaths);
 }
 
-export function moveQuestions(app: App, ids: number[], subjectId: number): Promise<void> {
-  const now = app.clock.now().toISOString();
-  return app.database.write((sql) => updateSubjectOfQuestions(sql, ids, subjectId, now));
-}
-
 export async function deleteQuestions(app: App, ids: number[]): Promise<void> {
   const paths = await app.database.write(async (sql) => {
     const questionPaths = await listQuestionPaths(sql, ids);
@@ -111,18 +96,6 @@ export async function deleteQuestions(app: App, ids: number[]): Promise<void> {
 }
 
 async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Promise<StoredEntry> {
-  async function store(file: PhotoFile, cleaning?: Cleaning): Promise<string> {
-    if ('path' in file) return file.path;
-    const path = newPath('photos', cleaning);
-    await app.files.copyIn(file.uri, path).catch(failWith('failure.photoNotStored'));
-    return path;
-  }
-
-  async function storeBoth({ look, file, originalFile }: PhotoFiles): Promise<ScannedFile> {
-    const cleaning = { look, originalPath: originalFile && (await store(originalFile)) };
-    return { ...cleaning, path: await store(file, cleaning) };
-  }
-
   return {
     subject: entry.subject,
     topic: normalizeOrNull(entry.topic),
@@ -130,7 +103,7 @@ async function storeEntry(app: App, entry: QuestionEntry, newPath: NewPath): Pro
     correctAnswer: normalizeOrNull(entry.answer),
     source: normalizeOrNull(entry.source),
     note: normalizeLines(entry.note) || null,
-    photo: { ...entry.photo, ...(await storeBoth(entry.photoFiles)) },
-    solutionPhoto: entry.solutionFiles && (await storeBoth(entry.solutionFiles)),
+    photo: { ...entry.photo, ...(await storePhoto(app, entry.photoFiles, newPath)) },
+    solutionPhoto: entry.solutionFiles && (await storePhoto(app, entry.solutionFiles, newPath)),
   };
 }

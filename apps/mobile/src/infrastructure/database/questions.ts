@@ -98,20 +98,6 @@ export async function updateSchedule(
   );
 }
 
-export async function updateSubjectOfQuestions(
-  sql: Connection,
-  ids: number[],
-  subjectId: number,
-  now: Instant,
-): Promise<void> {
-  const where = inList('id', ids);
-  await sql.runAsync(`UPDATE questions SET subject_id = ?, updated_at = ? WHERE ${where.text}`, [
-    subjectId,
-    now,
-    ...where.values,
-  ]);
-}
-
 /** A label that is left out stays as it is, and `null` removes it. Text must be normalized. */
 export type LabelChanges = Partial<Omit<LabelFields, 'note'>>;
 
