@@ -1,4 +1,4 @@
-import { countDraftQuestions } from '@/infrastructure/database/drafts';
+import { countDraft } from '@/infrastructure/database/drafts';
 import { createJob } from '@/shared/core/async/job';
 import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { pictureBytes } from '@test/fakes/photos';
@@ -173,7 +173,7 @@ describe('while the second of two picked photos is being copied', () => {
   test('the first is stored already', async () => {
     const { app } = await aDraftHalfCopied();
 
-    expect(await countDraftQuestions(app.database)).toBe(1);
+    expect(await countDraft(app.database)).toMatchObject({ questionCount: 1 });
   });
 
   test('keeping the draft waits for it', async () => {
@@ -182,7 +182,7 @@ describe('while the second of two picked photos is being copied', () => {
     void keepDraft(store).then(() => closeDraft(app, store));
     await jest.advanceTimersByTimeAsync(5000);
 
-    expect(await countDraftQuestions(app.database)).toBe(2);
+    expect(await countDraft(app.database)).toMatchObject({ questionCount: 2 });
   });
 
   test('discarding the draft leaves no file', async () => {

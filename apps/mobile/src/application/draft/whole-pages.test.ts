@@ -1,4 +1,4 @@
-import { countDraftQuestions } from '@/infrastructure/database/drafts';
+import { countDraft } from '@/infrastructure/database/drafts';
 import { WHOLE_PAGES } from '@/shared/core/draft/draft';
 import { newFrame } from '@/shared/core/draft/records';
 import { aDraftOf, cell, openDraft, pictureAt, savedQuestions } from '@test/support/drafts';
@@ -84,10 +84,10 @@ test('a page’s subject follows a rename while the draft waits', async () => {
   expect(labelsIn(await openDraft(app))).toMatchObject([{ subject: 'Mechanics' }]);
 });
 
-test('pages without a question yet still count as waiting', async () => {
+test('pages without a question yet wait as pages', async () => {
   await closeDraft(draft.app, draft.store);
 
-  expect(await countDraftQuestions(draft.app.database)).toBe(3);
+  expect(await countDraft(draft.app.database)).toEqual({ questionCount: 0, wholePageCount: 3 });
 });
 
 describe('a question that runs on to the next page', () => {

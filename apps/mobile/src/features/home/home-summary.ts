@@ -1,5 +1,5 @@
 import { countWrongDates } from '@/application/calendar/wrong-dates';
-import { countDraftQuestions } from '@/infrastructure/database/drafts';
+import { countDraft, type DraftCounts } from '@/infrastructure/database/drafts';
 import {
   countDue,
   countWeekAhead,
@@ -21,7 +21,7 @@ export interface HomeSummary {
   overdueCount: number;
   nextDueDay: Day | null;
   progress: Progress;
-  draftCount: number;
+  draft: DraftCounts;
   wrongDateCount: number;
   week: WeekFigures;
   weekAhead: DayCount[];
@@ -39,7 +39,7 @@ export async function readHomeSummary(
     overdueCount: await countDue(sql, daysAfter(today, -1)),
     nextDueDay: await findNextDueDay(sql, today),
     progress: progressOf(await countByStage(sql)),
-    draftCount: await countDraftQuestions(sql),
+    draft: await countDraft(sql),
     wrongDateCount: await countWrongDates(sql, today),
     week: await readWeekFigures(sql, { period: weekFrom(mondayOf(today)), subjectId: null }),
     weekAhead: await countWeekAhead(sql, today),

@@ -69,16 +69,21 @@ async function listDraftRecords(sql: SqlReader, kind: DraftKind): Promise<DraftR
   });
 }
 
-/** A whole page counts as one question for as long as the draft has none. */
-export async function countDraftQuestions(sql: SqlReader): Promise<number> {
-  const [row] = await sql.getAllAsync<{ count: number }>(
-    `SELECT COALESCE(
-       NULLIF(json_array_length(question_ids), 0),
-       (SELECT COUNT(*) FROM draft_records WHERE draft_kind = kind AND content ->> 'role' = 'wholePage')
-     ) AS count FROM drafts WHERE kind = 'new'`,
+export interface DraftCounts {
+  questionCount: number;
+  wholePageCount: number;
+}
+
+/** What waits to be saved. */
+export async function countDraft(sql: SqlReader): Promise<DraftCounts> {
+  const [counts] = await sql.getAllAsync<DraftCounts>(
+    `SELECT json_array_length(question_ids) AS questionCount,
+       (SELECT COUNT(*) FROM draft_records
+        WHERE draft_kind = kind AND content ->> 'role' = 'wholePage') AS wholePageCount
+     FROM drafts WHERE kind = 'new'`,
     [],
   );
-  return row?.count ?? 0;
+  return counts ?? { questionCount: 0, wholePageCount: 0 };
 }
 
 export async function insertDraft(sql: Connection, { fields, records }: Draft): Promise<void> {

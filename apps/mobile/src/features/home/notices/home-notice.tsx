@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/application/profile/profile';
+import type { DraftCounts } from '@/infrastructure/database/drafts';
 import { Banner } from '@/shared/components/status/banner';
 import type { Day } from '@/shared/core/days';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -15,7 +16,8 @@ export function HomeNotice({ summary, today }: { summary: HomeSummary; today: Da
   const { reminderOn } = useProfile();
   const backupNudge = useBackupNudge(today);
 
-  if (summary.draftCount > 0) return <DraftNotice count={summary.draftCount} />;
+  if (summary.draft.questionCount + summary.draft.wholePageCount > 0)
+    return <DraftNotice {...summary.draft} />;
   if (summary.wrongDateCount > 0)
     return <WrongDatesNotice count={summary.wrongDateCount} today={today} />;
   if (backupNudge.isPending) return null;
@@ -25,12 +27,16 @@ export function HomeNotice({ summary, today }: { summary: HomeSummary; today: Da
   return null;
 }
 
-function DraftNotice({ count }: { count: number }): ReactNode {
+function DraftNotice({ questionCount, wholePageCount }: DraftCounts): ReactNode {
   const { t } = useTranslation();
   return (
     <Banner
       kind="info"
-      message={t('home.draftWaiting', { count })}
+      message={
+        questionCount > 0
+          ? t('home.draftWaiting', { count: questionCount })
+          : t('pages.waiting', { count: wholePageCount })
+      }
       action={{ label: t('home.continueDraft'), onPress: () => router.navigate('/draft') }}
     />
   );

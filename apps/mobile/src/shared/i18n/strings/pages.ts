@@ -16,6 +16,10 @@ export const pages = phrases(
     finish: { one: 'Continue with 1 question', other: 'Continue with %{count} questions' },
     add: 'Add pages',
     remove: 'Remove page',
+    waiting: {
+      one: '1 page is waiting for you to choose its questions.',
+      other: '%{count} pages are waiting for you to choose their questions.',
+    },
   },
   {
     wholePages: 'Tam sayfa',
@@ -32,5 +36,6 @@ export const pages = phrases(
     finish: '%{count} soruyla devam et',
     add: 'Sayfa ekle',
     remove: 'Sayfayı kaldır',
+    waiting: 'Sorularını henüz seçmediğin %{count} sayfa var.',
   },
 );
