@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { NATIVE_LIBRARIES, TERMS_TAKEN_FROM } from './native-libraries.mts';
 import { shippedPackages, type Package } from './packages.mts';
 
 const APP_FOLDER = join(import.meta.dirname, '../../apps/mobile');
@@ -27,9 +28,11 @@ interface Credit {
 export function collectLicences(): string {
   const packages = shippedPackages(APP_FOLDER);
   const fonts = packages.filter(isFont).map(fontCredit);
-  const libraries = packages
+  const installed = packages
     .filter((found) => !isFont(found))
     .map((found) => libraryCredit(found, packages));
+  const libraries = [...installed, ...nativeCredits([...fonts, ...installed])];
+  libraries.sort((a, b) => a.name.localeCompare(b.name, 'en'));
   const terms = [...new Set([...fonts, ...libraries].map((credit) => credit.terms))];
 
   const withIndex = (credit: Credit): object => ({ ...credit, terms: terms.indexOf(credit.terms) });
@@ -73,6 +76,27 @@ function libraryCredit(library: Package, packages: Package[]): Credit {
   const [usualFile] = alike.flatMap(licenceFilesOf);
   if (!usualFile) throw new Error(`No text was found for the licence of ${library.name}.`);
   return { ...heading, notice: library.author, terms: readLicence(usualFile).terms };
+}
+
+function nativeCredits(installed: Credit[]): Credit[] {
+  return Object.entries(NATIVE_LIBRARIES).flatMap(([licence, libraries]) =>
+    libraries.map(({ name, notice }) => ({
+      name,
+      licence,
+      notice,
+      terms: usualTerms(licence, installed),
+    })),
+  );
+}
+
+function usualTerms(licence: string, installed: Credit[]): string {
+  const sourceName = TERMS_TAKEN_FROM[licence];
+  if (sourceName === undefined) return '';
+
+  const source = installed.find(({ name }) => name === sourceName);
+  if (!source) throw new Error(`${sourceName} no longer ships, so ${licence} has no text.`);
+  // Skia's third clause names its owner.
+  return source.terms.replace('Google Inc.', 'the copyright holder');
 }
 
 function licenceFilesOf({ folder }: Package): string[] {
