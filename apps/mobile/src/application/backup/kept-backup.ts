@@ -15,6 +15,9 @@ export const BACKUP_FOLDER = 'backups';
 
 const BACKUP_PATH = /^backups\/ramak-(\d{4}-\d{2}-\d{2})-(\d{6})\.zip$/;
 
+/** Marks the previous zip during an export. Names cannot, since the clock may have been set back. */
+const REPLACED_SUFFIX = '.replaced';
+
 export interface KeptBackup {
   path: string;
   exportedAt: Instant;
@@ -63,10 +66,14 @@ async function readContents(app: App, path: string): Promise<Backup | null> {
 /** Keeps a finished zip in place of the one before it, and returns its new path. */
 export async function keepBackup(app: App, zipPath: string, exportedAt: Date): Promise<string> {
   const path = `${BACKUP_FOLDER}/ramak-${lightFormat(exportedAt, 'yyyy-MM-dd-HHmmss')}.zip`;
-  const replaced = (await listBackups(app)).filter((other) => other !== path);
-  await app.files.move(zipPath, path);
-  await removeFiles(app, replaced);
-  return path;
+  try {
+    for (const previous of await listBackups(app))
+      await app.files.move(previous, previous + REPLACED_SUFFIX);
+    await app.files.move(zipPath, path);
+    return path;
+  } finally {
+    await sweepBackups(app);
+  }
 }
 
 export async function deleteKeptBackup(app: App): Promise<void> {
@@ -74,7 +81,11 @@ export async function deleteKeptBackup(app: App): Promise<void> {
   await Promise.all((await listBackups(app)).map(app.files.remove));
 }
 
-/** Removes a zip that an export had replaced, but not yet removed, when the app was closed. */
+/** Removes the previous zip if a new one has taken its place, and otherwise puts it back. */
 export async function sweepBackups(app: App): Promise<void> {
-  await removeFiles(app, (await listBackups(app)).slice(1));
+  const paths = await app.files.list(BACKUP_FOLDER);
+  const replaced = paths.filter((path) => path.endsWith(REPLACED_SUFFIX));
+  if (paths.some((path) => BACKUP_PATH.test(path))) return removeFiles(app, replaced);
+
+  for (const path of replaced) await app.files.move(path, path.replace(REPLACED_SUFFIX, ''));
 }

@@ -6,6 +6,7 @@ import type { Services } from '@/infrastructure/ports/services';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf } from '@/shared/core/days';
 import type { App } from '../app';
+import { sweepBackups } from '../backup/kept-backup';
 import { setLostOriginalsAside, sweepFiles } from '../files/strays';
 import { createSelectionStore } from '../questions/selection';
 import { isArchiveLost } from './lost-archive';
@@ -29,6 +30,7 @@ export async function startApp(services: Services): Promise<App> {
     launchId,
     hasLostArchive: await isArchiveLost(connection, services.files),
   };
+  await sweepBackups(app).catch(logAs(app.errorLog, 'clean up backups'));
   await setLostOriginalsAside(app).catch(logAs(app.errorLog, 'set lost originals aside'));
   // The recovery screen counts the strays, so it cannot wait for the usual sweep.
   if (app.hasLostArchive) await sweepFiles(app);

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp } from '../app';
-import { sweepBackups } from '../backup/kept-backup';
 import { sweepFiles } from '../files/strays';
 
 /** Long enough for the first screen to be drawn before the folders are listed. */
@@ -15,7 +14,6 @@ export function useHousekeeping(): void {
   useEffect(() => {
     function sweep(): void {
       sweepFiles(app).catch(logAs(app.errorLog, 'clean up files'));
-      sweepBackups(app).catch(logAs(app.errorLog, 'clean up backups'));
     }
 
     app.sharing.clearCopies().catch(logAs(app.errorLog, 'clean up shared copies'));
