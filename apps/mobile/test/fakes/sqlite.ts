@@ -52,7 +52,7 @@ export function createFakeDatabaseFile(firstConnection, faults, files) {
   return {
     openConnection: async () => connection,
     async moveDatabase(path) {
-      await files.write(path, bytesAtLaunch);
+      await files.write(path, bytesAtLaunch ?? connection.fileBytes());
       await reopen(null);
     },
 

@@ -1,14 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { createFaults } from '@test/fakes/faults';
 import { createFakeServices } from '@test/fakes/services';
-import { openSqlite } from '@test/fakes/sqlite';
 import { onAnotherPhone, signedIn } from '@test/support/accounts';
+import { openVersion1Database } from '@test/support/version-1';
 import { startApp } from '../launch/start-app';
 import { saveIdentity } from '../profile/save-identity';
 import { refreshEntitlement } from './entitlement';
 import { endSession } from './session';
 
-const VERSION_1 = readFileSync('test/fixtures/database-v1.db');
 const PROVIDERS_NAME = 'Deniz Yılmaz';
 
 const nameOn = (app) => app.profile.getState().displayName;
@@ -17,7 +14,7 @@ const nameOnNextPhone = async (app) => nameOn(await signedIn(await onAnotherPhon
 /** The first launch after an update from version 1, which did not record where a name came from. */
 async function updatedWith(name, { isSignedIn = true } = {}) {
   const services = await createFakeServices();
-  const connection = await openSqlite(createFaults(), Uint8Array.from(VERSION_1));
+  const connection = await openVersion1Database();
   const { reply } = await services.authApi.signInWithGoogle();
   if (isSignedIn) await services.sessionToken.save(reply.token);
   await connection.runAsync(

@@ -6,7 +6,7 @@ import { BACKUP_FOLDER } from '../backup/kept-backup';
 import { DRAFT_FOLDER } from '../draft/draft-files';
 import { ARCHIVE_FOLDERS, listFolders } from '../files/stored-files';
 import { STRAY_FOLDER } from '../files/strays';
-import { DAMAGED_FOLDER } from './open-database';
+import { DAMAGED_FOLDER } from './rescued-rows';
 
 /** A fresh install has no file in any of these. */
 export const FOLDERS_IN_USE = [

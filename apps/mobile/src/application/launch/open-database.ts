@@ -1,19 +1,20 @@
 import { isDamage, requireSoundPages } from '@/infrastructure/database/damage';
-import { inTransaction, type Transaction } from '@/infrastructure/database/database';
-import { findDraft, insertDraft } from '@/infrastructure/database/drafts';
 import { migrate } from '@/infrastructure/database/migrate';
 import { addProfileIfMissing } from '@/infrastructure/database/profile';
-import { replaceArchive } from '@/infrastructure/database/replace-archive';
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
-import type { ClosableConnection, Connection } from '@/infrastructure/ports/connection';
-import { logAs } from '@/infrastructure/ports/error-log';
+import type { Connection } from '@/infrastructure/ports/connection';
 import type { Services } from '@/infrastructure/ports/services';
 import { Failure } from '../errors/failure';
-
-export const DAMAGED_FOLDER = 'damaged';
+import { DAMAGED_FOLDER, hasRescuedRows, rescueRows, restoreRescuedRows } from './rescued-rows';
 
 /** Opens and migrates the database. A damaged one is set aside, and a new one takes its place. */
 export async function openDatabase(services: Services, launchId: string): Promise<Connection> {
+  const isRescueUnfinished = await hasRescuedRows(services);
+  const sound = isRescueUnfinished ? null : await openIfSound(services);
+  return sound ?? replaceDamaged(services, `${DAMAGED_FOLDER}/${launchId}.db`);
+}
+
+/** Resolves with `null` for a damaged database, once its rows have been rescued. */
+async function openIfSound(services: Services): Promise<Connection | null> {
   const connection = await services.openConnection();
   try {
     await prepare(services, connection);
@@ -24,7 +25,21 @@ export async function openDatabase(services: Services, launchId: string): Promis
       throw error;
     }
     services.errorLog.record('open the database', error);
-    return replaceDamaged(services, connection, `${DAMAGED_FOLDER}/${launchId}.db`);
+    await rescueRows(services, connection).finally(() => connection.closeAsync());
+    return null;
+  }
+}
+
+async function replaceDamaged(services: Services, asidePath: string): Promise<Connection> {
+  await services.moveDatabase(asidePath);
+  const connection = await services.openConnection();
+  try {
+    await restoreRescuedRows(services, connection);
+    await prepare(services, connection);
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
   }
 }
 
@@ -33,28 +48,4 @@ async function prepare({ errorLog, system }: Services, connection: Connection): 
     throw new Failure('failure.newerDatabase');
   await requireSoundPages(connection);
   await addProfileIfMissing(connection, system.language);
-}
-
-/** Damage to an index or a free page leaves every row readable, and then the rows are carried over. */
-async function replaceDamaged(
-  services: Services,
-  damaged: ClosableConnection,
-  asidePath: string,
-): Promise<Connection> {
-  const logFailure = logAs(services.errorLog, 'rescue rows');
-  const archive = await readWholeArchive(damaged).catch(logFailure);
-  const draft = await findDraft(damaged, 'new').catch(logFailure);
-  await damaged.closeAsync();
-  await services.moveDatabase(asidePath);
-
-  const connection = await services.openConnection();
-  await prepare(services, connection);
-  if (!archive) return connection;
-
-  // In two transactions, so that a draft which is refused does not cost the archive.
-  const carryOver = (write: Transaction<void>): Promise<void> =>
-    inTransaction(connection, services.errorLog, write).catch(logFailure);
-  await carryOver((sql) => replaceArchive(sql, archive));
-  if (draft) await carryOver((sql) => insertDraft(sql, draft));
-  return connection;
 }

@@ -9,6 +9,8 @@ const DAMAGE_MESSAGES = [
   'malformed database schema',
 ];
 
+const TEMPORARY_MESSAGES = ['database or disk is full', 'disk I/O error', 'database is locked'];
+
 class DamagedPages extends Error {}
 
 /** Reads every page, since a damaged one would otherwise fail only the screens that need it. */
@@ -20,8 +22,12 @@ export async function requireSoundPages(sql: Connection): Promise<void> {
   if (row.quick_check !== 'ok') throw new DamagedPages(row.quick_check);
 }
 
-/** False for a failure that may pass, such as a full disk or a locked file. */
 export function isDamage(error: unknown): boolean {
   if (error instanceof DamagedPages) return true;
   return DAMAGE_MESSAGES.some((message) => String(error).includes(message));
+}
+
+/** Whether the same statement may succeed later. */
+export function isTemporary(error: unknown): boolean {
+  return TEMPORARY_MESSAGES.some((message) => String(error).includes(message));
 }

@@ -1,4 +1,4 @@
-import type { Connection } from '../ports/connection';
+import type { Connection, SqlReader } from '../ports/connection';
 import type { ErrorLog } from '../ports/error-log';
 import { getRow, inTransaction } from './database';
 import { MIGRATIONS } from './schema';
@@ -15,10 +15,7 @@ export async function migrate(
   errorLog: ErrorLog,
   migrations = MIGRATIONS,
 ): Promise<'ready' | 'tooNew'> {
-  const { user_version: version } = await getRow<{ user_version: number }>(
-    sql,
-    'PRAGMA user_version',
-  );
+  const version = await readSchemaVersion(sql);
   if (version > migrations.length) return 'tooNew';
 
   await sql.execAsync(CONNECTION_SETTINGS);
@@ -31,4 +28,8 @@ export async function migrate(
     });
   }
   return 'ready';
+}
+
+export async function readSchemaVersion(sql: SqlReader): Promise<number> {
+  return (await getRow<{ user_version: number }>(sql, 'PRAGMA user_version')).user_version;
 }

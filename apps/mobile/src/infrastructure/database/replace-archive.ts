@@ -1,13 +1,11 @@
 import { nameKey } from '@/shared/core/text';
-import type { Connection, SqlValue } from '../ports/connection';
+import type { Connection } from '../ports/connection';
 import { ATTEMPT_COLUMNS, attemptValues } from './attempts';
+import { insertRows } from './insert-rows';
 import { readProfile, writeProfile } from './profile';
-import { placeholdersFor, QUESTION_COLUMNS, questionValues } from './question-rows';
+import { QUESTION_COLUMNS, questionValues } from './question-rows';
 import type { WholeArchive } from './whole-archive';
 import { MARK_COLUMNS, markValues } from './worksheet-entries';
-
-/** Every statement is a round trip to native code, and SQLite binds at most 32,766 values to one. */
-const ROWS_PER_INSERT = 200;
 
 /** Puts these rows, under their own ids, in place of the present ones. The built-in reasons stay. */
 export async function replaceArchive(sql: Connection, archive: WholeArchive): Promise<void> {
@@ -78,13 +76,4 @@ async function insertWorksheets(
       ...markValues(row),
     ]),
   );
-}
-
-/** `target` is what follows `INSERT INTO`: a table and its columns. */
-async function insertRows(sql: Connection, target: string, rows: SqlValue[][]): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows.slice(start, start + ROWS_PER_INSERT);
-    const placeholders = batch.map((row) => `(${placeholdersFor(row)})`).join(', ');
-    await sql.runAsync(`INSERT INTO ${target} VALUES ${placeholders}`, batch.flat());
-  }
 }

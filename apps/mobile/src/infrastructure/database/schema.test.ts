@@ -1,17 +1,13 @@
-import { readFileSync } from 'node:fs';
 import { startApp } from '@/application/launch/start-app';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
-import { createFaults } from '@test/fakes/faults';
 import { createFakeServices } from '@test/fakes/services';
-import { openSqlite } from '@test/fakes/sqlite';
 import { anApp } from '@test/support/launch';
+import { openVersion1Database } from '@test/support/version-1';
 import { listReferencedPaths } from './file-references';
 import { searchQuestionIds } from './question-search';
 
-const VERSION_1 = readFileSync('test/fixtures/database-v1.db');
-
 async function openVersion1() {
-  const connection = await openSqlite(createFaults(), Uint8Array.from(VERSION_1));
+  const connection = await openVersion1Database();
   return startApp({ ...(await createFakeServices()), openConnection: async () => connection });
 }
 
@@ -28,7 +24,7 @@ function schemaOf({ database }) {
 
 describe('a version 1 database', () => {
   test('keeps every value but its search keys', async () => {
-    const before = await everyRow(await openSqlite(createFaults(), Uint8Array.from(VERSION_1)));
+    const before = await everyRow(await openVersion1Database());
     for (const question of before.questions) delete question.search_key;
 
     const app = await openVersion1();
