@@ -15,7 +15,7 @@ export function createStoreAccount() {
   let answerToBuy;
   return {
     willAnswer: (answer) => (answerToBuy = answer),
-    listNothing: () => (listed = { outcome: 'none' }),
+
     buy: async () => (listed = answerToBuy),
     current: async () => listed,
     finish: async () => undefined,

@@ -20,10 +20,12 @@ const STATUSES: Record<ErrorCode, number> = {
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;
+  readonly isRefunded?: true;
 
-  constructor(code: ErrorCode, options?: ErrorOptions) {
+  constructor(code: ErrorCode, options?: ErrorOptions & { isRefunded?: true }) {
     super(code, options);
     this.code = code;
+    this.isRefunded = options?.isRefunded;
     this.statusCode = STATUSES[code];
   }
 }
@@ -44,7 +46,7 @@ export function sendError(
     thrown instanceof ApiError ? thrown : new ApiError(codeOf(thrown), { cause: thrown });
   // The logger keeps only a cause's message and stack. Its other fields may quote a row.
   if (error.statusCode >= STATUSES.internal_error) request.log.error(error);
-  reply.code(error.statusCode).send({ error: error.code });
+  reply.code(error.statusCode).send({ error: error.code, isRefunded: error.isRefunded });
 }
 
 function codeOf({ statusCode = STATUSES.internal_error }: FastifyError): ErrorCode {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aCertificate, anAppleNotification, anAppleProof } from './support/app-store';
 import { startDatabaseProxy } from './support/loopback';
-import { database, failure, ok, startServer } from './support/test-server';
+import { database, failure, ok, REFUNDED, startServer } from './support/test-server';
 
 const ROUTE = '/notifications/apple';
 
@@ -76,7 +76,7 @@ test('a refunded proof is refused after its account was deleted', async (t) => {
 
   const answer = await server.post('/purchases', proof, await server.newSession());
 
-  assert.deepEqual(answer, failure(422, 'invalid_proof'));
+  assert.deepEqual(answer, REFUNDED);
 });
 
 test('a new purchase under a refunded id can go to another account', async (t) => {

@@ -13,6 +13,8 @@ export const refusalReply = z.object({
     'invalid_proof',
     'rate_limited',
   ]),
+  /** Beside `invalid_proof`: the proof is genuine, but its store has refunded the purchase. */
+  isRefunded: z.literal(true).optional(),
 });
 export type RefusalCode = z.infer<typeof refusalReply>['error'];
 

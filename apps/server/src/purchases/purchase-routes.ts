@@ -13,7 +13,9 @@ export const purchaseRoutes: FastifyPluginCallbackZod<Services> = (server, servi
 
   async function paidPurchaseOf(proof: PurchaseProof): Promise<Purchase> {
     const purchase = await verifyProof(vendors, proof).catch(refuseAs('invalid_proof'));
-    if (!purchase || (await isRefunded(database, purchase))) throw new ApiError('invalid_proof');
+    if (!purchase) throw new ApiError('invalid_proof');
+    if (await isRefunded(database, purchase))
+      throw new ApiError('invalid_proof', { isRefunded: true });
     return purchase;
   }
 

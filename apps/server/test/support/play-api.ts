@@ -52,6 +52,10 @@ export async function startPlayApi() {
     fetch: (url, init) =>
       fetch(`http://127.0.0.1:${server.address().port}/${encodeURIComponent(url)}`, init),
     refund: (purchaseToken) => voided.push(aVoidedPurchase(purchaseToken)),
+    refundOthers(count) {
+      for (let number = 0; number < count; number += 1)
+        voided.push(aVoidedPurchase(`other-${number}`));
+    },
     failAfterPages: (count) => (pagesBeforeOutage = count),
     listRequests: () => listRequests,
     reset,

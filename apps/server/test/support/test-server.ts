@@ -78,3 +78,4 @@ export function answerOf(response) {
 
 export const ok = (body) => ({ status: 200, body });
 export const failure = (status, error) => ({ status, body: { error } });
+export const REFUNDED = { status: 422, body: { error: 'invalid_proof', isRefunded: true } };

@@ -1,12 +1,12 @@
-import type { PurchaseProof } from '@ramak/contract';
 import { readAccountStatus, writeAccountStatus } from '@/infrastructure/database/account-status';
 import {
   forgetLostPurchase,
   readPurchaseRecord,
   writeAccountPro,
+  writeRefunded,
 } from '@/infrastructure/database/entitlement';
 import { findUnsentName, followAccountName, markNameSent } from '@/infrastructure/database/names';
-import type { BillingAnswer } from '@/infrastructure/ports/billing';
+import type { BillingAnswer, Purchase } from '@/infrastructure/ports/billing';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
 import type { Notice } from '../errors/notice';
@@ -26,7 +26,7 @@ export function syncWithAccount(app: App, answer: BillingAnswer): Promise<Notice
 
     const purchaseProblem =
       answer.outcome === 'owned'
-        ? await linkPurchase(app, token, answer.purchase.proof)
+        ? await linkPurchase(app, token, answer.purchase)
         : await releaseLostPurchase(app, token);
     const problem = purchaseProblem ?? (await updateAccount(app, token));
     return problem && handleApiError(app, token, problem);
@@ -36,14 +36,19 @@ export function syncWithAccount(app: App, answer: BillingAnswer): Promise<Notice
 async function linkPurchase(
   app: App,
   token: string,
-  proof: PurchaseProof,
+  purchase: Purchase,
 ): Promise<ApiProblem | null> {
-  const result = await app.authApi.linkPurchase(token, proof);
+  const result = await app.authApi.linkPurchase(token, purchase.proof);
   const refusal = result.outcome === 'refused' ? result.code : null;
   const isLinkedElsewhere = refusal === 'linked_elsewhere';
   if (result.outcome !== 'ok' && !isLinkedElsewhere && refusal !== 'invalid_proof') return result;
 
-  await writeIfSignedIn(app, (sql) => writeAccountStatus(sql, { isLinkedElsewhere }));
+  // A proof that is refused for any other reason, such as App Review's, still unlocks this phone.
+  const isRefunded = result.outcome === 'refused' && result.isRefunded === true;
+  await writeIfSignedIn(app, async (sql) => {
+    await writeAccountStatus(sql, { isLinkedElsewhere });
+    await writeRefunded(sql, purchase.id, isRefunded);
+  });
   return null;
 }
 

@@ -29,8 +29,11 @@ export async function obtainPro(app: App, method: 'buy' | 'restore'): Promise<No
 
   const answer = await syncWithBilling(app, await app.billing[method]());
   const accountSync = syncWithAccount(app, answer);
-  // Only a Restore that found nothing to unlock waits for the server.
-  if (method === 'buy' || answer.outcome === 'owned') {
+  // The store's cache can list a purchase that the server knows was refunded.
+  const isRefunded = answer.outcome === 'owned' && !app.profile.getState().isPro;
+  const restoredNothing = method === 'restore' && answer.outcome !== 'owned';
+  // Only these two wait for the server, which may still unlock Pro.
+  if (!isRefunded && !restoredNothing) {
     accountSync.catch(logAs(app.errorLog, 'refresh Pro'));
     return BILLING_NOTICES[answer.outcome];
   }
@@ -39,5 +42,5 @@ export async function obtainPro(app: App, method: 'buy' | 'restore'): Promise<No
   if (app.profile.getState().isPro) return null;
   // The account could not be checked, so "nothing to restore" might be wrong.
   if (answer.outcome === 'none' && accountNotice) return accountNotice;
-  return BILLING_NOTICES[answer.outcome];
+  return BILLING_NOTICES[isRefunded ? 'revoked' : answer.outcome];
 }

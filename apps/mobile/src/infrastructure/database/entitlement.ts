@@ -11,10 +11,26 @@ export function readPurchaseRecord(sql: SqlReader): Promise<PurchaseRecord> {
   return getRow(sql, 'SELECT store_state AS state, purchase_id AS purchaseId FROM entitlement');
 }
 
+/** The server's word on a refund holds until the store's answer changes. */
 export async function writePurchaseRecord(sql: Connection, record: PurchaseRecord): Promise<void> {
-  await sql.runAsync('UPDATE entitlement SET store_state = ?, purchase_id = ?', [
+  const before = await readPurchaseRecord(sql);
+  if (before.state === record.state && before.purchaseId === record.purchaseId) return;
+
+  await sql.runAsync('UPDATE entitlement SET store_state = ?, purchase_id = ?, is_refunded = 0', [
     record.state,
     record.purchaseId,
+  ]);
+}
+
+/** Leaves alone a purchase that was made while the server was being asked. */
+export async function writeRefunded(
+  sql: Connection,
+  purchaseId: string,
+  isRefunded: boolean,
+): Promise<void> {
+  await sql.runAsync('UPDATE entitlement SET is_refunded = ? WHERE purchase_id = ?', [
+    Number(isRefunded),
+    purchaseId,
   ]);
 }
 

@@ -22,7 +22,7 @@ export async function readProfile(sql: SqlReader): Promise<Profile> {
        saves_ink AS savesInk, exam_date AS examDate,
        auth_uid AS authUid, auth_provider AS authProvider,
        worksheet_layout AS worksheetLayout,
-       store_state = 'owned' OR account_pro AS isPro
+       (store_state = 'owned' AND NOT is_refunded) OR account_pro AS isPro
      FROM profile, entitlement`,
   );
   return {

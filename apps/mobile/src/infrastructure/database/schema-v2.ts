@@ -80,6 +80,8 @@ const STATEMENTS = `
 
   ALTER TABLE entitlement ADD COLUMN pending_at INTEGER;
   ALTER TABLE entitlement ADD COLUMN is_pending_listed INTEGER NOT NULL DEFAULT 0;
+  -- The server knows of a refund, though the store's cache still lists the purchase.
+  ALTER TABLE entitlement ADD COLUMN is_refunded INTEGER NOT NULL DEFAULT 0;
 
   CREATE TABLE account_status (
     id INTEGER PRIMARY KEY CHECK (id = 1),

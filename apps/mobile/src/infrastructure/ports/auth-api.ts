@@ -17,7 +17,7 @@ import type {
 /** `offline` also stands for a server that is slow, unreachable or failing. */
 export type ApiResult<Reply> =
   | { outcome: 'ok'; reply: Reply }
-  | { outcome: 'refused'; code: RefusalCode }
+  | { outcome: 'refused'; code: RefusalCode; isRefunded?: true }
   | { outcome: 'offline' };
 
 /** Ramak's own server. No call rejects. `token` is the session token that signing in gives. */

@@ -85,6 +85,6 @@ function interpret<Reply>({ isSuccess, json }: Answer, schema: z.ZodType<Reply>)
   }
   const refusal = refusalReply.safeParse(json);
   return refusal.success
-    ? { outcome: 'refused', code: refusal.data.error }
+    ? { outcome: 'refused', code: refusal.data.error, isRefunded: refusal.data.isRefunded }
     : { outcome: 'offline' };
 }

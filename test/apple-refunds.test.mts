@@ -1,38 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endSession } from '@/application/account/session';
-import {
-  aCertificate,
-  anAppleNotification,
-  anAppleProof,
-} from '../apps/server/test/support/app-store';
-import { aGoogleProof } from '../apps/server/test/support/play-store';
-import { playApi, readPlayRefunds } from '../apps/server/test/support/test-server';
-import { AYSE, buy, deploy, isProAfterRefresh } from './support/phone.mts';
-
-async function twoProPhones(t, proof) {
-  const { server, aPhoneOf } = await deploy(t);
-  const first = await aPhoneOf(AYSE);
-  await buy(first, proof);
-  const second = await aPhoneOf(AYSE);
-  assert.equal(await isProAfterRefresh(second), true);
-
-  const appleSends = async (type, changes) =>
-    server.post('/notifications/apple', await anAppleNotification(type, changes));
-  return { first, second, appleSends };
-}
-
-for (const which of ['first', 'second']) {
-  test(`a refund on Play ends Pro on the ${which} phone`, async (t) => {
-    const phones = await twoProPhones(t, aGoogleProof({ purchaseToken: 'refunded' }));
-
-    phones.first.billing.listNothing();
-    playApi.refund('refunded');
-    await readPlayRefunds(t);
-
-    assert.equal(await isProAfterRefresh(phones[which]), false);
-  });
-}
+import { aCertificate, anAppleProof } from '../apps/server/test/support/app-store';
+import { startDatabaseProxy } from '../apps/server/test/support/loopback';
+import { database, startServer } from '../apps/server/test/support/test-server';
+import { buy, isProAfterRefresh } from './support/phone.mts';
+import { twoProPhones } from './support/refunds.mts';
 
 test('a refund on a signed-out iPhone ends Pro on the second phone', async (t) => {
   const { first, second, appleSends } = await twoProPhones(t, await anAppleProof());
@@ -79,4 +52,43 @@ test('a new purchase brings Pro back', async (t) => {
   await buy(first, await anAppleProof({ transaction: { purchaseDate: Date.parse('2024-08-01') } }));
 
   assert.deepEqual([before, await isProAfterRefresh(second)], [false, true]);
+});
+
+test('a refund that arrives twice ends Pro on the second phone', async (t) => {
+  const { second, appleSends } = await twoProPhones(t, await anAppleProof());
+
+  await appleSends('REFUND');
+  await appleSends('REFUND');
+
+  assert.equal(await isProAfterRefresh(second), false);
+});
+
+test('a refund that overtakes an older reversal ends Pro on the second phone', async (t) => {
+  const { second, appleSends } = await twoProPhones(t, await anAppleProof());
+
+  await appleSends('REFUND', { signedOn: '2024-07-03' });
+  await appleSends('REFUND_REVERSED', { signedOn: '2024-07-02' });
+
+  assert.equal(await isProAfterRefresh(second), false);
+});
+
+test('a refund that reaches another copy of the server ends Pro on the second phone', async (t) => {
+  const { second, appleSends } = await twoProPhones(t, await anAppleProof());
+
+  await appleSends('REFUND', {}, await startServer(t));
+
+  assert.equal(await isProAfterRefresh(second), false);
+});
+
+test('a refund that is sent again after an outage ends Pro on the second phone', async (t) => {
+  const { second, appleSends } = await twoProPhones(t, await anAppleProof());
+  const postgres = await startDatabaseProxy(t, database.url);
+  const copy = await startServer(t, { environment: { DATABASE_URL: postgres.url } });
+  postgres.stop();
+  assert.equal((await appleSends('REFUND', {}, copy)).status, 503);
+
+  await postgres.start();
+  await appleSends('REFUND', {}, copy);
+
+  assert.equal(await isProAfterRefresh(second), false);
 });
