@@ -10,7 +10,7 @@ import { dayOf, daysAfter, mondayOf, startOf } from '@/shared/core/days';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { countBy } from './recount';
 
-/** The questions that a row opens and solves. */
+/** The questions that a row opens. */
 async function idsOf(sql, filter) {
   return (await searchQuestionIds(sql, { ...EVERY_QUESTION, ...filter })).toReversed();
 }

@@ -7,8 +7,12 @@ import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Note, Text } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
+import { countToSolve } from './row-quiz';
 import { StageBar } from './stage-bar';
 import { describeStanding, type Standing } from './standing';
+
+/** Fits two digits, so that the bars beside the buttons are equally long. */
+const SOLVE_WIDTH = 84;
 
 interface StandingRowProps {
   name: string;
@@ -54,13 +58,20 @@ export function StandingRow({
   );
 }
 
-export function SolveButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
+interface SolveButtonProps {
+  name: string;
+  standing: Standing;
+  onPress: () => void;
+}
+
+export function SolveButton({ name, standing, onPress }: SolveButtonProps): ReactNode {
   const { t } = useTranslation();
+  const count = countToSolve(standing);
   return (
     <Button
       kind="soft"
-      label={t('common.solve')}
-      spokenLabel={t('progress.solveNamed', { name })}
+      label={t('progress.solve', { count })}
+      spokenLabel={t('progress.solveNamed', { name, count })}
       onPress={onPress}
       style={styles.solve}
     />
@@ -73,5 +84,5 @@ const styles = StyleSheet.create({
   text: { gap: space.s4, paddingHorizontal: space.s16, paddingVertical: space.s12 },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.s8 },
   end: { alignItems: 'flex-end', paddingRight: space.s12, paddingVertical: space.s8 },
-  solve: { minHeight: sizes.target, minWidth: sizes.bar },
+  solve: { minHeight: sizes.target, minWidth: SOLVE_WIDTH, paddingHorizontal: space.s8 },
 });

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { listIdsToSolve } from '@/application/progress/row-quiz';
 import { SolveButton, StandingRow } from '@/application/progress/standing-row';
 import { questionListHref } from '@/application/questions/links';
-import { useSolveFilter } from '@/application/questions/use-solve-filter';
+import { useSolveSet } from '@/application/questions/use-solve-set';
 import { RowGroup } from '@/shared/components/controls/list-row';
 import { Section } from '@/shared/components/layout/section';
 import { Banner } from '@/shared/components/status/banner';
@@ -11,7 +12,7 @@ import type { WeakTopic } from './weak-topics';
 
 export function WeakTopicsCard({ topics }: { topics: WeakTopic[] }): ReactNode {
   const { t } = useTranslation();
-  const solve = useSolveFilter();
+  const solve = useSolveSet(listIdsToSolve);
   if (topics.length === 0) return null;
 
   return (
@@ -26,7 +27,11 @@ export function WeakTopicsCard({ topics }: { topics: WeakTopic[] }): ReactNode {
             standing={standing}
             onPress={() => router.navigate(questionListHref(name, filter))}
           >
-            <SolveButton name={name} onPress={() => solve.run(filter)} />
+            <SolveButton
+              name={name}
+              standing={standing}
+              onPress={() => solve.run({ standing, filter })}
+            />
           </StandingRow>
         ))}
       </RowGroup>

@@ -1,25 +1,19 @@
 import { readLabels } from '@/application/labels/read-labels';
-import { standingOf, type Standing } from '@/application/progress/standing';
+import { OPEN_STAGES, type ProgressRow } from '@/application/progress/row-quiz';
+import { standingOf } from '@/application/progress/standing';
 import { listMostOpenTopics } from '@/infrastructure/database/progress';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { nameOf } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
-import { isCompleted, STAGES } from '@/shared/core/question';
-import type { QuestionFilter } from '@/shared/core/question-filter';
 
 const MAX_TOPICS = 3;
 /** Fewer open questions than this say little about a topic. */
 const MIN_OPEN_QUESTIONS = 3;
 
-const OPEN_STAGES = STAGES.filter((stage) => !isCompleted(stage));
-
-export interface WeakTopic {
+export interface WeakTopic extends ProgressRow {
   subjectId: number;
   /** The subject and the topic. */
   name: string;
-  standing: Standing;
-  /** Finds its open questions. */
-  filter: Partial<QuestionFilter>;
 }
 
 export async function readWeakTopics(sql: SqlReader, language: Language): Promise<WeakTopic[]> {

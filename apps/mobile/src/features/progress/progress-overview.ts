@@ -1,5 +1,6 @@
 import { readLabels } from '@/application/labels/read-labels';
-import { standingOf, type Standing } from '@/application/progress/standing';
+import type { ProgressRow } from '@/application/progress/row-quiz';
+import { standingOf } from '@/application/progress/standing';
 import {
   countAddedAndClosed,
   findFirstQuestionTime,
@@ -20,7 +21,6 @@ import {
 } from '@/shared/core/days';
 import type { Label } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';
-import type { QuestionFilter } from '@/shared/core/question-filter';
 
 export const RANGES = ['recent', 'allTime'] as const;
 export type Range = (typeof RANGES)[number];
@@ -29,15 +29,12 @@ const RECENT_WEEKS = 4;
 /** The chart has no room for more. */
 const MAX_WEEKS = 104;
 
-export interface TopicProgress {
+export interface TopicProgress extends ProgressRow {
   /** `null` for the questions without a topic. */
   topic: string | null;
-  standing: Standing;
-  /** Finds exactly the questions that the standing counts. */
-  filter: Partial<QuestionFilter>;
 }
 
-export interface SubjectProgress extends Label, Omit<TopicProgress, 'topic'> {
+export interface SubjectProgress extends Label, ProgressRow {
   topics: TopicProgress[];
 }
 
@@ -98,6 +95,6 @@ function inOrder(topics: TopicProgress[]): TopicProgress[] {
   return named.length === 0 ? [] : [...named, ...topics.filter(({ topic }) => topic === null)];
 }
 
-function byMostOpen(one: { standing: Standing }, other: { standing: Standing }): number {
+function byMostOpen(one: ProgressRow, other: ProgressRow): number {
   return other.standing.open - one.standing.open;
 }

@@ -34,7 +34,7 @@ test('a row opens the questions that it counts', async () => {
 test('over all time, Solve takes in the older questions', async () => {
   await tap('All time');
 
-  await tap('Solve Turev');
+  await tap('Solve 3 in Turev');
 
   expect(screen.getByText('1 / 3')).toBeOnTheScreen();
 });

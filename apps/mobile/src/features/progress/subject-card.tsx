@@ -2,9 +2,10 @@ import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listIdsToSolve } from '@/application/progress/row-quiz';
 import { SolveButton, StandingRow } from '@/application/progress/standing-row';
 import { questionListHref } from '@/application/questions/links';
-import { useSolveFilter } from '@/application/questions/use-solve-filter';
+import { useSolveSet } from '@/application/questions/use-solve-set';
 import { Button } from '@/shared/components/controls/button';
 import { RowGroup } from '@/shared/components/controls/list-row';
 import { RoundButton } from '@/shared/components/controls/round-button';
@@ -22,7 +23,7 @@ interface SubjectCardProps {
 
 export function SubjectCard({ subject, onRename }: SubjectCardProps): ReactNode {
   const { t } = useTranslation();
-  const solve = useSolveFilter();
+  const solve = useSolveSet(listIdsToSolve);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownTopics = isExpanded ? subject.topics : subject.topics.slice(0, TOPICS_AT_FIRST);
   const moreCount = subject.topics.length - TOPICS_AT_FIRST;
@@ -54,7 +55,11 @@ export function SubjectCard({ subject, onRename }: SubjectCardProps): ReactNode 
         hasBar
         onPress={() => router.navigate(questionListHref(name, filter))}
       >
-        <SolveButton name={name} onPress={() => solve.run(filter)} />
+        <SolveButton
+          name={name}
+          standing={standing}
+          onPress={() => solve.run({ standing, filter })}
+        />
       </StandingRow>
     );
   }
@@ -70,7 +75,11 @@ export function SubjectCard({ subject, onRename }: SubjectCardProps): ReactNode 
           hasBar
           onPress={() => router.navigate(questionListHref(subject.name, subject.filter))}
         >
-          <SolveButton name={subject.name} onPress={() => solve.run(subject.filter)} />
+          <SolveButton
+            name={subject.name}
+            standing={subject.standing}
+            onPress={() => solve.run(subject)}
+          />
         </StandingRow>
         {shownTopics.length > 0 && <View style={styles.topics}>{shownTopics.map(topicRow)}</View>}
         {moreCount > 0 && (

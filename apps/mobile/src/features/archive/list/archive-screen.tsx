@@ -5,7 +5,7 @@ import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { useSelection } from '@/application/questions/selection';
 import { useMatchCount } from '@/application/questions/use-questions-around';
-import { useSolveFilter } from '@/application/questions/use-solve-filter';
+import { useSolveFilter } from '@/application/questions/use-solve-set';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
 import { Screen } from '@/shared/components/layout/screen';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';

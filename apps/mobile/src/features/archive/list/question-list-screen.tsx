@@ -5,7 +5,7 @@ import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { QuestionGrid } from '@/application/questions/question-grid';
 import { QuestionTile } from '@/application/questions/question-tile';
 import { useMatchCount } from '@/application/questions/use-questions-around';
-import { useSolveFilter } from '@/application/questions/use-solve-filter';
+import { useSolveFilter } from '@/application/questions/use-solve-set';
 import { Button } from '@/shared/components/controls/button';
 import { Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
