@@ -15,15 +15,6 @@ export interface ArchiveOverview extends Labels {
   newestId: number;
 }
 
-export const EMPTY_ARCHIVE: ArchiveOverview = {
-  subjects: [],
-  reasons: [],
-  topics: [],
-  sources: [],
-  total: 0,
-  newestId: 0,
-};
-
 export async function readArchiveOverview(
   sql: SqlReader,
   language: Language,

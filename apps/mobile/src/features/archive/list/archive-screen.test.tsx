@@ -26,6 +26,18 @@ test('the newest question comes first', async () => {
   expect(tiles()).toEqual(['Physics · Optics, Closed', 'Math, Wrong']);
 });
 
+test('no tile is drawn before its subject’s name is read', async () => {
+  const app = await anApp();
+  await seedQuestion(app);
+  const { getAllAsync } = app.database;
+  app.database.getAllAsync = (statement, values) =>
+    statement.includes('FROM subjects') ? new Promise(jest.fn()) : getAllAsync(statement, values);
+
+  await renderApp(app, '/archive');
+
+  expect(tiles()).toEqual([]);
+});
+
 test('a thumbnail shows the covers of its photo', async () => {
   await archiveOf({ covers: [{ x: 0.5, y: 0.5, width: 0.25, height: 0.1 }] });
 

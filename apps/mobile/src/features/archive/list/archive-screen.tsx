@@ -7,7 +7,7 @@ import { useSelection } from '@/application/questions/selection';
 import { useMatchCount } from '@/application/questions/use-questions-around';
 import { useSolveFilter } from '@/application/questions/use-solve-set';
 import { SubjectFilter } from '@/shared/components/controls/subject-filter';
-import { Screen } from '@/shared/components/layout/screen';
+import { Column, Screen } from '@/shared/components/layout/screen';
 import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
@@ -22,14 +22,26 @@ import { useArchiveFilter } from '../filter/use-archive-filter';
 import { SelectableTile } from '../selection/selectable-tile';
 import { SelectionActions } from '../selection/selection-actions';
 import { ArchiveHeader } from './archive-header';
-import { EMPTY_ARCHIVE, readArchiveOverview } from './archive-overview';
+import { readArchiveOverview, type ArchiveOverview } from './archive-overview';
 
 export function ArchiveScreen(): ReactNode {
-  const { t, language } = useTranslation();
+  const { language } = useTranslation();
   const query = useDatabaseQuery('archive overview', readArchiveOverview, [language], {
     keepsPreviousData: true,
   });
-  const overview = query.data ?? EMPTY_ARCHIVE;
+  if (query.data && !query.isError) return <Archive overview={query.data} />;
+
+  return (
+    <Screen>
+      <Column>
+        <NotLoaded query={query} skeleton={[60, 44, 180, 180]} />
+      </Column>
+    </Screen>
+  );
+}
+
+function Archive({ overview }: { overview: ArchiveOverview }): ReactNode {
+  const { t } = useTranslation();
   const { subjects, total } = overview;
 
   const [filter, setFilter] = useArchiveFilter(overview);
@@ -68,7 +80,6 @@ export function ArchiveScreen(): ReactNode {
               onOpenFilter={filterSheet.open}
             />
             <Banner message={solve.message} />
-            {query.isError && <NotLoaded query={query} skeleton={[]} />}
           </>
         }
         pinned={
