@@ -10,14 +10,11 @@ import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Note } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
-import { Sheet } from '@/shared/components/overlays/sheet';
-import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import { EmptyMessage } from '@/shared/components/status/empty-message';
 import { Loaded } from '@/shared/components/status/loaded';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { MockExam } from './mock-exam';
 import { StudyChoices } from './study-choices';
 import { readStudyOverview, type StudyOverview } from './study-overview';
 import { listStudyIds, type StudyPlan } from './study-plan';
@@ -55,7 +52,7 @@ interface StudySetupProps {
 function StudySetup({ overview, firstSubjectId }: StudySetupProps): ReactNode {
   const { database } = useApp();
   const { t } = useTranslation();
-  const examSheet = useOverlay();
+
   const [plan, setPlan] = useState<StudyPlan>({
     filter: { ...EVERY_QUESTION, subjectId: firstSubjectId },
     portion: null,
@@ -86,7 +83,11 @@ function StudySetup({ overview, firstSubjectId }: StudySetupProps): ReactNode {
     >
       <Column>
         <RowGroup>
-          <LinkRow icon="marks" label={t('freeStudy.exam')} onPress={examSheet.open} />
+          <LinkRow
+            icon="marks"
+            label={t('freeStudy.exam')}
+            onPress={() => router.navigate('/mock-exam')}
+          />
         </RowGroup>
         <StudyChoices
           overview={overview}
@@ -95,12 +96,6 @@ function StudySetup({ overview, firstSubjectId }: StudySetupProps): ReactNode {
           onChange={setPlan}
         />
       </Column>
-      <Sheet overlay={examSheet} title={t('freeStudy.exam')}>
-        <MockExam
-          subjects={overview.subjects}
-          onStart={(ids) => examSheet.closeThen(() => router.replace(quizHref(ids, 'exam')))}
-        />
-      </Sheet>
     </Screen>
   );
 }

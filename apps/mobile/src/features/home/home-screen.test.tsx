@@ -35,6 +35,16 @@ test('with nothing due, Home names the next review day', async () => {
   expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
 });
 
+test('with everything closed, Home leads to a mock exam', async () => {
+  const app = await anApp();
+  await seedQuestions(app, 10, { stage: 'check', dueDate: null });
+  const view = await renderApp(app);
+
+  await tap('Mock exam from my mistakes');
+
+  expect(view.getPathname()).toBe('/mock-exam');
+});
+
 test('an open app notices midnight', async () => {
   const app = await anApp({ now: '2027-03-01 23:59' });
   await seedQuestion(app, { dueDate: '2027-03-02' });

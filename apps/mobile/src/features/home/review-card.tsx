@@ -2,6 +2,7 @@ import { space } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useComingExamDate } from '@/application/calendar/exam-date';
 import { Button } from '@/shared/components/controls/button';
 import { LeadCard } from '@/shared/components/display/card';
 import { Ring } from '@/shared/components/display/ring';
@@ -11,6 +12,7 @@ import type { Day } from '@/shared/core/days';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import type { HomeSummary } from './home-summary';
+import { offersMockExam } from './mock-exam-offer';
 
 /** After a break that leaves more questions overdue than this, Home offers to start with this many. */
 const PORTION = 10;
@@ -42,20 +44,36 @@ export function ReviewCard({ summary, today }: ReviewCardProps): ReactNode {
 }
 
 function NextStep({ summary, today }: ReviewCardProps): ReactNode {
-  const { t, language } = useTranslation();
-  const { dueCount, nextDueDay, progress } = summary;
+  const { t } = useTranslation();
+  const { dueCount, progress } = summary;
 
   if (progress.total === 0) return <Text color="textMuted">{t('home.empty')}</Text>;
   if (dueCount > 0) return <StartButtons offersPortion={summary.overdueCount > PORTION} />;
+  return <NothingDue summary={summary} today={today} />;
+}
+
+function NothingDue({ summary: { nextDueDay, progress }, today }: ReviewCardProps): ReactNode {
+  const { t, language } = useTranslation();
+  const examDate = useComingExamDate();
+
   return (
-    <View>
-      <Text kind="strong" color="accent">
-        {t('home.allDone')}
-      </Text>
-      {nextDueDay && (
-        <Note>{t('home.nextDue', { day: describeDay(nextDueDay, today, language) })}</Note>
+    <>
+      <View>
+        <Text kind="strong" color="accent">
+          {t('home.allDone')}
+        </Text>
+        {nextDueDay && (
+          <Note>{t('home.nextDue', { day: describeDay(nextDueDay, today, language) })}</Note>
+        )}
+      </View>
+      {offersMockExam(progress, today, examDate) && (
+        <Button
+          kind="soft"
+          label={t('freeStudy.exam')}
+          onPress={() => router.navigate('/mock-exam')}
+        />
       )}
-    </View>
+    </>
   );
 }
 

@@ -1,0 +1,1 @@
+export { MockExamScreen as default } from '@/features/free-study/mock-exam-screen';
