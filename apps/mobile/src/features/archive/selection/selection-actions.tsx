@@ -1,4 +1,4 @@
-import { sizes, space } from '@ramak/tokens';
+import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Button, ButtonHeight } from '@/shared/components/controls/button';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
 import type { ConfirmOptions } from '@/shared/components/dialogs/confirm-dialog';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
+import { TextScaleLimit } from '@/shared/components/display/text';
 import { Banner } from '@/shared/components/status/banner';
 import type { QuestionFilter } from '@/shared/core/question-filter';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';
@@ -54,16 +55,18 @@ export function SelectionActions({ filter, overview }: SelectionActionsProps): R
     <DoubleTapGuard style={styles.bar}>
       <Banner message={selectAll.message ?? menu.message} />
       <ButtonHeight value={sizes.target}>
-        <View style={styles.links}>
-          <Button kind="plain" label={t('archive.selectAll')} onPress={selectAll.run} />
-          <Button
-            kind="plain"
-            icon="more"
-            label={t('common.more')}
-            disabled={count === 0}
-            onPress={menu.open}
-          />
-        </View>
+        <TextScaleLimit value={textScaleLimits.figure}>
+          <View style={styles.links}>
+            <Button kind="plain" label={t('archive.selectAll')} onPress={selectAll.run} />
+            <Button
+              kind="plain"
+              icon="more"
+              label={t('common.more')}
+              disabled={count === 0}
+              onPress={menu.open}
+            />
+          </View>
+        </TextScaleLimit>
       </ButtonHeight>
       <ButtonPair
         other={{

@@ -1,4 +1,4 @@
-import { corners, durationsMs, sizes, space } from '@ramak/tokens';
+import { corners, durationsMs, sizes, space, textScaleLimits } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { raisedSurface, useColors } from '@/shared/theme/colors';
 import { RoundButton } from '../controls/round-button';
-import { Text } from '../display/text';
+import { Text, TextScaleLimit } from '../display/text';
 import { OverlayFrame } from './overlay-frame';
 import type { Overlay } from './use-overlay';
 
@@ -70,9 +70,11 @@ function Panel({
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.handle}>
           <View style={[styles.grip, { backgroundColor: colors.edge }]} />
-          <Text kind="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <TextScaleLimit value={textScaleLimits.bar}>
+            <Text kind="heading" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          </TextScaleLimit>
         </View>
       </GestureDetector>
       <View style={styles.close}>
@@ -82,7 +84,11 @@ function Panel({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      {action && <View style={styles.content}>{action}</View>}
+      {action && (
+        <TextScaleLimit value={textScaleLimits.bar}>
+          <View style={styles.content}>{action}</View>
+        </TextScaleLimit>
+      )}
     </Animated.View>
   );
 }
