@@ -1,4 +1,4 @@
-import { updateLabels, type LabelChanges } from '@/infrastructure/database/questions';
+import { updateLabels, type LabelChanges } from '@/infrastructure/database/question-labels';
 import { findOrAddSubject } from '@/infrastructure/database/subjects';
 import type { App } from '../app';
 

@@ -72,50 +72,28 @@ function questionOf({
   };
 }
 
-export type LabelFields = Pick<
-  QuestionContent,
-  'subjectId' | 'errorReasonId' | 'topic' | 'source' | 'note'
->;
+export type SearchedText = Pick<QuestionContent, 'topic' | 'source' | 'note'>;
 
-/** What the filter and the search find a question by, with the keys that they compare. */
-export const LABEL_COLUMNS = [
-  'subject_id',
-  'error_reason_id',
-  'topic',
-  'topic_key',
-  'source',
-  'source_key',
-  'note',
-  'search_key',
-];
-
-export function labelValues({
-  subjectId,
-  errorReasonId,
-  topic,
-  source,
-  note,
-}: LabelFields): SqlValue[] {
-  return [
-    subjectId,
-    errorReasonId,
-    topic,
-    topic && nameKey(topic),
-    source,
-    source && nameKey(source),
-    note,
-    searchKey([topic, source, note].join(' ')),
-  ];
+export function searchKeyOf({ topic, source, note }: SearchedText): string {
+  return searchKey([topic, source, note].join(' '));
 }
 
-export const CONTENT_COLUMNS = `${LABEL_COLUMNS.join(', ')}, correct_answer, answer_search_key,
+export const CONTENT_COLUMNS = `subject_id, error_reason_id, topic, topic_key, source, source_key,
+  note, search_key, correct_answer, answer_search_key,
   photo_path, photo_width, photo_height, covers, photo_look, photo_original_path, text_height,
   solution_photo_path, solution_look, solution_original_path`;
 
 export function contentValues(content: QuestionContent): SqlValue[] {
-  const { correctAnswer, photo, solutionPhoto } = content;
+  const { topic, source, correctAnswer, photo, solutionPhoto } = content;
   return [
-    ...labelValues(content),
+    content.subjectId,
+    content.errorReasonId,
+    topic,
+    topic && nameKey(topic),
+    source,
+    source && nameKey(source),
+    content.note,
+    searchKeyOf(content),
     correctAnswer,
     searchKey(correctAnswer ?? ''),
     photo.path,

@@ -6,22 +6,18 @@ import type {
   Stage,
   StageCounts,
 } from '@/shared/core/question';
-import { nameKey } from '@/shared/core/text';
 import type { Connection, SqlReader, SqlValue } from '../ports/connection';
-import { allOf, anyOf, inList, type Condition } from './conditions';
+import { inList } from './conditions';
 import { getRow } from './database';
 import {
   CONTENT_COLUMNS,
   contentValues,
-  LABEL_COLUMNS,
-  labelValues,
   placeholdersFor,
   QUESTION_COLUMNS,
   questionValues,
   SCHEDULE_COLUMNS,
   scheduleValues,
   selectQuestions,
-  type LabelFields,
 } from './question-rows';
 
 export async function insertQuestion(
@@ -96,60 +92,6 @@ export async function updateSchedule(
     `UPDATE questions SET (${SCHEDULE_COLUMNS}, updated_at) = (${placeholdersFor(values)}) WHERE id = ?`,
     [...values, id],
   );
-}
-
-/** A label that is left out stays as it is, and `null` removes it. Text must be normalized. */
-export type LabelChanges = Partial<Omit<LabelFields, 'note'>>;
-
-/** One statement writes all the rows, since each statement is a round trip to native code. */
-export async function updateLabels(
-  sql: Connection,
-  ids: number[],
-  changes: LabelChanges,
-  now: Instant,
-): Promise<void> {
-  const where = inList('id', ids);
-  const questions = await sql.getAllAsync<LabelFields & { id: number }>(
-    `SELECT id, subject_id AS subjectId, error_reason_id AS errorReasonId, topic, source, note
-     FROM questions WHERE ${where.text}`,
-    where.values,
-  );
-  const valuesById = Object.fromEntries(
-    questions.map((question) => [question.id, labelValues({ ...question, ...changes })]),
-  );
-  const assignments = LABEL_COLUMNS.map((column, index) => `${column} = value ->> ${index}`);
-  await sql.runAsync(
-    `UPDATE questions SET ${assignments.join(', ')}, updated_at = ?
-     FROM json_each(?) WHERE questions.id = CAST(key AS INTEGER)`,
-    [now, JSON.stringify(valuesById)],
-  );
-}
-
-/** How many of these questions have a topic, reason or source that the changes would take away. */
-export async function countLostLabels(
-  sql: SqlReader,
-  ids: number[],
-  { topic, errorReasonId, source }: LabelChanges,
-): Promise<number> {
-  const where = allOf(
-    inList('id', ids),
-    anyOf(
-      losesValue('topic_key', topic && nameKey(topic)),
-      losesValue('error_reason_id', errorReasonId),
-      losesValue('source_key', source && nameKey(source)),
-    ),
-  );
-  const { count } = await getRow<{ count: number }>(
-    sql,
-    `SELECT COUNT(*) AS count FROM questions WHERE ${where.text}`,
-    where.values,
-  );
-  return count;
-}
-
-function losesValue(column: string, newValue: SqlValue | undefined): Condition {
-  if (newValue === undefined) return { text: 'FALSE', values: [] };
-  return { text: `${column} IS NOT NULL AND ${column} IS NOT ?`, values: [newValue] };
 }
 
 /** Their attempts go with them. */

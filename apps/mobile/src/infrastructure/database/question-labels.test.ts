@@ -2,8 +2,8 @@ import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { instant, NOW, REASONS } from '@test/support/builders';
 import { anApp } from '@test/support/launch';
+import { countLostLabels, updateLabels } from './question-labels';
 import { listSources, searchQuestionIds } from './question-search';
-import { countLostLabels, updateLabels } from './questions';
 
 const LABELS = { topic: 'Limit', source: 'Deneme 1', note: 'İşaret', errorReasonId: REASONS.time };
 
@@ -38,6 +38,18 @@ test.each([
   await relabelFirst({ topic: 'Türev' });
 
   expect(await searchQuestionIds(app.database, { ...EVERY_QUESTION, ...filter })).toEqual(ids);
+});
+
+test('questions that are relabelled together are still found by their own notes', async () => {
+  await seedQuestion(app, { note: 'Birim' });
+
+  await app.database.write((sql) =>
+    updateLabels(sql, [1, 2, 3], { source: 'Kitap' }, instant(NOW)),
+  );
+
+  expect(
+    await searchQuestionIds(app.database, { ...EVERY_QUESTION, search: 'kitap isaret' }),
+  ).toEqual([2, 1]);
 });
 
 test.each([
