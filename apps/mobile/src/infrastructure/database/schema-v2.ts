@@ -77,6 +77,10 @@ const STATEMENTS = `
     ON questions (topic_key, subject_id, stage, error_reason_id, topic);
 
   CREATE INDEX questions_by_source ON questions (source_key);
+  CREATE INDEX questions_by_reason ON questions (error_reason_id);
+
+  -- Finds a question's last try, for free study and the mock exam.
+  CREATE INDEX attempts_by_question_and_time ON attempts (question_id, at);
 
   ALTER TABLE entitlement ADD COLUMN pending_at INTEGER;
   ALTER TABLE entitlement ADD COLUMN is_pending_listed INTEGER NOT NULL DEFAULT 0;
