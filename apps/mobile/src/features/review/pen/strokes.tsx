@@ -3,37 +3,16 @@ import { G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { Stroke } from '@/shared/core/canvas/ink';
 import type { InkStore } from './ink-store';
+import { createStrokeGrouper, type StrokeGrouper } from './stroke-groups';
 
 export const ROUND_LINE = {
   fill: 'none',
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
 } as const;
-const IDS_PER_GROUP = 32;
-
-/** The strokes whose ids lie in one range, so that a stroke stays in its group when others go. */
-interface StrokeGroup {
-  firstId: number;
-  strokes: Stroke[];
-}
-
-/** `strokes` are in the order of their ids. */
-function groupsOf(strokes: Stroke[]): StrokeGroup[] {
-  const groups: StrokeGroup[] = [];
-  let group: StrokeGroup | undefined;
-  for (const stroke of strokes) {
-    const firstId = stroke.id - (stroke.id % IDS_PER_GROUP);
-    if (group?.firstId !== firstId) {
-      group = { firstId, strokes: [] };
-      groups.push(group);
-    }
-    group.strokes.push(stroke);
-  }
-  return groups;
-}
 
 // React skips an element that it has rendered before. Keeping them costs less than a memoised
-// component for each, so a change renders only the strokes that it touches.
+// component for each.
 const strokeElements = new WeakMap<Stroke, ReactNode>();
 
 function strokeElement(stroke: Stroke): ReactNode {
@@ -51,29 +30,35 @@ function strokeElement(stroke: Stroke): ReactNode {
   return element;
 }
 
-function areSame(before: Stroke[], after: Stroke[]): boolean {
-  return before.length === after.length && before.every((stroke, index) => stroke === after[index]);
+interface GroupProps {
+  ink: InkStore;
+  groupsOf: StrokeGrouper;
+  firstId: number;
 }
 
-/** The result gives the same element for a group until its strokes change. */
-function createGroupRenderer(): (group: StrokeGroup) => ReactNode {
-  const rendered = new Map<number, { strokes: Stroke[]; element: ReactNode }>();
-
-  return function groupElement({ firstId, strokes }) {
-    const last = rendered.get(firstId);
-    if (last && areSame(last.strokes, strokes)) return last.element;
-    const element = <G key={firstId}>{strokes.map(strokeElement)}</G>;
-    rendered.set(firstId, { strokes, element });
-    return element;
-  };
+/** It reads the store from inside its `G`, because rendering a `G` costs more than removing a stroke. */
+function GroupPaths({ ink, groupsOf, firstId }: GroupProps): ReactNode {
+  const group = useStore(ink, (state) => groupsOf(state.strokes).byFirstId.get(firstId));
+  return group?.map(strokeElement);
 }
 
+const Group = memo(function Group(props: GroupProps): ReactNode {
+  return (
+    <G>
+      <GroupPaths {...props} />
+    </G>
+  );
+});
+
+/** A change renders only the groups of strokes that it touches. */
 export const FinishedStrokes = memo(function FinishedStrokes({
   ink,
 }: {
   ink: InkStore;
 }): ReactNode {
-  const strokes = useStore(ink, (state) => state.strokes);
-  const [groupElement] = useState(createGroupRenderer);
-  return groupsOf(strokes).map(groupElement);
+  const [groupsOf] = useState(createStrokeGrouper);
+  const firstIds = useStore(ink, (state) => groupsOf(state.strokes).firstIds);
+  return firstIds.map((firstId) => (
+    <Group key={firstId} ink={ink} groupsOf={groupsOf} firstId={firstId} />
+  ));
 });
