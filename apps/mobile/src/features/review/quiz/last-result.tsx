@@ -61,7 +61,6 @@ export function LastResult({ quiz, last, onUndo }: LastResultProps): ReactNode {
           <AskOffer
             quiz={quiz}
             ids={[attempt.questionId]}
-
             style={styles.offer}
           />
         )}

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { regionOn, turnedSize, type Rect } from '@/shared/core/canvas/geometry';
+import { regionOn, type Rect } from '@/shared/core/canvas/geometry';
 import { toScreen, type Viewport } from '@/shared/core/canvas/viewport';
 import type { ShownPhoto } from '@/shared/core/question';
 import { MissingPhoto } from '../photos/photo';
@@ -14,27 +14,24 @@ export function placedAt({ x, y, width, height }: Rect): ViewStyle {
 
 interface ImageLayerProps {
   uri: string;
-  /** The part of the page that the image fills, after rotation. */
+  /** The part of the page that the image fills. */
   rect: Rect;
   viewport: Viewport;
-  quarterTurns?: number;
 }
 
 /**
  * An image is decoded at its layout size. So this one is laid out pixel for pixel and only
  * transformed into place, which keeps small print sharp at any zoom.
  */
-export function ImageLayer({ uri, rect, viewport, quarterTurns = 0 }: ImageLayerProps): ReactNode {
+export function ImageLayer({ uri, rect, viewport }: ImageLayerProps): ReactNode {
   const [isMissing, setIsMissing] = useState(false);
   const onScreen = toScreen(rect, viewport);
-  const pixels = turnedSize(rect, quarterTurns);
-  const width = pixels.width / PixelRatio.get();
-  const height = pixels.height / PixelRatio.get();
+  const width = rect.width / PixelRatio.get();
+  const height = rect.height / PixelRatio.get();
   const transform = [
     { translateX: onScreen.x + (onScreen.width - width) / 2 },
     { translateY: onScreen.y + (onScreen.height - height) / 2 },
     { scale: viewport.scale * PixelRatio.get() },
-    { rotate: `${90 * quarterTurns}deg` },
   ];
 
   if (isMissing) {

@@ -56,7 +56,7 @@ function Part({ title, children }: { title: string; children: ReactNode }): Reac
   );
 }
 
-export function AnswerText({ answer }: { answer: string }): ReactNode {
+function AnswerText({ answer }: { answer: string }): ReactNode {
   return <Text kind={answer.length > SHORT_ANSWER ? 'prose' : 'heading'}>{answer}</Text>;
 }
 

@@ -51,7 +51,7 @@ export function Screen({ topBar, actions, children }: ScreenProps): ReactNode {
   );
 }
 
-export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const column = useColumnStyle();
   return (
     <TextScaleLimit value={textScaleLimits.bar}>
