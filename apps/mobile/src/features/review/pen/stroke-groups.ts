@@ -1,6 +1,6 @@
 import type { Stroke } from '@/shared/core/canvas/ink';
 
-const IDS_PER_GROUP = 32;
+const IDS_PER_GROUP = 16;
 
 /** A group is a range of ids, so that a stroke stays in its group when others go. */
 interface StrokeGroups {

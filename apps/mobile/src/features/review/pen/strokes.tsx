@@ -42,13 +42,23 @@ function GroupPaths({ ink, groupsOf, firstId }: GroupProps): ReactNode {
   return group?.map(strokeElement);
 }
 
-const Group = memo(function Group(props: GroupProps): ReactNode {
-  return (
-    <G>
-      <GroupPaths {...props} />
-    </G>
-  );
-});
+/** The result always gives the same element for a group. */
+function createGroupRenderer(
+  ink: InkStore,
+  groupsOf: StrokeGrouper,
+): (firstId: number) => ReactNode {
+  const elements = new Map<number, ReactNode>();
+
+  return (firstId) => {
+    const element = elements.get(firstId) ?? (
+      <G key={firstId}>
+        <GroupPaths ink={ink} groupsOf={groupsOf} firstId={firstId} />
+      </G>
+    );
+    elements.set(firstId, element);
+    return element;
+  };
+}
 
 /** A change renders only the groups of strokes that it touches. */
 export const FinishedStrokes = memo(function FinishedStrokes({
@@ -57,8 +67,7 @@ export const FinishedStrokes = memo(function FinishedStrokes({
   ink: InkStore;
 }): ReactNode {
   const [groupsOf] = useState(createStrokeGrouper);
+  const [groupElement] = useState(() => createGroupRenderer(ink, groupsOf));
   const firstIds = useStore(ink, (state) => groupsOf(state.strokes).firstIds);
-  return firstIds.map((firstId) => (
-    <Group key={firstId} ink={ink} groupsOf={groupsOf} firstId={firstId} />
-  ));
+  return firstIds.map(groupElement);
 });
