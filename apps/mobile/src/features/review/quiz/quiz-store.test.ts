@@ -64,6 +64,28 @@ describe('an attempt', () => {
 
     expect(await storedAttempts(app)).toMatchObject([{ letter: 'B' }]);
   });
+
+  test('keeps its first letter through an undo of the question before it', async () => {
+    await mark('solved');
+    quiz().showAnswer('B');
+    await quiz().undo();
+    await mark('unsolved');
+
+    quiz().showAnswer('D');
+    await mark('solved');
+
+    expect(await storedAttempts(app)).toMatchObject([{ letter: null }, { letter: 'B' }]);
+  });
+});
+
+test('a missed question can be answered afresh when it is tried again', async () => {
+  start([await seedQuestion(app)]);
+  quiz().showAnswer('B');
+  await mark('unsolved');
+
+  quiz().retry([1]);
+
+  expect(quiz().reveal).toBeNull();
 });
 
 test.each([

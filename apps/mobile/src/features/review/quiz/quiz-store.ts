@@ -18,9 +18,8 @@ export interface Reveal {
 
 export interface QuizResult
   extends RecordedResult, Pick<QuizQuestion, 'subject' | 'earlierAttempts'> {
-  /** Undo restores the ink and the reveal. */
+  /** Undo restores them. */
   strokes: Stroke[];
-  reveal: Reveal | null;
   wasInkLost: boolean;
 }
 
@@ -52,82 +51,74 @@ export interface Quiz {
   retry: (questionIds: number[]) => void;
 }
 
-const UNSEEN = { reveal: null, showsAnswer: false, showsOriginal: false };
+const NOTHING_SHOWN = { showsAnswer: false, showsOriginal: false };
+const AT_THE_START = {
+  ...NOTHING_SHOWN,
+  position: 0,
+  reveal: null,
+  results: [],
+  secondsOnSkipped: 0,
+};
 
 export function createQuizStore(app: App, plan: QuizPlan, questionIds: number[]): StoreApi<Quiz> {
   const ink = createInkStore();
   const stopwatch = createStopwatch(app.clock);
+  /** By position. After an undo, the student comes again to questions whose answers she has seen. */
+  const reveals = new Map<number, Reveal>();
 
-  function openPage(strokes: Stroke[], seconds: number): void {
-    ink.getState().openPage(strokes);
-    stopwatch.reset(seconds);
-  }
+  return createStore<Quiz>((set, get) => {
+    function open(position: number, changes: Partial<Quiz>, undone?: QuizResult): void {
+      ink.getState().openPage(undone?.strokes ?? []);
+      stopwatch.reset(undone?.attempt.seconds ?? 0);
+      set({ ...NOTHING_SHOWN, ...changes, position, reveal: reveals.get(position) ?? null });
+    }
 
-  return createStore<Quiz>((set, get) => ({
-    ...UNSEEN,
-    kind: plan.kind,
-    dueFilter: plan.kind === 'due' ? plan.filter : null,
-    questionIds,
-    position: 0,
-    results: [],
-    secondsOnSkipped: 0,
-    ink,
-    stopwatch,
+    return {
+      ...AT_THE_START,
+      kind: plan.kind,
+      dueFilter: plan.kind === 'due' ? plan.filter : null,
+      questionIds,
+      ink,
+      stopwatch,
 
-    showAnswer(letter) {
-      set({ showsAnswer: true, reveal: get().reveal ?? { letter, seconds: stopwatch.seconds() } });
-    },
+      showAnswer(letter) {
+        const reveal = get().reveal ?? { letter, seconds: stopwatch.seconds() };
+        reveals.set(get().position, reveal);
+        set({ showsAnswer: true, reveal });
+      },
 
-    hideAnswer: () => set({ showsAnswer: false }),
-    setShowsOriginal: (showsOriginal) => set({ showsOriginal }),
+      hideAnswer: () => set({ showsAnswer: false }),
+      setShowsOriginal: (showsOriginal) => set({ showsOriginal }),
 
-    async record({ question, mode, subject, earlierAttempts }, result, captureInk) {
-      const { reveal } = get();
-      const { letter, seconds } = reveal ?? { letter: null, seconds: stopwatch.seconds() };
-      const given = { question, mode, result, letter, seconds };
-      const recorded = await recordResult(app, given, await captureInk?.());
+      async record({ question, mode, subject, earlierAttempts }, result, captureInk) {
+        const { letter, seconds } = get().reveal ?? { letter: null, seconds: stopwatch.seconds() };
+        const given = { question, mode, result, letter, seconds };
+        const recorded = await recordResult(app, given, await captureInk?.());
 
-      const wasInkLost = captureInk !== undefined && recorded.attempt.ink === null;
-      const { strokes } = ink.getState();
-      const last = { ...recorded, subject, earlierAttempts, strokes, reveal, wasInkLost };
-      openPage([], 0);
-      set((quiz) => ({
-        ...UNSEEN,
-        results: [...quiz.results, last],
-        position: quiz.questionIds.indexOf(question.id) + 1,
-      }));
-    },
+        const wasInkLost = captureInk !== undefined && recorded.attempt.ink === null;
+        const { strokes } = ink.getState();
+        const last = { ...recorded, subject, earlierAttempts, strokes, wasInkLost };
+        open(get().questionIds.indexOf(question.id) + 1, { results: [...get().results, last] });
+      },
 
-    skip() {
-      const secondsOnSkipped =
-        get().secondsOnSkipped + (get().reveal?.seconds ?? stopwatch.seconds());
-      openPage([], 0);
-      set({ ...UNSEEN, secondsOnSkipped, position: get().position + 1 });
-    },
+      skip() {
+        const { position, reveal, secondsOnSkipped } = get();
+        const seconds = reveal?.seconds ?? stopwatch.seconds();
+        open(position + 1, { secondsOnSkipped: secondsOnSkipped + seconds });
+      },
 
-    async undo() {
-      const last = get().results.at(-1);
-      if (!last) return;
-      await undoResult(app, last);
-      openPage(last.strokes, last.attempt.seconds ?? 0);
-      set((quiz) => ({
-        ...UNSEEN,
-        reveal: last.reveal,
-        results: quiz.results.filter((result) => result !== last),
-        position: quiz.questionIds.indexOf(last.before.id),
-      }));
-    },
+      async undo() {
+        const last = get().results.at(-1);
+        if (!last) return;
+        await undoResult(app, last);
+        const results = get().results.filter((result) => result !== last);
+        open(get().questionIds.indexOf(last.before.id), { results }, last);
+      },
 
-    retry(ids) {
-      openPage([], 0);
-      set({
-        ...UNSEEN,
-        kind: 'free',
-        questionIds: ids,
-        position: 0,
-        results: [],
-        secondsOnSkipped: 0,
-      });
-    },
-  }));
+      retry(ids) {
+        reveals.clear();
+        open(0, { ...AT_THE_START, kind: 'free', questionIds: ids });
+      },
+    };
+  });
 }
