@@ -54,10 +54,6 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
         />
       }
     >
-      <Card>
-        <StagePath steps={stageSteps(question, attempts)} today={today} />
-        <NextDate question={question} today={today} />
-      </Card>
       <Button
         kind="soft"
         icon={showsAnswer ? 'cover' : 'reveal'}
@@ -69,6 +65,10 @@ export function QuestionBody({ detail, today }: { detail: QuestionDetail; today:
           <QuestionAnswer question={question} />
         </Card>
       )}
+      <Card>
+        <StagePath steps={stageSteps(question, attempts)} today={today} />
+        <NextDate question={question} today={today} />
+      </Card>
       {(question.topic ?? reason ?? question.source) !== null && (
         <RowGroup>
           {question.topic !== null && (
