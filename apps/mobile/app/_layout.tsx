@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useEntitlementWatch } from '@/application/account/use-entitlement-watch';
 import { useMidnightWatch } from '@/application/calendar/today';
 import { useHousekeeping } from '@/application/launch/use-housekeeping';
+import { useRecoveredSolution } from '@/features/review/answer/use-recovered-solution';
 import { MODAL_ROUTES } from '@/shared/components/navigation/modal-routes';
 import { useColors } from '@/shared/theme/colors';
 
@@ -19,6 +20,7 @@ export default function RootLayout(): ReactNode {
   useMidnightWatch();
   useHousekeeping();
   useEntitlementWatch();
+  useRecoveredSolution();
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 

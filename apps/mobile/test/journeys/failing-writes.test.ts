@@ -13,6 +13,7 @@ import {
 } from '@/application/labels/save-labels';
 import { updateProfile } from '@/application/profile/profile';
 import { saveIdentity } from '@/application/profile/save-identity';
+import { pickSolution } from '@/application/questions/pick-solution';
 import { moveToSubject, relabelQuestions } from '@/application/questions/relabel-questions';
 import {
   removeSolutionPhoto,
@@ -52,6 +53,7 @@ const changes = {
   'correcting an answer': (app) => saveAnswer(app, 1, { answer: 'C', note: 'Mind the sign' }),
   'replacing a solution photo': (app) =>
     saveSolutionPhoto(app, 1, app.files.addToCache(pictureBytes())),
+  'opening the picker for a solution': (app) => pickSolution(app, 1, app.photoPicker.shoot),
   'removing a solution photo': (app) => removeSolutionPhoto(app, 1),
   'marking questions To ask': (app) => setToAsk(app, [1, 2], true),
   'adding a subject': (app) => saveSubject(app, null, 'Biology'),

@@ -72,6 +72,20 @@ const STATEMENTS = `
     PRIMARY KEY (draft_kind, id)
   ) STRICT;
 
+  -- The question whose solution photo is being picked in a quiz. It is not part of a backup.
+  CREATE TABLE solution_pick (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    question_id INTEGER NOT NULL REFERENCES questions ON DELETE CASCADE
+  ) STRICT;
+
+  -- What Create PDF measured in photos that have no text height. A row holds only while its photo
+  -- is still the question's. It is not part of a backup.
+  CREATE TABLE measured_photos (
+    question_id INTEGER PRIMARY KEY REFERENCES questions ON DELETE CASCADE,
+    photo TEXT NOT NULL,
+    text_height REAL
+  ) STRICT;
+
   -- Holds all that Progress and Home count by topic.
   CREATE INDEX questions_by_topic
     ON questions (topic_key, subject_id, stage, error_reason_id, topic);

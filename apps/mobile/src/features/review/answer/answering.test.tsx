@@ -2,10 +2,11 @@ import { palettes } from '@ramak/tokens';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { anApp, renderApp } from '@test/support/app';
-import { seedAttempt, seedQuestion, storedAttempts } from '@test/support/archive';
+import { seedAttempt, seedQuestion, storedAttempts, storedQuestions } from '@test/support/archive';
 import { drag, layOutCanvas, strokes } from '@test/support/canvas';
+import { relaunch } from '@test/support/launch';
 import { reviewOf } from '@test/support/quiz';
-import { control, controls, tap, type } from '@test/support/student';
+import { control, controls, returnToApp, tap, type } from '@test/support/student';
 
 function solidMarks() {
   return ['Solved', 'Not solved'].filter(
@@ -139,5 +140,36 @@ describe('from the open answer', () => {
     await tap('Take photo');
 
     expect(control('Open Settings')).toBeOnTheScreen();
+  });
+});
+
+describe('when Android closes the app behind the camera', () => {
+  let app;
+
+  beforeEach(async () => {
+    const closed = await reviewOf({});
+    closed.photoPicker.shoot.mockReturnValue(new Promise(() => undefined));
+    await tap('Show answer');
+    await tap('Add solution photo');
+    await tap('Take photo');
+    screen.unmount();
+    app = await relaunch(closed);
+  });
+
+  test('the next launch saves the solution photo', async () => {
+    app.photoPicker.willRecover({});
+
+    await renderApp(app);
+
+    expect(await storedQuestions(app)).toMatchObject([{ solutionPhoto: { look: 'clean' } }]);
+  });
+
+  test('a photo that is handed over after the launch is saved', async () => {
+    await renderApp(app);
+    app.photoPicker.willRecover({});
+
+    await returnToApp();
+
+    expect(await storedQuestions(app)).toMatchObject([{ solutionPhoto: { look: 'clean' } }]);
   });
 });

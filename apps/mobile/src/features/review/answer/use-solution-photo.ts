@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useApp } from '@/application/app';
 import { failWith } from '@/application/errors/failure';
 import { useAction } from '@/application/hooks/use-action';
-import { removeSolutionPhoto, saveSolutionPhoto } from '@/application/questions/save-answer';
+import { pickSolution } from '@/application/questions/pick-solution';
+import { removeSolutionPhoto } from '@/application/questions/save-answer';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
-import { useProgress } from '@/shared/components/dialogs/use-progress';
-import { useToast } from '@/shared/components/overlays/toast';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { useSaveSolution } from './use-save-solution';
 
 export interface SolutionPhotoActions {
   shoot: () => void;
@@ -21,8 +21,7 @@ export function useSolutionPhoto(questionId: number, onChanged: () => void): Sol
   const app = useApp();
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const toast = useToast();
-  const progress = useProgress();
+  const save = useSaveSolution();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   const change = useAction('change solution photo', async (work: () => Promise<void>) => {
@@ -31,26 +30,22 @@ export function useSolutionPhoto(questionId: number, onChanged: () => void): Sol
     onChanged();
   });
 
-  async function save(uri: string): Promise<void> {
-    await progress.run(
-      { icon: 'photo', title: t('common.solutionPhoto'), message: t('review.cleaningPhoto') },
-      () => saveSolutionPhoto(app, questionId, uri),
-    );
-    toast(t('review.solutionSaved'));
-  }
-
   async function shoot(): Promise<void> {
     if (!(await app.camera.askPermission())) {
       setIsCameraDenied(true);
       return;
     }
-    const photo = await app.photoPicker.shoot().catch(failWith('camera.notTaken'));
-    if (photo) await save(photo.uri);
+    const photo = await pickSolution(app, questionId, () =>
+      app.photoPicker.shoot().catch(failWith('camera.notTaken')),
+    );
+    if (photo) await save(questionId, photo.uri);
   }
 
   async function pick(): Promise<void> {
-    const [photo] = await app.photoPicker.pick(1).catch(failWith('review.unreadablePhoto'));
-    if (photo) await save(photo.uri);
+    const [photo] = await pickSolution(app, questionId, () =>
+      app.photoPicker.pick(1).catch(failWith('review.unreadablePhoto')),
+    );
+    if (photo) await save(questionId, photo.uri);
   }
 
   async function remove(): Promise<void> {
