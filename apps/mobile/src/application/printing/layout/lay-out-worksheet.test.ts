@@ -98,6 +98,10 @@ describe.each(WORKSHEET_LAYOUTS)('the layout %s', (layout) => {
     expect(tooSmallNumbers(layOutWorksheet([USUAL, WHOLE_PAGE, SHORT], layout))).toEqual([2]);
   });
 
+  test('names a question whose text would be just under 8 pt', () => {
+    expect(tooSmallNumbers(layOutWorksheet([sized(PAGE.width / 7.9, 10)], layout))).toEqual([1]);
+  });
+
   test('gives a photo without print at least a column', () => {
     const figure = { photo: { width: 720, height: 1600, textHeight: null }, correctAnswer: null };
 

@@ -20,7 +20,7 @@ import {
 import { arrangeTwoPerPage } from './two-per-page';
 
 /** In points. Smaller text is hard to read on paper. */
-const MIN_TEXT_SIZE = 7;
+const MIN_TEXT_SIZE = 8;
 /** A photo in which no print was found is taken to be this many text heights wide. */
 const GUESSED_WIDTH = 30;
 
