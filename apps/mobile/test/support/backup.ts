@@ -58,7 +58,7 @@ export async function withFlippedBits(zip, names) {
 export async function everythingIn(app) {
   const select = (statement) => app.database.getAllAsync(statement, []);
   const tables = await select(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name <> 'notices'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name NOT IN ('notices', 'measured_photos')",
   );
   const everything = {};
   for (const { name } of tables) {

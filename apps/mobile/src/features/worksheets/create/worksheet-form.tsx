@@ -121,7 +121,12 @@ export function WorksheetForm({ chosen, subjects, onCreated }: WorksheetFormProp
           onChangeText={setTypedTitle}
         />
         <LayoutChoice title={title} previews={previews} />
-        {measuring && <LinearProgress {...measuring} />}
+        {measuring && (
+          <>
+            <LinearProgress {...measuring} />
+            <Note>{t('worksheets.measuring')}</Note>
+          </>
+        )}
         {tooSmall.length > 0 && (
           <Banner
             kind="info"

@@ -13,11 +13,12 @@ export const worksheets = phrases(
     paper: 'A4, with the answer key at the end.',
     cleanedInPrint: 'Older photos print on white. In your archive they stay as they are.',
     tooSmall: {
-      one: 'Question %{numbers} would print too small to read. Crop its photo, or remove it.',
+      one: 'Question %{numbers} would print too small to read easily. Crop its photo, or remove it.',
       other:
-        'Questions %{numbers} would print too small to read. Crop their photos, or remove them.',
+        'Questions %{numbers} would print too small to read easily. Crop their photos, or remove them.',
     },
-    printsSmall: 'Too small to read',
+    printsSmall: 'Very small print',
+    measuring: 'Measuring the print of older photos. Each needs this only once.',
     arrangeHint: 'Remove or reorder',
     shuffle: 'Shuffle',
     groupBySubject: 'Group by subject',
@@ -85,11 +86,12 @@ export const worksheets = phrases(
     paper: 'A4, cevap anahtarı en sonda.',
     cleanedInPrint: 'Eski fotoğraflar beyaz zeminle basılır. Arşivinde oldukları gibi kalırlar.',
     tooSmall: {
-      one: '%{numbers} numaralı soru okunamayacak kadar küçük basılır. Fotoğrafını kırp ya da soruyu çıkar.',
+      one: '%{numbers} numaralı soru çok küçük basılır, zor okunur. Fotoğrafını kırp ya da soruyu çıkar.',
       other:
-        '%{numbers} numaralı sorular okunamayacak kadar küçük basılır. Fotoğraflarını kırp ya da soruları çıkar.',
+        '%{numbers} numaralı sorular çok küçük basılır, zor okunur. Fotoğraflarını kırp ya da soruları çıkar.',
     },
     printsSmall: 'Yazısı çok küçük',
+    measuring: 'Eski fotoğrafların yazısı ölçülüyor. Bu, her biri için bir kez yapılır.',
     arrangeHint: 'Çıkar ya da sırala',
     shuffle: 'Karıştır',
     groupBySubject: 'Derse göre grupla',
