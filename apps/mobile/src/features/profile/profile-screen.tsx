@@ -70,7 +70,6 @@ export function ProfileScreen(): ReactNode {
               value={isPro ? t('profile.proOwned') : undefined}
               onPress={linkTo('/pro')}
             />
-            <LinkRow icon="privacy" label={t('account.privacy')} onPress={linkTo('/privacy')} />
           </RowGroup>
         </Section>
 
