@@ -1,7 +1,8 @@
+import { InjectedFault } from '@test/fakes/faults';
 import { seedFile } from '@test/support/archive';
 import { at, instant } from '@test/support/builders';
 import { anApp, relaunch } from '@test/support/launch';
-import { findKeptBackup, keepBackup } from './kept-backup';
+import { deleteKeptBackup, findKeptBackup, keepBackup } from './kept-backup';
 
 async function keepOneAt(app, localTime) {
   await keepBackup(app, await seedFile(app, 'transit', 'zip'), at(localTime));
@@ -55,4 +56,14 @@ test('an export that cannot be kept leaves the old zip in place', async () => {
   await expect(keepBackup(app, 'transit/gone.zip', at('2027-03-02 10:00'))).rejects.toThrow();
 
   expect(app.files.paths()).toEqual(['backups/ramak-2027-03-01-100000.zip']);
+});
+
+test('the kept backup can be deleted when the disk is too full for a write', async () => {
+  const app = await anApp();
+  await keepOneAt(app, '2027-03-01 10:00');
+  app.connection.runAsync = () => Promise.reject(new InjectedFault('database or disk is full'));
+
+  await deleteKeptBackup(app);
+
+  expect(app.files.paths()).toEqual([]);
 });

@@ -5,6 +5,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { writeNoticeState } from '@/infrastructure/database/notices';
+import { logAs } from '@/infrastructure/ports/error-log';
 import type { Instant } from '@/shared/core/days';
 import type { App } from '../app';
 import { Failure } from '../errors/failure';
@@ -77,8 +78,11 @@ export async function keepBackup(app: App, zipPath: string, exportedAt: Date): P
 }
 
 export async function deleteKeptBackup(app: App): Promise<void> {
-  await app.database.write((sql) => writeNoticeState(sql, { hasDeletedBackup: true }));
-  await Promise.all((await listBackups(app)).map(app.files.remove));
+  await Promise.all((await app.files.list(BACKUP_FOLDER)).map(app.files.remove));
+  // After the removal, because on a full disk no write succeeds until there is room.
+  await app.database
+    .write((sql) => writeNoticeState(sql, { hasDeletedBackup: true }))
+    .catch(logAs(app.errorLog, 'note deleted backup'));
 }
 
 /** Removes the previous zip if a new one has taken its place, and otherwise puts it back. */
