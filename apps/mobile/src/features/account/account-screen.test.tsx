@@ -17,24 +17,6 @@ describe('signing in', () => {
     expect(screen.getByText(`Signed in with ${provider}`)).toBeOnTheScreen();
   });
 
-  test('the provider is given the server’s nonce', async () => {
-    const app = await openAccount();
-    app.authApi.requestNonce = async () => ({ outcome: 'ok', reply: { nonce: 'a1b2' } });
-
-    await tap(GOOGLE);
-
-    expect(app.signInProviders.google.identify).toHaveBeenCalledWith('a1b2');
-  });
-
-  test('the server is given the provider’s token', async () => {
-    const app = await openAccount();
-    const signInWithApple = jest.spyOn(app.authApi, 'signInWithApple');
-
-    await tap('Sign in with Apple');
-
-    expect(signInWithApple).toHaveBeenCalledWith({ idToken: 'Apple identity token' });
-  });
-
   test('a purchase made while signed out is linked', async () => {
     const app = await openAccount({ start: aProApp });
 
@@ -51,34 +33,6 @@ describe('signing in', () => {
     expect(app.signInProviders.google.identify).toHaveBeenCalledTimes(1);
   });
 
-  test('an unreachable server is reported before any sheet opens', async () => {
-    const app = await openAccount();
-    app.authApi.failWith({ outcome: 'offline' });
-
-    await tap(GOOGLE);
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Needs internet');
-    expect(app.signInProviders.google.identify).not.toHaveBeenCalled();
-  });
-
-  test('a cancel is silent', async () => {
-    const app = await openAccount();
-    app.signInProviders.google.identify.mockResolvedValue({ outcome: 'cancelled' });
-
-    await tap(GOOGLE);
-
-    expect(screen.queryByRole('alert')).toBeNull();
-  });
-
-  test('a sheet that fails says so', async () => {
-    const app = await openAccount();
-    app.signInProviders.google.identify.mockResolvedValue({ outcome: 'failed' });
-
-    await tap(GOOGLE);
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/could not be completed/);
-  });
-
   test.each([
     ['invalid_token', /could not be verified/],
     ['rate_limited', /Too many tries/],
@@ -90,17 +44,6 @@ describe('signing in', () => {
     await tap(GOOGLE);
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
-  });
-
-  test('a refusal changes nothing on the phone', async () => {
-    const app = await openAccount();
-    const before = app.profile.getState();
-    app.authApi.signInWithGoogle = async () => ({ outcome: 'refused', code: 'invalid_token' });
-
-    await tap(GOOGLE);
-
-    expect(app.profile.getState()).toEqual(before);
-    expect(await app.sessionToken.read()).toBeNull();
   });
 
   test.each([

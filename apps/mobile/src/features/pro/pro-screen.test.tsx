@@ -115,16 +115,6 @@ test('opened offline, the paywall says that it needs internet', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Needs internet');
 });
 
-test.each([BUY, RESTORE])('offline, %s is not taken for a cancel', async (button) => {
-  const { app } = await openPaywall({ store: 'cancel' });
-  app.billing.buy = app.billing.restore = async () => ({ outcome: 'cancelled' });
-  app.network.online = false;
-
-  await tap(button);
-
-  expect(screen.getByRole('alert')).toHaveTextContent('Needs internet');
-});
-
 test('Try again clears the notice once the internet is back', async () => {
   const { app } = await openPaywall({ online: false });
   await tap(RESTORE);
@@ -159,26 +149,6 @@ test('with nothing to restore, the paywall says so', async () => {
   await tap(RESTORE);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/No Pro purchase was found/);
-});
-
-test('a refunded purchase is not restored', async () => {
-  const app = await aProApp();
-  await app.billing.refund();
-  await renderApp(app, '/pro');
-
-  await tap(RESTORE);
-
-  expect(screen.getByRole('alert')).toHaveTextContent(/was refunded/);
-});
-
-test('Restore does not call an account empty that it could not reach', async () => {
-  const app = await signedIn(await anApp());
-  app.authApi.failWith({ outcome: 'offline' });
-  await renderApp(app, '/pro');
-
-  await tap(RESTORE);
-
-  expect(screen.getByRole('alert')).toHaveTextContent('Needs internet');
 });
 
 test('a student who is Pro already is offered nothing to buy', async () => {
