@@ -8,6 +8,7 @@ import {
   type SignInButtonProps,
 } from '@/infrastructure/ports/sign-in';
 import { useScheme } from '@/shared/theme/colors';
+import { errorCodeOf } from '../error-code';
 
 function Button({ size, onPress }: SignInButtonProps): ReactNode {
   const { BLACK, WHITE } = Apple.AppleAuthenticationButtonStyle;
@@ -73,5 +74,5 @@ export function createAppleSignIn(errorLog: ErrorLog): AppleSignIn {
 }
 
 function isCancel(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
+  return errorCodeOf(error) === 'ERR_REQUEST_CANCELED';
 }

@@ -138,3 +138,11 @@ test('free space includes what iOS would clear to make room', async () => {
 
   expect(await files.freeBytes()).toBe(5000);
 });
+
+test('free space is unknown when iOS cannot tell', async () => {
+  getFreeDiskStorageAsync.mockRejectedValueOnce(
+    Object.assign(new Error(), { code: 'ERR_CANNOT_DETERMINE_DISK_CAPACITY' }),
+  );
+
+  expect(await files.freeBytes()).toBeNull();
+});

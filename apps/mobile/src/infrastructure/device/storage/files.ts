@@ -2,6 +2,7 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import type { Files } from '@/infrastructure/ports/files';
+import { errorCodeOf } from '../error-code';
 
 export function archiveFolder(): Directory {
   return new Directory(Paths.document, 'archive');
@@ -69,6 +70,13 @@ export const files: Files = {
     const directory = new Directory(archiveFolder(), folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
   },
-  // On iOS, `Paths.availableDiskSpace` leaves out what the system would clear to make room.
-  freeBytes: getFreeDiskStorageAsync,
+  async freeBytes() {
+    try {
+      // On iOS, `Paths.availableDiskSpace` leaves out what the system would clear to make room.
+      return await getFreeDiskStorageAsync();
+    } catch (error) {
+      if (errorCodeOf(error) === 'ERR_CANNOT_DETERMINE_DISK_CAPACITY') return null;
+      throw error;
+    }
+  },
 };

@@ -1,6 +1,7 @@
 import type { ErrorLog } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
+import { errorCodeOf } from '../error-code';
 
 const LOG_PATH = 'log/errors.txt';
 const ENTRY_SEPARATOR = '\n\n';
@@ -39,7 +40,7 @@ export function createErrorLog(files: Files): ErrorLog {
 /** Leaves the message out, since it can quote a subject, an answer or a file name. */
 function formatEntry(operation: string, error: unknown): string {
   if (!(error instanceof Error)) return `${operation}: ${typeof error}`;
-  const code = 'code' in error ? String(error.code) : '';
+  const code = errorCodeOf(error) ?? '';
   const heading = `${operation}: ${error.name}${CODE_PATTERN.test(code) ? ` ${code}` : ''}`;
   return [heading, ...framesOf(error)].join('\n');
 }
