@@ -1,22 +1,25 @@
 import { WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { pixelsOf } from '@/shared/core/canvas/photo-sizing';
-import { scanAsTaken } from '@/shared/core/scan/page-scan';
+import { scanAsTaken, straightened } from '@/shared/core/scan/page-scan';
 import { layOutStack } from '@/shared/core/scan/stack-layout';
 import { InjectedFault } from './faults';
 import { pictureBytes, readPicture } from './photos';
 
 const LIGHTING = { paperMap: '', blackPoint: 0 };
+const LEVELING = [1, 0, 0, 0.25, 1, 0, 0, 0, 1];
 
 /**
  * A fake picture may say what a scan finds in it: `kind`, `textHeight`, and `frames`, which are
  * regions with an optional `role`. They are found only at `uprightTurns`, which is 0 unless given.
+ * One that `isTilted` is straightened into a page that is a quarter taller.
  */
-function scanOf(picture, { quarterTurns, content }) {
+function scanOf(picture, { quarterTurns, content, shouldStraighten }) {
   const { frames = [], textHeight = 80, uprightTurns = 0 } = picture;
   const { kind = frames.length > 1 ? 'page' : 'closeUp' } = picture;
   const found = content === 'question' && quarterTurns === uprightTurns ? frames : [];
+  const asTaken = scanAsTaken(picture, quarterTurns);
   return {
-    ...scanAsTaken(picture, quarterTurns),
+    ...(shouldStraighten && picture.isTilted ? straightened(asTaken, LEVELING) : asTaken),
     kind,
     frames: found.map(({ role = 'question', ...region }) => ({ region, role })),
     textHeight: content === 'question' ? textHeight : null,

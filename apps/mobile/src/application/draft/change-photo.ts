@@ -11,6 +11,7 @@ import type { App } from '../app';
 import { changeFields, changeQuestion, removePhoto } from './change-draft';
 import type { DraftStore } from './draft-store';
 import { queuePhotos } from './prepare-photos';
+import { undoStraightening } from './straighten-saved';
 
 export type PhotoSlot = 'photoId' | 'solutionId';
 
@@ -55,7 +56,11 @@ export function changeLook(
   slot: PhotoSlot,
   look: Look,
 ): void {
-  queuePhotos(app, store, remakePhoto(store, questionId, slot, { look }));
+  const photoId = store.questions.get(questionId)[slot];
+  if (photoId === null) return;
+  const photo = store.photos.get(photoId);
+  const parts = look === 'original' ? undoStraightening(store, photo) : photo.parts;
+  queuePhotos(app, store, remakePhoto(store, questionId, slot, { look, parts }));
 }
 
 /** Also for the questions that are added later. Solution photos keep their own look. */

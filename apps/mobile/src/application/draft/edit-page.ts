@@ -3,6 +3,7 @@ import { MAX_DRAFT_QUESTIONS } from '@/shared/core/draft/draft';
 import { groupPages, type FrameGroup, type PlacedFrame } from '@/shared/core/draft/frame-groups';
 import {
   newDraftQuestion,
+  partsOf,
   type DraftPage,
   type DraftPhoto,
   type DraftQuestion,
@@ -52,9 +53,9 @@ export function editPage(app: App, store: DraftStore, pageId: number, edit: Page
     )
     .filter((placed) => placed.pageId > pageId);
 
-  store.pages.put({ ...page, ...edit, pendingEdit: null });
+  store.pages.put({ ...page, ...edit, pendingEdit: null, unstraightened: null });
   removeFrames(store, orphans);
-  if (page.role === 'solution') cropSolution(app, store, pageId, edit);
+  if (page.role === 'solution') cropSolution(app, store, pageId);
   followFrames(app, store);
 }
 
@@ -140,13 +141,8 @@ function addQuestionAt(store: DraftStore, lead: PlacedFrame, photo: DraftPhoto):
   return questionId;
 }
 
-function cropSolution(
-  app: App,
-  store: DraftStore,
-  pageId: number,
-  { frames, quarterTurns }: PageEdit,
-): void {
-  const parts = frames.map(({ region }) => ({ pageId, quarterTurns, region }));
+function cropSolution(app: App, store: DraftStore, pageId: number): void {
+  const parts = partsOf(store.pages.get(pageId));
   const question = orderedQuestions(store).find(
     ({ solutionId }) => solutionId !== null && store.photos.get(solutionId).pageId === pageId,
   );

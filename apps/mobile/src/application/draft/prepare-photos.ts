@@ -3,6 +3,7 @@ import { newDraftPhoto, type DraftPhoto } from '@/shared/core/draft/records';
 import type { App } from '../app';
 import type { DraftStore } from './draft-store';
 import { preparePhotos } from './scan-photos';
+import { straightenIfCleaned } from './straighten-saved';
 
 /** A photo that runs the phone out of memory would otherwise kill the app whenever the form opens. */
 const MAX_DECODES_STARTED = 3;
@@ -59,6 +60,7 @@ async function prepareNextPage(app: App, store: DraftStore): Promise<void> {
   const ids = takeNextGroup(store);
   for (const id of ids) countDecode(store, id);
   await store.writer.flush().catch(logAs(app.errorLog, 'store draft'));
+  for (const id of ids) await straightenIfCleaned(app, store, id);
 
   // A photo may be removed at any time. One that is given another frame also gets another id.
   const photos = ids.map(store.photos.find).filter((photo) => photo?.status === 'waiting');

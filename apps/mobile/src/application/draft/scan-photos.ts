@@ -34,7 +34,7 @@ export function viewPage(
   return store.decodeQueue(() => scanPage(app, store, page, look));
 }
 
-async function scanPage(
+export async function scanPage(
   app: App,
   store: DraftStore,
   page: DraftPage,
@@ -45,7 +45,7 @@ async function scanPage(
     quarterTurns,
     look,
     content: contentOf(page),
-    // A saved photo's covers would slip.
+    // A saved photo's covers would slip. `straightenIfCleaned` moves them.
     shouldStraighten: page.saved === null,
   });
   const [preview] = await keepPictures(app, store, [scanned]);

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/application/app';
 import { groupsAfter } from '@/application/draft/edit-page';
+import { prepareWaitingPhotos } from '@/application/draft/prepare-photos';
 import { viewPage } from '@/application/draft/scan-photos';
 import { useAction } from '@/application/hooks/use-action';
 import { Button } from '@/shared/components/controls/button';
@@ -45,6 +46,8 @@ function PageLoader({ photo, tool }: { photo: DraftPhoto; tool: Tool }): ReactNo
   const query = useQuery({
     queryKey: ['page to edit', photo.id, tool],
     async queryFn() {
+      // Cleaning may be about to straighten a saved photo, and so move its covers.
+      if (store.kind === 'edit') await prepareWaitingPhotos(app, store);
       const page = store.pages.get(photo.pageId);
       const view = page.preview
         ? { preview: page.preview }

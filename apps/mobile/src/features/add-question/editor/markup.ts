@@ -1,6 +1,6 @@
 import type { PageView } from '@/application/draft/scan-photos';
 import { WHOLE_PHOTO, type Point, type Region } from '@/shared/core/canvas/geometry';
-import { contains, isWholePhoto, turnedRegion } from '@/shared/core/canvas/regions';
+import { contains, isWholePhoto } from '@/shared/core/canvas/regions';
 import { inReadingOrder } from '@/shared/core/draft/reading-order';
 import {
   newFrame,
@@ -9,7 +9,8 @@ import {
   type PageEdit,
   type PageFrame,
 } from '@/shared/core/draft/records';
-import { regionAfterRescan, type FoundFrame } from '@/shared/core/scan/page-scan';
+import { moversBetween } from '@/shared/core/draft/rescan';
+import type { FoundFrame } from '@/shared/core/scan/page-scan';
 
 export const TOOLS = ['crop', 'split', 'cover'] as const;
 export type Tool = (typeof TOOLS)[number];
@@ -105,13 +106,13 @@ export function cleared({ crop }: Markup, page: ShownPage): Markup {
 
 /** The same areas on the page after a quarter turn, which is straightened anew. */
 export function turned({ page: before, crop, split, cover }: Markup, page: PageView): Markup {
-  function turn(region: Region): Region {
-    if (isWholePhoto(region)) return region;
-    return before.scan ? regionAfterRescan(region, before.scan, page.scan) : turnedRegion(region);
-  }
-
-  const turnFrame = (frame: PageFrame): PageFrame => ({ ...frame, region: turn(frame.region) });
-  return { page, crop: crop.map(turnFrame), split: split.map(turnFrame), cover: cover.map(turn) };
+  const { moveRegion, moveFrame } = moversBetween(before.scan, page.scan);
+  return {
+    page,
+    crop: crop.map(moveFrame),
+    split: split.map(moveFrame),
+    cover: cover.map(moveRegion),
+  };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { coversWithin, movedRegion, regionBetween, turnedRegion } from './regions';
+import { coversWithin, movedRegion, regionBetween } from './regions';
 
 const leftHalf = { x: 0, y: 0, width: 0.5, height: 1 };
 
@@ -8,10 +8,6 @@ test('a region past the edge is clamped', () => {
 
 test('a region that is pushed against the edge keeps its size', () => {
   expect(movedRegion(leftHalf, { x: 3, y: 3 })).toEqual({ x: 0.5, y: 0, width: 0.5, height: 1 });
-});
-
-test('a clockwise turn makes the left half the top half', () => {
-  expect(turnedRegion(leftHalf)).toEqual({ x: 0, y: 0, width: 1, height: 0.5 });
 });
 
 test('a cover across the edge of a frame keeps the part inside', () => {

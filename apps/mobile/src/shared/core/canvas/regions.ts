@@ -18,11 +18,6 @@ export function movedRegion(region: Region, by: Point): Region {
   };
 }
 
-/** The same region after the photo is rotated 90° clockwise. */
-export function turnedRegion({ x, y, width, height }: Region): Region {
-  return { x: Math.max(0, 1 - y - height), y: x, width: height, height: width };
-}
-
 export function contains({ x, y, width, height }: Region, point: Point): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
 }

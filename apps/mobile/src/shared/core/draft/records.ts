@@ -34,7 +34,7 @@ const frameSchema = z.object({
 /** What the editor changes. Frames and covers are regions of the turned, straightened page. */
 const pageEditSchema = z.object({
   quarterTurns: z.number(),
-  /** `null` until the page has been scanned. A saved photo is scanned only to be cropped or turned. */
+  /** `null` until the page has been scanned. A saved photo has none until its cut changes. */
   scan: pageScanSchema.nullable(),
   /** The whole page at stored size. */
   preview: pictureSchema.nullable(),
@@ -53,8 +53,10 @@ const pageSchema = pageEditSchema.extend({
   path: z.string(),
   /** The name that the picker gave. A shot has none. */
   fileName: z.string().nullable(),
-  /** Set if the page is a photo of the archive. `path` is then its uncleaned file. */
+  /** Set while the page is a photo of the archive as it was stored. `path` is its uncleaned file. */
   saved: scannedFileSchema.nullable(),
+  /** For a saved photo that cleaning has straightened: the page as it was, until the next edit. */
+  unstraightened: pageEditSchema.extend({ saved: scannedFileSchema }).nullable(),
   /** For a whole page: the photo that tells whether the page has been read. No question has it. */
   previewPhotoId: z.number().nullable(),
   /** For a whole page: the subject from here on. */
@@ -127,6 +129,7 @@ export function newDraftPage(id: number, role: DraftPage['role'], path: string):
     path,
     fileName: null,
     saved: null,
+    unstraightened: null,
     previewPhotoId: null,
     subject: null,
     pendingEdit: null,
@@ -145,6 +148,11 @@ export function framedWhole(page: DraftPage, questionId: number | null): DraftPa
 
 export function uncroppedRecipe(pageId: number, look: Look): PhotoRecipe {
   return { pageId, parts: [{ pageId, quarterTurns: 0, region: WHOLE_PHOTO }], look };
+}
+
+/** For a page whose frames all belong to one photo. */
+export function partsOf({ id, quarterTurns, frames }: DraftPage): DraftPhoto['parts'] {
+  return frames.map(({ region }) => ({ pageId: id, quarterTurns, region }));
 }
 
 export function isUncropped({ parts }: PhotoRecipe): boolean {
