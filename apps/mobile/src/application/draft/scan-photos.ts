@@ -1,6 +1,8 @@
 /** Every call that a draft makes to the scanner. Pictures move from the cache into the draft's folder. */
 import type { ScannedPicture, ScanOptions } from '@/infrastructure/ports/scanner';
 import { Cancellation } from '@/shared/core/async/job';
+import type { Region } from '@/shared/core/canvas/geometry';
+import { STORED_PHOTO_BOX } from '@/shared/core/canvas/photo-sizing';
 import {
   isSavedPicture,
   isUncropped,
@@ -17,6 +19,9 @@ import { copyIntoDraft } from './draft-files';
 import type { DraftStore } from './draft-store';
 import { scannedParts } from './stored-photo';
 
+/** Each takes about 7 MB on screen. */
+const MAX_STRIPS = 8;
+
 /** A page as it looks at one of its turns. */
 export interface PageView {
   quarterTurns: number;
@@ -32,6 +37,34 @@ export function viewPage(
   look: Look,
 ): Promise<PageView> {
   return store.decodeQueue(() => scanPage(app, store, page, look));
+}
+
+export interface PageStrip {
+  region: Region;
+  picture: DraftPicture;
+}
+
+/** For the editor: a page that is longer than a stored photo, in strips from top to bottom. */
+export function viewStrips(
+  app: App,
+  store: DraftStore,
+  { path, scan }: { path: string; scan: PageScan },
+  look: Look,
+): Promise<PageStrip[]> {
+  const count = Math.min(MAX_STRIPS, Math.ceil(scan.size.height / STORED_PHOTO_BOX.height));
+  const regionAt = (index: number): Region => ({
+    x: 0,
+    y: index / count,
+    width: 1,
+    height: 1 / count,
+  });
+  const regions = Array.from({ length: count }, (_, index) => regionAt(index));
+
+  return store.decodeQueue(async () => {
+    const scanned = await app.scanner.crop(app.files.uriOf(path), scan, regions, look);
+    const pictures = await keepPictures(app, store, scanned);
+    return pictures.map((picture, index) => ({ region: regionAt(index), picture }));
+  });
 }
 
 export async function scanPage(

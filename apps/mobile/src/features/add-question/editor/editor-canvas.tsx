@@ -3,39 +3,35 @@ import { useApp } from '@/application/app';
 import { ImageLayer } from '@/shared/components/canvas/layers';
 import { TouchSurface } from '@/shared/components/canvas/touch-surface';
 import { useZoom } from '@/shared/components/canvas/use-zoom';
-import { rectOf, regionOn, type Point, type Rect, type Size } from '@/shared/core/canvas/geometry';
-import { sceneAround, toPage, toScreen, type Scene } from '@/shared/core/canvas/viewport';
+import {
+  rectOf,
+  regionOn,
+  type Point,
+  type Rect,
+  type Region,
+  type Size,
+} from '@/shared/core/canvas/geometry';
+import { toPage, toScreen } from '@/shared/core/canvas/viewport';
 import type { FrameGroup } from '@/shared/core/draft/frame-groups';
+import { isLongPicture, sceneOf } from './editor-scene';
 import type { Editor } from './editor-store';
 import { MarkupLayer } from './markup-layer';
-
-/** Keeps the photo's corners clear of the system's edge gestures. */
-const PHOTO_INSET = 24;
-
-/** Height over width. A phone's own screen stays under it, and a scrolled screenshot does not. */
-const LONG_RATIO = 2.5;
-
-export function isLongPicture({ width, height }: Size): boolean {
-  return height > LONG_RATIO * width;
-}
-
-/** A long screenshot opens at full width, since it would be a sliver if all of it showed. */
-function sceneOf(photo: Rect, canvasSize: Size): Scene {
-  const room = isLongPicture(photo) ? { ...canvasSize, height: Infinity } : canvasSize;
-  return { ...sceneAround(photo, room, PHOTO_INSET), canvasSize };
-}
+import { SharpStrips } from './sharp-strips';
 
 interface EditorCanvasProps {
+  pageId: number;
   editor: Editor;
   groups: FrameGroup[];
   canvasSize: Size;
 }
 
-export function EditorCanvas({ editor, groups, canvasSize }: EditorCanvasProps): ReactNode {
+export function EditorCanvas({ pageId, editor, groups, canvasSize }: EditorCanvasProps): ReactNode {
   const { files } = useApp();
-  const { preview } = editor.markup.page;
+  const { page } = editor.markup;
+  const { preview } = page;
   const photo = rectOf(preview);
   const { viewport, pinch } = useZoom(sceneOf(photo, canvasSize));
+  const onScreen = (region: Region): Rect => toScreen(regionOn(photo, region), viewport);
 
   function asFraction(point: Point): Point {
     const { x, y } = toPage(point, viewport);
@@ -45,11 +41,8 @@ export function EditorCanvas({ editor, groups, canvasSize }: EditorCanvasProps):
   return (
     <>
       <ImageLayer uri={files.uriOf(preview.path)} rect={photo} viewport={viewport} />
-      <MarkupLayer
-        editor={editor}
-        groups={groups}
-        onScreen={(region) => toScreen(regionOn(photo, region), viewport)}
-      />
+      {isLongPicture(preview) && <SharpStrips pageId={pageId} page={page} onScreen={onScreen} />}
+      <MarkupLayer editor={editor} groups={groups} onScreen={onScreen} />
       <TouchSurface
         onDragStart={(point) => editor.startDrag(asFraction(point), toScreen(photo, viewport))}
         onDragMove={(point) => editor.moveDrag(asFraction(point))}

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { readPicture } from '@test/fakes/photos';
 import { renderApp } from '@test/support/app';
 import { storedQuestions } from '@test/support/archive';
-import { photoOnScreen } from '@test/support/canvas';
 import { cell, pictureAt } from '@test/support/drafts';
 import { pickPhotos } from '@test/support/journeys';
 import { anApp } from '@test/support/launch';
@@ -68,13 +69,15 @@ test('a screen reader can take a found frame', async () => {
   expect(await savedFrames()).toMatchObject([{ x: 200, y: 0 }]);
 });
 
-test('a long screenshot opens at full width', async () => {
-  await openForm({ width: 400, height: 1600 });
+test('a long screenshot is shown at its own resolution', async () => {
+  await openForm({ kind: 'screenshot', width: 1080, height: 8000 });
   await tap('Split');
 
   await layOutPage();
 
-  expect(photoOnScreen()).toEqual({ x: 24, y: 24, width: 400 });
+  const layer = within(screen.getAllByTestId('image-layer').at(-1));
+  const { uri } = layer.UNSAFE_getByType(Image).props.source;
+  expect(readPicture(app.files, uri)).toMatchObject({ width: 1080, croppedFrom: { y: 6400 } });
 });
 
 describe('a frame that was found to continue another', () => {

@@ -35,6 +35,7 @@ export function PageEditor({ opened }: { opened: OpenedPage }): ReactNode {
         {(canvasSize) => (
           <EditorCanvas
             key={editor.markup.page.quarterTurns}
+            pageId={opened.pageId}
             editor={editor}
             groups={groups}
             canvasSize={canvasSize}

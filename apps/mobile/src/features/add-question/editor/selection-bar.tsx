@@ -8,7 +8,7 @@ import type { PageFrame } from '@/shared/core/draft/records';
 import type { Translate } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
-import { isLongPicture } from './editor-canvas';
+import { isLongPicture } from './editor-scene';
 import { selectedArea, type Editor } from './editor-store';
 import { optionsOfFrame, type FrameOptions } from './frame-labels';
 import { isWholePage, untakenFrames, withFrame } from './markup';
@@ -46,11 +46,7 @@ export function SelectionBar({ editor, pageId, groups }: SelectionBarProps): Rea
           }
         />
       )}
-      <BarKey
-        label={t('common.remove')}
-
-        onPress={editor.removeSelected}
-      />
+      <BarKey label={t('common.remove')} onPress={editor.removeSelected} />
     </View>
   );
 }
@@ -66,7 +62,6 @@ function FrameRoleKeys({ role, options, onChange }: FrameRoleKeysProps): ReactNo
   const roleKey = (name: 'continuation' | 'passage'): ReactNode => (
     <BarKey
       label={t(`editor.${name}`)}
-
       isOn={role === name}
       onPress={() => onChange({ role: role === name ? 'question' : name })}
     />
@@ -77,7 +72,6 @@ function FrameRoleKeys({ role, options, onChange }: FrameRoleKeysProps): ReactNo
       {options.canHavePassage && (
         <BarKey
           label={t('editor.withPassage')}
-
           isOn={options.hasPassage}
           onPress={() => onChange({ hasPassage: !options.hasPassage })}
         />
