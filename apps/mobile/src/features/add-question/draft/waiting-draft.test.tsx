@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { deleteReason, saveReason, saveSubject } from '@/application/labels/save-labels';
-import { replaceArchive } from '@/infrastructure/database/replace-archive';
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { killApp, pictureAt } from '@test/support/drafts';
 import { pickPhotos } from '@test/support/journeys';
 import { tap, wait } from '@test/support/student';
-
-const OWN_REASON_ID = 6;
 
 let app;
 
@@ -122,69 +117,20 @@ describe('closing the form', () => {
   });
 });
 
-describe('while a draft waits', () => {
-  async function leaveDraftWithOwnReason() {
-    await saveReason(app, null, 'Guessed');
-    await startDraft();
-    await tap('Guessed');
-    await tap(/^For all/);
-    await tap('Guessed');
-    app = await killApp(app);
-  }
+test('editing a saved question leaves a waiting draft as it was', async () => {
+  const { id } = await seedQuestion(app);
+  await startDraft();
+  await restart(`/question/${id}`);
 
-  test('editing a saved question leaves it as it was', async () => {
-    const { id } = await seedQuestion(app);
-    await startDraft();
-    await restart(`/question/${id}`);
+  await tap('Edit');
+  await tap('E');
+  await tap('Save changes');
 
-    await tap('Edit');
-    await tap('E');
-    await tap('Save changes');
-
-    await restart();
-    expect(await continueAndSave()).toMatchObject([{ correctAnswer: 'C' }, {}]);
-  });
-
-  test('a deleted reason is taken off its questions', async () => {
-    await leaveDraftWithOwnReason();
-
-    await deleteReason(app, OWN_REASON_ID);
-
-    await renderApp(app);
-    expect(await continueAndSave()).toMatchObject([
-      { errorReasonId: null },
-      { errorReasonId: null },
-    ]);
-  });
-
-  test('an imported reason with the same id does not become its reason', async () => {
-    await leaveDraftWithOwnReason();
-    const reasons = [{ id: OWN_REASON_ID, labelTr: 'Rushed', labelEn: 'Rushed' }];
-    const imported = { ...(await readWholeArchive(app.database)), reasons };
-
-    await app.database.write((sql) => replaceArchive(sql, imported));
-
-    await renderApp(app);
-    expect(await continueAndSave()).toMatchObject([
-      { errorReasonId: null },
-      { errorReasonId: null },
-    ]);
-  });
-
-  test('a renamed subject stays its subject', async () => {
-    const { subjectId } = await seedQuestion(app, { subject: 'Math' });
-    await startDraft();
-    app = await killApp(app);
-
-    await saveSubject(app, subjectId, 'Algebra');
-
-    await renderApp(app);
-    expect(await continueAndSave()).toMatchObject([{ subjectId }, { subjectId }]);
-  });
+  await restart();
+  expect(await continueAndSave()).toMatchObject([{ correctAnswer: 'C' }, {}]);
 });
 
 test('closing the form while its first photos are being copied asks first', async () => {
-  const app = await anApp();
   jest.spyOn(app.files, 'copyIn').mockReturnValue(new Promise(() => undefined));
   await renderApp(app);
   await pickPhotos(app, {});

@@ -55,12 +55,12 @@ test('the defaults fold into a line at the next question', async () => {
 
 test('one question can have labels other than the defaults', async () => {
   await openMathForm({}, {});
-  await tap('Careless');
+  await choose('Error reason', 'Careless');
 
   await tap(/^Question 2/);
   await choose('Subject', 'Philosophy');
   await choose('Topic', 'Ethics');
-  await tap('Misread');
+  await choose('Error reason', 'Misread');
 
   expect(await save()).toMatchObject([
     { subjectId: 1, topic: null, errorReasonId: REASONS.careless },
@@ -88,6 +88,14 @@ test('typing narrows the topics to those of the same subject', async () => {
   await type('Find or add a topic', 'uslu');
 
   expect(controlNames(/Üslü|Limit|uslu/)).toEqual(['Üslü sayılar', 'Use “uslu”']);
+});
+
+test('the topic’s keyboard key opens the sheet ready for typing', async () => {
+  await openMathForm({});
+
+  await tap('Type the topic');
+
+  expect(screen.getByLabelText('Find or add a topic')).toHaveProp('autoFocus', true);
 });
 
 test('a recent source is given to the whole batch', async () => {

@@ -1,126 +1,93 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { changeFields } from '@/application/draft/change-draft';
-import { asChoices } from '@/application/labels/choices';
-import { ChoiceKey, KeyGrid } from '@/shared/components/controls/choice-key';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from '@/shared/components/controls/double-tap-guard';
-import { PickerField } from '@/shared/components/controls/picker-field';
 import { Field } from '@/shared/components/controls/text-field';
-import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import type { DraftLabels } from '@/shared/core/draft/draft';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
-import { useDraft, useDraftStore } from '../draft/draft-context';
-import { ChoiceSheet, type ChoiceSheetProps } from './choice-sheet';
+import { TopicField } from './name-fields';
+import { ReasonField, ReasonKeys } from './reason-field';
 import { SubjectField } from './subject-field';
-import { useTopicChoices, type LabelChoices } from './use-choices';
+import type { LabelChoices } from './use-choices';
+
+/** On a shorter screen the keys would leave no room for the photo. */
+const MIN_HEIGHT_FOR_REASON_KEYS = 720;
 
 interface LabelPickersProps {
   labels: DraftLabels;
   choices: LabelChoices;
   onChange: (labels: Partial<DraftLabels>) => void;
-  /** The source is the whole draft's, so it stands with the labels that are. */
-  hasSource?: boolean;
-  /** The subjects are then laid out alone. The optional labels take their room once one is chosen. */
-  isSubjectMissing?: boolean;
+  /** The field after the reason. It belongs to the whole draft. */
+  draftField: ReactNode;
+  /** Asks for a missing subject. The optional labels take its room once one is chosen. */
+  subjectPrompt?: string;
 }
 
 export function LabelPickers({
   labels,
   choices,
   onChange,
-  hasSource,
-  isSubjectMissing,
+  draftField,
+  subjectPrompt,
 }: LabelPickersProps): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useLayout();
-  const hasSubject = !isSubjectMissing;
+  const hasSubject = subjectPrompt === undefined;
+  const hasReasonKeys = useUsableHeight() >= MIN_HEIGHT_FOR_REASON_KEYS && !hasLargeText;
+  const pair = [styles.pair, !hasLargeText && styles.row];
+  const half = !hasLargeText && styles.half;
+  const reason = {
+    reasons: choices.reasons,
+    reasonId: labels.reasonId,
+    onChange: (reasonId: number | null) => onChange({ reasonId }),
+  };
 
   return (
     <DoubleTapGuard step={Number(hasSubject)} style={styles.fields}>
-      <View style={[styles.pair, !hasLargeText && styles.row]}>
+      <View style={pair}>
         <SubjectField
-          hasKeys={isSubjectMissing}
+          prompt={subjectPrompt}
           subject={labels.subject}
           choices={choices.subjects}
           onChange={(subject) => onChange({ subject })}
-          style={!hasLargeText && styles.subject}
+          style={half}
         />
         {hasSubject && (
-          <TopicField labels={labels} onChange={onChange} style={!hasLargeText && styles.topic} />
+          <View style={half}>
+            <TopicField labels={labels} onChange={(topic) => onChange({ topic })} />
+          </View>
         )}
       </View>
-      {hasSubject && (
-        <Field label={t('draft.reason')}>
-          <KeyGrid>
-            {choices.reasons.map(({ id, name }) => (
-              <ChoiceKey
-                key={id}
-                label={name}
-                isOn={id === labels.reasonId}
-                onPress={() => onChange({ reasonId: id === labels.reasonId ? null : id })}
-              />
-            ))}
-          </KeyGrid>
-        </Field>
+      {hasSubject && hasReasonKeys && (
+        <>
+          <Field label={t('draft.reason')}>
+            <ReasonKeys {...reason} />
+          </Field>
+          {draftField}
+        </>
       )}
-      {hasSubject && hasSource && <SourceField recent={choices.sources} />}
+      {hasSubject && !hasReasonKeys && (
+        <View style={pair}>
+          <View style={half}>
+            <ReasonField {...reason} />
+          </View>
+          <View style={half}>{draftField}</View>
+        </View>
+      )}
     </DoubleTapGuard>
   );
 }
 
-function TopicField({
-  labels,
-  onChange,
-  style,
-}: Pick<LabelPickersProps, 'labels' | 'onChange'> & { style: StyleProp<ViewStyle> }): ReactNode {
-  const topics = useTopicChoices(labels.subject);
-  return (
-    <View style={style}>
-      <OptionalField
-        kind="topic"
-        value={labels.topic}
-        choices={asChoices(topics)}
-        onChange={(topic) => onChange({ topic })}
-      />
-    </View>
-  );
-}
-
-function SourceField({ recent }: { recent: string[] }): ReactNode {
-  const store = useDraftStore();
-  const source = useDraft((draft) => draft.source);
-  return (
-    <OptionalField
-      kind="source"
-      value={source}
-      choices={asChoices(recent)}
-      onChange={(name) => changeFields(store, { source: name })}
-    />
-  );
-}
-
-function OptionalField(props: Omit<ChoiceSheetProps, 'overlay'>): ReactNode {
-  const { t } = useTranslation();
-  const sheet = useOverlay();
-  return (
-    <>
-      <PickerField
-        label={t(`common.${props.kind}`)}
-        value={props.value}
-        placeholder={t('draft.optional')}
-        onPress={sheet.open}
-      />
-      <ChoiceSheet overlay={sheet} {...props} />
-    </>
-  );
+function useUsableHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom;
 }
 
 const styles = StyleSheet.create({
   fields: { gap: space.s8 },
-  pair: { gap: space.s4 },
+  pair: { gap: space.s8 },
   row: { flexDirection: 'row' },
-  subject: { flex: 4 },
-  topic: { flex: 5 },
+  half: { flex: 1 },
 });

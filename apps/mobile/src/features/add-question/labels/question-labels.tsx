@@ -5,16 +5,15 @@ import { useShallow } from 'zustand/shallow';
 import { changeFields, changeQuestion } from '@/application/draft/change-draft';
 import { labelsOf } from '@/application/draft/question-labels';
 import { Button } from '@/shared/components/controls/button';
-import { Touchable } from '@/shared/components/controls/touchable';
-import { Icon } from '@/shared/components/display/icon';
+import { PickerField } from '@/shared/components/controls/picker-field';
 import { Note, Text } from '@/shared/components/display/text';
 import type { DraftLabels } from '@/shared/core/draft/draft';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { nameOf } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { LabelPickers } from './label-pickers';
+import { SourceField } from './name-fields';
 import type { LabelChoices } from './use-choices';
 
 interface QuestionLabelsProps {
@@ -57,12 +56,13 @@ export function QuestionLabels({ question, choices }: QuestionLabelsProps): Reac
   }
 
   if (showsDefaults) {
+    const subjectPrompt = t(isBatch ? 'draft.subjectForAll' : 'common.subject');
     return (
       <View>
-        {isBatch && <DefaultsHeading onDone={hasSubject ? () => setUnfoldedAtId(null) : null} />}
+        {isBatch && hasSubject && <DefaultsHeading onDone={() => setUnfoldedAtId(null)} />}
         <LabelPickers
-          hasSource
-          isSubjectMissing={!hasSubject}
+          draftField={<SourceField recent={choices.sources} />}
+          subjectPrompt={hasSubject ? undefined : subjectPrompt}
           labels={defaults}
           choices={choices}
           onChange={changeDefaults}
@@ -74,69 +74,45 @@ export function QuestionLabels({ question, choices }: QuestionLabelsProps): Reac
     );
   }
   return (
-    <View>
-      <LabelPickers
-        labels={labels}
-        choices={choices}
-        onChange={(changes) => changeQuestion(store, question.id, changes)}
-      />
-      <DefaultsLine
-        summary={summary || t('draft.noDefaults')}
-        onPress={() => setUnfoldedAtId(question.id)}
-      />
-    </View>
+    <LabelPickers
+      labels={labels}
+      choices={choices}
+      onChange={(changes) => changeQuestion(store, question.id, changes)}
+      draftField={
+        <PickerField
+          label={t('draft.forAll')}
+          value={summary}
+          placeholder={t('draft.noDefaults')}
+          onPress={() => setUnfoldedAtId(question.id)}
+        />
+      }
+    />
   );
 }
 
-function DefaultsHeading({ onDone }: { onDone: (() => void) | null }): ReactNode {
+function DefaultsHeading({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const count = useDraft((draft) => draft.questionIds.length);
   return (
-    <View style={[styles.line, styles.heading]}>
+    <View style={styles.heading}>
       <Text kind="overline" color="accent" role="heading" style={styles.rest}>
         {t('draft.forAllCount', { count })}
       </Text>
-      {onDone && (
-        <Button kind="plain" label={t('common.done')} onPress={onDone} style={styles.done} />
-      )}
+      <Button kind="plain" label={t('common.done')} onPress={onDone} style={styles.done} />
     </View>
-  );
-}
-
-function DefaultsLine({ summary, onPress }: { summary: string; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
-  return (
-    <Touchable
-      label={`${t('draft.forAll')}, ${summary}`}
-      onPress={onPress}
-      style={[styles.line, styles.foot]}
-    >
-      <View style={[styles.rest, !hasLargeText && styles.line]}>
-        <Text kind="overline" color="accent">
-          {t('draft.forAll')}
-        </Text>
-        <Note numberOfLines={2} style={styles.summary}>
-          {summary}
-        </Note>
-      </View>
-      <Icon name="edit" color="accent" size={sizes.smallIcon} />
-    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {
+  heading: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s8,
     minHeight: sizes.target,
+    // Its own height is room enough, so it takes back the form’s spacing.
+    marginTop: -space.s8,
   },
-  // Their own height is room enough, so they take back the form’s spacing.
-  heading: { marginTop: -space.s8 },
-  foot: { marginBottom: -space.s8 },
   note: { marginTop: space.s8 },
-  summary: { flexShrink: 1 },
   rest: { flex: 1 },
   done: { minHeight: sizes.target, marginRight: -space.s12 },
 });

@@ -13,8 +13,8 @@ interface SubjectFieldProps {
   subject: string;
   choices: SubjectChoices;
   onChange: (subject: string) => void;
-  /** Lays the subjects out, so that choosing takes one tap. */
-  hasKeys?: boolean;
+  /** Lays the subjects out under this label, so that choosing takes one tap. */
+  prompt?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,7 +22,7 @@ export function SubjectField({
   subject,
   choices,
   onChange,
-  hasKeys,
+  prompt,
   style,
 }: SubjectFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -31,8 +31,8 @@ export function SubjectField({
 
   return (
     <View style={style}>
-      {hasKeys ? (
-        <Field label={t('common.subject')}>
+      {prompt ? (
+        <Field label={prompt}>
           <KeyGrid>
             {choices.shown.map((choice) => (
               <ChoiceKey

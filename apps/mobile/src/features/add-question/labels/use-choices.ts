@@ -1,7 +1,13 @@
 /** The form reads its choices once: every keystroke is a write, and none of those can change them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApp } from '@/application/app';
-import { subjectChoices, topicChoices, type SubjectChoices } from '@/application/labels/choices';
+import {
+  asChoices,
+  subjectChoices,
+  topicChoices,
+  type Choice,
+  type SubjectChoices,
+} from '@/application/labels/choices';
 import { readLabels } from '@/application/labels/read-labels';
 import { listSources, listTopics } from '@/infrastructure/database/question-search';
 import type { Label } from '@/shared/core/labels';
@@ -28,12 +34,13 @@ export function useLabelChoices(): UseQueryResult<LabelChoices> {
   });
 }
 
-export function useTopicChoices(subject: string): string[] {
+export function useTopicChoices(subject: string): Choice[] {
   const { database } = useApp();
   const { language } = useTranslation();
   const { data = [] } = useQuery({
     queryKey: ['topic choices', subject, language],
-    queryFn: async () => topicChoices(subject, await listTopics(database, subject), language),
+    queryFn: async () =>
+      asChoices(topicChoices(subject, await listTopics(database, subject), language)),
   });
   return data;
 }

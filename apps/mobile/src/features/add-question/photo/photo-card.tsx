@@ -15,18 +15,21 @@ import {
 } from '@/shared/core/draft/records';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
+import { useLayout } from '@/shared/theme/use-layout';
 import { useDraftPage, useDraftPhoto, useDraftStore } from '../draft/draft-context';
 import { openEditor } from '../editor/open-editor';
 import { EnlargeableDraftPhoto, PhotoProblemBanner } from './draft-photo-view';
 import { SourceSheet } from './photo-source';
 import { PhotoTools } from './photo-tools';
 
-const MIN_PICTURE_HEIGHT = 148;
+/** The picture gives way so that the form fits. In large text the form scrolls anyway. */
+const MIN_PICTURE_HEIGHTS = { usual: 104, largeText: 180 };
 
 /** The open question, as large as the form allows, over the tools for its photo. */
 export function PhotoCard({ question }: { question: DraftQuestion }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const minHeight = MIN_PICTURE_HEIGHTS[useLayout().hasLargeText ? 'largeText' : 'usual'];
   const replaceSheet = useOverlay();
   const photo = useDraftPhoto(question.photoId);
   const page = useDraftPage(photo?.pageId ?? null);
@@ -46,7 +49,10 @@ export function PhotoCard({ question }: { question: DraftQuestion }): ReactNode 
         <SeveralQuestionsRow photo={photo} page={page} />
         {photo.status !== 'failed' && (
           <View
-            style={[styles.pictures, { backgroundColor: colors.rule, borderColor: colors.rule }]}
+            style={[
+              styles.pictures,
+              { minHeight, backgroundColor: colors.rule, borderColor: colors.rule },
+            ]}
           >
             <EnlargeableDraftPhoto
               photoId={photo.id}
@@ -98,7 +104,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     gap: 1,
-    minHeight: MIN_PICTURE_HEIGHT,
+
     borderBottomWidth: 1,
   },
   question: { flex: 3, padding: space.s4, backgroundColor: paperColors.photoGround },

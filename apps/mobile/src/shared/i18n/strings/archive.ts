@@ -33,7 +33,6 @@ export const archive = phrases(
     reasonTitle: 'Set error reason',
     sourceTitle: 'Set source',
     subjectTitle: 'Move to another subject',
-    pickOrType: 'Search, or type a new one',
     topicRemove: 'Remove topic',
     sourceRemove: 'Remove source',
     topicLoss: {
@@ -98,7 +97,6 @@ export const archive = phrases(
     reasonTitle: 'Hata nedeni seç',
     sourceTitle: 'Kaynak seç',
     subjectTitle: 'Başka derse taşı',
-    pickOrType: 'Ara ya da yenisini yaz',
     topicRemove: 'Konuyu kaldır',
     sourceRemove: 'Kaynağı kaldır',
     topicLoss: '%{count} sorunun şimdiki konusu silinecek',
