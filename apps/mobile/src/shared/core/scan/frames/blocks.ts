@@ -1,5 +1,5 @@
 import type { FoundFrame } from '../page-scan';
-import { boxAround, centerOf, type Box } from '../print/box';
+import { between, boxAround, centerOf, heightOf, type Box } from '../print/box';
 import { isPrinted, isText, type Piece } from './column-content';
 import type { Mark } from './numbers';
 import { boxOfPrint, hasSeveralLines, isPassage, paragraphsOf, TOUCHING_EM } from './paragraphs';
@@ -10,8 +10,8 @@ const FIRST_LINE_RISE_EM = 0.8;
 const MAX_RISE_EM = 3;
 /** No question has a larger blank inside it. */
 const MAX_INNER_GAP_EM = 9;
-/** The height of a paragraph's first two lines. */
-const OPENING_EM = 2.5;
+/** Anything lower is one line, such as the answers at the foot of the page. */
+const MIN_BLOCK_HEIGHT_EM = 1.8;
 
 export interface Block extends Box {
   role: FoundFrame['role'];
@@ -35,24 +35,9 @@ export function blocksByNumbers(pieces: Piece[], marks: Mark[], em: number): Blo
     );
     return [{ ...boxOfPrint(question, em), role: 'question' }, ...passages];
   });
-  return [...unnumberedBlocks(between(content, 0, tops[0]), em), ...questions];
-}
-
-/** For a column whose numbers do not hang: a question starts with a sentence after a blank. */
-export function blocksByGaps(pieces: Piece[], em: number): Block[] {
-  const questions: Piece[][] = [];
-  for (const paragraph of paragraphsOf(pieces, em)) {
-    const opening = boxAround(paragraph).top + OPENING_EM * em;
-    if (paragraph.some(({ kind, top }) => kind === 'sentence' && top < opening)) questions.push([]);
-    questions.at(-1)?.push(...paragraph);
-  }
-  return questions
-    .filter((question) => question.filter(isPrinted).length > 1)
-    .map((question) => ({ ...boxOfPrint(question, em), role: 'question' }));
-}
-
-function between<Item extends Box>(boxes: Item[], top = 0, bottom = Infinity): Item[] {
-  return boxes.filter((box) => centerOf(box).y >= top && centerOf(box).y < bottom);
+  return [...unnumberedBlocks(between(content, 0, tops[0]), em), ...questions].filter(
+    (block) => heightOf(block) >= MIN_BLOCK_HEIGHT_EM * em,
+  );
 }
 
 function runsPast(piece: Box, number: Box, em: number): boolean {
@@ -93,7 +78,7 @@ function endOfQuestion(section: Piece[], laterMarks: Box[], em: number): number 
 
 function questionIn(section: Piece[], number: Box, em: number): Piece[] {
   const [first = [], ...rest] = paragraphsOf(section, em);
-  const question: Piece[] = [{ ...number, kind: 'label' }, ...first];
+  const question: Piece[] = [{ ...number, kind: 'label', isAtMargin: false }, ...first];
   for (const paragraph of rest) {
     const gap = boxAround(paragraph).top - boxAround(question).bottom;
     const isPart = paragraph.some((piece) => isText(piece) || piece.kind === 'figure');

@@ -1,8 +1,8 @@
 import type { InkBlob } from '../print/blobs';
-import { heightOf, widthOf, type Box } from '../print/box';
+import { centerOf, heightOf, holds, spans, widthOf, type Box } from '../print/box';
 import { isFigure, isSentence, type Print } from '../print/find-print';
-import { printedLines } from '../print/handwriting';
-import { indentOf } from '../print/margins';
+import { printedLines, widthOfRow } from '../print/handwriting';
+import { indentOf, startsAt } from '../print/margins';
 import type { NumberedColumn } from './numbered-columns';
 
 /** A circle around a number starts this far left of it. */
@@ -14,17 +14,27 @@ const MAX_SIGN_HEIGHT_EM = 3.4;
 const MAX_OVERRUN_EM = 3;
 /** A circle around an option's letter may take in the start of its text. */
 const MAX_TEXT_INDENT_EM = 3.5;
+/** A box of instructions or answers across the page is wider and lower than these. */
+const MIN_STRIP_WIDTH_EM = 15;
+const MAX_STRIP_HEIGHT_EM = 6;
+/** A rule that has joined another rule, or a pen stroke, has less ink across than this. */
+const MAX_RULE_RUNS_PER_ROW = 1.5;
+const MIN_RULE_HEIGHT_EM = 20;
+/** A narrower row may be a number, or half of a fraction. */
+const MIN_WORKING_WIDTH_EM = 2;
 
 /**
  * A `sentence` and `text` are printed lines that start near the margin, long and short. A `label`
- * is any other printed line. `ink` is a blob that may or may not be printed.
+ * is any other printed line. `working` is a blob in a row of handwriting, and `ink` is any other
+ * blob, printed or not.
  */
 export interface Piece extends Box {
-  kind: 'sentence' | 'text' | 'label' | 'figure' | 'ink';
+  kind: 'sentence' | 'text' | 'label' | 'figure' | 'working' | 'ink';
+  isAtMargin: boolean;
 }
 
 export function isPrinted({ kind }: Piece): boolean {
-  return kind !== 'ink';
+  return kind !== 'ink' && kind !== 'working';
 }
 
 export function isText({ kind }: Piece): boolean {
@@ -49,20 +59,49 @@ export function contentOf(print: Print, { edge, hang, reach }: NumberedColumn): 
     return isSentence(line, em) ? 'sentence' : 'text';
   }
 
-  const lines = printedLines(print, print.lines.filter(isInside));
+  function pieceOf({ left, top, right, bottom }: Box, kind: Piece['kind']): Piece {
+    const box = { left, top, right, bottom };
+    return { left, top, right, bottom, kind, isAtMargin: startsAt(box, edge, em) };
+  }
+
+  const strips = print.blobs.filter((blob) => isStrip(blob, em) && !isInside(blob));
+  const lines = print.lines.filter(
+    (line) => isInside(line) && !strips.some((strip) => holds(strip, centerOf(line))),
+  );
+  const printed = printedLines(print, lines);
+  const working = lines.filter(
+    (line) =>
+      !isLevelWith(printed, line) && widthOfRow(line, lines, em) >= MIN_WORKING_WIDTH_EM * em,
+  );
+  function kindOfBlob(blob: Box): Piece['kind'] {
+    if (isFigure(blob, em)) return 'figure';
+    return isLevelWith(working, blob) ? 'working' : 'ink';
+  }
+  const letters = new Set(printed.flatMap((line) => line.blobs));
+  const blobs = print.blobs.filter(
+    (blob) => !letters.has(blob) && isInside(blob) && isContent(blob, em),
+  );
   return [
-    ...lines.map((line) => pieceOf(line, kindOfLine(line))),
-    ...print.blobs.filter(isInside).flatMap((blob) => piecesOfBlob(blob, em)),
+    ...printed.map((line) => pieceOf(line, kindOfLine(line))),
+    ...blobs.map((blob) => pieceOf(blob, kindOfBlob(blob))),
   ];
 }
 
-/** A speck gives none, and nor does an upright rule or the page's edge. */
-function piecesOfBlob(blob: InkBlob, em: number): Piece[] {
-  if (isFigure(blob, em)) return [pieceOf(blob, 'figure')];
-  const isSpeck = Math.max(widthOf(blob), heightOf(blob)) < MIN_SIGN_SIZE_EM * em;
-  return isSpeck || heightOf(blob) > MAX_SIGN_HEIGHT_EM * em ? [] : [pieceOf(blob, 'ink')];
+function isLevelWith(lines: Box[], box: Box): boolean {
+  const { y } = centerOf(box);
+  return lines.some((line) => spans(line, y));
 }
 
-function pieceOf({ left, top, right, bottom }: Box, kind: Piece['kind']): Piece {
-  return { left, top, right, bottom, kind };
+function isStrip(blob: Box, em: number): boolean {
+  return widthOf(blob) >= MIN_STRIP_WIDTH_EM * em && heightOf(blob) <= MAX_STRIP_HEIGHT_EM * em;
+}
+
+/** A speck is not, and nor is an upright rule or the page's edge. */
+function isContent(blob: InkBlob, em: number): boolean {
+  const height = heightOf(blob);
+  if (isFigure(blob, em))
+    return height < MIN_RULE_HEIGHT_EM * em || blob.runs.length > MAX_RULE_RUNS_PER_ROW * height;
+  return (
+    Math.max(widthOf(blob), height) >= MIN_SIGN_SIZE_EM * em && height <= MAX_SIGN_HEIGHT_EM * em
+  );
 }

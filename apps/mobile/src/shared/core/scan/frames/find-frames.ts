@@ -1,9 +1,11 @@
 import { regionBetween } from '../../canvas/regions';
 import type { FoundFrame } from '../page-scan';
 import type { Print } from '../print/find-print';
-import { blocksByGaps, blocksByNumbers, type Block } from './blocks';
+import { splitIntoBands } from './bands';
+import { blocksByNumbers, type Block } from './blocks';
 import { contentOf } from './column-content';
-import { findNumberedColumns } from './numbered-columns';
+import { blocksByGaps } from './flush-blocks';
+import { findNumberedColumns, type NumberedColumn } from './numbered-columns';
 
 /** The paper that a frame keeps around its print, unless a neighbour is closer. */
 const SIDE_PADDING_EM = 0.6;
@@ -13,7 +15,15 @@ const BOTTOM_PADDING_EM = 0.35;
 
 /** The frames of a cleaned, straightened page, in reading order. */
 export function findFrames(print: Print): FoundFrame[] {
-  return findNumberedColumns(print).flatMap((column) => {
+  const columns = findNumberedColumns(print);
+  const bands = splitIntoBands(print, columns);
+  return bands.length === 1
+    ? framesIn(print, columns)
+    : bands.flatMap((band) => framesIn(band, findNumberedColumns(band)));
+}
+
+function framesIn(print: Print, columns: NumberedColumn[]): FoundFrame[] {
+  return columns.flatMap((column) => {
     const pieces = contentOf(print, column);
     const blocks =
       column.score > 0

@@ -4,7 +4,7 @@ import { findColumns, type Column } from '../print/columns';
 import { isSentence, type Print } from '../print/find-print';
 import { findMargin, indentOf, type Margin } from '../print/margins';
 import { bestOf } from '../statistics';
-import { findNumbering, type Numbering } from './numbers';
+import { findNumbering, NO_NUMBERING, type Numbering } from './numbers';
 
 /** What straightening may have left, in pixels across for each pixel down. */
 const MAX_LEAN = 0.03;
@@ -15,6 +15,8 @@ const MIN_INDENT_EM = 0.7;
 const MIN_TEXT_SHARE = 0.25;
 /** A column with less than this share of its width in the picture belongs to the facing page. */
 const MIN_VISIBLE_SHARE = 0.8;
+/** A column without numbers is part of a table, unless it has this share of a numbered one's text. */
+const MIN_UNNUMBERED_TEXT_SHARE = 0.5;
 /** The least blank between a column and the next one's numbers. A rule or a logo may lie in it. */
 const GUTTER_EM = 2.5;
 /** How far options and figures may reach beyond the text of the last column. */
@@ -37,14 +39,16 @@ export function findNumberedColumns(print: Print): NumberedColumn[] {
     .filter((column) => leftOf(column) + MIN_VISIBLE_SHARE * widest <= ink.width)
     .map((column) => withNumbers(print, column));
 
-  const numbered = columns.filter(({ score }) => score > 0);
-  return (numbered.length > 0 ? numbered : columns).map((column, index, all) => {
-    const next = all[index + 1];
-    const reach = next
-      ? leftOf(next) - next.hang - GUTTER_EM * em - leftOf(column)
-      : Math.max(widest + OVERHANG_EM * em, widestRow(print, column));
-    return { ...column, reach };
-  });
+  const mostText = Math.max(0, ...columns.filter(({ score }) => score > 0).map(textAt));
+  return columns
+    .filter((column) => column.score > 0 || textAt(column) >= MIN_UNNUMBERED_TEXT_SHARE * mostText)
+    .map((column, index, all) => {
+      const next = all[index + 1];
+      const reach = next
+        ? leftOf(next) - next.hang - GUTTER_EM * em - leftOf(column)
+        : Math.max(widest + OVERHANG_EM * em, widestRow(print, column));
+      return { ...column, reach };
+    });
 }
 
 /** Options may spread over a page on which every sentence is short. */
@@ -86,15 +90,17 @@ function withNumbers(print: Print, column: Column): Margin & Numbering {
     ...margin,
     ...findNumbering(print, margin.edge),
   });
-  const neighbors = [-1, 1].flatMap((side) => {
+  const [left, right] = [-1, 1].map((side) => {
     const nearby = lines.filter((line) => {
       const indent = (side * indentOf(line, column.edge)) / em;
       return indent > MIN_INDENT_EM && indent < MAX_INDENT_EM;
     });
-    const margin = findMargin(nearby, em, MAX_LEAN);
-    return margin && textAt(margin) >= MIN_TEXT_SHARE * textAt(column) ? [margin] : [];
+    return findMargin(nearby, em, MAX_LEAN);
   });
-  const own = numbered(column);
-  const weigh = (margin: Margin & Numbering): number => margin.score * textAt(margin);
-  return bestOf([own, ...neighbors.map(numbered)], weigh) ?? own;
+  const margins = [column, left, right].flatMap((margin) =>
+    margin && textAt(margin) >= MIN_TEXT_SHARE * textAt(column) ? [numbered(margin)] : [],
+  );
+  const best = bestOf(margins, (margin) => margin.score * textAt(margin));
+  // Where no number hangs, the questions start at the leftmost margin.
+  return best && best.score > 0 ? best : { ...(left ?? column), ...NO_NUMBERING };
 }

@@ -1,6 +1,6 @@
 /** Booklets hang each question's number to the left of the margin of its text. */
 import { sumOf } from '../../lists';
-import { boxAround, centerOf, groupByGaps, heightOf, widthOf, type Box } from '../print/box';
+import { boxAround, centerOf, groupByGaps, heightOf, spans, widthOf, type Box } from '../print/box';
 import { isSentence, type Print } from '../print/find-print';
 import { indentOf, startsAt } from '../print/margins';
 import { afterNumber, type TextLine } from '../print/text-lines';
@@ -29,6 +29,13 @@ const MIN_CIRCLE_HEIGHT_EM = 1.4;
 /** The shortest question is a line of text and a line of options. */
 const MIN_QUESTION_HEIGHT_EM = 3;
 const MIN_QUESTION_TEXT_EM = 5;
+/** Questions are further apart than this. */
+const MIN_BLANK_EM = 1.15;
+const HEADING_ROOM_EM = 5;
+/** A strip with more letters of options than this lies beside the options' margin. */
+const MAX_LETTERS_PER_NUMBER = 2;
+/** A wider blob is a rule, a box or the page's edge. */
+const MAX_BLOB_WIDTH_EM = 35;
 
 /** Ink in the strip: a number, or the start of text that is set flush with the numbers. */
 export interface Mark extends Box {
@@ -46,6 +53,8 @@ export interface Numbering {
   score: number;
 }
 
+export const NO_NUMBERING: Numbering = { hang: 0, marks: [], score: 0 };
+
 /** What lies along a margin. */
 interface Beside {
   /** The ink in any of the strips. */
@@ -62,21 +71,30 @@ export function findNumbering(print: Print, edge: Trend): Numbering {
   const beside = findBeside(print, edge);
   const hangs = stepsBetween(MIN_HANG_EM * em, MAX_HANG_EM * em, HANG_STEP_EM * em);
 
-  const numberings = hangs.map((hang) => {
-    const found = inkInStrip(beside.runs, edge, hang, em);
-    const marks = found.map((mark, index) => {
-      const room = { ...mark, bottom: found[index + 1]?.top ?? Infinity };
-      return {
-        ...mark,
-        isNumber: standsAlone(mark, beside, em) && holdsQuestion(room, beside, em),
-      };
-    });
-    const numbers = marks.filter(({ isNumber }) => isNumber);
-    return { hang, marks, score: sumOf(numbers.map(({ area }) => Math.min(area, MAX_MARK_AREA))) };
-  });
+  const numberings = hangs.map((hang) => ({
+    hang,
+    ...numbersAmong(inkInStrip(beside.runs, edge, hang, em), beside, em),
+  }));
   const bestScore = Math.max(...numberings.map(({ score }) => score));
   const leftmost = numberings.findLast(({ score }) => score > NEAR_BEST_SHARE * bestScore);
-  return leftmost ?? { hang: 0, marks: [], score: 0 };
+  return leftmost ?? NO_NUMBERING;
+}
+
+function numbersAmong(
+  found: Omit<Mark, 'isNumber'>[],
+  beside: Beside,
+  em: number,
+): Omit<Numbering, 'hang'> {
+  const alone = found.filter((mark) => standsAlone(mark, beside, em));
+  const letters = alone.filter((mark) => !followsBlank(mark, beside, em));
+  const marks = found.map((mark, index) => {
+    const room = { ...mark, bottom: found[index + 1]?.top ?? Infinity };
+    const mayBeNumber = alone.includes(mark) && !letters.includes(mark);
+    return { ...mark, isNumber: mayBeNumber && holdsQuestion(room, beside, em) };
+  });
+  const numbers = marks.filter(({ isNumber }) => isNumber);
+  if (letters.length > MAX_LETTERS_PER_NUMBER * numbers.length) return { marks: [], score: 0 };
+  return { marks, score: sumOf(numbers.map(({ area }) => Math.min(area, MAX_MARK_AREA))) };
 }
 
 function findBeside({ blobs, lines, em }: Print, edge: Trend): Beside {
@@ -87,7 +105,9 @@ function findBeside({ blobs, lines, em }: Print, edge: Trend): Beside {
   const hanging = lines.filter(isInStrips);
   const numbered = hanging.flatMap((line) => afterNumber(line, em) ?? []);
   return {
-    runs: blobs.filter(isInStrips).flatMap(({ runs }) => runs.filter(isInStrips)),
+    runs: blobs
+      .filter((blob) => isInStrips(blob) && widthOf(blob) <= MAX_BLOB_WIDTH_EM * em)
+      .flatMap(({ runs }) => runs.filter(isInStrips)),
     flushLines: hanging.filter((line) => startsWithWord(line, edge, em)),
     text: [...lines, ...numbered].filter((line) => startsAt(line, edge, em)),
   };
@@ -114,10 +134,6 @@ function startsWithWord({ blobs }: TextLine, edge: Trend, em: number): boolean {
   return gap < space || widthOf(start) > MAX_NUMBER_WIDTH_EM * em;
 }
 
-function spans({ top, bottom }: Box, y: number): boolean {
-  return y >= top && y <= bottom;
-}
-
 /** Whether a mark is no part of a word, a rule or a heading's banner. */
 function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boolean {
   const longRuns = runs.filter(
@@ -130,6 +146,14 @@ function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boole
   const isCircled = longRuns.length === 0 && heightOf(mark) >= MIN_CIRCLE_HEIGHT_EM * em;
   // A circle may join a number to its first line, which then seems to start with a word.
   return isCircled ? words.filter((line) => isSentence(line, em)).length <= 1 : words.length === 0;
+}
+
+/** An option's letter hangs too, but right under the line before it. */
+function followsBlank({ top }: Box, { text, flushLines }: Beside, em: number): boolean {
+  const linesUpTo = (height: number): Box[] =>
+    [...text, ...flushLines].filter(({ bottom }) => bottom <= top && bottom > top - height * em);
+  // One line alone is the page's heading.
+  return linesUpTo(MIN_BLANK_EM).length === 0 || linesUpTo(HEADING_ROOM_EM).length === 1;
 }
 
 function holdsQuestion(room: Box, { text }: Beside, em: number): boolean {

@@ -24,6 +24,9 @@ const aColumn = () => aPage(460, 520);
 const read = (page) => readPage(scanAsTaken(page, 0), page);
 const rolesOf = (page) => read(page).frames.map(({ role }) => role);
 
+const writeFlushQuestion = (page, top) =>
+  boxAround([writeLines(page, MARGIN, top, WIDTH, 3), writeOptions(page, MARGIN, top + 70, WIDTH)]);
+
 /** For each frame, the index of the box that it holds with at most `slack` to spare, or -1. */
 function framed(page, boxes, slack = EM) {
   return read(page).frames.map(({ region }) => {
@@ -153,12 +156,75 @@ test('options above a column’s first number are a continuation', () => {
 
 test('questions whose numbers do not hang are told apart by the blank between them', () => {
   const page = aColumn();
-  const questions = [40, 200].map((top) =>
-    boxAround([
-      writeLines(page, MARGIN, top, WIDTH, 3),
-      writeOptions(page, MARGIN, top + 70, WIDTH),
-    ]),
+  const questions = [40, 200].map((top) => writeFlushQuestion(page, top));
+
+  expect(framed(page, questions)).toEqual([0, 1]);
+});
+
+test('working does not join two questions whose numbers do not hang', () => {
+  const page = aColumn();
+  const questions = [40, 180].map((top) => writeFlushQuestion(page, top));
+  writeLine(page, MARGIN, questions[0].bottom + EM, 7 * EM, { em: 1.7 * EM, color: PENCIL });
+
+  expect(framed(page, questions)).toEqual([0, 1]);
+});
+
+test('the hanging letters of options start no question', () => {
+  const page = aColumn();
+  const options = [0, 1, 2, 3].flatMap((index) => [
+    writeLine(page, MARGIN - 1.8 * EM, 85 + index * 63, EM),
+    writeLines(page, MARGIN, 85 + index * 63, WIDTH, 3),
+  ]);
+  const question = boxAround([writeLines(page, MARGIN - 1.8 * EM, 40, WIDTH, 2), ...options]);
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('a question of full width may stand above two columns', () => {
+  const page = aPage(820, 500);
+  const questions = [
+    writeQuestion(page, MARGIN, 40, 45 * EM),
+    ...[MARGIN, 460].flatMap((left) => [200, 360].map((top) => writeQuestion(page, left, top))),
+  ];
+
+  expect(framed(page, questions)).toEqual([0, 1, 2, 3, 4]);
+});
+
+test('the last two options may be centred under the others', () => {
+  const page = aColumn();
+  const start = writeQuestion(page, MARGIN, 40);
+  const options = [5, 11].map((indent) =>
+    writeLine(page, MARGIN + indent * EM, start.bottom + 1.4 * EM, 4 * EM),
   );
+
+  expect(framed(page, [boxAround([start, ...options])])).toEqual([0]);
+});
+
+test('an option with tall brackets is not taken for working', () => {
+  const page = aColumn();
+  const start = writeQuestion(page, MARGIN, 40);
+  const formula = [0, 1, 2].flatMap((index) => [
+    writeLine(page, MARGIN + index * 28, 140, EM),
+    ...[17, 22].map((x) => paint(page, aBox(MARGIN + index * 28 + x, 135, 3, 20))),
+  ]);
+
+  expect(framed(page, [boxAround([start, ...formula])])).toEqual([0]);
+});
+
+test('a frame ends above pencil so faint that it falls into small pieces', () => {
+  const page = aColumn();
+  const question = writeQuestion(page, MARGIN, 40);
+  for (const indent of [2, 4, 6, 8, 10])
+    writeLine(page, MARGIN + indent * EM, question.bottom + 2 * EM, 0.5 * EM, { color: PENCIL });
+
+  expect(framed(page, [question])).toEqual([0]);
+});
+
+test('a strip of answers across the foot of the page is in no frame', () => {
+  const page = aPage(820, 260);
+  const questions = [MARGIN, 460].map((left) => writeQuestion(page, left, 40));
+  outline(page, aBox(200, 180, 440, 26));
+  writeOptions(page, 220, 188, 400);
 
   expect(framed(page, questions)).toEqual([0, 1]);
 });

@@ -24,6 +24,10 @@ export function holds({ left, top, right, bottom }: Box, { x, y }: Point): boole
   return x >= left && x < right && y >= top && y < bottom;
 }
 
+export function spans({ top, bottom }: Box, y: number): boolean {
+  return y >= top && y <= bottom;
+}
+
 export function boxAround(boxes: Box[]): Box {
   const around = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { left, top, right, bottom } of boxes) {
@@ -45,4 +49,9 @@ export function groupByGaps<Item extends Box>(boxes: Item[], gap: number): Item[
     bottom = Math.max(bottom, box.bottom);
   }
   return groups;
+}
+
+/** The boxes whose middle lies from `top` down to `bottom`. */
+export function between<Item extends Box>(boxes: Item[], top = 0, bottom = Infinity): Item[] {
+  return boxes.filter((box) => centerOf(box).y >= top && centerOf(box).y < bottom);
 }

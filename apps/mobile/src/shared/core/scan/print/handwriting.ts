@@ -2,15 +2,17 @@ import { sumOf } from '../../lists';
 import { colorSpreadAt } from '../pixels';
 import { median } from '../statistics';
 import { strokeOffsets, type Ink } from './blobs';
-import { centerOf, heightOf, widthOf } from './box';
+import { centerOf, heightOf, widthOf, type Box } from './box';
 import { ascentOfLine, sentencesOf, type Print } from './find-print';
 import type { TextLine } from './text-lines';
 
-/** Brackets and accents reach this far above the baseline. Handwriting is larger. */
+/** Accents reach this far above the baseline. Handwriting is larger. */
 const MAX_PRINT_ASCENT_EM = 0.98;
 /** A line with this many small letters is print, even if a circle has joined some others. */
 const MIN_SMALL_LETTERS = 4;
 const SMALL_LETTER_SHARE = 0.75;
+/** The brackets of a formula are tall, but at most this share as wide. */
+const MAX_BRACKET_ASPECT = 0.3;
 /** Pen is more colourful than the page's print by over this many levels. */
 const MAX_EXTRA_COLOR = 50;
 /** A few letters show a line's colour. The last are taken, since circles touch the first. */
@@ -19,13 +21,28 @@ const COLOR_SAMPLE_BLOBS = 5;
 const ROW_TOLERANCE_EM = 0.6;
 /** The shortest printed row is an option of one digit. */
 const MIN_ROW_WIDTH_EM = 1.5;
-const MIN_PRINTED_SHARE = 0.6;
+const MIN_PRINTED_SHARE = 0.5;
 
 export function isLargerThanPrint(print: Print, line: TextLine): boolean {
   const letters = line.blobs.filter((blob) => heightOf(blob) <= MAX_PRINT_ASCENT_EM * print.em);
-  if (letters.length >= Math.max(MIN_SMALL_LETTERS, SMALL_LETTER_SHARE * line.blobs.length))
+  const signs = line.blobs.filter((blob) => !isBracket(blob, print.em));
+  if (letters.length >= Math.max(MIN_SMALL_LETTERS, SMALL_LETTER_SHARE * signs.length))
     return false;
   return ascentOfLine(print, line) > MAX_PRINT_ASCENT_EM * print.em;
+}
+
+function isBracket(blob: Box, em: number): boolean {
+  const height = heightOf(blob);
+  return height > MAX_PRINT_ASCENT_EM * em && widthOf(blob) <= MAX_BRACKET_ASPECT * height;
+}
+
+/** The width of the lines that are level with a box. */
+export function widthOfRow(box: Box, lines: Box[], em: number): number {
+  const { y } = centerOf(box);
+  const row = lines.filter(
+    ({ top, bottom }) => Math.abs((top + bottom) / 2 - y) <= ROW_TOLERANCE_EM * em,
+  );
+  return sumOf(row.map(widthOf));
 }
 
 /** Those of a column's lines that are printed. A small handwritten sign goes with its row. */
@@ -36,14 +53,11 @@ export function printedLines(print: Print, lines: TextLine[]): TextLine[] {
     (line) => !isLargerThanPrint(print, line) && colorOf(ink, line) <= usualColor + MAX_EXTRA_COLOR,
   );
 
-  function widthOfRow(y: number, among: TextLine[]): number {
-    const row = among.filter((line) => Math.abs(centerOf(line).y - y) <= ROW_TOLERANCE_EM * em);
-    return sumOf(row.map(widthOf));
-  }
   return likePrint.filter((line) => {
-    const { y } = centerOf(line);
-    const width = widthOfRow(y, likePrint);
-    return width >= MIN_ROW_WIDTH_EM * em && width >= MIN_PRINTED_SHARE * widthOfRow(y, lines);
+    const width = widthOfRow(line, likePrint, em);
+    return (
+      width >= MIN_ROW_WIDTH_EM * em && width >= MIN_PRINTED_SHARE * widthOfRow(line, lines, em)
+    );
   });
 }
 
