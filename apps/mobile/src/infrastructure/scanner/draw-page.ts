@@ -1,6 +1,6 @@
 import type { Size } from '@/shared/core/canvas/geometry';
 import type { Look } from '@/shared/core/question';
-import { hideMarks } from '@/shared/core/scan/clean/hide-marks';
+import { dropColor, erasePencil } from '@/shared/core/scan/clean/hide-marks';
 import { shrunkBy } from '@/shared/core/scan/pixels';
 import type { PagePart } from '@/shared/core/scan/stack-layout';
 import { chain, toFractionsOf, type Transform } from '@/shared/core/scan/transform';
@@ -44,14 +44,19 @@ export async function drawPart(
   return { original, cleaned: drawing };
 }
 
-export function inLook(
+export async function inLook(
   workspace: Workspace,
   { original, cleaned }: DrawnPart,
   look: Look,
-): DrawnLook {
+): Promise<DrawnLook> {
   if (look === 'original' || !cleaned) return { look, original, shown: null };
   if (look === 'clean') return { look, original, shown: cleaned.snapshot() };
-  return { look, original, shown: workspace.bitmapOf(hideMarks(cleaned.read())) };
+
+  const grey = dropColor(cleaned.read());
+  await yieldToScreen();
+  const shown = workspace.bitmapOf(erasePencil(grey));
+  await yieldToScreen();
+  return { look, original, shown };
 }
 
 /** Makes `paper` white. Colour dodge divides by the inverse of what is drawn. */

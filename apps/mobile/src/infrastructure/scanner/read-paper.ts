@@ -1,11 +1,14 @@
 import { turnedSize, WHOLE_PHOTO } from '@/shared/core/canvas/geometry';
 import { findBlackPoint } from '@/shared/core/scan/clean/black-point';
+import { whitenDesk } from '@/shared/core/scan/clean/desk';
 import { mapPaper } from '@/shared/core/scan/clean/paper-map';
 import { isScreenshot } from '@/shared/core/scan/clean/screenshot';
+import { showsPaper } from '@/shared/core/scan/clean/shows-paper';
 import type { Lighting } from '@/shared/core/scan/page-scan';
 import { shrunkToArea } from '@/shared/core/scan/pixels';
 import { findPrint, type Print } from '@/shared/core/scan/print/find-print';
 import { fromFractionsOf, inverseOf, turning } from '@/shared/core/scan/transform';
+import type { ScanOptions } from '../ports/scanner';
 import { divide } from './draw-page';
 import { yieldToScreen } from './engine';
 import type { Bitmap, Drawing, Workspace } from './workspace';
@@ -24,32 +27,35 @@ export interface Paper {
   print: Print | null;
 }
 
-/** Gives `null` if the photo does not show paper. */
 export async function readPaper(
   workspace: Workspace,
   photo: Bitmap,
-  quarterTurns: number,
-): Promise<Paper | null> {
+  { quarterTurns, content }: Pick<ScanOptions, 'quarterTurns' | 'content'>,
+): Promise<Paper | 'screenshot' | 'notPaper'> {
   const turn = turning(quarterTurns);
   const text = workspace.newDrawing(
     turnedSize(shrunkToArea(photo, TEXT_COPY_PIXELS), quarterTurns),
   );
   text.draw(photo, turn, 'Src');
   const small = workspace.copy(text.snapshot(), shrunkToArea(text, PAPER_MAP_PIXELS));
-  if (isScreenshot(small.read())) return null;
+  if (isScreenshot(small.read())) return 'screenshot';
   eraseWriting(small);
-  const background = small.snapshot();
   await yieldToScreen();
 
-  divide(workspace, text, background);
+  divide(workspace, text, small.snapshot());
   const pixels = text.read();
   const blackPoint = findBlackPoint(pixels);
   const print = findPrint(pixels, blackPoint);
   await yieldToScreen();
 
-  const map = workspace.newDrawing(turnedSize(small, quarterTurns));
-  map.draw(workspace.bitmapOf(mapPaper(small.read(), print)), inverseOf(turn));
-  const paperMap = map.snapshot().toJpegBase64(PAPER_MAP_QUALITY);
+  const background = small.read();
+  if (!showsPaper(background, print)) return 'notPaper';
+  const paper = mapPaper(background, print);
+  // A sharp shadow can pass for the desk, and a solution would lose its pencil there.
+  const map = print && content === 'question' ? whitenDesk(paper, background, print) : paper;
+  const unturned = workspace.newDrawing(turnedSize(small, quarterTurns));
+  unturned.draw(workspace.bitmapOf(map), inverseOf(turn));
+  const paperMap = unturned.snapshot().toJpegBase64(PAPER_MAP_QUALITY);
   await yieldToScreen();
   return { lighting: { paperMap, blackPoint }, print };
 }

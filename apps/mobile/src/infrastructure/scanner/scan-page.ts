@@ -26,7 +26,8 @@ export async function scanPage(
   options: PageOptions,
 ): Promise<DrawnPage> {
   const page = await drawPage(workspace, photo, await scanPaper(workspace, photo, options));
-  if (options.content === 'solution') return page;
+  const mayShowText = page.scan.lighting !== null || page.scan.kind === 'screenshot';
+  if (options.content === 'solution' || !mayShowText) return page;
 
   // The preview serves, unless the photo is so long that its print has become too small there.
   const size = shrunkToArea(page.scan.size, MIN_FRAMING_PIXELS);
@@ -65,13 +66,14 @@ export async function drawPage(
 export async function scanPaper(
   workspace: Workspace,
   photo: Bitmap,
-  { quarterTurns, shouldStraighten }: PageOptions,
+  options: PageOptions,
 ): Promise<PageScan> {
-  const turned = scanAsTaken(photo, quarterTurns);
-  const paper = await readPaper(workspace, photo, quarterTurns);
-  if (!paper) return { ...turned, kind: 'screenshot' };
+  const turned = scanAsTaken(photo, options.quarterTurns);
+  const paper = await readPaper(workspace, photo, options);
+  if (paper === 'screenshot') return { ...turned, kind: 'screenshot' };
+  if (paper === 'notPaper') return turned;
 
   const lit = { ...turned, lighting: paper.lighting };
-  const straightening = shouldStraighten && paper.print && findStraightening(paper.print);
+  const straightening = options.shouldStraighten && paper.print && findStraightening(paper.print);
   return straightening ? straightened(lit, straightening) : lit;
 }

@@ -123,6 +123,16 @@ test('a solution keeps its faint pencil in any look', async () => {
   expect(await greenAt(picture.uri, 0.5, 0.5)).toBeLessThan(215);
 });
 
+test('a photo that shows no paper stays as it was taken', async () => {
+  const lightAt = ({ x, y }) =>
+    [0.9, 0.7, 0.6].map((share) => share * (0.6 + 0.3 * Math.sin(19 * x) * Math.cos(17 * y)));
+  const uri = await real.addPhoto(photograph(aPage(200, 200), IDENTITY, { lightAt }));
+
+  const { preview } = await scanner.scan(uri, AS_QUESTION);
+
+  expect(preview).toMatchObject({ look: 'original', originalUri: null });
+});
+
 test('a screenshot keeps its look', async () => {
   const { preview } = await scanner.scan(await real.addPhoto(twoQuestions()), AS_QUESTION);
 
@@ -201,6 +211,17 @@ describe('bad input', () => {
     const { preview } = await scanner.scan(await real.addPhoto(aPage(1, 1)), AS_QUESTION);
 
     expect(preview).toMatchObject({ width: 1, height: 1 });
+  });
+
+  test('a picture that cannot be encoded is refused', async () => {
+    const prototype = await withWorkspace(real.engine.graphics, async ({ bitmapOf }) =>
+      Object.getPrototypeOf(bitmapOf(aPage(1, 1)).image),
+    );
+    jest.spyOn(prototype, 'encodeToBase64').mockReturnValue(null);
+
+    await expect(scanner.flatten({ ...page.preview, covers: [] }, BOX, 0.8)).rejects.toThrow(
+      'memory',
+    );
   });
 
   test('a failed write leaves no file behind', async () => {

@@ -43,7 +43,7 @@ export function createScanner(engine: Engine): Scanner {
     return withWorkspace(graphics, async (workspace) => {
       const layout = layOutStack([part]);
       const drawn = await drawPart(workspace, photo, part, layout, look);
-      return saveLook(save, inLook(workspace, drawn, look), layout.textHeight);
+      return saveLook(save, await inLook(workspace, drawn, look), layout.textHeight);
     });
   }
 
@@ -55,7 +55,11 @@ export function createScanner(engine: Engine): Scanner {
           (await scanPage(workspace, photo, options).catch(logAs(errorLog, 'scan photo'))) ??
           (await drawPage(workspace, photo, scanAsTaken(photo, options.quarterTurns)));
         const { textHeight } = layOutStack([{ scan: page.scan, frame: WHOLE_PHOTO }]);
-        const preview = await saveLook(save, inLook(workspace, page, lookFor(options)), textHeight);
+        const preview = await saveLook(
+          save,
+          await inLook(workspace, page, lookFor(options)),
+          textHeight,
+        );
         return { scan: page.scan, preview };
       }),
 
@@ -82,7 +86,7 @@ export function createScanner(engine: Engine): Scanner {
         );
         if (!scan) return null;
         const page = await drawPage(workspace, photo, scan);
-        const { shown } = inLook(workspace, page, lookFor({ look, content }));
+        const { shown } = await inLook(workspace, page, lookFor({ look, content }));
         return shown && save(shown);
       }),
 

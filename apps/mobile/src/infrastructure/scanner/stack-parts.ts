@@ -27,9 +27,13 @@ export async function stackParts(
     const placing = chain(fromFractionsOf(place), toFractionsOf(layout));
     await withWorkspace(engine.graphics, async (partWorkspace) => {
       const photo = await openPhoto(engine, partWorkspace, part.uri);
-      const drawn = await drawPart(partWorkspace, photo, part, place, look);
+      const drawn = await inLook(
+        partWorkspace,
+        await drawPart(partWorkspace, photo, part, place, look),
+        look,
+      );
       original.draw(drawn.original, placing);
-      shown?.draw(inLook(partWorkspace, drawn, look).shown ?? drawn.original, placing);
+      shown?.draw(drawn.shown ?? drawn.original, placing);
     });
   }
   return { look, original: original.snapshot(), shown: shown && shown.snapshot() };

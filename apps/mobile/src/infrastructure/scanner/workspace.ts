@@ -70,15 +70,21 @@ export async function withWorkspace<Value>(
 ): Promise<Value> {
   const kept: { dispose: () => void }[] = [];
   const keep: Keep = (made) => {
-    if (!made) throw new Error('There is not enough memory for the picture.');
-    kept.push(made);
-    return made;
+    const object = required(made);
+    kept.push(object);
+    return object;
   };
   try {
     return await work(createWorkspace(graphics, keep));
   } finally {
     for (const made of kept.reverse()) made.dispose();
   }
+}
+
+/** Skia gives `null` when it fails. Its encoders do too, though their types say otherwise. */
+function required<Made>(made: Made | null): Made {
+  if (!made) throw new Error('There is not enough memory for the picture.');
+  return made;
 }
 
 function createWorkspace(graphics: Graphics, keep: Keep): Workspace {
@@ -115,8 +121,9 @@ function createBitmap({ ImageFormat }: Graphics, image: SkImage): Bitmap {
     image,
     width: image.width(),
     height: image.height(),
-    toJpeg: (quality) => image.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100)),
-    toJpegBase64: (quality) => image.encodeToBase64(ImageFormat.JPEG, Math.round(quality * 100)),
+    toJpeg: (quality) => required(image.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100))),
+    toJpegBase64: (quality) =>
+      required(image.encodeToBase64(ImageFormat.JPEG, Math.round(quality * 100))),
   };
 }
 

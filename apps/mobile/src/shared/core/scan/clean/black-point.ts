@@ -7,8 +7,8 @@ const SAMPLE_STEP = 7;
 const WRITING_LEVEL = 200;
 /** The darkest share of the writing, which becomes black. */
 const BLACK_SHARE = 0.05;
-/** Stretching faint writing any further would bring out the paper's grain. */
-const MAX_BLACK_POINT = 0.5;
+/** Thin print looks faint in a small copy. Stretching it further would turn grey shading black. */
+const MAX_BLACK_POINT = 0.38;
 
 /** The share of white that should become black, in a picture whose paper is white already. */
 export function findBlackPoint({ data }: Pixels): number {

@@ -11,7 +11,9 @@ import {
   writeLine,
   writeLines,
 } from '@test/support/pages';
-import { hideMarks } from './hide-marks';
+import { dropColor, erasePencil } from './hide-marks';
+
+const hideMarks = (page) => erasePencil(dropColor(page));
 
 function aQuestion(addMarks) {
   const page = aPage(260, 160);
@@ -59,4 +61,11 @@ test('print that a shadow has tinted stays', () => {
   const page = aQuestion((paper) => paint(paper, aBox(20, 100, 2, 11), [10, 50, 85]));
 
   expect(colorAt(hideMarks(page), 20, 105)).toEqual([85, 85, 85]);
+});
+
+test('thin print that red pen has darkened to maroon stays', () => {
+  const page = aQuestion((paper) => paint(paper, aBox(20, 100, 60, 2), RED_PEN));
+  paint(page, aBox(50, 100, 2, 2), [110, 10, 20]);
+
+  expect(colorAt(hideMarks(page), 50, 100)).toEqual([110, 110, 110]);
 });

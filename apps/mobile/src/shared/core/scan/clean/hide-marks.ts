@@ -18,6 +18,8 @@ const MIN_PEN_SPREAD = 85;
 /** Beside such a stroke, a pixel is pen if its spread exceeds noise plus a share of its darkness. */
 const COLOR_NOISE_LEVELS = 6;
 const COLOR_PER_DARKNESS = 0.24;
+/** Red ink lets red light through, so a darker red has print under it. */
+const MIN_RED_PEN_LEVEL = 140;
 /** A light colour needs less spread to be told from print. */
 const MIN_TINT_LEVEL = 175;
 const MIN_TINT_SPREAD = 30;
@@ -25,14 +27,14 @@ const MIN_TINT_SPREAD = 30;
 const PEN_EDGE_PX = 3;
 const PENCIL_EDGE_PX = 2;
 
-/** A cleaned picture in grey, without its colours and the pencil that can be told from print. */
-export function hideMarks(cleaned: Pixels): Pixels {
-  const grey = dropColor(cleaned);
+/** Whitens the pencil in a grey picture where it can be told from print. */
+export function erasePencil(grey: Pixels): Pixels {
   const print = findPrint(grey);
   return print ? erase(print.ink, findPencil(print)) : grey;
 }
 
-function dropColor({ data: colors, ...size }: Pixels): Pixels {
+/** A cleaned picture in grey, with white for its pen and its printed colours. */
+export function dropColor({ data: colors, ...size }: Pixels): Pixels {
   const data = colors.slice();
   const isNearPen = new Uint8Array(size.width * size.height);
   const marked = pixelsOtherThanWhite(data);
@@ -45,8 +47,7 @@ function dropColor({ data: colors, ...size }: Pixels): Pixels {
   }
   for (const pixel of marked) {
     const offset = pixel * BYTES_PER_PIXEL;
-    const isPen = isNearPen[pixel] === 1 && isColored(colors, offset);
-    setGrey(data, offset, isPen || isTint(colors, offset) ? WHITE : brightestAt(colors, offset));
+    setGrey(data, offset, greyAt(colors, offset, isNearPen[pixel] === 1));
   }
   return { ...size, data };
 }
@@ -60,16 +61,16 @@ function pixelsOtherThanWhite({ buffer }: Uint8Array): number[] {
   return pixels;
 }
 
-/** Print that pen has crossed is dark in every channel, so it does not count. */
-function isColored(data: Uint8Array, offset: number): boolean {
-  const darkness = WHITE - darkestAt(data, offset);
-  return colorSpreadAt(data, offset) > COLOR_NOISE_LEVELS + COLOR_PER_DARKNESS * darkness;
-}
+function greyAt(data: Uint8Array, offset: number, isNearPen: boolean): number {
+  const brightest = brightestAt(data, offset);
+  const darkest = darkestAt(data, offset);
+  const spread = brightest - darkest;
+  if (brightest >= MIN_TINT_LEVEL && spread >= MIN_TINT_SPREAD) return WHITE;
+  if (!isNearPen) return brightest;
 
-function isTint(data: Uint8Array, offset: number): boolean {
-  return (
-    brightestAt(data, offset) >= MIN_TINT_LEVEL && colorSpreadAt(data, offset) >= MIN_TINT_SPREAD
-  );
+  const isUnderRedPen = data[offset] === brightest && brightest < MIN_RED_PEN_LEVEL;
+  const isColored = spread > COLOR_NOISE_LEVELS + COLOR_PER_DARKNESS * (WHITE - darkest);
+  return isColored && !isUnderRedPen ? WHITE : brightest;
 }
 
 /** Whitens runs of ink with their pale edges, and leaves any other ink beside them. */

@@ -58,3 +58,20 @@ test('an outlined tint across a shadow’s edge takes the paper of each side', (
 
   expect([colorAt(map, 40, 50), colorAt(map, 60, 50)]).toEqual([grey(100), grey(200)]);
 });
+
+test('a blue band across the whole photo takes the paper beside it', () => {
+  const background = aPage(40, 40, grey(200));
+  paint(background, aBox(0, 0, 40, 5), [30, 100, 170]);
+
+  expect(colorAt(mapPaper(background, null), 20, 2)).toEqual(grey(200));
+});
+
+test.each([
+  ['a strip of wood', 5, [150, 80, 30]],
+  ['a wide blue desk', 15, [30, 100, 170]],
+])('%s is not taken for a band', (_, height, color) => {
+  const background = aPage(40, 40, grey(200));
+  paint(background, aBox(0, 0, 40, height), color);
+
+  expect(colorAt(mapPaper(background, null), 20, 2)[1]).toBeLessThan(color[1]);
+});

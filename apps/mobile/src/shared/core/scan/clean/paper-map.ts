@@ -6,6 +6,7 @@ import { chain, fromFractionsOf, toFractionsOf, transformPoint } from '../transf
 import { findAreas, OUTLINE } from './areas';
 import { fillIslands } from './islands';
 import { removeOutlinedTints } from './outlined-tints';
+import { keepStrongColors } from './strong-colors';
 
 /** The share of the paper's brightness that becomes white. It hides grain and show-through. */
 const WHITE_POINT = 0.93;
@@ -23,16 +24,22 @@ const MAX_FIGURE_HEIGHT_EM = 25;
 /** The colour that should become white at each place, from a small copy without its writing. */
 export function mapPaper(background: Pixels, print: Print | null): Pixels {
   const areas = findAreas(background, print);
-  const data = fillIslands(
+  const filled = fillIslands(
     removeOutlinedTints(background, areas),
     print ? cellsUnderText(background, print) : [],
   );
+  const data = keepStrongColors(filled, background);
 
   areas.ofCell.forEach((area, cell) => {
     const offset = cell * BYTES_PER_PIXEL;
+    const contrast = contrastAt(data, background.data, offset);
+    if (contrast <= TINT_IN_FIGURE.from) {
+      darken(data, offset, WHITE_POINT);
+      return;
+    }
     const { from, to } =
       area === OUTLINE || areas.enclosed.has(area) ? TINT_IN_FIGURE : TINT_ELSEWHERE;
-    const tint = clamp((contrastAt(data, background.data, offset) - from) / (to - from), 0, 1);
+    const tint = clamp((contrast - from) / (to - from), 0, 1);
     darken(data, offset, WHITE_POINT + tint * (1 - WHITE_POINT));
   });
   return { ...background, data };
