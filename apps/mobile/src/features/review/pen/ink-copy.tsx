@@ -5,19 +5,28 @@ import { useApp } from '@/application/app';
 import type { InkPicture } from '@/application/results/record-result';
 import { withTimeLimit } from '@/shared/core/async/time-limit';
 import { scaleToFit, type Rect, type Size } from '@/shared/core/canvas/geometry';
+import { rectAround, type Stroke } from '@/shared/core/canvas/ink';
 import type { InkStore } from './ink-store';
 import { FinishedStrokes } from './strokes';
 
 const PICTURE_BOX = { width: 2048, height: 2048 };
 const CAPTURE_LIMIT_MS = 4000;
+/** The border around the photo and the ink, as a fraction of the photo's width. */
+const MARGIN = 0.03;
 
-/** Takes a picture of the ink on the whole page, or in one area. Resolves with `null` if it cannot. */
-export type CaptureInk = (area?: Rect) => Promise<InkPicture | null>;
+/** Takes a picture of all the ink. Resolves with `null` if it cannot. */
+export type CaptureInk = () => Promise<InkPicture | null>;
 
 interface InkCopyProps {
   ref: Ref<CaptureInk>;
   ink: InkStore;
-  page: Rect;
+  photo: Size;
+}
+
+/** Leaves out the blank paper, which would only make the question small in a viewer. */
+function usedAreaOf(photo: Size, strokes: Stroke[]): Rect {
+  const photoBounds = { left: 0, top: 0, right: photo.width, bottom: photo.height };
+  return rectAround([photoBounds, ...strokes], photo.width * MARGIN);
 }
 
 function pictureSizeOf(area: Rect): Size {
@@ -26,7 +35,7 @@ function pictureSizeOf(area: Rect): Size {
 }
 
 /** An unzoomed copy of the ink, from which the PNG is captured. It is drawn only for that moment. */
-export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
+export function InkCopy({ ref, ink, photo }: InkCopyProps): ReactNode {
   const { screenshots, errorLog } = useApp();
   const drawing = useRef<Svg>(null);
   const [copy, setCopy] = useState<{ area: Rect; onLayout: () => void } | null>(null);
@@ -37,7 +46,8 @@ export function InkCopy({ ref, ink, page }: InkCopyProps): ReactNode {
     return screenshots.ofDrawing(drawing.current, pictureSizeOf(area));
   }
 
-  useImperativeHandle(ref, () => async (area = page) => {
+  useImperativeHandle(ref, () => async () => {
+    const area = usedAreaOf(photo, ink.getState().strokes);
     try {
       return { pngBase64: await withTimeLimit(CAPTURE_LIMIT_MS, capture(area)), page: area };
     } catch (error) {

@@ -50,13 +50,13 @@ export function PenCanvas({
 
   useImperativeHandle(ref, () => ({
     fit: zoom.fit,
-    captureInk: async (area) => (await capture.current?.(area)) ?? null,
+    captureInk: async () => (await capture.current?.()) ?? null,
   }));
 
   return (
     <>
       {/* The paper hides it. */}
-      <InkCopy ref={capture} ink={ink} page={page} />
+      <InkCopy ref={capture} ink={ink} photo={photo} />
       <View accessible aria-label={t('review.canvas')} style={styles.paper}>
         <ZoomedPage zoom={zoom}>
           <FadeIn key={photo.uri} style={StyleSheet.absoluteFill}>

@@ -144,6 +144,18 @@ describe('ink', () => {
     expect(await app.files.list('ink')).toEqual([attempt.ink.path]);
   });
 
+  test('is saved without the blank paper below it', async () => {
+    const app = await reviewOf({});
+    await writeAndKeepInk();
+
+    await markWithInk();
+
+    // The photo is 1,200 by 900, and the margin 36.
+    expect(await storedAttempts(app)).toMatchObject([
+      { ink: { page: { width: 1272, height: 972 } } },
+    ]);
+  });
+
   test('is saved in the next review too, once that was asked for', async () => {
     const app = await reviewOf({}, {});
     await writeAndKeepInk();

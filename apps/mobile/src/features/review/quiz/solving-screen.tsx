@@ -32,9 +32,9 @@ export function SolvingScreen({ quiz, questionId }: SolvingScreenProps): ReactNo
   const { t } = useTranslation();
   const { hasTwoPanes } = useLayout();
   const canvas = useRef<PenCanvasHandle>(null);
-  const captureInk: CaptureInk = async (area) => (await canvas.current?.captureInk(area)) ?? null;
+  const captureInk: CaptureInk = async () => (await canvas.current?.captureInk()) ?? null;
   const actions = useQuizActions(quiz, captureInk);
-  const share = useSharePage(quiz.ink, captureInk);
+  const share = useSharePage(captureInk);
 
   // It does not follow the database, so that a result is checked against the question as she saw it.
   const query = useQuery({
