@@ -1,4 +1,4 @@
-import { corners, space } from '@ramak/tokens';
+import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -8,6 +8,7 @@ import { Text } from '@/shared/components/display/text';
 import type { Day } from '@/shared/core/days';
 import { describeDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { circleOf } from '@/shared/theme/circle';
 import { useColors } from '@/shared/theme/colors';
 import { useLayout } from '@/shared/theme/use-layout';
 import type { StageStep } from './stage-steps';
@@ -107,13 +108,6 @@ const styles = StyleSheet.create({
   step: { alignItems: 'center', gap: space.s4 },
   lines: { position: 'absolute' },
   regular: { fontWeight: '400' },
-  halo: {
-    width: HALO,
-    height: HALO,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: corners.round,
-  },
-  hollow: { width: DISC, height: DISC, borderWidth: 1.5, borderRadius: corners.round },
+  halo: { ...circleOf(HALO), borderWidth: 2 },
+  hollow: { ...circleOf(DISC), borderWidth: 1.5 },
 });

@@ -1,10 +1,11 @@
-import { corners, sizes, type ColorName } from '@ramak/tokens';
+import { sizes, type ColorName } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { Text } from '@/shared/components/display/text';
 import { LETTERS, type Letter } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { circleOf } from '@/shared/theme/circle';
 import { useColors } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
 
@@ -82,14 +83,8 @@ function Bubble({ letter, look }: { letter: Letter; look: keyof typeof looks }):
   );
 }
 
-const centered = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: corners.round,
-} as const;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-between' },
-  target: { ...centered, width: sizes.target, height: sizes.target },
-  bubble: { ...centered, width: BUBBLE_SIZE, height: BUBBLE_SIZE, borderWidth: 1.5 },
+  target: circleOf(sizes.target),
+  bubble: { width: BUBBLE_SIZE, height: BUBBLE_SIZE, borderWidth: 1.5 },
 });

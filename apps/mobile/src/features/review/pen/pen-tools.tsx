@@ -1,5 +1,4 @@
 import {
-  corners,
   paperColors,
   PEN_COLOR_NAMES,
   penColors,
@@ -15,6 +14,7 @@ import { ToolTray } from '@/shared/components/controls/tool-tray';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { Icon } from '@/shared/components/display/icon';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { circleOf } from '@/shared/theme/circle';
 import { SchemeContext } from '@/shared/theme/colors';
 import { haptics } from '@/shared/theme/haptics';
 import type { InkStore } from './ink-store';
@@ -109,12 +109,6 @@ function ColorDot({ color, isChosen, onPress }: ColorDotProps): ReactNode {
   );
 }
 
-const centered = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: corners.round,
-} as const;
-
 const styles = StyleSheet.create({
   tools: {
     position: 'absolute',
@@ -126,8 +120,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   aboveUndo: { marginLeft: 3 * sizes.target },
-  target: { ...centered, width: sizes.target, height: sizes.target },
-  dot: { ...centered, borderColor: paperColors.photoGround },
-  colorDot: { width: 28, height: 28, borderWidth: 2 },
-  penDot: { position: 'absolute', right: 0, bottom: 0, width: 14, height: 14, borderWidth: 1.5 },
+  target: circleOf(sizes.target),
+  dot: { borderColor: paperColors.photoGround },
+  colorDot: { ...circleOf(28), borderWidth: 2 },
+  penDot: { ...circleOf(14), position: 'absolute', right: 0, bottom: 0, borderWidth: 1.5 },
 });

@@ -1,4 +1,4 @@
-import { corners, sizes, type ColorName } from '@ramak/tokens';
+import { sizes, type ColorName } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/shared/components/controls/touchable';
@@ -6,6 +6,7 @@ import { Icon } from '@/shared/components/display/icon';
 import type { IconName } from '@/shared/components/display/icon-names';
 import type { Result } from '@/shared/core/question';
 import { useTranslation } from '@/shared/i18n/use-translation';
+import { circleOf } from '@/shared/theme/circle';
 import { useColors } from '@/shared/theme/colors';
 
 const looks: Record<Result, { icon: IconName; fill: ColorName }> = {
@@ -56,13 +57,7 @@ export function MarkBubble({
   );
 }
 
-const centredCircle = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: corners.round,
-} as const;
-
 const styles = StyleSheet.create({
-  target: { ...centredCircle, width: sizes.target, height: sizes.target },
-  bubble: { ...centredCircle, width: 30, height: 30 },
+  target: circleOf(sizes.target),
+  bubble: circleOf(30),
 });
