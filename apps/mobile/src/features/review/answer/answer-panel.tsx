@@ -1,9 +1,9 @@
-import { sizes, space } from '@ramak/tokens';
+import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PermissionBanner } from '@/application/errors/permission-banner';
 import { QuestionAnswer } from '@/application/questions/question-answer';
-import { Note, Text } from '@/shared/components/display/text';
+import { Note, Text, TextScaleLimit } from '@/shared/components/display/text';
 import { Banner } from '@/shared/components/status/banner';
 import { useAnnouncement } from '@/shared/components/status/use-announcement';
 import { resultOfChoice } from '@/shared/core/answers';
@@ -42,7 +42,9 @@ export function AnswerPanel({ current, reveal, onChanged }: AnswerPanelProps): R
       contentContainerStyle={styles.content}
     >
       <View style={styles.head}>
-        <Outcome current={current} reveal={reveal} />
+        <TextScaleLimit value={textScaleLimits.figure}>
+          <Outcome current={current} reveal={reveal} />
+        </TextScaleLimit>
         <EditAnswerButton question={question} onSaved={onChanged} />
         <SolutionPhotoButton hasPhoto={question.solutionPhoto !== null} solution={solution} />
       </View>

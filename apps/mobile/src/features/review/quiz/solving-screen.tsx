@@ -1,8 +1,11 @@
+import { space } from '@ramak/tokens';
 import { useQuery } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
+import { Icon } from '@/shared/components/display/icon';
 import { ProgressTrack } from '@/shared/components/display/linear-progress';
+import { Note } from '@/shared/components/display/text';
 import { Screen } from '@/shared/components/layout/screen';
 import { Banner } from '@/shared/components/status/banner';
 import { NotLoaded } from '@/shared/components/status/loaded';
@@ -68,6 +71,12 @@ export function SolvingScreen({ quiz, questionId }: SolvingScreenProps): ReactNo
               onChanged={() => void query.refetch()}
             />
           )}
+          {hasTwoPanes && !quiz.showsAnswer && (
+            <View style={styles.hint}>
+              <Icon name="reveal" color="textHint" />
+              <Note isCentered>{t('review.answerOpensHere')}</Note>
+            </View>
+          )}
           <AnswerBar
             quiz={quiz}
             question={question}
@@ -93,5 +102,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   beside: { width: 360, justifyContent: 'flex-end' },
+  hint: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s8,
+    padding: space.s20,
+  },
   below: { maxHeight: '62%' },
 });

@@ -1,4 +1,4 @@
-import { space } from '@ramak/tokens';
+import { space, textScaleLimits } from '@ramak/tokens';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -9,7 +9,7 @@ import { shownPhoto } from '@/application/questions/shown-photo';
 import { findQuestions } from '@/infrastructure/database/questions';
 import { Button } from '@/shared/components/controls/button';
 import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
-import { Text } from '@/shared/components/display/text';
+import { Text, TextScaleLimit } from '@/shared/components/display/text';
 import { Section } from '@/shared/components/layout/section';
 import { Photo } from '@/shared/components/photos/photo';
 import type { Question } from '@/shared/core/question';
@@ -85,9 +85,11 @@ function Thumbnail({ question, number, onPress }: ThumbnailProps): ReactNode {
       pressedStyle={PRESSED_SCALE}
     >
       <Photo photo={shownPhoto(files, question)} style={styles.photo} />
-      <Text kind="tag" color="textMuted" numberOfLines={2}>
-        {question.topic === null ? name : `${number}. ${question.topic}`}
-      </Text>
+      <TextScaleLimit value={textScaleLimits.figure}>
+        <Text kind="tag" color="textMuted" numberOfLines={2}>
+          {question.topic === null ? name : `${number}. ${question.topic}`}
+        </Text>
+      </TextScaleLimit>
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { sizes, space } from '@ramak/tokens';
+import { sizes, space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
@@ -8,7 +8,7 @@ import { updateProfile, useProfile } from '@/application/profile/profile';
 import { Touchable } from '@/shared/components/controls/touchable';
 import { cardSurface } from '@/shared/components/display/card';
 import { Icon } from '@/shared/components/display/icon';
-import { Note, Text } from '@/shared/components/display/text';
+import { Note, Text, TextScaleLimit } from '@/shared/components/display/text';
 import { Banner } from '@/shared/components/status/banner';
 import { WORKSHEET_LAYOUTS, type WorksheetLayout } from '@/shared/core/worksheet';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -79,13 +79,15 @@ function LayoutCard({ layout, title, pages, isChosen, onPress }: LayoutCardProps
       <View style={[styles.page, { borderColor: colors.rule }]}>
         <PagePreview title={title} page={pages?.questionPages[0]} />
       </View>
-      <Text kind="strong" color={isChosen ? 'accent' : 'text'}>
-        {name}
-      </Text>
-      <View style={styles.length}>
-        <Note style={styles.fill}>{length}</Note>
-        {isChosen && <Icon name="tick" color="accent" size={sizes.smallIcon} />}
-      </View>
+      <TextScaleLimit value={textScaleLimits.bar}>
+        <Text kind="strong" color={isChosen ? 'accent' : 'text'}>
+          {name}
+        </Text>
+        <View style={styles.length}>
+          <Note style={styles.fill}>{length}</Note>
+          {isChosen && <Icon name="tick" color="accent" size={sizes.smallIcon} />}
+        </View>
+      </TextScaleLimit>
     </Touchable>
   );
 }

@@ -53,6 +53,7 @@ export const review = phrases(
     leaveMessage: 'Your writing on it will be lost. The results you already gave are saved.',
     examMode: 'Mock exam',
     option: 'Option %{letter}',
+    answerOpensHere: 'Solve it first. The answer opens here.',
     isRight: '%{letter} is right',
     isWrong: '%{letter} is wrong',
     timeTaken: 'You took %{time}',
@@ -145,6 +146,7 @@ export const review = phrases(
     leaveMessage: 'Bu soruya yazdıkların silinir. Önceki sonuçların kayıtlı.',
     examMode: 'Deneme',
     option: '%{letter} şıkkı',
+    answerOpensHere: 'Önce sen çöz. Cevap burada açılır.',
     isRight: '%{letter} şıkkı doğru',
     isWrong: '%{letter} şıkkı yanlış',
     timeTaken: 'Süre: %{time}',
@@ -180,6 +182,6 @@ export const review = phrases(
       'Günü gelmeyen %{count} soru serbest çalışma sayıldı, tekrar planını etkilemedi.',
     keepGoing: 'Devam et',
     stillDue: '%{count} soru daha sırada',
-    retryMissed: 'Çözemediklerimi yeniden dene',
+    retryMissed: 'Bunları yeniden çöz',
   },
 );
