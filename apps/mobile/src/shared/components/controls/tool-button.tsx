@@ -61,8 +61,8 @@ export function ToolRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // No `flexGrow`: on a phone it would stretch a parent that has no width of its own.
   button: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.control,
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   spinner: { height: sizes.icon },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });
