@@ -1,6 +1,6 @@
 import { space } from '@ramak/tokens';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { openIndexOf } from '@/application/draft/draft-store';
 import { RoundButton } from '@/shared/components/controls/round-button';
 import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
@@ -10,6 +10,7 @@ import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import type { DraftQuestion } from '@/shared/core/draft/records';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useColors } from '@/shared/theme/colors';
+import { useLayout } from '@/shared/theme/use-layout';
 import { useDraft, useDraftStore } from '../draft/draft-context';
 import { QuestionLabels } from '../labels/question-labels';
 import type { LabelChoices } from '../labels/use-choices';
@@ -29,6 +30,7 @@ export function QuestionStep({
   const { t } = useTranslation();
   const colors = useColors();
   const column = useColumnStyle();
+  const { hasTwoPanes } = useLayout();
   const scrollView = useRef<ScrollView>(null);
   const save = useSaveDraft(question);
   const addSheet = useOverlay();
@@ -53,14 +55,18 @@ export function QuestionStep({
         onLayout={keepSubjectsInView}
         keyboardShouldPersistTaps="handled"
         style={[styles.scroll, { borderColor: colors.rule }]}
-        contentContainerStyle={[column, styles.content]}
+        contentContainerStyle={[column, styles.content, hasTwoPanes && styles.panes]}
       >
         <SourceSheet overlay={addSheet} title={t('draft.addPhotos')} target={target}>
           <WholePagesSwitch target={target} onChange={setTarget} />
         </SourceSheet>
-        <DraftStrip />
-        <PhotoCard question={question} />
-        <QuestionLabels question={question} choices={choices} />
+        <View style={[styles.photo, hasTwoPanes && styles.photoPane]}>
+          <DraftStrip />
+          <PhotoCard question={question} />
+        </View>
+        <View style={hasTwoPanes && styles.labelPane}>
+          <QuestionLabels question={question} choices={choices} />
+        </View>
       </ScrollView>
     </Screen>
   );
@@ -87,4 +93,8 @@ function FormBar({ onAdd }: { onAdd: () => void }): ReactNode {
 const styles = StyleSheet.create({
   scroll: { borderBottomWidth: 1 },
   content: { flexGrow: 1, gap: space.s8, paddingTop: 0, paddingBottom: space.s8 },
+  photo: { flexGrow: 1, gap: space.s8 },
+  panes: { flexDirection: 'row', maxWidth: '100%', gap: space.s28 },
+  photoPane: { flexBasis: 0 },
+  labelPane: { justifyContent: 'flex-end', width: '40%' },
 });
