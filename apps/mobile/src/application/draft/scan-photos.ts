@@ -78,8 +78,8 @@ export async function scanPage(
     quarterTurns,
     look,
     content: contentOf(page),
-    // A saved photo's covers would slip. `straightenIfCleaned` moves them.
-    shouldStraighten: page.saved === null,
+    // Until it is turned, a saved photo's page must match its stored file.
+    shouldStraighten: page.saved === null || quarterTurns !== 0,
   });
   const [preview] = await keepPictures(app, store, [scanned]);
   if (!preview) throw new Error('The page was not kept.');

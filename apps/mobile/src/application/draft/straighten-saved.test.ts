@@ -6,6 +6,7 @@ import { changeLook } from './change-photo';
 import { questionPages } from './draft-store';
 import { editPage } from './edit-page';
 import { prepareWaitingPhotos } from './prepare-photos';
+import { viewPage } from './scan-photos';
 
 jest.useFakeTimers();
 
@@ -51,6 +52,14 @@ describe('a tilted photo from release 1', () => {
     await setLook(edit, 'clean');
 
     expect(await savedQuestions(edit)).toMatchObject([{ photo: { look: 'clean', height: 1125 } }]);
+  });
+
+  test('is straightened when it is turned', async () => {
+    const [page] = questionPages(edit.store);
+
+    const { preview } = await viewPage(edit.app, edit.store, { ...page, quarterTurns: 2 }, 'clean');
+
+    expect(preview.height).toBe(1125);
   });
 
   test('takes its covers along', async () => {
