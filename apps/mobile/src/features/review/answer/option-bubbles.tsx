@@ -86,5 +86,5 @@ function Bubble({ letter, look }: { letter: Letter; look: keyof typeof looks }):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-between' },
   target: circleOf(sizes.target),
-  bubble: { width: BUBBLE_SIZE, height: BUBBLE_SIZE, borderWidth: 1.5 },
+  bubble: { ...circleOf(BUBBLE_SIZE), borderWidth: 1.5 },
 });
