@@ -75,7 +75,7 @@ export interface Question extends QuestionContent, Schedule {
 }
 
 export interface SavedInk {
-  /** A transparent PNG of the whole page. */
+  /** A transparent PNG of a page that holds the photo and all the ink. */
   path: string;
   /** Where that page lies, in pixels from the top left corner of the photo. */
   page: Rect;
