@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { InjectedFault } from '@test/fakes/faults';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, seedQuestions } from '@test/support/archive';
+import { instant, NOW } from '@test/support/builders';
 import { returnToApp, tap, wait } from '@test/support/student';
 
 test('overdue questions count as due', async () => {
@@ -43,6 +44,16 @@ test('with everything closed, Home leads to a mock exam', async () => {
   await tap('Mock exam from my mistakes');
 
   expect(view.getPathname()).toBe('/mock-exam');
+});
+
+test('the week’s figures lead to the report', async () => {
+  const app = await anApp();
+  await seedQuestion(app, { createdAt: instant(NOW) });
+  const view = await renderApp(app);
+
+  await tap('Weekly report, 1 new');
+
+  expect(view.getPathname()).toBe('/report');
 });
 
 test('an open app notices midnight', async () => {

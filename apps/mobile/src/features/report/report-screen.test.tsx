@@ -19,8 +19,7 @@ beforeEach(async () => {
   await seedQuestions(app, 2, { subject: 'Math', createdAt: instant(NOW) });
   await seedQuestion(app, { subject: 'R&D', topic: '%20 faiz', createdAt: instant(NOW) });
   await seedQuestion(app, { subject: 'History', createdAt: instant('2027-02-24 10:00') });
-  await renderApp(app);
-  await tap(/^Weekly report/);
+  await renderApp(app, '/report');
 });
 
 test('the report lists the questions of its week', () => {

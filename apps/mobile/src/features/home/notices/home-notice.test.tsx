@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { anApp, renderApp } from '@test/support/app';
-import { seedQuestions } from '@test/support/archive';
+import { seedQuestions, storedQuestions } from '@test/support/archive';
 import { control, controls, tap } from '@test/support/student';
 
 const NUDGE = '20 questions are not backed up.';
@@ -41,6 +41,28 @@ test('a declined offer goes away', async () => {
   await tap('No thanks');
 
   expect(controls('Remind me')).toEqual([]);
+});
+
+describe('a question due in a year', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await homeWith(1, { dueDate: '2028-03-02' });
+  });
+
+  test('makes Home ask if the phone’s date is right', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/today is 1 Mar 2027\. Is that right\?/);
+  });
+
+  test('keeps its date until the student answers', async () => {
+    expect(await storedQuestions(app)).toMatchObject([{ dueDate: '2028-03-02' }]);
+  });
+
+  test('is due tomorrow once the student says yes', async () => {
+    await tap('Yes, fix their dates');
+
+    expect(await storedQuestions(app)).toMatchObject([{ dueDate: '2027-03-02' }]);
+  });
 });
 
 test('wrong dates come before the backup nudge', async () => {
