@@ -14,8 +14,8 @@ interface ScreenTitleProps {
 export function ScreenTitle({ overline, title, action }: ScreenTitleProps): ReactNode {
   const { hasLargeText } = useLayout();
   return (
-    <View style={[styles.head, hasLargeText && styles.wrapping]}>
-      <View style={hasLargeText ? styles.shrinking : styles.fill}>
+    <View style={[styles.head, !hasLargeText && styles.row]}>
+      <View style={!hasLargeText && styles.text}>
         <Text kind="overline" color="accent">
           {overline}
         </Text>
@@ -29,8 +29,7 @@ export function ScreenTitle({ overline, title, action }: ScreenTitleProps): Reac
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s8, paddingTop: space.s4 },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  shrinking: { flexShrink: 1 },
-  fill: { flex: 1 },
+  head: { gap: space.s8, paddingTop: space.s4 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  text: { flex: 1 },
 });
