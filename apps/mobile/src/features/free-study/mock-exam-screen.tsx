@@ -33,7 +33,7 @@ export function MockExamScreen(): ReactNode {
 
   return (
     <Screen
-      topBar={<TopBar title={t('freeStudy.exam')} />}
+      topBar={<TopBar title={t('freeStudy.examTitle')} />}
       actions={
         ids.length > 0 && (
           <Button

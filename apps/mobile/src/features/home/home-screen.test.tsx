@@ -41,7 +41,7 @@ test('with everything closed, Home leads to a mock exam', async () => {
   await seedQuestions(app, 10, { stage: 'check', dueDate: null });
   const view = await renderApp(app);
 
-  await tap('Mock exam from my mistakes');
+  await tap('Take a mock exam');
 
   expect(view.getPathname()).toBe('/mock-exam');
 });

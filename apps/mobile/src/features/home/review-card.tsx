@@ -69,7 +69,7 @@ function NothingDue({ summary: { nextDueDay, progress }, today }: ReviewCardProp
       {offersMockExam(progress, today, examDate) && (
         <Button
           kind="soft"
-          label={t('freeStudy.exam')}
+          label={t('home.takeMockExam')}
           onPress={() => router.navigate('/mock-exam')}
         />
       )}

@@ -13,6 +13,7 @@ export const freeStudy = phrases(
       other: '%{count} questions · no review date moves',
     },
     exam: 'Mock exam from my mistakes',
+    examTitle: 'Mock exam',
     examRule: 'The questions you missed most and have not seen for longest. No review date moves.',
     examTakesAll: {
       one: 'You have one question so far, and the exam takes it.',
@@ -29,6 +30,7 @@ export const freeStudy = phrases(
     usualOrder: 'Kapalıysa uzun süredir çözmediklerin önce gelir',
     summary: '%{count} soru · tekrar planını etkilemez',
     exam: 'Yanlışlarımdan deneme',
+    examTitle: 'Deneme',
     examRule: 'En çok takıldığın ve en uzun süredir görmediğin sorular. Tekrar planını etkilemez.',
     examTakesAll: {
       one: 'Şimdilik tek soru ekledin, denemede o çıkacak.',
