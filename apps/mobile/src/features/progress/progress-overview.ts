@@ -41,7 +41,7 @@ export interface SubjectProgress extends Label, ProgressRow {
 export interface ProgressOverview {
   /** Oldest first, up to this week. */
   weeks: (Period & AddedAndClosed)[];
-  /** Most open questions first, as are their topics. */
+  /** Most open questions first, then most questions, as are their topics. */
   subjects: SubjectProgress[];
   isArchiveEmpty: boolean;
 }
@@ -96,5 +96,5 @@ function inOrder(topics: TopicProgress[]): TopicProgress[] {
 }
 
 function byMostOpen(one: ProgressRow, other: ProgressRow): number {
-  return other.standing.open - one.standing.open;
+  return other.standing.open - one.standing.open || other.standing.total - one.standing.total;
 }
