@@ -169,6 +169,14 @@ test('working does not join two questions whose numbers do not hang', () => {
   expect(framed(page, questions)).toEqual([0, 1]);
 });
 
+test('a tick beside a question whose number does not hang starts none', () => {
+  const page = aColumn();
+  const questions = [40, 200].map((top) => writeFlushQuestion(page, top));
+  paint(page, aBox(MARGIN - 2.5 * EM, questions[0].bottom - 12, 4, 12), RED_PEN);
+
+  expect(framed(page, questions)).toEqual([0, 1]);
+});
+
 test('the hanging letters of options start no question', () => {
   const page = aColumn();
   const options = [0, 1, 2, 3].flatMap((index) => [
