@@ -2,13 +2,15 @@
  * Light changes little across a figure's outline, so the step in colour there is the printed tint,
  * whatever shadow falls on the figure. Taking that step out leaves the paper under it.
  */
-import { BYTES_PER_PIXEL, COLOR_CHANNELS, type Pixels } from '../pixels';
+import { BYTES_PER_PIXEL, COLOR_CHANNELS, GREEN, type Pixels } from '../pixels';
 import { median } from '../statistics';
 import { OUTLINE, type Areas } from './areas';
 
 /** A longer way through outline runs along it, not across. */
 const MAX_OUTLINE_CELLS = 5;
 const MIN_CROSSINGS = 4;
+/** Even light changes by at most this share from one cell to the next. */
+const MAX_LIGHT_CHANGE = 0.015;
 /** How many areas deep a figure is followed, as from a table's outer cells to its inner ones. */
 const MAX_DEPTH = 4;
 
@@ -26,7 +28,7 @@ export function removeOutlinedTints(background: Pixels, areas: Areas): Pixels {
   const waysInto = new Map(
     [...areas.enclosed.keys()].map((area): [number, Crossing[]] => [area, []]),
   );
-  for (const crossing of crossings)
+  for (const crossing of crossings.filter((way) => isInEvenLight(data, way)))
     waysInto.get(areas.ofCell[crossing.to] ?? OUTLINE)?.push(crossing);
 
   const tinted = new Map(areas.enclosed);
@@ -70,6 +72,13 @@ function findCrossings({ ofCell, width, height }: Areas): Crossing[] {
 
 function levelOf(data: Uint8Array, cell: number, channel: number): number {
   return data[cell * BYTES_PER_PIXEL + channel] ?? 0;
+}
+
+/** On a shadow's edge the step in colour is the shadow's, and taking it out would leave a blot. */
+function isInEvenLight(data: Uint8Array, { from, to, step }: Crossing): boolean {
+  const changeAt = (cell: number): number =>
+    levelOf(data, cell + step, GREEN) / Math.max(levelOf(data, cell, GREEN), 1) - 1;
+  return Math.abs(changeAt(from - step) + changeAt(to)) / 2 <= MAX_LIGHT_CHANGE;
 }
 
 function removeTint(data: Uint8Array, cells: number[], fromPaper: Crossing[]): void {

@@ -75,3 +75,19 @@ test.each([
 
   expect(colorAt(mapPaper(background, null), 20, 2)[1]).toBeLessThan(color[1]);
 });
+
+test('an empty box is not taken for a tint where a shadow’s edge runs along it', () => {
+  const background = aPage(100, 100, grey(200));
+  for (let depth = 0; depth < 10; depth += 1)
+    paint(
+      background,
+      aBox(25 + depth, 25 + depth, 50 - 2 * depth, 75 - depth),
+      grey(190 - 10 * depth),
+    );
+  const print = printOf((page) => {
+    writeLine(page, 50, 20, 200);
+    outline(page, aBox(90, 90, 120, 120));
+  });
+
+  expect(colorAt(mapPaper(background, print), 50, 50)).toEqual(grey(93));
+});
