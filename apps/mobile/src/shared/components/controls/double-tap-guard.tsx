@@ -26,6 +26,12 @@ export function DoubleTapGuard({
   );
 
   return (
-    <View style={[style, { pointerEvents: settledStep === step ? 'auto' : 'none' }]} {...rest} />
+    <View
+      // Otherwise it has a native view only while it ignores taps. Each change would then move its
+      // children to another native parent, which closes an open sheet among them.
+      collapsable={false}
+      style={[style, { pointerEvents: settledStep === step ? 'auto' : 'none' }]}
+      {...rest}
+    />
   );
 }
