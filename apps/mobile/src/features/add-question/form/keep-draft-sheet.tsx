@@ -1,7 +1,6 @@
 import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { useApp } from '@/application/app';
 import { discardDraft, keepDraft } from '@/application/draft/close-draft';
 import { hasUnsavedWork } from '@/application/draft/draft-store';
@@ -38,7 +37,6 @@ export function KeepDraftSheet(): ReactNode {
   usePreventRemove(useDraft(hasUnsavedWork), ({ data }) => {
     leaveAction.current = data.action;
     leave.clearMessage();
-    Keyboard.dismiss();
     sheet.open();
   });
 

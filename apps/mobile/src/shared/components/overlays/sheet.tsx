@@ -1,12 +1,13 @@
 import { corners, durationsMs, sizes, space, textScaleLimits } from '@ramak/tokens';
 import { useState, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { raisedSurface, useColors } from '@/shared/theme/colors';
 import { RoundButton } from '../controls/round-button';
 import { Text, TextScaleLimit } from '../display/text';
+import { FieldScrollView } from './field-scroll-view';
 import { OverlayFrame } from './overlay-frame';
 import type { Overlay } from './use-overlay';
 
@@ -81,9 +82,7 @@ function Panel({
         <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
 
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FieldScrollView contentStyle={styles.content}>{children}</FieldScrollView>
       {action && (
         <TextScaleLimit value={textScaleLimits.bar}>
           <View style={styles.content}>{action}</View>

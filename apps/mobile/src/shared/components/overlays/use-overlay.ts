@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { nextChange } from '@/shared/core/async/next-change';
 
@@ -33,6 +33,12 @@ export function createOverlay(): Overlay {
     return phase.getState() === 'fading' || phase.getState() === 'dismissing';
   }
 
+  function open(): void {
+    // An overlay makes room only for a keyboard that comes up after it has opened.
+    Keyboard.dismiss();
+    phase.setState('open');
+  }
+
   async function close(): Promise<void> {
     if (phase.getState() === 'open') phase.setState('fading');
     while (isClosing()) await nextChange(phase);
@@ -40,7 +46,7 @@ export function createOverlay(): Overlay {
 
   return {
     phase,
-    open: () => phase.setState('open'),
+    open,
     close,
     closeThen(chosen) {
       if (!isClosing()) void close().then(chosen);
