@@ -83,7 +83,7 @@ export function removeFrames(store: DraftStore, removed: PlacedFrame[]): void {
 }
 
 /** Adds, recrops and removes questions until there is one for each group of frames. */
-export function followFrames(app: App, store: DraftStore): void {
+function followFrames(app: App, store: DraftStore): void {
   const groups = groupsOf(store);
   const removed = questionsNotIn(store, groups);
   const questionIds: number[] = [];

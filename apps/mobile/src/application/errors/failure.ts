@@ -30,7 +30,7 @@ export function failWith(messageKey: StringKey, values?: StringValues): (cause: 
  * Each library words a full disk differently, and iOS words it in the phone's language. So this
  * checks the free space instead of the error message.
  */
-export async function isDiskFull(files: Files): Promise<boolean> {
+async function isDiskFull(files: Files): Promise<boolean> {
   return ((await files.freeBytes()) ?? Infinity) < FULL_DISK_BYTES;
 }
 

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '@/application/app';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { Logo } from '@/shared/components/display/logo';
 import { Note, Text } from '@/shared/components/display/text';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
-import { Logo } from './logo';
 import { usePrivacyPolicy } from './use-privacy-policy';
 
 export function AboutScreen(): ReactNode {
@@ -21,7 +21,7 @@ export function AboutScreen(): ReactNode {
     <Screen topBar={<TopBar title={t('about.title')} />}>
       <Column>
         <View style={styles.heading}>
-          <Logo />
+          <Logo size={88} />
           <Text kind="headline" role="heading">
             {t('common.appName')}
           </Text>

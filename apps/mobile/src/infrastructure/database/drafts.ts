@@ -86,13 +86,6 @@ export async function countDraft(sql: SqlReader): Promise<DraftCounts> {
   return counts ?? { questionCount: 0, wholePageCount: 0 };
 }
 
-export async function insertDraft(sql: Connection, { fields, records }: Draft): Promise<void> {
-  const kind = draftKindOf(fields.editedId);
-  await upsertDraft(sql, fields);
-  await updateDraftOrder(sql, kind, fields.questionIds);
-  await upsertDraftRecords(sql, kind, records);
-}
-
 /** Writes every field but the order of the questions, which is long and seldom changes. */
 export async function upsertDraft(sql: Connection, fields: DraftFields): Promise<void> {
   const { editedId, subject, topic, reasonId } = fields;

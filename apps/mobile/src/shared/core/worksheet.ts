@@ -2,7 +2,7 @@ import type { Instant } from './days';
 import type { Question, Result, Schedule } from './question';
 
 export const MAX_WORKSHEET_QUESTIONS = 60;
-export const FREE_WORKSHEETS_A_MONTH = 3;
+const FREE_WORKSHEETS_A_MONTH = 3;
 
 export const WORKSHEET_LAYOUTS = ['twoPerPage', 'booklet'] as const;
 export type WorksheetLayout = (typeof WORKSHEET_LAYOUTS)[number];

@@ -1,8 +1,8 @@
 import { palettes, space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { LeadCard } from '@/shared/components/display/card';
+import { Logo } from '@/shared/components/display/logo';
 import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Note, Text, TextScaleLimit } from '@/shared/components/display/text';
 import { sumOf } from '@/shared/core/lists';
@@ -65,7 +65,7 @@ export function ShareCard({ report }: { report: WeekReport }): ReactNode {
               nameLines={1}
             />
             <View style={styles.foot}>
-              <AppMark />
+              <Logo size={20} />
               <Text kind="overline" color="textMuted" style={styles.fill}>
                 {t('common.appName')}
               </Text>
@@ -75,22 +75,6 @@ export function ShareCard({ report }: { report: WeekReport }): ReactNode {
         </View>
       </TextScaleLimit>
     </SchemeContext>
-  );
-}
-
-function AppMark(): ReactNode {
-  return (
-    <Svg width={20} height={20} viewBox="0 0 100 100">
-      <Path
-        d="M50 14A36 36 0 1 0 86 50M35 50l10 10 17-20"
-        fill="none"
-        stroke={colors.accent}
-        strokeWidth={10}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      <Circle cx={75.5} cy={24.5} r={6.5} fill={colors.dueMark} />
-    </Svg>
   );
 }
 

@@ -1,17 +1,12 @@
 import { corners, subjectColors } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/shared/theme/colors';
 
-/** A subject's colour, to stand beside its name. A subject that is not saved yet has a hollow dot. */
-export function SubjectDot({ subjectId }: { subjectId: number | null }): ReactNode {
-  const colors = useColors();
-  const look =
-    subjectId === null
-      ? { borderWidth: 1, borderColor: colors.edge }
-      : { backgroundColor: subjectColors[(subjectId - 1) % subjectColors.length] };
+/** A subject's colour, to stand beside its name. */
+export function SubjectDot({ subjectId }: { subjectId: number }): ReactNode {
+  const backgroundColor = subjectColors[(subjectId - 1) % subjectColors.length];
 
-  return <View style={[styles.dot, look]} />;
+  return <View style={[styles.dot, { backgroundColor }]} />;
 }
 
 const styles = StyleSheet.create({

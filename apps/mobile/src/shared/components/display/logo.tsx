@@ -2,13 +2,11 @@ import { palettes } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-const SIZE = 88;
-
 /** The app's icon, which is the same in both themes. */
-export function Logo(): ReactNode {
+export function Logo({ size }: { size: number }): ReactNode {
   const colors = palettes.light;
   return (
-    <Svg aria-hidden width={SIZE} height={SIZE} viewBox="0 0 1024 1024">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 1024 1024">
       <Rect width={1024} height={1024} rx={230} fill={colors.accent} />
       <Path
         d="M512 233a279 279 0 1 0 279 279M396 512l77 77 132-155"
