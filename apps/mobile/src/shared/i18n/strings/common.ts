@@ -111,7 +111,7 @@ export const common = phrases(
     today: 'Bugün',
     tomorrow: 'Yarın',
     wrong: 'Yanlış',
-    revisited: 'İnatçı',
+    revisited: 'Tekrarda',
     closed: 'Kapandı',
     check: 'Kontrol edildi',
     due: 'Günü geldi',
