@@ -23,7 +23,7 @@ export async function removeDuplicateStrays(app: App, job: Job): Promise<void> {
     return kept;
   }
 
-  for (const path of await app.database.readTogether(listReferencedPaths)) {
+  for (const path of await listReferencedPaths(app.database)) {
     (await keptOfSameSize(path)).push(path);
   }
   for (const stray of strays) {

@@ -82,6 +82,15 @@ describe('a launch', () => {
     expect(app.files.paths()).toHaveLength(6);
   });
 
+  test('leaves the files of a large archive in their place', async () => {
+    const app = await anApp();
+    await seedQuestions(app, 501);
+
+    await relaunch(app);
+
+    expect(await app.files.list('photos')).toHaveLength(501);
+  });
+
   test('removes a zip that was in transit', async () => {
     const app = await anApp();
     await seedFile(app, 'transit', 'zip');

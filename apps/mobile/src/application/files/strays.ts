@@ -17,7 +17,7 @@ export type Strays = Record<ArchiveFolder, string[]>;
 export async function sweepFiles(app: App): Promise<void> {
   // This launch's files may still be awaiting their rows.
   const isOld = (path: string): boolean => !path.includes(app.launchId);
-  const referenced = new Set(await app.database.readTogether(listReferencedPaths));
+  const referenced = new Set(await listReferencedPaths(app.database));
   const stored = await listFolders(app.files, ARCHIVE_FOLDERS);
   const aside = new Set(await app.files.list(STRAY_FOLDER));
 

@@ -81,13 +81,30 @@ export function filePathsOf({
 /** Most attempts have no ink, and so no file. */
 const HAS_INK: Condition = { text: 'ink_page IS NOT NULL', values: [] };
 
+/** A tap waits for at most this many rows while every question is being read. */
+const QUESTIONS_PER_READ = 500;
+
+/** Attempts are read after questions, because an edit can hand a question's photo to its ink. */
 export async function listReferencedPaths(sql: SqlReader): Promise<string[]> {
   return filePathsOf({
-    questions: await selectQuestions(sql, ''),
+    questions: await readQuestionsInPages(sql),
     attempts: await selectAttempts(sql, `WHERE ${HAS_INK.text}`),
     worksheets: await listWorksheetRows(sql),
     profile: await readProfile(sql),
   });
+}
+
+async function readQuestionsInPages(sql: SqlReader): Promise<Question[]> {
+  const questions: Question[] = [];
+  for (;;) {
+    const lastId = questions.at(-1)?.id ?? 0;
+    const page = await selectQuestions(sql, 'WHERE id > ? ORDER BY id LIMIT ?', [
+      lastId,
+      QUESTIONS_PER_READ,
+    ]);
+    questions.push(...page);
+    if (page.length < QUESTIONS_PER_READ) return questions;
+  }
 }
 
 /** The files of these questions and of their attempts. */
