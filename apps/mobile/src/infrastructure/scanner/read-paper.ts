@@ -5,7 +5,7 @@ import { mapPaper } from '@/shared/core/scan/clean/paper-map';
 import { isScreenshot } from '@/shared/core/scan/clean/screenshot';
 import { showsPaper } from '@/shared/core/scan/clean/shows-paper';
 import type { Lighting } from '@/shared/core/scan/page-scan';
-import { shrunkToArea } from '@/shared/core/scan/pixels';
+import { shrunkBy, shrunkToArea } from '@/shared/core/scan/pixels';
 import { findPrint, type Print } from '@/shared/core/scan/print/find-print';
 import { fromFractionsOf, inverseOf, turning } from '@/shared/core/scan/transform';
 import type { ScanOptions } from '../ports/scanner';
@@ -13,9 +13,10 @@ import { divide } from './draw-page';
 import { yieldToScreen } from './engine';
 import type { Bitmap, Drawing, Workspace } from './workspace';
 
-const PAPER_MAP_PIXELS = 216 * 288;
 /** Enough to tell the lines of a whole page apart. */
 const TEXT_COPY_PIXELS = 720 * 960;
+/** The paper map's size as a share of that copy's. In a finer map, strokes would not vanish. */
+const PAPER_MAP_SCALE = 0.3;
 /** One after another, these shifts reach 2 px to each side, which is more than any stroke of print. */
 const SHIFTS_PX = [1, 1, -2];
 /** In a deep shadow, an error of two levels in the map would show as grey. */
@@ -37,7 +38,7 @@ export async function readPaper(
     turnedSize(shrunkToArea(photo, TEXT_COPY_PIXELS), quarterTurns),
   );
   text.draw(photo, turn, 'Src');
-  const small = workspace.copy(text.snapshot(), shrunkToArea(text, PAPER_MAP_PIXELS));
+  const small = workspace.copy(text.snapshot(), shrunkBy(text, PAPER_MAP_SCALE));
   if (isScreenshot(small.read())) return 'screenshot';
   eraseWriting(small);
   await yieldToScreen();

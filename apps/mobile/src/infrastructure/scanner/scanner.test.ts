@@ -112,6 +112,16 @@ test('hiding marks whitens red pen', async () => {
   expect(await greenAt(picture.uri, 0.6, 0.5)).toBeGreaterThan(245);
 });
 
+test('a small picture keeps its bold strokes', async () => {
+  const paper = aPage(200, 200);
+  paint(paper, aBox(0, 96, 120, 8));
+  const uri = await real.addPhoto(photograph(paper, IDENTITY));
+
+  const picture = await scanner.clean(uri, 'clean', 'question');
+
+  expect(await greenAt(picture.uri, 0.5, 0.5)).toBeLessThan(60);
+});
+
 test('a solution keeps its faint pencil in any look', async () => {
   const paper = aPage(200, 200);
   writeLines(paper, 20, 20, 160, 3);

@@ -2,7 +2,7 @@ import type { Point, Size } from '../../canvas/geometry';
 import { BYTES_PER_PIXEL, COLOR_CHANNELS, darkestAt, WHITE, type Pixels } from '../pixels';
 
 /** Straightening leaves corners of this level or more around a stored picture. */
-const CORNER_LEVEL = 250;
+export const CORNER_LEVEL = 250;
 /** The width of the photo's border, in cells. The outer ones may be mixed with a white corner. */
 const BORDER_CELLS = 3;
 

@@ -1,5 +1,6 @@
 import { BYTES_PER_PIXEL, darkestAt, GREEN, WHITE, type Pixels } from '../pixels';
 import { mean, median, stepsBetween } from '../statistics';
+import { CORNER_LEVEL } from './islands';
 
 /** Every nth pixel is counted. A prime does not fall in step with the rows. */
 const SAMPLE_STEP = 13;
@@ -53,7 +54,8 @@ function isLightOnDark({ data, width, height }: Pixels): boolean {
       const levels = columns.map((x) => data[(start + x) * BYTES_PER_PIXEL + GREEN] ?? 0);
       const darkest = Math.min(...levels);
       const lightest = Math.max(...levels);
-      if (lightest - darkest < MIN_STRIP_CONTRAST) continue;
+      const entersCorner = Math.max(levels[0] ?? 0, levels.at(-1) ?? 0) >= CORNER_LEVEL;
+      if (lightest - darkest < MIN_STRIP_CONTRAST || entersCorner) continue;
       writtenCount += 1;
       if (mean(levels) < (darkest + lightest) / 2) darkCount += 1;
     }
