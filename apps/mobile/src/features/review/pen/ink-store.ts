@@ -9,6 +9,7 @@ import {
   type LiveStroke,
   type Stroke,
 } from '@/shared/core/canvas/ink';
+import { createGroupIds } from './stroke-groups';
 
 const UNDO_STEPS = 50;
 
@@ -60,6 +61,7 @@ const BLANK_PAGE = { strokes: [], liveStroke: null, past: [], future: [], showsC
 export function createInkStore(): InkStore {
   let drag: Drag | null = null;
   let strokesDrawn = 0;
+  const groupIdFor = createGroupIds();
 
   return createStore<InkState>((set, get) => {
     function addUndoStep(before: Stroke[], strokes: Stroke[]): void {
@@ -116,7 +118,8 @@ export function createInkStore(): InkStore {
         const { strokes } = get();
         if (drag?.tool === 'pen') {
           strokesDrawn += 1;
-          addUndoStep(strokes, [...strokes, finishStroke(drag.stroke, strokesDrawn)]);
+          const stroke = finishStroke(drag.stroke, strokesDrawn, groupIdFor(drag.stroke));
+          addUndoStep(strokes, [...strokes, stroke]);
         } else if (drag) {
           addUndoStep(drag.before, strokes);
         }

@@ -1,20 +1,38 @@
-import type { Stroke } from '@/shared/core/canvas/ink';
+/** Strokes are rendered in groups. A group's strokes lie close together, so the eraser touches few groups. */
+import type { LiveStroke, Stroke } from '@/shared/core/canvas/ink';
 
-const IDS_PER_GROUP = 16;
+const SQUARE_IN_PEN_WIDTHS = 32;
 
-/** A group is a range of ids, so that a stroke stays in its group when others go. */
-interface StrokeGroups {
-  firstIds: number[];
-  byFirstId: Map<number, Stroke[]>;
+/** The result gives each new stroke a group id, by its square of the page. Higher ids lie on top. */
+export function createGroupIds(): (stroke: LiveStroke) => number {
+  const idsBySquare = new Map<string, number>();
+  let lastColor = '';
+  let lastId = 0;
+
+  return ({ color, width, left, top }) => {
+    // A new colour must lie over all earlier ink, so it starts new groups.
+    if (color !== lastColor) idsBySquare.clear();
+    lastColor = color;
+
+    const side = SQUARE_IN_PEN_WIDTHS * width;
+    const square = `${Math.floor(left / side)} ${Math.floor(top / side)}`;
+    const id = idsBySquare.get(square) ?? (lastId += 1);
+    idsBySquare.set(square, id);
+    return id;
+  };
 }
 
-/** `strokes` are in the order of their ids. */
+interface StrokeGroups {
+  ids: number[];
+  byId: Map<number, Stroke[]>;
+}
+
 export type StrokeGrouper = (strokes: Stroke[]) => StrokeGroups;
 
 /** Each array that the result gives stays the same array until its items change. */
 export function createStrokeGrouper(): StrokeGrouper {
   let lastStrokes: Stroke[] = [];
-  let groups: StrokeGroups = { firstIds: [], byFirstId: new Map() };
+  let groups: StrokeGroups = { ids: [], byId: new Map() };
 
   return (strokes) => {
     if (strokes !== lastStrokes) groups = regroup(strokes, groups);
@@ -24,24 +42,20 @@ export function createStrokeGrouper(): StrokeGrouper {
 }
 
 function regroup(strokes: Stroke[], before: StrokeGroups): StrokeGroups {
-  const byFirstId = groupByFirstId(strokes);
-  byFirstId.forEach((group, firstId) => {
-    byFirstId.set(firstId, reuseIfEqual(before.byFirstId.get(firstId) ?? [], group));
+  const byId = splitByGroup(strokes);
+  byId.forEach((group, id) => {
+    byId.set(id, reuseIfEqual(before.byId.get(id) ?? [], group));
   });
-  return { byFirstId, firstIds: reuseIfEqual(before.firstIds, [...byFirstId.keys()]) };
+  const ids = [...byId.keys()].sort((one, other) => one - other);
+  return { byId, ids: reuseIfEqual(before.ids, ids) };
 }
 
-function groupByFirstId(strokes: Stroke[]): Map<number, Stroke[]> {
+function splitByGroup(strokes: Stroke[]): Map<number, Stroke[]> {
   const groups = new Map<number, Stroke[]>();
-  let firstId = -IDS_PER_GROUP;
-  let group: Stroke[] = [];
   for (const stroke of strokes) {
-    if (stroke.id >= firstId + IDS_PER_GROUP) {
-      firstId = stroke.id - (stroke.id % IDS_PER_GROUP);
-      group = [];
-      groups.set(firstId, group);
-    }
-    group.push(stroke);
+    const group = groups.get(stroke.groupId);
+    if (group) group.push(stroke);
+    else groups.set(stroke.groupId, [stroke]);
   }
   return groups;
 }

@@ -33,29 +33,26 @@ function strokeElement(stroke: Stroke): ReactNode {
 interface GroupProps {
   ink: InkStore;
   groupsOf: StrokeGrouper;
-  firstId: number;
+  id: number;
 }
 
 /** It reads the store from inside its `G`, because rendering a `G` costs more than removing a stroke. */
-function GroupPaths({ ink, groupsOf, firstId }: GroupProps): ReactNode {
-  const group = useStore(ink, (state) => groupsOf(state.strokes).byFirstId.get(firstId));
+function GroupPaths({ ink, groupsOf, id }: GroupProps): ReactNode {
+  const group = useStore(ink, (state) => groupsOf(state.strokes).byId.get(id));
   return group?.map(strokeElement);
 }
 
 /** The result always gives the same element for a group. */
-function createGroupRenderer(
-  ink: InkStore,
-  groupsOf: StrokeGrouper,
-): (firstId: number) => ReactNode {
+function createGroupRenderer(ink: InkStore, groupsOf: StrokeGrouper): (id: number) => ReactNode {
   const elements = new Map<number, ReactNode>();
 
-  return (firstId) => {
-    const element = elements.get(firstId) ?? (
-      <G key={firstId}>
-        <GroupPaths ink={ink} groupsOf={groupsOf} firstId={firstId} />
+  return (id) => {
+    const element = elements.get(id) ?? (
+      <G key={id}>
+        <GroupPaths ink={ink} groupsOf={groupsOf} id={id} />
       </G>
     );
-    elements.set(firstId, element);
+    elements.set(id, element);
     return element;
   };
 }
@@ -68,6 +65,6 @@ export const FinishedStrokes = memo(function FinishedStrokes({
 }): ReactNode {
   const [groupsOf] = useState(createStrokeGrouper);
   const [groupElement] = useState(() => createGroupRenderer(ink, groupsOf));
-  const firstIds = useStore(ink, (state) => groupsOf(state.strokes).firstIds);
-  return firstIds.map(groupElement);
+  const ids = useStore(ink, (state) => groupsOf(state.strokes).ids);
+  return ids.map(groupElement);
 });

@@ -6,7 +6,7 @@ const sweep = (from, to) => ({ from: point(from), to: point(to), radius: 5 });
 function strokeThrough(first, ...rest) {
   const stroke = startStroke({ color: 'blue', width: 2 }, point(first));
   for (const next of rest) extendStroke(stroke, point(next));
-  return finishStroke(stroke, 1);
+  return finishStroke(stroke, 1, 1);
 }
 
 test('a stroke curves through its corners to its last point', () => {

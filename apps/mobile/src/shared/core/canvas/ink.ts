@@ -22,6 +22,8 @@ export interface LiveStroke extends Pen, Bounds {
 
 export interface Stroke extends Pen, Bounds {
   id: number;
+  /** The strokes of a group are rendered together. */
+  groupId: number;
   points: Point[];
   path: string;
 }
@@ -51,10 +53,11 @@ export function extendStroke(stroke: LiveStroke, point: Point): void {
   growBounds(stroke, point, 0);
 }
 
-export function finishStroke(stroke: LiveStroke, id: number): Stroke {
+export function finishStroke(stroke: LiveStroke, id: number, groupId: number): Stroke {
   const { color, width, points, tip, path, left, top, right, bottom } = stroke;
   return {
     id,
+    groupId,
     color,
     width,
     points,
