@@ -1,5 +1,5 @@
 import { corners, sizes, space, textScaleLimits, typeScale } from '@ramak/tokens';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { lengthOf, normalizeText } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
@@ -9,6 +9,9 @@ import { Note, Text } from '../display/text';
 import { useAnnouncement } from '../status/use-announcement';
 
 const COUNTER_THRESHOLD = 0.8;
+
+/** While this is false, a field with `autoFocus` waits. */
+export const CanShowKeyboard = createContext(true);
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -38,15 +41,25 @@ export function TextField({ label, value, limit, error, ...rest }: TextFieldProp
 
 export function InputBox({
   isInvalid,
+  autoFocus,
   style,
   ...rest
 }: TextInputProps & { isInvalid?: boolean }): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const markColor = isInvalid ? colors.error : colors.accent;
+  const input = useRef<TextInput>(null);
+  const canShowKeyboard = use(CanShowKeyboard);
+  const [focusesLater] = useState(autoFocus && !canShowKeyboard);
+
+  useEffect(() => {
+    if (focusesLater && canShowKeyboard) input.current?.focus();
+  }, [focusesLater, canShowKeyboard]);
 
   return (
     <TextInput
+      ref={input}
+      autoFocus={autoFocus && !focusesLater}
       returnKeyType="done"
       maxFontSizeMultiplier={textScaleLimits.body}
       placeholderTextColor={colors.textHint}

@@ -4,6 +4,7 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -13,6 +14,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { useColors } from '@/shared/theme/colors';
 import { easeOut, useReducedMotion } from '@/shared/theme/motion';
+import { CanShowKeyboard } from '../controls/text-field';
 import type { Overlay } from './use-overlay';
 
 interface OverlayFrameProps {
@@ -66,6 +68,8 @@ function FadingContent({
   const colors = useColors();
   const reduceMotion = useReducedMotion();
   const [visibility] = useState(() => new Animated.Value(0));
+  // Android shows no keyboard for a field that takes focus before its modal's window has.
+  const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
   const phase = useStore(overlay.phase);
 
   useEffect(() => {
@@ -78,6 +82,7 @@ function FadingContent({
       useNativeDriver: true,
     });
     fade.start(({ finished }) => {
+      if (finished && phase === 'open') setCanShowKeyboard(true);
       if (finished && phase === 'fading') overlay.onFadedOut();
     });
   }, [phase, visibility, durationMs, overlay]);
@@ -106,7 +111,7 @@ function FadingContent({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View style={[styles.fill, style, { transform: [{ translateY }] }]}>
           <Pressable aria-hidden onPress={tapScrim} style={StyleSheet.absoluteFill} />
-          {children}
+          <CanShowKeyboard value={canShowKeyboard}>{children}</CanShowKeyboard>
         </Animated.View>
       </KeyboardAvoidingView>
     </Animated.View>
