@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useNavigationState, useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useToday } from '@/application/calendar/today';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
@@ -10,6 +11,7 @@ import {
 } from '@/infrastructure/database/due-questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
+import { MODAL_ROUTES } from '@/shared/components/navigation/modal-routes';
 import type { Day } from '@/shared/core/days';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { reviewSetupHref } from '../quiz/quiz-plan';
@@ -33,7 +35,12 @@ export function KeepGoing({ filter }: { filter: DueFilter }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { data: next } = useDatabaseQuery('next review', readNextReview, [today, filter]);
-  if (!next || next.dueCount === 0) return null;
+  const { key } = useRoute();
+  // This quiz may lie over another's summary, where iOS would open the review as a page sheet.
+  const isOverModal = useNavigationState(
+    ({ routes }) => routes.find(({ name }) => MODAL_ROUTES.includes(name))?.key !== key,
+  );
+  if (!next || next.dueCount === 0 || isOverModal) return null;
 
   return (
     <RowGroup>

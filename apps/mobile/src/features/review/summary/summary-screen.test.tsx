@@ -70,6 +70,15 @@ test('Keep going drops a subject that is finished', async () => {
   expect(screen.getByLabelText('1 question in this review')).toBeOnTheScreen();
 });
 
+test('Keep going is not offered over another quiz’s summary', async () => {
+  await quizOf('/review/quiz?kind=free&questions=1', {}, {});
+  for (const name of ['Not solved', 'Question 1', 'Solve now']) await tap(name);
+
+  await tap('Solved');
+
+  expect(screen.queryByText('Keep going')).toBeNull();
+});
+
 test('a set’s summary tells its reviews from its free study', async () => {
   await quizOf('/review/quiz?kind=set&questions=1,2', {}, { dueDate: '2027-03-05' });
 
