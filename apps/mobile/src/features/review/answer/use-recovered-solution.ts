@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApp } from '@/application/app';
-import { failWith, logAndExplain } from '@/application/errors/failure';
-import { useForeground } from '@/application/hooks/use-foreground';
+import { useRecoveredPhotos } from '@/application/hooks/use-recovered-photos';
 import { takeInterruptedSolution } from '@/application/questions/pick-solution';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useToast } from '@/shared/components/overlays/toast';
@@ -20,21 +19,9 @@ export function useRecoveredSolution(): void {
     takeInterruptedSolution(app).then(setQuestionId, logAs(app.errorLog, 'find solution pick'));
   }, [app]);
 
-  async function recover(): Promise<void> {
-    if (questionId === null) return;
-    try {
-      const [photo] = await app.photoPicker.recover().catch(failWith('review.unreadablePhoto'));
-      if (!photo) return;
-      await save(questionId, photo.uri);
-      toast(t('review.solutionSaved'));
-    } catch (error) {
-      const notice = await logAndExplain(app, 'recover solution photo', error, 'failure.notSaved');
-      toast(t(notice.messageKey, notice.values));
-    }
-  }
-
-  // The photo can arrive a moment after the app is back in front.
-  const onFound = useEffectEvent(recover);
-  useEffect(() => void onFound(), [questionId]);
-  useForeground(() => void recover());
+  useRecoveredPhotos(questionId !== null, async ([photo]) => {
+    if (questionId === null || !photo) return;
+    await save(questionId, photo.uri);
+    toast(t('review.solutionSaved'));
+  });
 }

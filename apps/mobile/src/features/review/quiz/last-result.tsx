@@ -58,11 +58,7 @@ export function LastResult({ quiz, last, onUndo }: LastResultProps): ReactNode {
           />
         </View>
         {needsAsking(last) && (
-          <AskOffer
-            quiz={quiz}
-            ids={[attempt.questionId]}
-            style={styles.offer}
-          />
+          <AskOffer quiz={quiz} ids={[attempt.questionId]} style={styles.offer} />
         )}
       </DoubleTapGuard>
     </TextScaleLimit>
