@@ -3,7 +3,7 @@ import { refreshEntitlement } from '@/application/account/entitlement';
 import { startApp } from '@/application/launch/start-app';
 import { signIn } from '@/features/account/sign-in';
 import { obtainPro } from '@/features/pro/purchase';
-import { readAccountStatus } from '@/infrastructure/database/account-status';
+import { readAccountStatus } from '../../apps/mobile/src/infrastructure/database/tables/account-status';
 import { createHttpAuthApi } from '@/infrastructure/device/account/http-auth-api';
 import { createFaults } from '@test/fakes/faults';
 import { createFakeFiles } from '@test/fakes/files';

@@ -1,7 +1,7 @@
 import type { App } from '@/application/app';
 import { listFolders, removeFiles } from '@/application/files/stored-files';
 import { FOLDERS_IN_USE } from '@/application/launch/lost-archive';
-import { listTableNames } from '@/infrastructure/database/raw-tables';
+import { listTableNames } from '@/infrastructure/database/archive/raw-tables';
 
 /** Leaves the app as a fresh install would find it. It must be launched again afterwards. */
 export async function eraseApp(app: App): Promise<void> {

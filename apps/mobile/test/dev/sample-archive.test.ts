@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { readWeakTopics } from '@/features/home/weak-topics';
-import { listSubjects } from '@/infrastructure/database/subjects';
+import { listSubjects } from '@/infrastructure/database/tables/subjects';
 import { loadSampleArchive } from '../../dev/sample-archive/load';
 import { pictureBytes } from '../fakes/photos';
 import { storedAttempts, storedQuestions } from '../support/archive';

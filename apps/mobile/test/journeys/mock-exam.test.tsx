@@ -1,5 +1,5 @@
 /** A mock exam of 11 pages with 30 misses in six subjects, from Home to saved. */
-import { listSubjects } from '@/infrastructure/database/subjects';
+import { listSubjects } from '@/infrastructure/database/tables/subjects';
 import { nameOf } from '@/shared/core/labels';
 import { LETTERS } from '@/shared/core/question';
 import { renderApp } from '../support/app';

@@ -10,7 +10,7 @@ import {
 } from '@/application/questions/save-questions';
 import { readQuizQuestion } from '@/features/review/quiz/quiz-question';
 import { createQuizStore } from '@/features/review/quiz/quiz-store';
-import { EVERYTHING_DUE, listDueIds } from '@/infrastructure/database/due-questions';
+import { EVERYTHING_DUE, listDueIds } from '@/infrastructure/database/queries/due-questions';
 import { dayOf } from '@/shared/core/days';
 import { referencedPaths } from '../support/archive';
 import { at } from '../support/builders';

@@ -1,8 +1,8 @@
-import { insertAttempt, selectAttempts } from '@/infrastructure/database/attempts';
-import { listReferencedPaths } from '@/infrastructure/database/file-references';
-import { selectQuestions } from '@/infrastructure/database/question-rows';
-import { insertQuestion } from '@/infrastructure/database/questions';
-import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { listReferencedPaths } from '@/infrastructure/database/archive/file-references';
+import { insertAttempt, selectAttempts } from '@/infrastructure/database/tables/attempts';
+import { selectQuestions } from '@/infrastructure/database/tables/question-rows';
+import { insertQuestion } from '@/infrastructure/database/tables/questions';
+import { findOrAddSubject } from '@/infrastructure/database/tables/subjects';
 import { pictureBytes } from '../fakes/photos';
 import { aQuestion, instant, NOW } from './builders';
 

@@ -1,6 +1,6 @@
 import { updateProfile } from '@/application/profile/profile';
-import { insertReason } from '@/infrastructure/database/error-reasons';
-import { deleteQuestionRows } from '@/infrastructure/database/questions';
+import { insertReason } from '@/infrastructure/database/tables/error-reasons';
+import { deleteQuestionRows } from '@/infrastructure/database/tables/questions';
 import { LETTERS, LOOKS, MODES, RESULTS, STAGES } from '@/shared/core/question';
 import { seedAttempt, seedFile, seedQuestion } from './archive';
 import { instant, NOW } from './builders';

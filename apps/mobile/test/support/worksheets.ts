@@ -1,5 +1,5 @@
 import { createWorksheet } from '@/application/worksheets/worksheets';
-import { listWorksheets } from '@/infrastructure/database/worksheets';
+import { listWorksheets } from '@/infrastructure/database/tables/worksheets';
 import { createJob } from '@/shared/core/async/job';
 
 export function makeWorksheet(app, questions, title = 'Practice', job = createJob()) {

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readHomeSummary } from '@/features/home/home-summary';
-import { migrate } from '@/infrastructure/database/migrate';
-import { insertQuestion } from '@/infrastructure/database/questions';
-import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { migrate } from '@/infrastructure/database/schema/migrate';
+import { insertQuestion } from '@/infrastructure/database/tables/questions';
+import { findOrAddSubject } from '@/infrastructure/database/tables/subjects';
 import { dayOf } from '@/shared/core/days';
 import { firstSchedule } from '@/shared/core/schedule';
 import { openSqlite } from '../fakes/sqlite';

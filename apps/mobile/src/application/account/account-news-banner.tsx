@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { readAccountStatus } from '@/infrastructure/database/account-status';
+import { readAccountStatus } from '@/infrastructure/database/tables/account-status';
 import { Banner } from '@/shared/components/status/banner';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useApp } from '../app';

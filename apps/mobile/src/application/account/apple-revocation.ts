@@ -1,4 +1,4 @@
-import { readAccountStatus } from '@/infrastructure/database/account-status';
+import { readAccountStatus } from '@/infrastructure/database/tables/account-status';
 import type { App } from '../app';
 import { endSession } from './session';
 

@@ -7,7 +7,7 @@ import {
   readPurchaseRecord,
   writePurchaseRecord,
   type PurchaseRecord,
-} from '@/infrastructure/database/entitlement';
+} from '@/infrastructure/database/tables/entitlement';
 import type { BillingAnswer } from '@/infrastructure/ports/billing';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';

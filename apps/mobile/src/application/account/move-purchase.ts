@@ -1,5 +1,5 @@
-import { writeAccountStatus } from '@/infrastructure/database/account-status';
-import { writeAccountPro } from '@/infrastructure/database/entitlement';
+import { writeAccountStatus } from '@/infrastructure/database/tables/account-status';
+import { writeAccountPro } from '@/infrastructure/database/tables/entitlement';
 import type { App } from '../app';
 import type { Notice } from '../errors/notice';
 import { NEEDS_INTERNET } from './api-notices';

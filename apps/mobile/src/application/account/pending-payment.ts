@@ -2,7 +2,7 @@ import {
   readPendingRecord,
   writePendingRecord,
   type PendingRecord,
-} from '@/infrastructure/database/entitlement';
+} from '@/infrastructure/database/tables/entitlement';
 import type { BillingAnswer } from '@/infrastructure/ports/billing';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { App } from '../app';

@@ -1,13 +1,13 @@
 import type { DeleteAccountReply, SignInReply } from '@ramak/contract';
+import type { Transaction } from '@/infrastructure/database/database';
 import {
   readAccountStatus,
   writeAccountStatus,
   type AccountNews,
-} from '@/infrastructure/database/account-status';
-import type { Transaction } from '@/infrastructure/database/database';
-import { writeAccountPro } from '@/infrastructure/database/entitlement';
-import { switchToAccountName, switchToPhoneName } from '@/infrastructure/database/names';
-import { readProfile, writeProfile } from '@/infrastructure/database/profile';
+} from '@/infrastructure/database/tables/account-status';
+import { writeAccountPro } from '@/infrastructure/database/tables/entitlement';
+import { switchToAccountName, switchToPhoneName } from '@/infrastructure/database/tables/names';
+import { readProfile, writeProfile } from '@/infrastructure/database/tables/profile';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { AuthProvider } from '@/shared/core/profile';
 import type { App } from '../app';

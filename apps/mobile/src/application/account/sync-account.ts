@@ -1,11 +1,18 @@
-import { readAccountStatus, writeAccountStatus } from '@/infrastructure/database/account-status';
+import {
+  readAccountStatus,
+  writeAccountStatus,
+} from '@/infrastructure/database/tables/account-status';
 import {
   forgetLostPurchase,
   readPurchaseRecord,
   writeAccountPro,
   writeRefunded,
-} from '@/infrastructure/database/entitlement';
-import { findUnsentName, followAccountName, markNameSent } from '@/infrastructure/database/names';
+} from '@/infrastructure/database/tables/entitlement';
+import {
+  findUnsentName,
+  followAccountName,
+  markNameSent,
+} from '@/infrastructure/database/tables/names';
 import type { BillingAnswer, Purchase } from '@/infrastructure/ports/billing';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';

@@ -1,5 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { readAccountStatus, type AccountNews } from '@/infrastructure/database/account-status';
+import {
+  readAccountStatus,
+  type AccountNews,
+} from '@/infrastructure/database/tables/account-status';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useToast } from '@/shared/components/overlays/toast';
 import type { StringKey } from '@/shared/i18n/translate';

@@ -1,4 +1,4 @@
-import { areAllToAsk, updateToAsk } from '@/infrastructure/database/to-ask';
+import { areAllToAsk, updateToAsk } from '@/infrastructure/database/tables/to-ask';
 import { useApp, type App } from '../app';
 import { useAction, type Action } from '../hooks/use-action';
 import { useDatabaseQuery } from '../queries/use-database-query';

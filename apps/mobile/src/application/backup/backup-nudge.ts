@@ -3,7 +3,7 @@ import {
   countAddedHere,
   readNoticeState,
   writeNoticeState,
-} from '@/infrastructure/database/notices';
+} from '@/infrastructure/database/tables/notices';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { dayOf, daysBetween, type Day, type Instant } from '@/shared/core/days';
 import type { App } from '../app';

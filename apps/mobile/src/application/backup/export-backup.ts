@@ -1,4 +1,4 @@
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
+import { readWholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import type { Job } from '@/shared/core/async/job';
 import type { App } from '../app';
 import { failWith } from '../errors/failure';

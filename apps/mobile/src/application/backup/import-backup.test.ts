@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
+import { readWholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import { Cancellation, createJob } from '@/shared/core/async/job';
 import {
   referencedPaths,

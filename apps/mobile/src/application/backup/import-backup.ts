@@ -1,7 +1,10 @@
-import { filePathsOf, listReferencedPaths } from '@/infrastructure/database/file-references';
-import { writeNoticeState } from '@/infrastructure/database/notices';
-import { findNewestQuestionId } from '@/infrastructure/database/questions';
-import { replaceArchive } from '@/infrastructure/database/replace-archive';
+import {
+  filePathsOf,
+  listReferencedPaths,
+} from '@/infrastructure/database/archive/file-references';
+import { replaceArchive } from '@/infrastructure/database/archive/replace-archive';
+import { writeNoticeState } from '@/infrastructure/database/tables/notices';
+import { findNewestQuestionId } from '@/infrastructure/database/tables/questions';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
 import type { PickedFile } from '@/infrastructure/ports/sharing';

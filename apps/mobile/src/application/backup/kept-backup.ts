@@ -4,7 +4,7 @@
  */
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { writeNoticeState } from '@/infrastructure/database/notices';
+import { writeNoticeState } from '@/infrastructure/database/tables/notices';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Instant } from '@/shared/core/days';
 import type { App } from '../app';

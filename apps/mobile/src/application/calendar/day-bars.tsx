@@ -2,7 +2,7 @@ import { corners, space, textScaleLimits } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import type { DayCount } from '@/infrastructure/database/due-questions';
+import type { DayCount } from '@/infrastructure/database/queries/due-questions';
 import { Text, TextScaleLimit } from '@/shared/components/display/text';
 import { formatDay } from '@/shared/i18n/dates';
 import { useTranslation } from '@/shared/i18n/use-translation';

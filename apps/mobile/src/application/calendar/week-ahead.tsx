@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DayCount } from '@/infrastructure/database/due-questions';
+import type { DayCount } from '@/infrastructure/database/queries/due-questions';
 import { Card } from '@/shared/components/display/card';
 import { Section } from '@/shared/components/layout/section';
 import { useTranslation } from '@/shared/i18n/use-translation';

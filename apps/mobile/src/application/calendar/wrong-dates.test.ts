@@ -1,4 +1,4 @@
-import { readWeekFigures } from '@/infrastructure/database/weekly-report';
+import { readWeekFigures } from '@/infrastructure/database/queries/weekly-report';
 import { weekFrom } from '@/shared/core/days';
 import { seedAttempt, seedQuestion, storedQuestions } from '@test/support/archive';
 import { instant } from '@test/support/builders';

@@ -4,7 +4,7 @@ import {
   moveDueGroup,
   moveFutureInstantsTo,
   type DueGroup,
-} from '@/infrastructure/database/future-dates';
+} from '@/infrastructure/database/queries/future-dates';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { dayOf, daysAfter, type Day } from '@/shared/core/days';
 import { sumOf } from '@/shared/core/lists';

@@ -1,4 +1,4 @@
-import { deleteDraftRow } from '@/infrastructure/database/drafts';
+import { deleteDraftRow } from '@/infrastructure/database/tables/drafts';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { nextChange } from '@/shared/core/async/next-change';
 import type { App } from '../app';

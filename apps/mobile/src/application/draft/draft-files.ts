@@ -2,7 +2,7 @@
  * A draft's files are copied out of the cache, which the system may empty. They are deleted only
  * when a draft is saved or discarded, so a stored draft never names a file that is gone.
  */
-import { findDraftFields } from '@/infrastructure/database/drafts';
+import { findDraftFields } from '@/infrastructure/database/tables/drafts';
 import type { DraftKind } from '@/shared/core/draft/draft';
 import type { App } from '../app';
 import { removeFiles } from '../files/stored-files';

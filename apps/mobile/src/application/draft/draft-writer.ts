@@ -4,7 +4,7 @@ import {
   updateDraftOrder,
   upsertDraft,
   upsertDraftRecords,
-} from '@/infrastructure/database/drafts';
+} from '@/infrastructure/database/tables/drafts';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import type { DraftFields, DraftKind } from '@/shared/core/draft/draft';

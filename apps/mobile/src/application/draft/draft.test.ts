@@ -1,4 +1,4 @@
-import { countDraft } from '@/infrastructure/database/drafts';
+import { countDraft } from '@/infrastructure/database/tables/drafts';
 import { createJob } from '@/shared/core/async/job';
 import { NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { pictureBytes } from '@test/fakes/photos';

@@ -1,6 +1,6 @@
-import { findDraft, findDraftFields } from '@/infrastructure/database/drafts';
-import { findQuestion } from '@/infrastructure/database/questions';
-import { listSubjects } from '@/infrastructure/database/subjects';
+import { findDraft, findDraftFields } from '@/infrastructure/database/tables/drafts';
+import { findQuestion } from '@/infrastructure/database/tables/questions';
+import { listSubjects } from '@/infrastructure/database/tables/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { uncleanedPathOf } from '@/shared/core/cleaned-files';
 import { EMPTY_DRAFT, type Draft, type DraftFields } from '@/shared/core/draft/draft';

@@ -1,5 +1,5 @@
 import type { Transaction } from '@/infrastructure/database/database';
-import { deleteDraftRow } from '@/infrastructure/database/drafts';
+import { deleteDraftRow } from '@/infrastructure/database/tables/drafts';
 import type { Job } from '@/shared/core/async/job';
 import {
   hasProblem,

@@ -1,5 +1,5 @@
-import { replaceArchive } from '@/infrastructure/database/replace-archive';
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
+import { replaceArchive } from '@/infrastructure/database/archive/replace-archive';
+import { readWholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import { aDraftOf, openDraft, savedQuestions } from '@test/support/drafts';
 import { deleteReason, saveReason, saveSubject } from '../labels/save-labels';
 import { changeFields, changeQuestion } from './change-draft';

@@ -1,4 +1,4 @@
-import { countDraft } from '@/infrastructure/database/drafts';
+import { countDraft } from '@/infrastructure/database/tables/drafts';
 import { WHOLE_PAGES } from '@/shared/core/draft/draft';
 import { newFrame } from '@/shared/core/draft/records';
 import { aDraftOf, cell, openDraft, pictureAt, savedQuestions } from '@test/support/drafts';

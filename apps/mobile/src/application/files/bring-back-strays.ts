@@ -1,7 +1,7 @@
-import { writeProfile } from '@/infrastructure/database/profile';
-import { insertQuestion } from '@/infrastructure/database/questions';
-import { findOrAddSubject } from '@/infrastructure/database/subjects';
-import { insertWorksheet } from '@/infrastructure/database/worksheets';
+import { writeProfile } from '@/infrastructure/database/tables/profile';
+import { insertQuestion } from '@/infrastructure/database/tables/questions';
+import { findOrAddSubject } from '@/infrastructure/database/tables/subjects';
+import { insertWorksheet } from '@/infrastructure/database/tables/worksheets';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Picture } from '@/infrastructure/ports/photos';

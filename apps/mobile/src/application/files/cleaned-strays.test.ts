@@ -1,4 +1,4 @@
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
+import { readWholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import { createJob } from '@/shared/core/async/job';
 import { pairFiles } from '@/shared/core/cleaned-files';
 import { storedQuestions } from '@test/support/archive';

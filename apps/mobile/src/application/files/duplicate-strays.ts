@@ -1,4 +1,4 @@
-import { listReferencedPaths } from '@/infrastructure/database/file-references';
+import { listReferencedPaths } from '@/infrastructure/database/archive/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Bytes, Files } from '@/infrastructure/ports/files';
 import type { Job } from '@/shared/core/async/job';

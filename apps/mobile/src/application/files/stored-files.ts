@@ -3,7 +3,7 @@
  * row points to it, and an old file is removed only after its row is gone. So a failure can leave
  * a file too many, which the next launch sets aside, and never a row without its file.
  */
-import type { ArchiveFolder } from '@/infrastructure/database/file-references';
+import type { ArchiveFolder } from '@/infrastructure/database/archive/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Files } from '@/infrastructure/ports/files';
 import { createJob } from '@/shared/core/async/job';

@@ -2,7 +2,10 @@
  * A stray is a file that no row names. It may be left from a deletion that was cut short, or be the
  * only copy of a photo whose row was lost. A launch cannot tell which, so the student decides.
  */
-import { listReferencedPaths, type ArchiveFolder } from '@/infrastructure/database/file-references';
+import {
+  listReferencedPaths,
+  type ArchiveFolder,
+} from '@/infrastructure/database/archive/file-references';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
 import { listLostOriginals } from '../draft/draft-files';

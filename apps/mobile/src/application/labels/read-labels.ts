@@ -1,5 +1,5 @@
-import { listReasons } from '@/infrastructure/database/error-reasons';
-import { countBySubject, listSubjects } from '@/infrastructure/database/subjects';
+import { listReasons } from '@/infrastructure/database/tables/error-reasons';
+import { countBySubject, listSubjects } from '@/infrastructure/database/tables/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { reasonLabels, sortedByName, type Label, type ReasonLabel } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';

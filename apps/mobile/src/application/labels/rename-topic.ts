@@ -1,5 +1,5 @@
-import { updateLabels } from '@/infrastructure/database/question-labels';
-import { searchQuestionIds } from '@/infrastructure/database/question-search';
+import { searchQuestionIds } from '@/infrastructure/database/queries/question-search';
+import { updateLabels } from '@/infrastructure/database/tables/question-labels';
 import { EVERY_QUESTION } from '@/shared/core/question-filter';
 import { normalizeText } from '@/shared/core/text';
 import type { App } from '../app';

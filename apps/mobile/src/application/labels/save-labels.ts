@@ -2,13 +2,13 @@ import {
   deleteReasonRow,
   insertReason,
   updateReasonLabel,
-} from '@/infrastructure/database/error-reasons';
+} from '@/infrastructure/database/tables/error-reasons';
 import {
   deleteSubjectRow,
   findOrAddSubject,
   replaceSubjectOfQuestions,
   updateSubjectName,
-} from '@/infrastructure/database/subjects';
+} from '@/infrastructure/database/tables/subjects';
 import type { App } from '../app';
 
 /** Renames the subject, or adds one if `id` is `null`. */

@@ -1,5 +1,5 @@
-import { readProfile } from '@/infrastructure/database/profile';
-import { isArchiveBlank } from '@/infrastructure/database/whole-archive';
+import { isArchiveBlank } from '@/infrastructure/database/archive/whole-archive';
+import { readProfile } from '@/infrastructure/database/tables/profile';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Files } from '@/infrastructure/ports/files';
 import { BACKUP_FOLDER } from '../backup/kept-backup';

@@ -1,6 +1,6 @@
-import { isDamage, requireSoundPages } from '@/infrastructure/database/damage';
-import { migrate } from '@/infrastructure/database/migrate';
-import { addProfileIfMissing } from '@/infrastructure/database/profile';
+import { isDamage, requireSoundPages } from '@/infrastructure/database/schema/damage';
+import { migrate } from '@/infrastructure/database/schema/migrate';
+import { addProfileIfMissing } from '@/infrastructure/database/tables/profile';
 import type { Connection } from '@/infrastructure/ports/connection';
 import type { Services } from '@/infrastructure/ports/services';
 import { Failure } from '../errors/failure';

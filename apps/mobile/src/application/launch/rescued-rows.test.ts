@@ -1,5 +1,5 @@
-import { migrate } from '@/infrastructure/database/migrate';
-import { readWholeArchive } from '@/infrastructure/database/whole-archive';
+import { readWholeArchive } from '@/infrastructure/database/archive/whole-archive';
+import { migrate } from '@/infrastructure/database/schema/migrate';
 import { EMPTY_DRAFT, NEW_QUESTIONS } from '@/shared/core/draft/draft';
 import { allowLoggedErrors } from '@test/fakes/error-log';
 import { aProApp, signedIn } from '@test/support/accounts';

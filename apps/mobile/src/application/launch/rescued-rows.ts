@@ -3,16 +3,16 @@
  * the new database has them, so that a launch which is cut short loses none.
  */
 import { z } from 'zod';
-import { isTemporary } from '@/infrastructure/database/damage';
-import { inTransaction } from '@/infrastructure/database/database';
-import { migrate, readSchemaVersion } from '@/infrastructure/database/migrate';
 import {
   listTableNames,
   readRawTable,
   replaceRawTables,
   type RawTable,
-} from '@/infrastructure/database/raw-tables';
-import { MIGRATIONS } from '@/infrastructure/database/schema';
+} from '@/infrastructure/database/archive/raw-tables';
+import { inTransaction } from '@/infrastructure/database/database';
+import { isTemporary } from '@/infrastructure/database/schema/damage';
+import { migrate, readSchemaVersion } from '@/infrastructure/database/schema/migrate';
+import { MIGRATIONS } from '@/infrastructure/database/schema/schema';
 import type { Connection, SqlReader } from '@/infrastructure/ports/connection';
 import { logAs, type ErrorLog } from '@/infrastructure/ports/error-log';
 import type { Services } from '@/infrastructure/ports/services';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { createDatabase } from '@/infrastructure/database/database';
-import { readProfile } from '@/infrastructure/database/profile';
+import { readProfile } from '@/infrastructure/database/tables/profile';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Services } from '@/infrastructure/ports/services';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';

@@ -1,4 +1,7 @@
-import { findMeasurement, writeMeasurement } from '@/infrastructure/database/measured-photos';
+import {
+  findMeasurement,
+  writeMeasurement,
+} from '@/infrastructure/database/tables/measured-photos';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { Job } from '@/shared/core/async/job';
 import { createSerialQueue, type SerialQueue } from '@/shared/core/async/serial-queue';

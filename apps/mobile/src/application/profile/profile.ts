@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
 import type { Transaction } from '@/infrastructure/database/database';
-import { readProfile, writeProfile, type ProfileChanges } from '@/infrastructure/database/profile';
+import {
+  readProfile,
+  writeProfile,
+  type ProfileChanges,
+} from '@/infrastructure/database/tables/profile';
 import type { Profile } from '@/shared/core/profile';
 import { useApp, type App } from '../app';
 

@@ -1,5 +1,5 @@
-import { writeTypedName } from '@/infrastructure/database/names';
-import { writeProfile, type ProfileChanges } from '@/infrastructure/database/profile';
+import { writeTypedName } from '@/infrastructure/database/tables/names';
+import { writeProfile, type ProfileChanges } from '@/infrastructure/database/tables/profile';
 import { normalizeOrNull } from '@/shared/core/text';
 import { refreshEntitlementQuietly } from '../account/entitlement';
 import type { App } from '../app';

@@ -1,5 +1,5 @@
 /** What Solve takes from a subject's or a topic's row. */
-import { listIdsByLastTry } from '@/infrastructure/database/study-order';
+import { listIdsByLastTry } from '@/infrastructure/database/queries/study-order';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { isCompleted, STAGES } from '@/shared/core/question';
 import { EVERY_QUESTION, type QuestionFilter } from '@/shared/core/question-filter';

@@ -1,4 +1,4 @@
-import type { TopicGroup } from '@/infrastructure/database/progress';
+import type { TopicGroup } from '@/infrastructure/database/queries/progress';
 import type { ReasonLabel } from '@/shared/core/labels';
 import { sumOf } from '@/shared/core/lists';
 import type { Language } from '@/shared/core/profile';

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
-import { countQuestions } from '@/infrastructure/database/questions';
+import { countQuestions } from '@/infrastructure/database/tables/questions';
 import { allowLoggedErrors } from '@test/fakes/error-log';
 import { seedQuestion } from '@test/support/archive';
 import { anApp } from '@test/support/launch';

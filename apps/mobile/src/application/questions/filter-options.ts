@@ -1,4 +1,4 @@
-import type { SubjectTopic } from '@/infrastructure/database/question-search';
+import type { SubjectTopic } from '@/infrastructure/database/queries/question-search';
 import type { ToggleOption } from '@/shared/components/controls/toggle-chips';
 import type { Language } from '@/shared/core/profile';
 import { distinctNames, nameKey } from '@/shared/core/text';

@@ -1,10 +1,10 @@
 /** Android may close the app behind the camera or gallery, and hand the photo to the next launch. */
-import { upsertDraft } from '@/infrastructure/database/drafts';
+import { upsertDraft } from '@/infrastructure/database/tables/drafts';
 import {
   deleteSolutionPick,
   findSolutionPick,
   writeSolutionPick,
-} from '@/infrastructure/database/solution-pick';
+} from '@/infrastructure/database/tables/solution-pick';
 import { logAs } from '@/infrastructure/ports/error-log';
 import type { App } from '../app';
 import { findInterruptedDraft } from '../draft/open-draft';

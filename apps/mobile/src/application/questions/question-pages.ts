@@ -3,7 +3,7 @@ import {
   countMatches,
   searchQuestions,
   type Cursor,
-} from '@/infrastructure/database/question-search';
+} from '@/infrastructure/database/queries/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Question } from '@/shared/core/question';
 import type { QuestionFilter } from '@/shared/core/question-filter';

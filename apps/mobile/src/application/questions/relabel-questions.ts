@@ -1,5 +1,5 @@
-import { updateLabels, type LabelChanges } from '@/infrastructure/database/question-labels';
-import { findOrAddSubject } from '@/infrastructure/database/subjects';
+import { updateLabels, type LabelChanges } from '@/infrastructure/database/tables/question-labels';
+import { findOrAddSubject } from '@/infrastructure/database/tables/subjects';
 import type { App } from '../app';
 
 export function relabelQuestions(app: App, ids: number[], changes: LabelChanges): Promise<void> {

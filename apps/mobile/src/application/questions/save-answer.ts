@@ -1,6 +1,6 @@
 /** Changes to what shows with a question's answer. They leave its schedule and history as they are. */
-import { filePathsOf } from '@/infrastructure/database/file-references';
-import { findQuestion, updateContent } from '@/infrastructure/database/questions';
+import { filePathsOf } from '@/infrastructure/database/archive/file-references';
+import { findQuestion, updateContent } from '@/infrastructure/database/tables/questions';
 import type { QuestionContent } from '@/shared/core/question';
 import { normalizeLines, normalizeOrNull } from '@/shared/core/text';
 import type { App } from '../app';

@@ -1,13 +1,13 @@
-import { keepPhotoWithInk } from '@/infrastructure/database/attempts';
+import { listQuestionPaths } from '@/infrastructure/database/archive/file-references';
 import type { Transaction } from '@/infrastructure/database/database';
-import { listQuestionPaths } from '@/infrastructure/database/file-references';
+import { keepPhotoWithInk } from '@/infrastructure/database/tables/attempts';
 import {
   deleteQuestionRows,
   findQuestion,
   insertQuestion,
   updateContent,
-} from '@/infrastructure/database/questions';
-import { findOrAddSubject } from '@/infrastructure/database/subjects';
+} from '@/infrastructure/database/tables/questions';
+import { findOrAddSubject } from '@/infrastructure/database/tables/subjects';
 import { uncleanedPathOf } from '@/shared/core/cleaned-files';
 import { dayOf } from '@/shared/core/days';
 import type { QuestionContent, QuestionPhoto, ScannedFile } from '@/shared/core/question';

@@ -1,5 +1,5 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { findDeletedIds } from '@/infrastructure/database/questions';
+import { findDeletedIds } from '@/infrastructure/database/tables/questions';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useApp, type App } from '../app';
 

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { countMatches } from '@/infrastructure/database/question-search';
+import { countMatches } from '@/infrastructure/database/queries/question-search';
 import type { QuestionFilter } from '@/shared/core/question-filter';
 import { useApp } from '../app';
 import { useDatabaseQuery } from '../queries/use-database-query';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { searchQuestionIds } from '@/infrastructure/database/question-search';
+import { searchQuestionIds } from '@/infrastructure/database/queries/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { QuestionFilter } from '@/shared/core/question-filter';
 import { useApp } from '../app';

@@ -2,8 +2,8 @@
  * A notification's words are fixed when it is scheduled, so each day gets its own, with the count
  * that will be due if the app is not opened before then. iOS keeps 64, and these come to 60.
  */
-import { countDue } from '@/infrastructure/database/due-questions';
-import { listGroupsDueAfter } from '@/infrastructure/database/future-dates';
+import { countDue } from '@/infrastructure/database/queries/due-questions';
+import { listGroupsDueAfter } from '@/infrastructure/database/queries/future-dates';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Reminder } from '@/infrastructure/ports/notifications';
 import { dateAt } from '@/shared/core/clock-time';

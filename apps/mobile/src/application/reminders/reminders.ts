@@ -1,5 +1,5 @@
-import { writeNoticeState } from '@/infrastructure/database/notices';
-import { writeProfile } from '@/infrastructure/database/profile';
+import { writeNoticeState } from '@/infrastructure/database/tables/notices';
+import { writeProfile } from '@/infrastructure/database/tables/profile';
 import type { PendingReminder } from '@/infrastructure/ports/notifications';
 import { createSerialQueue } from '@/shared/core/async/serial-queue';
 import { dayOf } from '@/shared/core/days';

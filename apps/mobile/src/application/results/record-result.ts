@@ -1,5 +1,5 @@
-import { deleteAttempt, insertAttempt } from '@/infrastructure/database/attempts';
-import { findQuestion, updateSchedule } from '@/infrastructure/database/questions';
+import { deleteAttempt, insertAttempt } from '@/infrastructure/database/tables/attempts';
+import { findQuestion, updateSchedule } from '@/infrastructure/database/tables/questions';
 import type { Connection, SqlReader } from '@/infrastructure/ports/connection';
 import type { Rect } from '@/shared/core/canvas/geometry';
 import type {

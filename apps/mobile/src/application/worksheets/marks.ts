@@ -1,5 +1,8 @@
 /** Results of work on paper. A mark counts as a review if its question is due, else as practice. */
-import { listWorksheetEntries, updateMark } from '@/infrastructure/database/worksheet-entries';
+import {
+  listWorksheetEntries,
+  updateMark,
+} from '@/infrastructure/database/tables/worksheet-entries';
 import type { Connection } from '@/infrastructure/ports/connection';
 import { dayOf } from '@/shared/core/days';
 import type { Question, Result } from '@/shared/core/question';

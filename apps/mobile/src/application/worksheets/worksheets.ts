@@ -3,7 +3,7 @@ import {
   insertWorksheet,
   readQuotaUsed,
   spendQuota,
-} from '@/infrastructure/database/worksheets';
+} from '@/infrastructure/database/tables/worksheets';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { Cancellation, type Job } from '@/shared/core/async/job';

@@ -9,7 +9,7 @@ import type { Notice } from '@/application/errors/notice';
 import { useAction } from '@/application/hooks/use-action';
 import { useProfile } from '@/application/profile/profile';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { readAccountStatus } from '@/infrastructure/database/account-status';
+import { readAccountStatus } from '@/infrastructure/database/tables/account-status';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { Column, Screen } from '@/shared/components/layout/screen';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { COUNTED } from '@/application/backup/dialogs/wording';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { countWholeArchive } from '@/infrastructure/database/whole-archive';
+import { countWholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import { LeadCard } from '@/shared/components/display/card';
 import { Figures } from '@/shared/components/display/figures';
 import { Text } from '@/shared/components/display/text';

@@ -1,7 +1,7 @@
 import type { CountedLabel } from '@/application/labels/read-labels';
-import { countQuestions } from '@/infrastructure/database/questions';
-import { listExamQuestions } from '@/infrastructure/database/study-order';
-import { listSubjects } from '@/infrastructure/database/subjects';
+import { listExamQuestions } from '@/infrastructure/database/queries/study-order';
+import { countQuestions } from '@/infrastructure/database/tables/questions';
+import { listSubjects } from '@/infrastructure/database/tables/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { sortedByName } from '@/shared/core/labels';

@@ -1,5 +1,8 @@
 import { readCountedSubjects, type CountedLabel } from '@/application/labels/read-labels';
-import { listSubjectTopics, type SubjectTopic } from '@/infrastructure/database/question-search';
+import {
+  listSubjectTopics,
+  type SubjectTopic,
+} from '@/infrastructure/database/queries/question-search';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Language } from '@/shared/core/profile';
 

@@ -1,4 +1,4 @@
-import { listIdsByLastTry } from '@/infrastructure/database/study-order';
+import { listIdsByLastTry } from '@/infrastructure/database/queries/study-order';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { shuffled } from '@/shared/core/lists';
 import type { QuestionFilter } from '@/shared/core/question-filter';

@@ -1,14 +1,14 @@
 import { countWrongDates } from '@/application/calendar/wrong-dates';
-import { countDraft, type DraftCounts } from '@/infrastructure/database/drafts';
 import {
   countDue,
   countWeekAhead,
   findNextDueDay,
   type DayCount,
-} from '@/infrastructure/database/due-questions';
-import { readNoticeState } from '@/infrastructure/database/notices';
-import { countByStage } from '@/infrastructure/database/questions';
-import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/weekly-report';
+} from '@/infrastructure/database/queries/due-questions';
+import { readWeekFigures, type WeekFigures } from '@/infrastructure/database/queries/weekly-report';
+import { countDraft, type DraftCounts } from '@/infrastructure/database/tables/drafts';
+import { readNoticeState } from '@/infrastructure/database/tables/notices';
+import { countByStage } from '@/infrastructure/database/tables/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { daysAfter, mondayOf, weekFrom, type Day } from '@/shared/core/days';
 import type { Language } from '@/shared/core/profile';

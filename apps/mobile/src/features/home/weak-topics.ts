@@ -1,7 +1,7 @@
 import { readLabels } from '@/application/labels/read-labels';
 import { OPEN_STAGES, type ProgressRow } from '@/application/progress/row-quiz';
 import { standingOf } from '@/application/progress/standing';
-import { listMostOpenTopics } from '@/infrastructure/database/progress';
+import { listMostOpenTopics } from '@/infrastructure/database/queries/progress';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { nameOf } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { WeekFigures } from '@/infrastructure/database/weekly-report';
+import type { WeekFigures } from '@/infrastructure/database/queries/weekly-report';
 import { LinkRow } from '@/shared/components/controls/list-row';
 import type { Translate } from '@/shared/i18n/translate';
 import { useTranslation } from '@/shared/i18n/use-translation';

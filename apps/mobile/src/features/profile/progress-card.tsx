@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { countByStage } from '@/infrastructure/database/questions';
+import { countByStage } from '@/infrastructure/database/tables/questions';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { Badge } from '@/shared/components/display/badge';
 import { Ring } from '@/shared/components/display/ring';

@@ -6,7 +6,7 @@ import {
   findFirstQuestionTime,
   listTopicGroups,
   type AddedAndClosed,
-} from '@/infrastructure/database/progress';
+} from '@/infrastructure/database/queries/progress';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import {
   dayOf,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { renameTopic } from '@/application/labels/rename-topic';
-import { listTopics } from '@/infrastructure/database/question-search';
+import { listTopics } from '@/infrastructure/database/queries/question-search';
 import { Button } from '@/shared/components/controls/button';
 import { TextField } from '@/shared/components/controls/text-field';
 import { Banner } from '@/shared/components/status/banner';

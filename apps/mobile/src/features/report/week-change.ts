@@ -1,4 +1,4 @@
-import type { WeekFigures } from '@/infrastructure/database/weekly-report';
+import type { WeekFigures } from '@/infrastructure/database/queries/weekly-report';
 import type { Translate } from '@/shared/i18n/translate';
 
 /** The sentence is about the first of these that the week has. */

@@ -1,4 +1,4 @@
-import type { WeekFigures } from '@/infrastructure/database/weekly-report';
+import type { WeekFigures } from '@/infrastructure/database/queries/weekly-report';
 import type { Figure } from '@/shared/components/display/figures';
 import type { Translate } from '@/shared/i18n/translate';
 

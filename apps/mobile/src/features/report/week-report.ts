@@ -1,5 +1,5 @@
 import { readLabels, withNoReason } from '@/application/labels/read-labels';
-import type { DayCount } from '@/infrastructure/database/due-questions';
+import type { DayCount } from '@/infrastructure/database/queries/due-questions';
 import {
   countWeekByDay,
   countWeekByGroup,
@@ -8,7 +8,7 @@ import {
   readWeekFigures,
   type ReportScope,
   type WeekFigures,
-} from '@/infrastructure/database/weekly-report';
+} from '@/infrastructure/database/queries/weekly-report';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import {
   dayOf,

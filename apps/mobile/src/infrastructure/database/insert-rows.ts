@@ -1,5 +1,5 @@
 import type { Connection, SqlValue } from '../ports/connection';
-import { placeholdersFor } from './question-rows';
+import { placeholdersFor } from './tables/question-rows';
 
 /** Every statement is a round trip to native code, and SQLite binds at most 32,766 values to one. */
 const ROWS_PER_INSERT = 200;

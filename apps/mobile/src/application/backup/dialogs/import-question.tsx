@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
+import type { ArchiveCounts } from '@/infrastructure/database/archive/whole-archive';
 import type { ConfirmOptions } from '@/shared/components/dialogs/confirm-dialog';
 import { Text } from '@/shared/components/display/text';
 import type { Language } from '@/shared/core/profile';

@@ -1,7 +1,7 @@
 import { useApp } from '@/application/app';
 import { useAction } from '@/application/hooks/use-action';
 import { askPermissionFor } from '@/application/reminders/reminders';
-import { countWholeArchive, isArchiveBlank } from '@/infrastructure/database/whole-archive';
+import { countWholeArchive, isArchiveBlank } from '@/infrastructure/database/archive/whole-archive';
 import { logAs } from '@/infrastructure/ports/error-log';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { useProgress } from '@/shared/components/dialogs/use-progress';

@@ -1,4 +1,4 @@
-import type { ArchiveCounts } from '@/infrastructure/database/whole-archive';
+import type { ArchiveCounts } from '@/infrastructure/database/archive/whole-archive';
 import type { ProgressOptions } from '@/shared/components/dialogs/progress-dialog';
 import { clockTimeOf } from '@/shared/core/clock-time';
 import { dayOf, type Instant } from '@/shared/core/days';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import type { WholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import { rectListSchema, rectSchema } from '@/shared/core/canvas/geometry-schemas';
 import { LANGUAGES } from '@/shared/core/profile';
 import { LETTERS, LOOKS, MODES, RESULTS } from '@/shared/core/question';

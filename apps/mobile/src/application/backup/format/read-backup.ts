@@ -1,7 +1,7 @@
 import { Failure } from '@/application/errors/failure';
 import type { NewPath } from '@/application/files/stored-files';
-import { filePathsOf } from '@/infrastructure/database/file-references';
-import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import { filePathsOf } from '@/infrastructure/database/archive/file-references';
+import type { WholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import type { Bytes, Files } from '@/infrastructure/ports/files';
 import type { Job } from '@/shared/core/async/job';
 import type { Instant } from '@/shared/core/days';

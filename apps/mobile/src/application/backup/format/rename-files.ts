@@ -1,6 +1,9 @@
 import type { NewPath } from '@/application/files/stored-files';
-import { mapFilePaths, type ArchiveFolder } from '@/infrastructure/database/file-references';
-import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import {
+  mapFilePaths,
+  type ArchiveFolder,
+} from '@/infrastructure/database/archive/file-references';
+import type { WholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import type { Cleaning } from '@/shared/core/cleaned-files';
 
 export interface Rename {

@@ -1,5 +1,5 @@
 import { FILE_EXTENSIONS, type NewPath } from '@/application/files/stored-files';
-import type { WholeArchive } from '@/infrastructure/database/whole-archive';
+import type { WholeArchive } from '@/infrastructure/database/archive/whole-archive';
 import type { Files } from '@/infrastructure/ports/files';
 import type { Job } from '@/shared/core/async/job';
 import type { Instant } from '@/shared/core/days';

@@ -9,7 +9,7 @@ import {
   type SubjectChoices,
 } from '@/application/labels/choices';
 import { readLabels } from '@/application/labels/read-labels';
-import { listSources, listTopics } from '@/infrastructure/database/question-search';
+import { listSources, listTopics } from '@/infrastructure/database/queries/question-search';
 import type { Label } from '@/shared/core/labels';
 import { useTranslation } from '@/shared/i18n/use-translation';
 

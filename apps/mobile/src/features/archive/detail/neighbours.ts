@@ -1,6 +1,6 @@
 import type { QuestionList } from '@/application/questions/links';
-import { searchQuestions } from '@/infrastructure/database/question-search';
-import { findQuestions } from '@/infrastructure/database/questions';
+import { searchQuestions } from '@/infrastructure/database/queries/question-search';
+import { findQuestions } from '@/infrastructure/database/tables/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 
 /** The ids on either side of a question in a list. At an end of the list, that side is `null`. */

@@ -1,6 +1,6 @@
 import { readLabels } from '@/application/labels/read-labels';
-import { listAttempts } from '@/infrastructure/database/attempts';
-import { findQuestion } from '@/infrastructure/database/questions';
+import { listAttempts } from '@/infrastructure/database/tables/attempts';
+import { findQuestion } from '@/infrastructure/database/tables/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { nameOf } from '@/shared/core/labels';
 import type { Language } from '@/shared/core/profile';

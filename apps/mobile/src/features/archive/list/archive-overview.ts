@@ -3,8 +3,8 @@ import {
   listSources,
   listSubjectTopics,
   type SubjectTopic,
-} from '@/infrastructure/database/question-search';
-import { countQuestions, findNewestQuestionId } from '@/infrastructure/database/questions';
+} from '@/infrastructure/database/queries/question-search';
+import { countQuestions, findNewestQuestionId } from '@/infrastructure/database/tables/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Language } from '@/shared/core/profile';
 

@@ -1,7 +1,7 @@
 import { space } from '@ramak/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SubjectMatches } from '@/infrastructure/database/question-search';
+import type { SubjectMatches } from '@/infrastructure/database/queries/question-search';
 import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Text } from '@/shared/components/display/text';
 import { sumOf } from '@/shared/core/lists';

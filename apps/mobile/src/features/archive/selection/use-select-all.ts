@@ -1,7 +1,7 @@
 import { useApp } from '@/application/app';
 import { useAction, type Action } from '@/application/hooks/use-action';
 import { useSelection } from '@/application/questions/selection';
-import { searchQuestionIds } from '@/infrastructure/database/question-search';
+import { searchQuestionIds } from '@/infrastructure/database/queries/question-search';
 import { chunked } from '@/shared/core/lists';
 import type { QuestionFilter } from '@/shared/core/question-filter';
 import { MAX_WORKSHEET_QUESTIONS } from '@/shared/core/worksheet';

@@ -4,8 +4,14 @@ import { useAction } from '@/application/hooks/use-action';
 import { moveToSubject, relabelQuestions } from '@/application/questions/relabel-questions';
 import { deleteQuestions } from '@/application/questions/save-questions';
 import { useSelection } from '@/application/questions/selection';
-import { countLostLabels, type LabelChanges } from '@/infrastructure/database/question-labels';
-import { countMatchesAmong, type SubjectMatches } from '@/infrastructure/database/question-search';
+import {
+  countMatchesAmong,
+  type SubjectMatches,
+} from '@/infrastructure/database/queries/question-search';
+import {
+  countLostLabels,
+  type LabelChanges,
+} from '@/infrastructure/database/tables/question-labels';
 import { useConfirm } from '@/shared/components/dialogs/use-confirm';
 import { useToast } from '@/shared/components/overlays/toast';
 import { useOverlay, type Overlay } from '@/shared/components/overlays/use-overlay';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/application/profile/profile';
-import type { DraftCounts } from '@/infrastructure/database/drafts';
+import type { DraftCounts } from '@/infrastructure/database/tables/drafts';
 import { Banner } from '@/shared/components/status/banner';
 import type { Day } from '@/shared/core/days';
 import { useTranslation } from '@/shared/i18n/use-translation';

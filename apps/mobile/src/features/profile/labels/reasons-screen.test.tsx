@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { insertReason } from '@/infrastructure/database/error-reasons';
+import { insertReason } from '@/infrastructure/database/tables/error-reasons';
 import { anApp, renderApp } from '@test/support/app';
 import { seedQuestion, storedQuestions } from '@test/support/archive';
 import { controls, tap, type } from '@test/support/student';

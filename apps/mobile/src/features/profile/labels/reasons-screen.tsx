@@ -4,7 +4,7 @@ import { useAction } from '@/application/hooks/use-action';
 import type { CountedLabel } from '@/application/labels/read-labels';
 import { deleteReason, saveReason } from '@/application/labels/save-labels';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { countByReason, listReasons } from '@/infrastructure/database/error-reasons';
+import { countByReason, listReasons } from '@/infrastructure/database/tables/error-reasons';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { Button } from '@/shared/components/controls/button';
 import { LinkRow, ListRow, RowGroup } from '@/shared/components/controls/list-row';

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import { QUIZ_KINDS, type QuizKind } from '@/application/questions/links';
-import { listDueIds, type DueFilter } from '@/infrastructure/database/due-questions';
+import { listDueIds, type DueFilter } from '@/infrastructure/database/queries/due-questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { parseId, parseIds } from '@/shared/core/route-params';

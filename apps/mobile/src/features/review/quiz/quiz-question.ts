@@ -1,6 +1,6 @@
-import { listAttempts } from '@/infrastructure/database/attempts';
-import { findQuestion } from '@/infrastructure/database/questions';
-import { listSubjects } from '@/infrastructure/database/subjects';
+import { listAttempts } from '@/infrastructure/database/tables/attempts';
+import { findQuestion } from '@/infrastructure/database/tables/questions';
+import { listSubjects } from '@/infrastructure/database/tables/subjects';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { nameOf } from '@/shared/core/labels';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { App } from '@/application/app';
 import { recordResult, undoResult, type RecordedResult } from '@/application/results/record-result';
-import type { DueFilter } from '@/infrastructure/database/due-questions';
+import type { DueFilter } from '@/infrastructure/database/queries/due-questions';
 import type { Stroke } from '@/shared/core/canvas/ink';
 import type { Letter, Result } from '@/shared/core/question';
 import type { CaptureInk } from '../pen/ink-copy';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { withNoReason } from '@/application/labels/read-labels';
-import { EVERYTHING_DUE, type DueFilter } from '@/infrastructure/database/due-questions';
+import { EVERYTHING_DUE, type DueFilter } from '@/infrastructure/database/queries/due-questions';
 import { Chip, ChipWrap } from '@/shared/components/controls/chip';
 import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { HorizontalList } from '@/shared/components/layout/horizontal-list';

@@ -7,8 +7,8 @@ import {
   listDueIds,
   type DayCount,
   type DueFilter,
-} from '@/infrastructure/database/due-questions';
-import { findQuestions } from '@/infrastructure/database/questions';
+} from '@/infrastructure/database/queries/due-questions';
+import { findQuestions } from '@/infrastructure/database/tables/questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import type { Day } from '@/shared/core/days';
 import { countIn, type LabelGroup } from '@/shared/core/labels';

@@ -6,7 +6,7 @@ import { useToday } from '@/application/calendar/today';
 import { WeekAhead } from '@/application/calendar/week-ahead';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { shownPhoto } from '@/application/questions/shown-photo';
-import { EVERYTHING_DUE } from '@/infrastructure/database/due-questions';
+import { EVERYTHING_DUE } from '@/infrastructure/database/queries/due-questions';
 import { Button } from '@/shared/components/controls/button';
 import { LeadCard } from '@/shared/components/display/card';
 import { Note, Text } from '@/shared/components/display/text';

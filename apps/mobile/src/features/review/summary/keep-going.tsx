@@ -8,7 +8,7 @@ import {
   EVERYTHING_DUE,
   listDueIds,
   type DueFilter,
-} from '@/infrastructure/database/due-questions';
+} from '@/infrastructure/database/queries/due-questions';
 import type { SqlReader } from '@/infrastructure/ports/connection';
 import { LinkRow, RowGroup } from '@/shared/components/controls/list-row';
 import { MODAL_ROUTES } from '@/shared/components/navigation/modal-routes';

@@ -6,7 +6,7 @@ import { useApp } from '@/application/app';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import type { QuestionList } from '@/application/questions/links';
 import { shownPhoto } from '@/application/questions/shown-photo';
-import { findQuestions } from '@/infrastructure/database/questions';
+import { findQuestions } from '@/infrastructure/database/tables/questions';
 import { Button } from '@/shared/components/controls/button';
 import { PRESSED_SCALE, Touchable } from '@/shared/components/controls/touchable';
 import { Text, TextScaleLimit } from '@/shared/components/display/text';

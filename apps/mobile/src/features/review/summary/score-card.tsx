@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { countByStage } from '@/infrastructure/database/questions';
+import { countByStage } from '@/infrastructure/database/tables/questions';
 import { LeadCard } from '@/shared/components/display/card';
 import { Figures } from '@/shared/components/display/figures';
 import { Ring } from '@/shared/components/display/ring';

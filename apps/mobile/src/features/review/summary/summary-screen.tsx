@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAction } from '@/application/hooks/use-action';
-import { EVERYTHING_DUE } from '@/infrastructure/database/due-questions';
+import { EVERYTHING_DUE } from '@/infrastructure/database/queries/due-questions';
 import { Button } from '@/shared/components/controls/button';
 import { Column, Screen } from '@/shared/components/layout/screen';
 import { TopBar } from '@/shared/components/navigation/top-bar';

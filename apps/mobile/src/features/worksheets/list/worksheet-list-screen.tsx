@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
 import { useSelection } from '@/application/questions/selection';
-import { listWorksheets } from '@/infrastructure/database/worksheets';
+import { listWorksheets } from '@/infrastructure/database/tables/worksheets';
 import { Button } from '@/shared/components/controls/button';
 import { Screen, useColumnStyle } from '@/shared/components/layout/screen';
 import { ScreenTitle } from '@/shared/components/layout/screen-title';

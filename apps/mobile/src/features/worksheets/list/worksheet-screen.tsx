@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useApp, type App } from '@/application/app';
 import { useDatabaseQuery } from '@/application/queries/use-database-query';
-import { findWorksheet } from '@/infrastructure/database/worksheets';
+import { findWorksheet } from '@/infrastructure/database/tables/worksheets';
 import { A4_POINTS, type PagePosition } from '@/infrastructure/ports/pdf';
 import { Button } from '@/shared/components/controls/button';
 import { RoundButton } from '@/shared/components/controls/round-button';
