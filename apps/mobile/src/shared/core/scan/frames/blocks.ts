@@ -44,7 +44,7 @@ function runsPast(piece: Box, number: Box, em: number): boolean {
   return piece.top < number.top - MAX_RISE_EM * em && piece.bottom > number.bottom;
 }
 
-function topOfQuestion(pieces: Piece[], number: Box, em: number): number {
+export function topOfQuestion(pieces: Piece[], number: Box, em: number): number {
   const middle = centerOf(number).y;
   const beside = pieces.filter(
     (piece) => piece.bottom > middle - TOUCHING_EM * em && piece.top > middle - MAX_RISE_EM * em,
@@ -78,7 +78,10 @@ function endOfQuestion(section: Piece[], laterMarks: Box[], em: number): number 
 
 function questionIn(section: Piece[], number: Box, em: number): Piece[] {
   const [first = [], ...rest] = paragraphsOf(section, em);
-  const question: Piece[] = [{ ...number, kind: 'label', isAtMargin: false }, ...first];
+  const question: Piece[] = [
+    { ...number, kind: 'label', isAtMargin: false, hasLetter: false },
+    ...first,
+  ];
   for (const paragraph of rest) {
     const gap = boxAround(paragraph).top - boxAround(question).bottom;
     const isPart = paragraph.some((piece) => isText(piece) || piece.kind === 'figure');

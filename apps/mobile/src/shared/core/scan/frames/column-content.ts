@@ -1,8 +1,10 @@
+import { sumOf } from '../../lists';
 import type { InkBlob } from '../print/blobs';
 import { centerOf, heightOf, holds, spans, widthOf, type Box } from '../print/box';
 import { isFigure, isSentence, type Print } from '../print/find-print';
 import { printedLines, widthOfRow } from '../print/handwriting';
 import { indentOf, startsAt } from '../print/margins';
+import { afterNumber, type TextLine } from '../print/text-lines';
 import type { NumberedColumn } from './numbered-columns';
 
 /** A circle around a number starts this far left of it. */
@@ -22,6 +24,9 @@ const MAX_RULE_RUNS_PER_ROW = 1.5;
 const MIN_RULE_HEIGHT_EM = 20;
 /** A narrower row may be a number, or half of a fraction. */
 const MIN_WORKING_WIDTH_EM = 2;
+/** An option's letter with its bracket. */
+const MAX_LETTER_WIDTH_EM = 1.3;
+const MIN_BADGE_INK_SHARE = 0.55;
 
 /**
  * A `sentence` and `text` are printed lines that start near the margin, long and short. A `label`
@@ -31,6 +36,8 @@ const MIN_WORKING_WIDTH_EM = 2;
 export interface Piece extends Box {
   kind: 'sentence' | 'text' | 'label' | 'figure' | 'working' | 'ink';
   isAtMargin: boolean;
+  /** Whether it is a line that starts with a sign set apart, as an option's letter is. */
+  hasLetter: boolean;
 }
 
 export function isPrinted({ kind }: Piece): boolean {
@@ -59,9 +66,13 @@ export function contentOf(print: Print, { edge, hang, reach }: NumberedColumn): 
     return isSentence(line, em) ? 'sentence' : 'text';
   }
 
-  function pieceOf({ left, top, right, bottom }: Box, kind: Piece['kind']): Piece {
+  function pieceOf(
+    { left, top, right, bottom }: Box,
+    kind: Piece['kind'],
+    hasLetter = false,
+  ): Piece {
     const box = { left, top, right, bottom };
-    return { left, top, right, bottom, kind, isAtMargin: startsAt(box, edge, em) };
+    return { left, top, right, bottom, kind, isAtMargin: startsAt(box, edge, em), hasLetter };
   }
 
   const strips = print.blobs.filter((blob) => isStrip(blob, em) && !isInside(blob));
@@ -73,23 +84,36 @@ export function contentOf(print: Print, { edge, hang, reach }: NumberedColumn): 
     (line) =>
       !isLevelWith(printed, line) && widthOfRow(line, lines, em) >= MIN_WORKING_WIDTH_EM * em,
   );
-  function kindOfBlob(blob: Box): Piece['kind'] {
+  function kindOfBlob(blob: InkBlob): Piece['kind'] {
     if (isFigure(blob, em)) return 'figure';
-    return isLevelWith(working, blob) ? 'working' : 'ink';
+    return isLevelWith(working, blob) && !isBadge(blob, em) ? 'working' : 'ink';
   }
   const letters = new Set(printed.flatMap((line) => line.blobs));
   const blobs = print.blobs.filter(
     (blob) => !letters.has(blob) && isInside(blob) && isContent(blob, em),
   );
   return [
-    ...printed.map((line) => pieceOf(line, kindOfLine(line))),
+    ...printed.map((line) => pieceOf(line, kindOfLine(line), startsWithLetter(line, em))),
     ...blobs.map((blob) => pieceOf(blob, kindOfBlob(blob))),
   ];
+}
+
+function startsWithLetter(line: TextLine, em: number): boolean {
+  return widthOf(line) <= MAX_LETTER_WIDTH_EM * em || afterNumber(line, em) !== null;
 }
 
 function isLevelWith(lines: Box[], box: Box): boolean {
   const { y } = centerOf(box);
   return lines.some((line) => spans(line, y));
+}
+
+/** A number in a filled shape is larger than the print, but no pen draws so solidly. */
+function isBadge(blob: InkBlob, em: number): boolean {
+  const [width, height] = [widthOf(blob), heightOf(blob)];
+  return (
+    Math.min(width, height) >= em &&
+    sumOf(blob.runs.map(widthOf)) >= MIN_BADGE_INK_SHARE * width * height
+  );
 }
 
 function isStrip(blob: Box, em: number): boolean {

@@ -1,10 +1,10 @@
 import { sumOf } from '../../lists';
-import { boxAround, centerOf, groupByGaps, widthOf, type Box } from '../print/box';
+import { boxAround, centerOf, widthOf, type Box } from '../print/box';
 import { findColumns, type Column } from '../print/columns';
 import { isSentence, type Print } from '../print/find-print';
 import { findMargin, indentOf, type Margin } from '../print/margins';
 import { bestOf } from '../statistics';
-import { contentOf, isPrinted } from './column-content';
+import { isList, startsQuestions } from './false-numbers';
 import { findNumbering, NO_NUMBERING, type Numbering } from './numbers';
 
 /** What straightening may have left, in pixels across for each pixel down. */
@@ -25,11 +25,6 @@ const OVERHANG_EM = 5;
 const MIN_OPTIONS_IN_ROW = 4;
 /** No gap in a row of options is more than this many times the first. */
 const MAX_OPTION_GAP_GROWTH = 1.3;
-/** More marks than this do not line up by chance. */
-const MAX_CHANCE_NUMBERS = 2;
-const MIN_QUESTION_GAP_EM = 1.4;
-/** A heading or a tall formula may start this far above a number. */
-const OPENING_EM = 4.5;
 
 export interface NumberedColumn extends Margin, Numbering {
   /** Whatever starts within this many pixels of the margin belongs to the column. */
@@ -107,25 +102,11 @@ function withNumbers(print: Print, column: Column): Margin & Numbering {
     margin && textAt(margin) >= MIN_TEXT_SHARE * textAt(column) ? [numbered(margin)] : [],
   );
   const best = bestOf(margins, (margin) => margin.score * textAt(margin));
-  if (best && startsQuestions(print, { ...best, reach: column.width })) return best;
   // Where no number hangs, the questions start at the leftmost margin.
-  return { ...(left ?? column), ...NO_NUMBERING };
-}
-
-/** A tick, a circle or a piece of a rule can pass for a number, but lies in the midst of print. */
-function startsQuestions(print: Print, column: NumberedColumn): boolean {
-  const numbers = column.marks.filter(({ isNumber }) => isNumber);
-  if (numbers.length === 0) return false;
-  if (numbers.length > MAX_CHANCE_NUMBERS) return true;
-
-  const { em } = print;
-  const paragraphs = groupByGaps(
-    contentOf(print, column).filter(isPrinted),
-    MIN_QUESTION_GAP_EM * em,
-  ).map(boxAround);
-  return numbers
-    .map(centerOf)
-    .some(
-      ({ y }) => !paragraphs.some(({ top, bottom }) => y > top + OPENING_EM * em && y < bottom),
-    );
+  const leftmost = left ?? column;
+  const reach = leftOf(column) + column.width - leftOf(leftmost);
+  const flush = { ...leftmost, ...NO_NUMBERING, reach };
+  const hangs =
+    best && startsQuestions(print, { ...best, reach: column.width }) && !isList(print, best, flush);
+  return hangs ? best : flush;
 }

@@ -20,6 +20,8 @@ const MIN_MARK_HEIGHT_EM = 0.5;
 /** A number, with a circle around it or a tick under it. */
 const MAX_NUMBER_HEIGHT_EM = 5;
 const MAX_NUMBER_WIDTH_EM = 2.8;
+/** A faint upright rule falls into pieces that are taller than a digit, and at most this wide. */
+const MAX_RULE_WIDTH_EM = 0.25;
 /** In square em. A "1" has a little more ink than the least, and a bold "20" has the most. */
 const MIN_MARK_AREA = 0.06;
 const MAX_MARK_AREA = 0.25;
@@ -140,7 +142,8 @@ function standsAlone(mark: Box, { runs, flushLines }: Beside, em: number): boole
     (run) => spans(mark, run.top) && widthOf(run) > MAX_NUMBER_WIDTH_EM * em,
   );
   const isBanner = longRuns.length >= MIN_MARK_HEIGHT_EM * em;
-  if (isBanner || heightOf(mark) > MAX_NUMBER_HEIGHT_EM * em) return false;
+  const isRule = heightOf(mark) > em && widthOf(mark) <= MAX_RULE_WIDTH_EM * em;
+  if (isBanner || isRule || heightOf(mark) > MAX_NUMBER_HEIGHT_EM * em) return false;
 
   const words = flushLines.filter((line) => spans(mark, centerOf(line).y));
   const isCircled = longRuns.length === 0 && heightOf(mark) >= MIN_CIRCLE_HEIGHT_EM * em;

@@ -5,7 +5,7 @@ import { isPrinted, isText, type Piece } from './column-content';
 /** Lines of one paragraph, and the parts of a fraction, are closer together than this. */
 export const TOUCHING_EM = 0.45;
 /** The blank above a line of a paragraph that has no tall letters. */
-const LINE_GAP_EM = 0.8;
+export const LINE_GAP_EM = 0.8;
 /** A label is at most this far from what it names. */
 const LABEL_GAP_EM = 1.25;
 /** A larger blank divides a question from what may be something else. */
@@ -17,7 +17,7 @@ const FULL_LINE_SHARE = 0.85;
 /** Ink further right of the print than this is the page's edge or the desk. */
 export const SIDE_REACH_EM = 2;
 /** Faint pencil falls apart into pieces that are narrower than an option of one digit. */
-const MIN_OPTION_WIDTH_EM = 1.4;
+export const MIN_OPTION_WIDTH_EM = 1.4;
 const MAX_FOOTER_LABELS = 2;
 
 export function paragraphsOf(pieces: Piece[], em: number): Piece[][] {

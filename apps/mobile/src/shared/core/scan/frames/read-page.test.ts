@@ -1,3 +1,4 @@
+import { framed, read } from '@test/support/frames';
 import {
   aBox,
   aPage,
@@ -12,32 +13,13 @@ import {
   writeOptions,
   writeQuestion,
 } from '@test/support/pages';
-import { regionOn } from '../../canvas/geometry';
-import { scanAsTaken } from '../page-scan';
 import { boxAround } from '../print/box';
-import { readPage } from './read-page';
 
 const MARGIN = 80;
 const WIDTH = 20 * EM;
 
 const aColumn = () => aPage(460, 520);
-const read = (page) => readPage(scanAsTaken(page, 0), page);
 const rolesOf = (page) => read(page).frames.map(({ role }) => role);
-
-const writeFlushQuestion = (page, top) =>
-  boxAround([writeLines(page, MARGIN, top, WIDTH, 3), writeOptions(page, MARGIN, top + 70, WIDTH)]);
-
-/** For each frame, the index of the box that it holds with at most `slack` to spare, or -1. */
-function framed(page, boxes, slack = EM) {
-  return read(page).frames.map(({ region }) => {
-    const { x, y, width, height } = regionOn(page, region);
-    return boxes.findIndex(({ left, top, right, bottom }) =>
-      [left - x, top - y, x + width - right, y + height - bottom].every(
-        (spare) => spare >= 0 && spare <= slack,
-      ),
-    );
-  });
-}
 
 test('frames run down the left column before the right', () => {
   const page = aPage(820, 360);
@@ -152,40 +134,6 @@ test('options above a column’s first number are a continuation', () => {
   writeQuestion(page, MARGIN, 120);
 
   expect(rolesOf(page)).toEqual(['continuation', 'question']);
-});
-
-test('questions whose numbers do not hang are told apart by the blank between them', () => {
-  const page = aColumn();
-  const questions = [40, 200].map((top) => writeFlushQuestion(page, top));
-
-  expect(framed(page, questions)).toEqual([0, 1]);
-});
-
-test('working does not join two questions whose numbers do not hang', () => {
-  const page = aColumn();
-  const questions = [40, 180].map((top) => writeFlushQuestion(page, top));
-  writeLine(page, MARGIN, questions[0].bottom + EM, 7 * EM, { em: 1.7 * EM, color: PENCIL });
-
-  expect(framed(page, questions)).toEqual([0, 1]);
-});
-
-test('a tick beside a question whose number does not hang starts none', () => {
-  const page = aColumn();
-  const questions = [40, 200].map((top) => writeFlushQuestion(page, top));
-  paint(page, aBox(MARGIN - 2.5 * EM, questions[0].bottom - 8, 4, 10), RED_PEN);
-
-  expect(framed(page, questions)).toEqual([0, 1]);
-});
-
-test('the hanging letters of options start no question', () => {
-  const page = aColumn();
-  const options = [0, 1, 2, 3].flatMap((index) => [
-    writeLine(page, MARGIN - 1.8 * EM, 85 + index * 63, EM),
-    writeLines(page, MARGIN, 85 + index * 63, WIDTH, 3),
-  ]);
-  const question = boxAround([writeLines(page, MARGIN - 1.8 * EM, 40, WIDTH, 2), ...options]);
-
-  expect(framed(page, [question])).toEqual([0]);
 });
 
 test('a question of full width may stand above two columns', () => {
