@@ -12,7 +12,7 @@ test('the print’s grey becomes black', () => {
 });
 
 test('faint writing is darkened only so far', () => {
-  expect(findBlackPoint(writtenIn(190))).toBe(0.38);
+  expect(findBlackPoint(writtenIn(190))).toBe(0.37);
 });
 
 test('a blank page is not darkened', () => {

@@ -8,7 +8,7 @@ const WRITING_LEVEL = 200;
 /** The darkest share of the writing, which becomes black. */
 const BLACK_SHARE = 0.05;
 /** Thin print looks faint in a small copy. Stretching it further would turn grey shading black. */
-const MAX_BLACK_POINT = 0.38;
+const MAX_BLACK_POINT = 0.37;
 
 /** The share of white that should become black, in a picture whose paper is white already. */
 export function findBlackPoint({ data }: Pixels): number {
