@@ -5,10 +5,10 @@ import { whitenDesk } from './desk';
 const grey = (level) => [level, level, level];
 
 /** A map of 100 cells square, for a page of 300 px with text in its middle. */
-function levelAt(map, x, y) {
+function levelAt(map, x, y, background = map) {
   const page = aPage(300, 300);
   writeLines(page, 90, 120, 130, 3);
-  return colorAt(whitenDesk(map, map, findPrint(page)), x, y)[1];
+  return colorAt(whitenDesk(map, background, findPrint(page)), x, y)[1];
 }
 
 function aSheetOnADesk() {
@@ -34,6 +34,13 @@ test('a second sheet beyond the desk is left as it is', () => {
   paint(map, aBox(0, 0, 100, 10), grey(200));
 
   expect(levelAt(map, 50, 3)).toBe(200);
+});
+
+test('a blue band along the sheet’s edge is no desk', () => {
+  const background = aSheetOnADesk();
+  paint(background, aBox(20, 20, 60, 8), [30, 100, 170]);
+
+  expect(levelAt(aSheetOnADesk(), 50, 20, background)).toBe(200);
 });
 
 test('a shadow with a soft edge is no desk', () => {

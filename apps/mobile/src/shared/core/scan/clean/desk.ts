@@ -20,6 +20,8 @@ const MIN_SHARPNESS = 0.84;
 const CORNER_LEVEL = 232;
 /** This share of the desk's brightness becomes white. Grain goes, but any print there would stay. */
 const DESK_WHITE_POINT = 0.65;
+/** A printed colour lets through less than this share as much of one channel as of another. */
+const MAX_WEAK_CHANNEL_SHARE = 0.6;
 /** Fewer may be the grain of the desk. */
 const MIN_SENTENCES = 3;
 /** An edge is straight, so it is evened out over this many cells each way. */
@@ -46,6 +48,7 @@ export function whitenDesk(map: Pixels, background: Pixels, print: Print): Pixel
   const steps = [-1, 1, -map.width, map.width].map((step) => step * EDGE_CELLS * STEP);
   for (let cell = isDesk.indexOf(1); cell >= 0; cell = isDesk.indexOf(1, cell + 1)) {
     const offset = cell * STEP;
+    if (isPrintedColor(colors, map.data, offset)) continue;
     let darkest = offset;
     for (let side = 0; side < steps.length; side += 1) {
       const neighbor = offset + (steps[side] ?? 0);
@@ -56,6 +59,14 @@ export function whitenDesk(map: Pixels, background: Pixels, print: Print): Pixel
     data[offset + 2] = (colors[darkest + 2] ?? 0) * DESK_WHITE_POINT;
   }
   return { ...map, data };
+}
+
+/** A band along the sheet's edge is as dark as a desk, but the map has paper under it. */
+function isPrintedColor(colors: Uint8Array, map: Uint8Array, offset: number): boolean {
+  const red = (colors[offset] ?? 0) / (map[offset] || 1);
+  const green = (colors[offset + 1] ?? 0) / (map[offset + 1] || 1);
+  const blue = (colors[offset + 2] ?? 0) / (map[offset + 2] || 1);
+  return Math.min(red, green) < MAX_WEAK_CHANNEL_SHARE * Math.max(red, green, blue);
 }
 
 function scaled({ left, top, right, bottom }: Box, by: number): Box {

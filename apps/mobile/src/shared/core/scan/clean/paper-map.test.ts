@@ -66,6 +66,14 @@ test('a blue band across the whole photo takes the paper beside it', () => {
   expect(colorAt(mapPaper(background, null), 20, 2)).toEqual(grey(200));
 });
 
+test('a blue shadow elsewhere on the page does not wash out a band', () => {
+  const background = aPage(40, 40, grey(200));
+  paint(background, aBox(0, 0, 40, 3), [30, 100, 170]);
+  paint(background, aBox(0, 28, 12, 12), [70, 90, 130]);
+
+  expect(colorAt(mapPaper(background, null), 20, 1)).toEqual(grey(200));
+});
+
 test.each([
   ['a strip of wood', 5, [150, 80, 30]],
   ['a wide blue desk', 15, [30, 100, 170]],

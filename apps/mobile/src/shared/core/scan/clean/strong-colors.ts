@@ -1,4 +1,6 @@
-import { BYTES_PER_PIXEL, COLOR_CHANNELS, WHITE, type Pixels } from '../pixels';
+import type { Size } from '../../canvas/geometry';
+import { BYTES_PER_PIXEL, COLOR_CHANNELS, GREEN, WHITE, type Pixels } from '../pixels';
+import { findBlobs } from '../print/blobs';
 import { median, stepsBetween } from '../statistics';
 
 /** Every nth cell gives the paper's colour. A prime does not fall in step with the rows. */
@@ -10,12 +12,14 @@ const STRONG_COLOR_SHARE = 0.45;
 const STAINED_MAP_SHARE = 0.8;
 /** Under this share of the paper's brightness, a camera's noise decides the colour. */
 const MIN_BRIGHTNESS = 0.35;
-/** It is a desk if fewer of the coloured cells are strong, or more of all cells are coloured. */
+/** A coloured patch with a smaller share of strong cells is a shadow or the desk. */
 const MIN_STRONG_CELLS = 0.7;
+/** Strong colour over more than this share of the photo is the desk. */
 const MAX_COLORED_CELLS = 0.18;
 
 /** Puts paper into the map under a strong colour that is no island, as a band across the page. */
-export function keepStrongColors(map: Uint8Array, { data: colors }: Pixels): Uint8Array {
+export function keepStrongColors(map: Uint8Array, background: Pixels): Uint8Array {
+  const colors = background.data;
   const samples = stepsBetween(0, map.length - 1, SAMPLE_STEP * BYTES_PER_PIXEL);
   const paper = COLOR_CHANNELS.map((channel) =>
     median(samples.map((offset) => map[offset + channel] ?? 0)),
@@ -38,13 +42,26 @@ export function keepStrongColors(map: Uint8Array, { data: colors }: Pixels): Uin
     if (isColored(colors, offset, COLORED_SHARE) && isColored(map, offset, STAINED_MAP_SHARE))
       colored.push(offset);
   }
-  const strong = colored.filter((offset) => isColored(colors, offset, STRONG_COLOR_SHARE));
-  const isPrint =
-    strong.length >= MIN_STRONG_CELLS * colored.length &&
-    colored.length <= MAX_COLORED_CELLS * (map.length / BYTES_PER_PIXEL);
-  if (!isPrint) return map;
+  const isStrong = (offset: number): boolean => isColored(colors, offset, STRONG_COLOR_SHARE);
+  if (!colored.some(isStrong)) return map;
+
+  const printed = patchesOf(colored, background)
+    .filter((patch) => patch.filter(isStrong).length >= MIN_STRONG_CELLS * patch.length)
+    .flat();
+  if (printed.length > MAX_COLORED_CELLS * (map.length / BYTES_PER_PIXEL)) return map;
 
   const kept = map.slice();
-  for (const offset of colored) kept.set(paper, offset);
+  for (const offset of printed) kept.set(paper, offset);
   return kept;
+}
+
+/** Groups the offsets of cells that touch, so that a band is judged apart from a blue shadow. */
+function patchesOf(offsets: number[], { width, height }: Size): number[][] {
+  const data = new Uint8Array(width * height * BYTES_PER_PIXEL).fill(WHITE);
+  for (const offset of offsets) data[offset + GREEN] = 0;
+  return findBlobs({ width, height, data, level: WHITE }).map(({ runs }) =>
+    runs.flatMap(({ left, right, top }) =>
+      stepsBetween(left, right - 1, 1).map((x) => (top * width + x) * BYTES_PER_PIXEL),
+    ),
+  );
 }
