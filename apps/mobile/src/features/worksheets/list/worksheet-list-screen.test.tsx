@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 test('the tab shows the quota that is left', () => {
-  expect(screen.getByText('2 OF 3 FREE PDFS LEFT THIS MONTH')).toBeOnTheScreen();
+  expect(screen.getByText('2 FREE PDFS LEFT THIS MONTH')).toBeOnTheScreen();
 });
 
 test('New worksheet opens the archive in select mode', async () => {
