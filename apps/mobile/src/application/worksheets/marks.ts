@@ -1,4 +1,4 @@
-/** Results of work on paper. A mark counts as a review if its question is due, else as practice. */
+/** Results of work on paper. A mark counts as a review if its question is due, else as free study. */
 import {
   listWorksheetEntries,
   updateMark,
