@@ -1,13 +1,6 @@
 import type { DraftLabels } from '@/shared/core/draft/draft';
 import { hasProblem, type DraftQuestion } from '@/shared/core/draft/records';
-import {
-  isTooLong,
-  lengthOf,
-  nameKey,
-  normalizeLines,
-  normalizeText,
-  TEXT_LIMITS,
-} from '@/shared/core/text';
+import { isNoteTooLong, isTooLong, nameKey, normalizeText, TEXT_LIMITS } from '@/shared/core/text';
 import { orderedQuestions, type DraftStore } from './draft-store';
 import { subjectOfPage } from './whole-pages';
 
@@ -40,10 +33,6 @@ export function problemOf(store: DraftStore, question: DraftQuestion): QuestionP
   if (isTooLong(store.state.getState().source, TEXT_LIMITS.source)) return 'source';
   if (isTooLong(question.answer, TEXT_LIMITS.answer)) return 'answer';
   return isNoteTooLong(question.note) ? 'note' : null;
-}
-
-export function isNoteTooLong(note: string): boolean {
-  return lengthOf(normalizeLines(note)) > TEXT_LIMITS.note;
 }
 
 export function findQuestionWithProblem(store: DraftStore): DraftQuestion | undefined {

@@ -41,6 +41,10 @@ export function isTooLong(typed: string, limit: number): boolean {
   return lengthOf(normalizeText(typed)) > limit;
 }
 
+export function isNoteTooLong(typed: string): boolean {
+  return lengthOf(normalizeLines(typed)) > TEXT_LIMITS.note;
+}
+
 /** Two names are the same when their keys are. I, ı, İ and i count as one letter. */
 export function nameKey(name: string): string {
   return normalizeText(name).replace(/[Iİı]/g, 'i').toLowerCase();

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { changeQuestion } from '@/application/draft/change-draft';
-import { isNoteTooLong } from '@/application/draft/question-labels';
 import { Button } from '@/shared/components/controls/button';
 import { TextField } from '@/shared/components/controls/text-field';
 import { Sheet } from '@/shared/components/overlays/sheet';
 import type { Overlay } from '@/shared/components/overlays/use-overlay';
 import type { DraftQuestion } from '@/shared/core/draft/records';
-import { TEXT_LIMITS } from '@/shared/core/text';
+import { isNoteTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useDraftStore } from '../draft/draft-context';
 

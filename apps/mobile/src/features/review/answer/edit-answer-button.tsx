@@ -13,7 +13,7 @@ import { useOverlay } from '@/shared/components/overlays/use-overlay';
 import { Banner } from '@/shared/components/status/banner';
 import { letterOf } from '@/shared/core/answers';
 import { LETTERS, type Question } from '@/shared/core/question';
-import { isTooLong, lengthOf, normalizeLines, TEXT_LIMITS } from '@/shared/core/text';
+import { isNoteTooLong, isTooLong, TEXT_LIMITS } from '@/shared/core/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 
 interface EditAnswerButtonProps {
@@ -29,7 +29,6 @@ export function EditAnswerButton({ question, onSaved }: EditAnswerButtonProps): 
   const confirm = useConfirm();
   const stored = { answer: question.correctAnswer ?? '', note: question.note ?? '' };
   const [typed, setTyped] = useState(stored);
-  const isNoteTooLong = lengthOf(normalizeLines(typed.note)) > TEXT_LIMITS.note;
 
   const save = useAction('save answer', async () => {
     await saveAnswer(app, question.id, typed);
@@ -66,7 +65,7 @@ export function EditAnswerButton({ question, onSaved }: EditAnswerButtonProps): 
             <Button
               label={t('common.save')}
               isBusy={save.isBusy}
-              disabled={isNoteTooLong || isTooLong(typed.answer, TEXT_LIMITS.answer)}
+              disabled={isNoteTooLong(typed.note) || isTooLong(typed.answer, TEXT_LIMITS.answer)}
               onPress={save.run}
             />
           </>
@@ -99,7 +98,9 @@ export function EditAnswerButton({ question, onSaved }: EditAnswerButtonProps): 
           placeholder={t('review.noteHint')}
           value={typed.note}
           limit={TEXT_LIMITS.note}
-          error={isNoteTooLong ? t('common.tooLong', { limit: TEXT_LIMITS.note }) : null}
+          error={
+            isNoteTooLong(typed.note) ? t('common.tooLong', { limit: TEXT_LIMITS.note }) : null
+          }
           onChangeText={(note) => setTyped({ ...typed, note })}
           style={styles.note}
         />
