@@ -1,4 +1,5 @@
 import { sizes, space } from '@ramak/tokens';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/controls/button';
@@ -7,7 +8,8 @@ import { SubjectDot } from '@/shared/components/display/subject-dot';
 import { Note, Text } from '@/shared/components/display/text';
 import { useTranslation } from '@/shared/i18n/use-translation';
 import { useLayout } from '@/shared/theme/use-layout';
-import { countToSolve } from './row-quiz';
+import { questionListHref } from '../questions/links';
+import { countToSolve, type ProgressRow } from './row-quiz';
 import { StageBar } from './stage-bar';
 import { describeStanding, type Standing } from './standing';
 
@@ -58,23 +60,38 @@ export function StandingRow({
   );
 }
 
-interface SolveButtonProps {
-  name: string;
-  standing: Standing;
-  onPress: () => void;
+interface SolvableRowProps extends Pick<StandingRowProps, 'name' | 'subjectId' | 'hasBar'> {
+  row: ProgressRow;
+  onSolve: (row: ProgressRow) => void;
 }
 
-export function SolveButton({ name, standing, onPress }: SolveButtonProps): ReactNode {
+/** A row that opens the list of its questions, with Solve at its end. */
+export function SolvableRow({
+  name,
+  subjectId,
+  hasBar,
+  row,
+  onSolve,
+}: SolvableRowProps): ReactNode {
   const { t } = useTranslation();
-  const count = countToSolve(standing);
+  const count = countToSolve(row.standing);
+
   return (
-    <Button
-      kind="soft"
-      label={t('progress.solve', { count })}
-      spokenLabel={t('progress.solveNamed', { name, count })}
-      onPress={onPress}
-      style={styles.solve}
-    />
+    <StandingRow
+      name={name}
+      subjectId={subjectId}
+      standing={row.standing}
+      hasBar={hasBar}
+      onPress={() => router.navigate(questionListHref(name, row.filter))}
+    >
+      <Button
+        kind="soft"
+        label={t('progress.solve', { count })}
+        spokenLabel={t('progress.solveNamed', { name, count })}
+        onPress={() => onSolve(row)}
+        style={styles.solve}
+      />
+    </StandingRow>
   );
 }
 

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { listIdsToSolve } from '@/application/progress/row-quiz';
-import { SolveButton, StandingRow } from '@/application/progress/standing-row';
-import { questionListHref } from '@/application/questions/links';
+import { SolvableRow } from '@/application/progress/standing-row';
 import { useSolveSet } from '@/application/questions/use-solve-set';
 import { RowGroup } from '@/shared/components/controls/list-row';
 import { Section } from '@/shared/components/layout/section';
@@ -19,20 +17,14 @@ export function WeakTopicsCard({ topics }: { topics: WeakTopic[] }): ReactNode {
     <Section title={t('home.workOnThese')}>
       <Banner message={solve.message} />
       <RowGroup>
-        {topics.map(({ subjectId, name, standing, filter }) => (
-          <StandingRow
-            key={name}
-            name={name}
-            subjectId={subjectId}
-            standing={standing}
-            onPress={() => router.navigate(questionListHref(name, filter))}
-          >
-            <SolveButton
-              name={name}
-              standing={standing}
-              onPress={() => solve.run({ standing, filter })}
-            />
-          </StandingRow>
+        {topics.map((topic) => (
+          <SolvableRow
+            key={topic.name}
+            name={topic.name}
+            subjectId={topic.subjectId}
+            row={topic}
+            onSolve={solve.run}
+          />
         ))}
       </RowGroup>
     </Section>

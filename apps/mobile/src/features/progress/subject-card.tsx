@@ -1,10 +1,8 @@
 import { space } from '@ramak/tokens';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listIdsToSolve } from '@/application/progress/row-quiz';
-import { SolveButton, StandingRow } from '@/application/progress/standing-row';
-import { questionListHref } from '@/application/questions/links';
+import { SolvableRow, StandingRow } from '@/application/progress/standing-row';
 import { useSolveSet } from '@/application/questions/use-solve-set';
 import { Button } from '@/shared/components/controls/button';
 import { RowGroup } from '@/shared/components/controls/list-row';
@@ -28,7 +26,8 @@ export function SubjectCard({ subject, onRename }: SubjectCardProps): ReactNode 
   const shownTopics = isExpanded ? subject.topics : subject.topics.slice(0, TOPICS_AT_FIRST);
   const moreCount = subject.topics.length - TOPICS_AT_FIRST;
 
-  function topicRow({ topic, standing, filter }: TopicProgress): ReactNode {
+  function topicRow(row: TopicProgress): ReactNode {
+    const { topic, standing } = row;
     const name = topic ?? t('common.noTopic');
     if (onRename && topic !== null) {
       return (
@@ -47,40 +46,20 @@ export function SubjectCard({ subject, onRename }: SubjectCardProps): ReactNode 
         </StandingRow>
       );
     }
-    return (
-      <StandingRow
-        key={topic ?? ''}
-        name={name}
-        standing={standing}
-        hasBar
-        onPress={() => router.navigate(questionListHref(name, filter))}
-      >
-        <SolveButton
-          name={name}
-          standing={standing}
-          onPress={() => solve.run({ standing, filter })}
-        />
-      </StandingRow>
-    );
+    return <SolvableRow key={topic ?? ''} name={name} hasBar row={row} onSolve={solve.run} />;
   }
 
   return (
     <>
       <Banner message={solve.message} />
       <RowGroup>
-        <StandingRow
+        <SolvableRow
           name={subject.name}
           subjectId={subject.id}
-          standing={subject.standing}
           hasBar
-          onPress={() => router.navigate(questionListHref(subject.name, subject.filter))}
-        >
-          <SolveButton
-            name={subject.name}
-            standing={subject.standing}
-            onPress={() => solve.run(subject)}
-          />
-        </StandingRow>
+          row={subject}
+          onSolve={solve.run}
+        />
         {shownTopics.length > 0 && <View style={styles.topics}>{shownTopics.map(topicRow)}</View>}
         {moreCount > 0 && (
           <Button
