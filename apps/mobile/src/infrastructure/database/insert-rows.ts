@@ -1,3 +1,4 @@
+import { chunked } from '@/shared/core/lists';
 import type { Connection, SqlValue } from '../ports/connection';
 import { placeholdersFor } from './tables/question-rows';
 
@@ -10,8 +11,7 @@ export async function insertRows(
   target: string,
   rows: SqlValue[][],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows.slice(start, start + ROWS_PER_INSERT);
+  for (const batch of chunked(rows, ROWS_PER_INSERT)) {
     const placeholders = batch.map((row) => `(${placeholdersFor(row)})`).join(', ');
     await sql.runAsync(`INSERT INTO ${target} VALUES ${placeholders}`, batch.flat());
   }

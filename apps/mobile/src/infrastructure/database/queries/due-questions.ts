@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/infrastructure/ports/connection';
-import { DAYS_IN_WEEK, daysAfter, type Day } from '@/shared/core/days';
+import { DAYS_IN_WEEK, daysAfter, daysFrom, type Day } from '@/shared/core/days';
 import type { LabelGroup } from '@/shared/core/labels';
 import { allOf, NO_LIMIT, oneOf, type Condition } from '../conditions';
 import { getRow } from '../database';
@@ -92,6 +92,6 @@ export async function countWeekAhead(sql: SqlReader, today: Day): Promise<DayCou
      FROM questions WHERE ${IS_SCHEDULED} AND due_date > ? AND due_date <= ? GROUP BY due_date`,
     [today, daysAfter(today, DAYS_IN_WEEK)],
   );
-  const days = Array.from({ length: DAYS_IN_WEEK }, (_, index) => daysAfter(today, index + 1));
+  const days = daysFrom(daysAfter(today, 1), DAYS_IN_WEEK);
   return days.map((day) => rows.find((row) => row.day === day) ?? { day, count: 0 });
 }

@@ -2,6 +2,7 @@ import type { Connection, SqlReader, SqlValue } from '@/infrastructure/ports/con
 import type { Result, Schedule } from '@/shared/core/question';
 import { scheduleSchema } from '@/shared/core/schedule-schema';
 import type { WorksheetEntry } from '@/shared/core/worksheet';
+import { inList } from '../conditions';
 import { findQuestions } from './questions';
 
 /** A mark with what it takes to undo it. Marks from release 1 have no attempt or schedule. */
@@ -66,10 +67,10 @@ export async function listWorksheetEntries(
 }
 
 async function listLatestAttemptIds(sql: SqlReader, questionIds: number[]): Promise<number[]> {
+  const where = inList('question_id', questionIds);
   const rows = await sql.getAllAsync<{ id: number }>(
-    `SELECT MAX(id) AS id FROM attempts
-     WHERE question_id IN (SELECT value FROM json_each(?)) GROUP BY question_id`,
-    [JSON.stringify(questionIds)],
+    `SELECT MAX(id) AS id FROM attempts WHERE ${where.text} GROUP BY question_id`,
+    where.values,
   );
   return rows.map(({ id }) => id);
 }
