@@ -39,7 +39,7 @@ export async function bringBackStrays(
       const size = sizes.get(stray.path);
       if (size)
         photos.push({
-          ...(await storePhoto(app, stray, newPath)),
+          ...(await copyStrayPhoto(app, stray, newPath)),
           ...size,
           covers: [],
           textHeight: null,
@@ -54,7 +54,7 @@ export async function bringBackStrays(
     }
 
     await job.checkpoint();
-    await insertRows(app, photos, pdfPaths);
+    await addToArchive(app, photos, pdfPaths);
     return photos.length;
   });
 
@@ -98,7 +98,11 @@ async function measurePhotos(app: App, strays: string[], job: Job): Promise<Map<
 }
 
 /** The copies are exact, so a stray that a kill leaves behind is later removed as a duplicate. */
-async function storePhoto(app: App, stray: ScannedFile, newPath: NewPath): Promise<ScannedFile> {
+async function copyStrayPhoto(
+  app: App,
+  stray: ScannedFile,
+  newPath: NewPath,
+): Promise<ScannedFile> {
   async function copy(from: string, cleaning?: Cleaning): Promise<string> {
     const path = newPath('photos', cleaning);
     await app.files.copyIn(app.files.uriOf(from), path);
@@ -120,7 +124,7 @@ async function decode(app: App, stray: string): Promise<Picture | null> {
   return picture ?? null;
 }
 
-function insertRows(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {
+function addToArchive(app: App, photos: QuestionPhoto[], pdfPaths: string[]): Promise<void> {
   const t = translators[app.profile.getState().language];
   const now = app.clock.now().toISOString();
 
