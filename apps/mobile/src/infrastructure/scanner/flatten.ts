@@ -24,7 +24,7 @@ export async function flatten(
   await yieldToScreen();
 
   const { ink } = photo;
-  const bounds = rectAround(rectOf(photo), ink?.page ?? rectOf(photo));
+  const bounds = rectAroundBoth(rectOf(photo), ink?.page ?? rectOf(photo));
   const placing = (rect: Rect): Transform => chain(fromFractionsOf(rect), toFractionsOf(bounds));
   const drawing = workspace.newDrawing(shrunkBy(bounds, scaleToFit(bounds, box)));
   drawing.draw(covered.snapshot(), placing(rectOf(photo)));
@@ -32,7 +32,7 @@ export async function flatten(
   return drawing.snapshot();
 }
 
-function rectAround(one: Rect, other: Rect): Rect {
+function rectAroundBoth(one: Rect, other: Rect): Rect {
   const x = Math.min(one.x, other.x);
   const y = Math.min(one.y, other.y);
   const right = Math.max(one.x + one.width, other.x + other.width);
