@@ -55,7 +55,6 @@ export const iconNames = {
   share: ['square.and.arrow.up', 'share'],
   shuffle: ['shuffle', 'shuffle'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
-  skip: ['forward.end', 'skip_next'],
   split: ['rectangle.split.1x2', 'splitscreen'],
   subject: ['book', 'menu_book'],
   tag: ['tag', 'sell'],

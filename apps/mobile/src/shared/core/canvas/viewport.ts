@@ -108,7 +108,7 @@ export function overlapWith(earlier: Viewport, viewport: Viewport, canvasSize: S
   return (sharedWidth * sharedHeight) / (width * height);
 }
 
-export function clampedToPage(viewport: Viewport, scene: Scene): Viewport {
+function clampedToPage(viewport: Viewport, scene: Scene): Viewport {
   const { page, canvasSize } = scene;
   const scale = allowedScale(viewport.scale, scene);
 
