@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { startDatabaseProxy } from './support/loopback';
 import { database, failure, ok, startServer } from './support/test-server';
 
+/** The default size of pg's pool. */
+const MAX_POOLED_CONNECTIONS = 10;
+
 async function signedInThroughProxy(t) {
   const postgres = await startDatabaseProxy(t, database.url);
   const server = await startServer(t, { environment: { DATABASE_URL: postgres.url } });
@@ -28,7 +31,8 @@ for (const path of ['/health', '/me']) {
 test('a session works again once the database is back', async (t) => {
   const { postgres, server, token } = await signedInThroughProxy(t);
   postgres.stop();
-  await server.get('/me', token);
+  // A failed request drops its connection, so none that was cut is left in the pool.
+  for (let count = 0; count < MAX_POOLED_CONNECTIONS; count += 1) await server.get('/me', token);
 
   await postgres.start();
 
